@@ -1,0 +1,963 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account")),
+        sa.UniqueConstraint("email", name=op.f("uq_account_email")),
+    )
+    op.create_table(
+        "company",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tax_number", sa.Text(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("selection_deadline_days", sa.Integer(), nullable=False),
+        sa.Column("maintenance_period_days", sa.Integer(), nullable=False),
+        sa.Column("handover_checklist", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "tax_rate >= 0 AND tax_rate <> 'NaN'", name=op.f("ck_company_tax_rate_non_negative")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company")),
+    )
+    op.create_table(
+        "outbox_email",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_email")),
+    )
+    op.create_table(
+        "colour_category",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "house_part",
+            sa.Enum(
+                "roof",
+                "walls",
+                "windows",
+                "portico",
+                "frontDoor",
+                "garageDoor",
+                "driveway",
+                name="housepart",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_colour_category_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_colour_category")),
+    )
+    op.create_index(op.f("ix_colour_category_company_id"), "colour_category", ["company_id"], unique=False)
+    op.create_table(
+        "invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "sales", "supervisor", "customer", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_invite_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite")),
+    )
+    op.create_index(op.f("ix_invite_company_id"), "invite", ["company_id"], unique=False)
+    op.create_index(op.f("ix_invite_email"), "invite", ["email"], unique=False)
+    op.create_table(
+        "member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_uid", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "sales", "supervisor", "customer", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("updates_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_uid"],
+            ["account.id"],
+            name=op.f("fk_member_auth_uid"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_member_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
+        sa.UniqueConstraint("company_id", "email", name=op.f("uq_member_company_id_email")),
+    )
+    op.create_index(op.f("ix_member_auth_uid"), "member", ["auth_uid"], unique=False)
+    op.create_table(
+        "record_change",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "company",
+                "member",
+                "invite",
+                "lead",
+                "quote",
+                "stageTemplate",
+                "job",
+                "jobStage",
+                "note",
+                "colourCategory",
+                "colourOption",
+                "selection",
+                "handover",
+                "defect",
+                "maintenanceRequest",
+                "comment",
+                "event",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_record_change_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("company_id", "record_type", "record_id", name=op.f("pk_record_change")),
+    )
+    op.create_index(
+        op.f("ix_record_change_company_id_sequence"), "record_change", ["company_id", "sequence"], unique=True
+    )
+    op.create_table(
+        "stage_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("checklist", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_stage_template_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_template")),
+    )
+    op.create_index(op.f("ix_stage_template_company_id"), "stage_template", ["company_id"], unique=False)
+    op.create_table(
+        "colour_option",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("hex", sa.Text(), nullable=True),
+        sa.Column("image_path", sa.Text(), nullable=True),
+        sa.Column("upgrade_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "upgrade_price >= 0 AND upgrade_price <> 'NaN'",
+            name=op.f("ck_colour_option_upgrade_price_non_negative"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["category_id"],
+            ["colour_category.id"],
+            name=op.f("fk_colour_option_category_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_colour_option_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_colour_option")),
+    )
+    op.create_index(op.f("ix_colour_option_category_id"), "colour_option", ["category_id"], unique=False)
+    op.create_index(op.f("ix_colour_option_company_id"), "colour_option", ["company_id"], unique=False)
+    op.create_table(
+        "idempotent_request",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("response_body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["member.id"],
+            name=op.f("fk_idempotent_request_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("member_id", "key", name=op.f("pk_idempotent_request")),
+    )
+    op.create_table(
+        "lead",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("site_address", sa.Text(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "web", "referral", "display_home", "other", name="leadsource", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new", "contacted", "quoted", "won", "lost", name="leadstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_lead_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["member.id"],
+            name=op.f("fk_lead_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead")),
+    )
+    op.create_index(
+        op.f("ix_lead_company_id_created_at_id"), "lead", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_lead_name_trigram",
+        "lead",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "stored_file",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("is_blank", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_stored_file_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["member.id"],
+            name=op.f("fk_stored_file_uploader_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_file")),
+    )
+    op.create_index(op.f("ix_stored_file_company_id"), "stored_file", ["company_id"], unique=False)
+    op.create_table(
+        "quote",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "accepted",
+                "declined",
+                "superseded",
+                name="quotestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("customer_member_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "discount >= 0 AND discount <> 'NaN'", name=op.f("ck_quote_discount_non_negative")
+        ),
+        sa.CheckConstraint("total >= 0 AND total <> 'NaN'", name=op.f("ck_quote_total_non_negative")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_quote_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["member.id"],
+            name=op.f("fk_quote_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_member_id"],
+            ["member.id"],
+            name=op.f("fk_quote_customer_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["lead.id"], name=op.f("fk_quote_lead_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quote")),
+        sa.UniqueConstraint(
+            "company_id", "number", "version", name=op.f("uq_quote_company_id_number_version")
+        ),
+        sa.UniqueConstraint("lead_id", "version", name=op.f("uq_quote_lead_id_version")),
+    )
+    op.create_index(op.f("ix_quote_customer_member_id"), "quote", ["customer_member_id"], unique=False)
+    op.create_index(
+        "uq_quote_accepted_per_lead",
+        "quote",
+        ["lead_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.create_index(
+        "uq_quote_sent_per_lead",
+        "quote",
+        ["lead_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'sent'"),
+    )
+    op.create_table(
+        "job",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_member_id", sa.Uuid(), nullable=False),
+        sa.Column("supervisor_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_by", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pre_construction",
+                "construction",
+                "handover",
+                "maintenance",
+                "closed",
+                name="jobstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("contract_date", sa.Date(), nullable=False),
+        sa.Column("handover_date", sa.Date(), nullable=True),
+        sa.Column("maintenance_ends_on", sa.Date(), nullable=True),
+        sa.Column("colours_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_job_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_member_id"],
+            ["member.id"],
+            name=op.f("fk_job_customer_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["lead.id"], name=op.f("fk_job_lead_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["quote_id"], ["quote.id"], name=op.f("fk_job_quote_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["sold_by"], ["member.id"], name=op.f("fk_job_sold_by"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["supervisor_id"],
+            ["member.id"],
+            name=op.f("fk_job_supervisor_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_job_company_id_number")),
+        sa.UniqueConstraint("lead_id", name=op.f("uq_job_lead_id")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_job_quote_id")),
+    )
+    op.create_index(op.f("ix_job_customer_member_id"), "job", ["customer_member_id"], unique=False)
+    op.create_table(
+        "quote_item",
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty >= 0 AND qty <> 'NaN'", name=op.f("ck_quote_item_qty_non_negative")),
+        sa.CheckConstraint(
+            "unit_price >= 0 AND unit_price <> 'NaN'", name=op.f("ck_quote_item_unit_price_non_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_quote_item_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["quote_id"],
+            ["quote.id"],
+            name=op.f("fk_quote_item_quote_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("quote_id", "id", name=op.f("pk_quote_item")),
+    )
+    op.create_table(
+        "event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "quote_sent",
+                "quote_accepted",
+                "quote_declined",
+                "job_created",
+                "stage_started",
+                "stage_completed",
+                "stage_reopened",
+                "note_shared",
+                "colours_submitted",
+                "colours_unlocked",
+                "handover_ready",
+                "handover_signed",
+                "request_raised",
+                "request_assigned",
+                "request_status_changed",
+                "request_commented",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "audience",
+            sa.Enum("staff", "everyone", name="eventaudience", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "company",
+                "member",
+                "invite",
+                "lead",
+                "quote",
+                "stageTemplate",
+                "job",
+                "jobStage",
+                "note",
+                "colourCategory",
+                "colourOption",
+                "selection",
+                "handover",
+                "defect",
+                "maintenanceRequest",
+                "comment",
+                "event",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("details", postgresql.JSONB(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["member.id"], name=op.f("fk_event_actor_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_event_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_event_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+    )
+    op.create_index(
+        op.f("ix_event_company_id_created_at"), "event", ["company_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_event_job_id"), "event", ["job_id"], unique=False)
+    op.create_index(op.f("ix_event_subject_id"), "event", ["subject_id"], unique=False)
+    op.create_table(
+        "handover",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("checklist", postgresql.JSONB(), nullable=False),
+        sa.Column("signer_name", sa.Text(), nullable=True),
+        sa.Column("signature_path", sa.Text(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_handover_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_handover_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_handover")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_handover_job_id")),
+    )
+    op.create_index(op.f("ix_handover_signature_path"), "handover", ["signature_path"], unique=False)
+    op.create_table(
+        "job_stage",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "not_started", "in_progress", "complete", name="stagestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("planned_start", sa.Date(), nullable=True),
+        sa.Column("planned_end", sa.Date(), nullable=True),
+        sa.Column("actual_start", sa.Date(), nullable=True),
+        sa.Column("actual_end", sa.Date(), nullable=True),
+        sa.Column("checklist", postgresql.JSONB(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_job_stage_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_job_stage_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_stage")),
+    )
+    op.create_index(op.f("ix_job_stage_job_id"), "job_stage", ["job_id"], unique=False)
+    op.create_index(op.f("ix_job_stage_template_id"), "job_stage", ["template_id"], unique=False)
+    op.create_table(
+        "maintenance_request",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("raised_by", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("photo_paths", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("low", "normal", "urgent", name="requestpriority", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "scheduled",
+                "in_progress",
+                "resolved",
+                "rejected",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scheduled_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("cardinality(photo_paths) <= 6", name=op.f("ck_maintenance_request_photo_count")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["member.id"],
+            name=op.f("fk_maintenance_request_assignee_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_maintenance_request_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"],
+            ["job.id"],
+            name=op.f("fk_maintenance_request_job_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["raised_by"],
+            ["member.id"],
+            name=op.f("fk_maintenance_request_raised_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_maintenance_request")),
+    )
+    op.create_index(
+        op.f("ix_maintenance_request_company_id_created_at"),
+        "maintenance_request",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_maintenance_request_job_id"), "maintenance_request", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_maintenance_request_photo_paths"),
+        "maintenance_request",
+        ["photo_paths"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "selection",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "submitted", "locked", name="selectionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("locked_option", postgresql.JSONB(), nullable=True),
+        sa.Column("locked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unlock_reason", sa.Text(), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"],
+            ["colour_category.id"],
+            name=op.f("fk_selection_category_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_selection_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_selection_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["option_id"],
+            ["colour_option.id"],
+            name=op.f("fk_selection_option_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_selection")),
+        sa.UniqueConstraint("category_id", "job_id", name=op.f("uq_selection_category_id_job_id")),
+    )
+    op.create_index(op.f("ix_selection_job_id"), "selection", ["job_id"], unique=False)
+    op.create_index(op.f("ix_selection_option_id"), "selection", ["option_id"], unique=False)
+    op.create_table(
+        "comment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["member.id"],
+            name=op.f("fk_comment_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_comment_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_request.id"],
+            name=op.f("fk_comment_request_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment")),
+    )
+    op.create_index(op.f("ix_comment_request_id"), "comment", ["request_id"], unique=False)
+    op.create_table(
+        "defect",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("photo_paths", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fixed", sa.Boolean(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_defect_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["member.id"],
+            name=op.f("fk_defect_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_defect_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["maintenance_request.id"],
+            name=op.f("fk_defect_request_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_defect")),
+    )
+    op.create_index(op.f("ix_defect_job_id"), "defect", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_defect_photo_paths"), "defect", ["photo_paths"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "note",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_paths", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("shared_with_customer", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["member.id"],
+            name=op.f("fk_note_author_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_note_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_note_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"],
+            ["job_stage.id"],
+            name=op.f("fk_note_stage_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_note")),
+    )
+    op.create_index(op.f("ix_note_job_id"), "note", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_note_photo_paths"), "note", ["photo_paths"], unique=False, postgresql_using="gin"
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_note_photo_paths"), table_name="note", postgresql_using="gin")
+    op.drop_index(op.f("ix_note_job_id"), table_name="note")
+    op.drop_table("note")
+    op.drop_index(op.f("ix_defect_photo_paths"), table_name="defect", postgresql_using="gin")
+    op.drop_index(op.f("ix_defect_job_id"), table_name="defect")
+    op.drop_table("defect")
+    op.drop_index(op.f("ix_comment_request_id"), table_name="comment")
+    op.drop_table("comment")
+    op.drop_index(op.f("ix_selection_option_id"), table_name="selection")
+    op.drop_index(op.f("ix_selection_job_id"), table_name="selection")
+    op.drop_table("selection")
+    op.drop_index(
+        op.f("ix_maintenance_request_photo_paths"), table_name="maintenance_request", postgresql_using="gin"
+    )
+    op.drop_index(op.f("ix_maintenance_request_job_id"), table_name="maintenance_request")
+    op.drop_index(op.f("ix_maintenance_request_company_id_created_at"), table_name="maintenance_request")
+    op.drop_table("maintenance_request")
+    op.drop_index(op.f("ix_job_stage_template_id"), table_name="job_stage")
+    op.drop_index(op.f("ix_job_stage_job_id"), table_name="job_stage")
+    op.drop_table("job_stage")
+    op.drop_index(op.f("ix_handover_signature_path"), table_name="handover")
+    op.drop_table("handover")
+    op.drop_index(op.f("ix_event_subject_id"), table_name="event")
+    op.drop_index(op.f("ix_event_job_id"), table_name="event")
+    op.drop_index(op.f("ix_event_company_id_created_at"), table_name="event")
+    op.drop_table("event")
+    op.drop_table("quote_item")
+    op.drop_index(op.f("ix_job_customer_member_id"), table_name="job")
+    op.drop_table("job")
+    op.drop_index("uq_quote_sent_per_lead", table_name="quote", postgresql_where=sa.text("status = 'sent'"))
+    op.drop_index(
+        "uq_quote_accepted_per_lead", table_name="quote", postgresql_where=sa.text("status = 'accepted'")
+    )
+    op.drop_index(op.f("ix_quote_customer_member_id"), table_name="quote")
+    op.drop_table("quote")
+    op.drop_index(op.f("ix_stored_file_company_id"), table_name="stored_file")
+    op.drop_table("stored_file")
+    op.drop_index(
+        "ix_lead_name_trigram",
+        table_name="lead",
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_lead_company_id_created_at_id"), table_name="lead")
+    op.drop_table("lead")
+    op.drop_table("idempotent_request")
+    op.drop_index(op.f("ix_colour_option_company_id"), table_name="colour_option")
+    op.drop_index(op.f("ix_colour_option_category_id"), table_name="colour_option")
+    op.drop_table("colour_option")
+    op.drop_index(op.f("ix_stage_template_company_id"), table_name="stage_template")
+    op.drop_table("stage_template")
+    op.drop_index(op.f("ix_record_change_company_id_sequence"), table_name="record_change")
+    op.drop_table("record_change")
+    op.drop_index(op.f("ix_member_auth_uid"), table_name="member")
+    op.drop_table("member")
+    op.drop_index(op.f("ix_invite_email"), table_name="invite")
+    op.drop_index(op.f("ix_invite_company_id"), table_name="invite")
+    op.drop_table("invite")
+    op.drop_index(op.f("ix_colour_category_company_id"), table_name="colour_category")
+    op.drop_table("colour_category")
+    op.drop_table("outbox_email")
+    op.drop_table("company")
+    op.drop_table("account")

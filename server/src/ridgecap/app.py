@@ -1,0 +1,38 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from ridgecap.common.clock import Clock, get_system_time
+from ridgecap.error_handlers import ErrorResponse, register_error_handlers
+from ridgecap.resources import open_resources
+from ridgecap.routers import ROUTERS
+from ridgecap.settings import Settings
+
+MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
+
+
+def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        async with open_resources(settings, clock) as resources:
+            app.state.resources = resources
+            yield
+
+    app = FastAPI(
+        title="Ridgecap API",
+        version="0.1.0",
+        lifespan=manage_resources,
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

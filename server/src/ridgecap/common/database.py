@@ -1,0 +1,25 @@
+from sqlalchemy import URL, make_url
+from sqlalchemy.engine.interfaces import IsolationLevel
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Select the psycopg driver for a `postgres://` or `postgresql://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=10,
+        max_overflow=5,
+        connect_args={"options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(
+    engine: AsyncEngine, isolation_level: IsolationLevel
+) -> async_sessionmaker[AsyncSession]:
+    return async_sessionmaker(
+        engine.execution_options(isolation_level=isolation_level), expire_on_commit=False
+    )

@@ -1,0 +1,23 @@
+from enum import StrEnum
+
+
+class RecordType(StrEnum):
+    """The replicated entities. Each value is that entity's key in a `GET /sync` page."""
+
+    COMPANY = "company"
+    MEMBER = "member"
+    INVITE = "invite"
+    LEAD = "lead"
+    QUOTE = "quote"
+    STAGE_TEMPLATE = "stageTemplate"
+    JOB = "job"
+    JOB_STAGE = "jobStage"
+    NOTE = "note"
+    COLOUR_CATEGORY = "colourCategory"
+    COLOUR_OPTION = "colourOption"
+    SELECTION = "selection"
+    HANDOVER = "handover"
+    DEFECT = "defect"
+    MAINTENANCE_REQUEST = "maintenanceRequest"
+    COMMENT = "comment"
+    EVENT = "event"

@@ -1,0 +1,27 @@
+from sqlalchemy import Select, select
+
+from ridgecap.common.record_type import RecordType
+from ridgecap.events.models import Event, EventAudience
+from ridgecap.jobs.visibility import select_visible_job_ids
+from ridgecap.members.models import Member
+from ridgecap.notes.models import Note
+from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.quotes.models import Quote
+from ridgecap.quotes.visibility import select_visible_quotes
+
+
+def select_visible_events(actor: Member) -> Select[Event]:
+    """For a customer, an event about a quote or note is visible only while that record is."""
+    query = select(Event).where(Event.company_id == actor.company_id)
+    if not actor.is_customer:
+        return query
+    is_of_visible_quote = Event.subject_id.in_(select_visible_quotes(actor).with_only_columns(Quote.id))
+    is_of_visible_note = Event.subject_id.in_(select_visible_notes(actor).with_only_columns(Note.id))
+    is_of_visible_job = Event.job_id.in_(select_visible_job_ids(actor))
+    # A UNION lets each branch use its index; the equivalent OR scans every event of the company.
+    event_ids = (
+        select(Event.id)
+        .where(is_of_visible_job, (Event.subject_type != RecordType.NOTE) | is_of_visible_note)
+        .union_all(select(Event.id).where(is_of_visible_quote))
+    )
+    return query.where(Event.audience == EventAudience.EVERYONE, Event.id.in_(event_ids))

@@ -1,0 +1,21 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ridgecap.common.errors import NotFoundError
+from ridgecap.files.models import StoredFile
+from ridgecap.transactions.context import WriteContext
+
+
+async def get_own_uploads(context: WriteContext, paths: Collection[str]) -> list[StoredFile]:
+    """Raise NotFoundError unless the actor uploaded every path. Call it before attaching them to a record."""
+    if not paths:
+        return []
+    file_ids = [UUID(path.removeprefix("/files/")) for path in paths]
+    query = select(StoredFile).where(StoredFile.id.in_(file_ids), StoredFile.uploader_id == context.actor.id)
+    files = list(await context.session.scalars(query))
+    missing_paths = set(paths) - {file.path for file in files}
+    if missing_paths:
+        raise NotFoundError(f"the caller has not uploaded {', '.join(sorted(missing_paths))}")
+    return files

@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ridgecap.common.models import Base, create_foreign_key
+
+
+class StoredFile(Base):
+    """An upload. Records refer to it by `path`; its bytes are in the object store."""
+
+    __tablename__ = "stored_file"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"), index=True)
+    uploader_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
+    content_type: Mapped[str]
+    # True for an image of one uniform colour, which cannot serve as a signature.
+    is_blank: Mapped[bool]
+    created_at: Mapped[datetime]
+
+    @property
+    def path(self) -> str:
+        return f"/files/{self.id}"

@@ -1,0 +1,44 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
+from ridgecap.common.record_type import RecordType
+
+
+class JobStatus(StrEnum):
+    PRE_CONSTRUCTION = "pre_construction"
+    CONSTRUCTION = "construction"
+    HANDOVER = "handover"
+    MAINTENANCE = "maintenance"
+    CLOSED = "closed"
+
+
+class Job(CompanyOwnedRecord):
+    __tablename__ = "job"
+    __table_args__ = (UniqueConstraint("company_id", "number"),)
+    record_type = RecordType.JOB
+
+    number: Mapped[int]
+    lead_id: Mapped[UUID] = mapped_column(create_foreign_key("lead.id"), unique=True)
+    quote_id: Mapped[UUID] = mapped_column(create_foreign_key("quote.id"), unique=True)
+    customer_member_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"), index=True)
+    supervisor_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
+    sold_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
+    address: Mapped[str]
+    status: Mapped[JobStatus]
+    contract_date: Mapped[date]
+    handover_date: Mapped[date | None]
+    maintenance_ends_on: Mapped[date | None]
+    # The latest submission. An unlock does not clear it.
+    colours_submitted_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+
+class JobOwnedRecord(CompanyOwnedRecord):
+    __abstract__ = True
+
+    job_id: Mapped[UUID] = mapped_column(create_foreign_key("job.id"), index=True)

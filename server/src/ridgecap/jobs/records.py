@@ -1,0 +1,35 @@
+from datetime import date
+from typing import Self
+from uuid import UUID
+
+from pydantic import ValidationInfo, model_validator
+
+from ridgecap.common.fields import Timestamp
+from ridgecap.common.schemas import RecordModel
+from ridgecap.jobs.models import JobStatus
+from ridgecap.jobs.status import has_maintenance_ended
+
+
+class PortalJob(RecordModel):
+    number: int
+    quote_id: UUID
+    supervisor_id: UUID | None
+    address: str
+    status: JobStatus
+    contract_date: date
+    handover_date: date | None
+    maintenance_ends_on: date | None
+
+    @model_validator(mode="after")
+    def derive_closed_status(self, info: ValidationInfo) -> Self:
+        """A job is closed from the day after maintenance ends, even if that status is not stored yet."""
+        if info.context and has_maintenance_ended(self.maintenance_ends_on, info.context["today"]):
+            self.status = JobStatus.CLOSED
+        return self
+
+
+class JobRecord(PortalJob):
+    lead_id: UUID
+    customer_member_id: UUID
+    sold_by: UUID
+    created_at: Timestamp

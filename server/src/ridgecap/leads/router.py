@@ -1,0 +1,37 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from ridgecap.common.pagination import Page
+from ridgecap.leads import service
+from ridgecap.leads.records import LeadRecord
+from ridgecap.leads.schemas import LeadCreate, LeadQuery, LeadUpdate
+from ridgecap.transactions.dependencies import SalesWrite, StaffRead
+
+router = APIRouter(tags=["leads"])
+
+
+@router.get("/leads")
+async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Page[LeadRecord]:
+    return await context.fetch_page(Page[LeadRecord], service.select_leads(context, query), query)
+
+
+@router.get("/leads/{lead_id}")
+async def get_lead(context: StaffRead, lead_id: UUID) -> LeadRecord:
+    return context.serialize(LeadRecord, await service.get_lead(context, lead_id))
+
+
+@router.post("/leads", status_code=201)
+async def create_lead(context: SalesWrite, body: LeadCreate) -> LeadRecord:
+    return await context.build_response(LeadRecord, service.create_lead(context, body))
+
+
+@router.patch("/leads/{lead_id}")
+async def update_lead(context: SalesWrite, lead_id: UUID, body: LeadUpdate) -> LeadRecord:
+    return await context.build_response(LeadRecord, await service.update_lead(context, lead_id, body))
+
+
+@router.delete("/leads/{lead_id}", status_code=204)
+async def delete_lead(context: SalesWrite, lead_id: UUID) -> None:
+    await service.delete_lead(context, lead_id)

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ridgecap.common.models import Base
+
+
+class OutboxEmail(Base):
+    """An e-mail awaiting delivery. Delivery deletes the row, since it may hold a code."""
+
+    __tablename__ = "outbox_email"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    text_body: Mapped[str]
+    html_body: Mapped[str]
+    created_at: Mapped[datetime]

@@ -1,0 +1,55 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
+from ridgecap.common.record_type import RecordType
+
+
+class Role(StrEnum):
+    ADMIN = "admin"
+    SALES = "sales"
+    SUPERVISOR = "supervisor"
+    CUSTOMER = "customer"
+
+
+STAFF_ROLES = (Role.ADMIN, Role.SALES, Role.SUPERVISOR)
+ALL_ROLES = tuple(Role)
+
+
+class Member(CompanyOwnedRecord):
+    __tablename__ = "member"
+    __table_args__ = (UniqueConstraint("company_id", "email"),)
+    record_type = RecordType.MEMBER
+
+    # None for a customer who has been sent a quote and has not yet redeemed the invite.
+    auth_uid: Mapped[UUID | None] = mapped_column(create_foreign_key("account.id"), index=True)
+    role: Mapped[Role]
+    name: Mapped[str]
+    email: Mapped[str]
+    phone: Mapped[str | None]
+    active: Mapped[bool] = mapped_column(default=True)
+    # Events created after this time are unread.
+    updates_read_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    @property
+    def is_customer(self) -> bool:
+        return self.role is Role.CUSTOMER
+
+
+class Invite(CompanyOwnedRecord):
+    __tablename__ = "invite"
+    __table_args__ = (Index(None, "company_id"),)
+    record_type = RecordType.INVITE
+
+    email: Mapped[str] = mapped_column(index=True)
+    name: Mapped[str]
+    role: Mapped[Role]
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    used_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]

@@ -1,0 +1,37 @@
+from ridgecap.accounts.router import router as accounts_router
+from ridgecap.catalogue.router import router as catalogue_router
+from ridgecap.companies.router import router as companies_router
+from ridgecap.events.router import router as events_router
+from ridgecap.files.router import router as files_router
+from ridgecap.handover.router import router as handover_router
+from ridgecap.jobs.router import router as jobs_router
+from ridgecap.leads.router import router as leads_router
+from ridgecap.maintenance.router import router as maintenance_router
+from ridgecap.members.router import router as members_router
+from ridgecap.notes.router import router as notes_router
+from ridgecap.push.router import router as push_router
+from ridgecap.quotes.router import router as quotes_router
+from ridgecap.selections.router import router as selections_router
+from ridgecap.stage_templates.router import router as stage_templates_router
+from ridgecap.stages.router import router as stages_router
+from ridgecap.sync.router import router as sync_router
+
+ROUTERS = (
+    accounts_router,
+    catalogue_router,
+    companies_router,
+    events_router,
+    files_router,
+    handover_router,
+    jobs_router,
+    leads_router,
+    maintenance_router,
+    members_router,
+    notes_router,
+    push_router,
+    quotes_router,
+    selections_router,
+    stage_templates_router,
+    stages_router,
+    sync_router,
+)

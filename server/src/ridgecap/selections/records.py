@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from ridgecap.common.fields import Timestamp
+from ridgecap.common.schemas import RecordModel
+from ridgecap.selections.models import OptionSnapshot, SelectionStatus
+
+
+class SelectionRecord(RecordModel):
+    """Customers receive every field."""
+
+    job_id: UUID
+    category_id: UUID
+    option_id: UUID | None
+    status: SelectionStatus
+    locked_option: OptionSnapshot | None
+    locked_at: Timestamp | None
+    unlock_reason: str | None

@@ -1,0 +1,32 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ridgecap.checklists.models import ChecklistItem
+from ridgecap.common.models import PydanticJson
+from ridgecap.common.record_type import RecordType
+from ridgecap.jobs.models import JobOwnedRecord
+
+
+class StageState(StrEnum):
+    NOT_STARTED = "not_started"
+    IN_PROGRESS = "in_progress"
+    COMPLETE = "complete"
+
+
+class JobStage(JobOwnedRecord):
+    __tablename__ = "job_stage"
+    record_type = RecordType.JOB_STAGE
+
+    # Not a foreign key: a template may be deleted once every job that copied it has closed.
+    template_id: Mapped[UUID] = mapped_column(index=True)
+    name: Mapped[str]
+    order: Mapped[int]
+    state: Mapped[StageState]
+    planned_start: Mapped[date | None]
+    planned_end: Mapped[date | None]
+    actual_start: Mapped[date | None]
+    actual_end: Mapped[date | None]
+    checklist: Mapped[list[ChecklistItem]] = mapped_column(PydanticJson(list[ChecklistItem]))

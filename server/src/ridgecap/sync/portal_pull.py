@@ -1,0 +1,60 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Select, select, union
+from sqlalchemy.orm import selectinload
+
+from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
+from ridgecap.events.models import Event
+from ridgecap.events.visibility import select_visible_events
+from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
+from ridgecap.jobs.models import Job
+from ridgecap.jobs.visibility import select_visible_jobs
+from ridgecap.maintenance.models import Comment, MaintenanceRequest
+from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
+from ridgecap.members.models import STAFF_ROLES, Member
+from ridgecap.notes.models import Note
+from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.quotes.models import Quote
+from ridgecap.quotes.visibility import select_visible_quotes
+from ridgecap.selections.visibility import select_visible_selections
+from ridgecap.stages.visibility import select_visible_stages
+from ridgecap.sync.schemas import PortalRecords
+from ridgecap.transactions.context import Context
+
+
+def select_referenced_staff(customer: Member) -> Select[Member]:
+    member_ids: CompoundSelect[UUID | None] = union(
+        select_visible_jobs(customer).with_only_columns(Job.supervisor_id),
+        select_visible_notes(customer).with_only_columns(Note.author_id),
+        select_visible_requests(customer).with_only_columns(MaintenanceRequest.raised_by),
+        select_visible_requests(customer).with_only_columns(MaintenanceRequest.assignee_id),
+        select_visible_comments(customer).with_only_columns(Comment.author_id),
+        select_visible_events(customer).with_only_columns(Event.actor_id),
+    )
+    return select(Member).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
+
+
+async def build_portal_records(context: Context) -> PortalRecords:
+    customer = context.actor
+    queries: dict[str, Select[Any]] = {
+        "portal_member": select_referenced_staff(customer),
+        "portal_quote": select_visible_quotes(customer).options(selectinload(Quote.items)),
+        "portal_job": select_visible_jobs(customer),
+        "portal_job_stage": select_visible_stages(customer),
+        "portal_note": select_visible_notes(customer),
+        "colour_category": select_visible_categories(customer),
+        "colour_option": select_visible_options(customer),
+        "selection": select_visible_selections(customer),
+        "handover": select_visible_handovers(customer),
+        "defect": select_visible_defects(customer),
+        "maintenance_request": select_visible_requests(customer),
+        "comment": select_visible_comments(customer),
+        "event": select_visible_events(customer),
+    }
+    rows_by_field: dict[str, object] = {"portal_company": [context.company], "member": [customer]}
+    for field_name, query in queries.items():
+        # A stable order keeps the ETag stable.
+        rows = await context.session.scalars(query.order_by(query.selected_columns.id))
+        rows_by_field[field_name] = rows.all()
+    return context.serialize(PortalRecords, rows_by_field)

@@ -1,0 +1,77 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from ridgecap.catalogue.records import ColourCategoryRecord, ColourOptionRecord
+from ridgecap.common.record_type import RecordType
+from ridgecap.common.schemas import RequestModel, ResponseModel
+from ridgecap.companies.records import CompanyRecord, PortalCompany
+from ridgecap.events.records import EventRecord
+from ridgecap.handover.records import DefectRecord, HandoverRecord
+from ridgecap.jobs.records import JobRecord, PortalJob
+from ridgecap.leads.records import LeadRecord
+from ridgecap.maintenance.records import CommentRecord, MaintenanceRequestRecord
+from ridgecap.members.models import Role
+from ridgecap.members.records import InviteRecord, MemberRecord, PortalMember
+from ridgecap.notes.records import NoteRecord, PortalNote
+from ridgecap.quotes.records import PortalQuote, QuoteRecord
+from ridgecap.selections.records import SelectionRecord
+from ridgecap.stage_templates.records import StageTemplateRecord
+from ridgecap.stages.records import JobStageRecord, PortalJobStage
+
+
+class SyncQuery(RequestModel):
+    cursor: int = Field(default=0, ge=0, le=2**53)
+    limit: int = Field(default=1000, ge=1, le=5000)
+
+
+class StaffRecords(ResponseModel):
+    company: list[CompanyRecord] = Field(default_factory=list)
+    member: list[MemberRecord] = Field(default_factory=list)
+    invite: list[InviteRecord] = Field(default_factory=list)
+    lead: list[LeadRecord] = Field(default_factory=list)
+    quote: list[QuoteRecord] = Field(default_factory=list)
+    stage_template: list[StageTemplateRecord] = Field(default_factory=list)
+    job: list[JobRecord] = Field(default_factory=list)
+    job_stage: list[JobStageRecord] = Field(default_factory=list)
+    note: list[NoteRecord] = Field(default_factory=list)
+    colour_category: list[ColourCategoryRecord] = Field(default_factory=list)
+    colour_option: list[ColourOptionRecord] = Field(default_factory=list)
+    selection: list[SelectionRecord] = Field(default_factory=list)
+    handover: list[HandoverRecord] = Field(default_factory=list)
+    defect: list[DefectRecord] = Field(default_factory=list)
+    maintenance_request: list[MaintenanceRequestRecord] = Field(default_factory=list)
+    comment: list[CommentRecord] = Field(default_factory=list)
+    event: list[EventRecord] = Field(default_factory=list)
+
+
+class DeletedRecord(ResponseModel):
+    record_type: RecordType
+    record_id: UUID
+
+
+class SyncPage(ResponseModel):
+    epoch: UUID = Field(description="If it differs from the previous page's, restart from cursor 0.")
+    role: Role = Field(description="If it differs from the previous page's, restart from cursor 0.")
+    cursor: int = Field(description="The cursor of the next request.")
+    latest_cursor: int = Field(description="More pages follow while `cursor` is below it.")
+    records: StaffRecords
+    deleted: list[DeletedRecord]
+
+
+class PortalRecords(ResponseModel):
+    portal_company: list[PortalCompany]
+    member: list[MemberRecord] = Field(description="The caller's own member record.")
+    portal_member: list[PortalMember] = Field(description="The staff whom the other records name.")
+    portal_quote: list[PortalQuote]
+    portal_job: list[PortalJob]
+    portal_job_stage: list[PortalJobStage]
+    portal_note: list[PortalNote]
+    colour_category: list[ColourCategoryRecord]
+    colour_option: list[ColourOptionRecord]
+    selection: list[SelectionRecord]
+    handover: list[HandoverRecord]
+    defect: list[DefectRecord]
+    maintenance_request: list[MaintenanceRequestRecord]
+    comment: list[CommentRecord]
+    event: list[EventRecord]

@@ -1,0 +1,56 @@
+from collections import defaultdict
+from uuid import UUID
+
+from pydantic.alias_generators import to_snake
+from sqlalchemy import select
+
+from ridgecap.common.record_type import RecordType
+from ridgecap.jobs.visibility import select_visible_jobs
+from ridgecap.sync.models import RecordChange
+from ridgecap.sync.schemas import DeletedRecord, StaffRecords, SyncPage, SyncQuery
+from ridgecap.sync.visibility import VISIBILITY_QUERIES
+from ridgecap.sync.working_set import JOB_DETAIL_TYPES, load_working_set_rows
+from ridgecap.transactions.context import Context
+
+
+async def build_sync_page(context: Context, query: SyncQuery) -> SyncPage:
+    """`context.session` must read from one snapshot, so that the records agree with the cursor."""
+    change_query = (
+        select(RecordChange)
+        .where(RecordChange.company_id == context.company.id, RecordChange.sequence > query.cursor)
+        .order_by(RecordChange.sequence)
+        .limit(query.limit)
+    )
+    changes = (await context.session.scalars(change_query)).all()
+
+    ids_by_type: defaultdict[RecordType, set[UUID]] = defaultdict(set)
+    if query.cursor == 0:
+        # No screen can render without these two, wherever their latest change falls in the sequence.
+        ids_by_type[RecordType.COMPANY].add(context.company.id)
+        ids_by_type[RecordType.MEMBER].add(context.actor.id)
+    for change in changes:
+        if not change.is_deleted:
+            ids_by_type[change.record_type].add(change.record_id)
+
+    rows_by_field = {
+        to_snake(record_type): await load_working_set_rows(context, record_type, record_ids)
+        for record_type, record_ids in ids_by_type.items()
+    }
+    return SyncPage(
+        epoch=context.company.sync_epoch,
+        role=context.actor.role,
+        cursor=changes[-1].sequence if changes else context.company.last_sequence,
+        latest_cursor=context.company.last_sequence,
+        records=context.serialize(StaffRecords, rows_by_field),
+        deleted=[context.serialize(DeletedRecord, change) for change in changes if change.is_deleted],
+    )
+
+
+async def build_job_detail(context: Context, job_id: UUID) -> StaffRecords:
+    job = await context.fetch_by_id(select_visible_jobs(context.actor), job_id)
+    rows_by_field = {}
+    for record_type in JOB_DETAIL_TYPES:
+        query = VISIBILITY_QUERIES[record_type](context.actor)
+        rows = await context.session.scalars(query.where(query.selected_columns.job_id == job.id))
+        rows_by_field[to_snake(record_type)] = rows.all()
+    return context.serialize(StaffRecords, rows_by_field)

@@ -1,0 +1,40 @@
+from collections.abc import Callable
+from typing import Any
+
+from sqlalchemy import Select
+
+from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
+from ridgecap.common.record_type import RecordType
+from ridgecap.companies.visibility import select_visible_companies
+from ridgecap.events.visibility import select_visible_events
+from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
+from ridgecap.jobs.visibility import select_visible_jobs
+from ridgecap.leads.visibility import select_visible_leads
+from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
+from ridgecap.members.models import Member
+from ridgecap.members.visibility import select_visible_invites, select_visible_members
+from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.quotes.visibility import select_visible_quotes
+from ridgecap.selections.visibility import select_visible_selections
+from ridgecap.stage_templates.visibility import select_visible_stage_templates
+from ridgecap.stages.visibility import select_visible_stages
+
+VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
+    RecordType.COMPANY: select_visible_companies,
+    RecordType.MEMBER: select_visible_members,
+    RecordType.INVITE: select_visible_invites,
+    RecordType.LEAD: select_visible_leads,
+    RecordType.QUOTE: select_visible_quotes,
+    RecordType.STAGE_TEMPLATE: select_visible_stage_templates,
+    RecordType.JOB: select_visible_jobs,
+    RecordType.JOB_STAGE: select_visible_stages,
+    RecordType.NOTE: select_visible_notes,
+    RecordType.COLOUR_CATEGORY: select_visible_categories,
+    RecordType.COLOUR_OPTION: select_visible_options,
+    RecordType.SELECTION: select_visible_selections,
+    RecordType.HANDOVER: select_visible_handovers,
+    RecordType.DEFECT: select_visible_defects,
+    RecordType.MAINTENANCE_REQUEST: select_visible_requests,
+    RecordType.COMMENT: select_visible_comments,
+    RecordType.EVENT: select_visible_events,
+}
