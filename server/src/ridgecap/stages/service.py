@@ -1,0 +1,129 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import Select
+
+from ridgecap.checklists.schemas import ChecklistItemUpdate
+from ridgecap.checklists.service import apply_item_update, check_checklist_complete
+from ridgecap.common.errors import RuleError
+from ridgecap.common.patching import apply_patch, get_sent_fields
+from ridgecap.events.models import EventDetails, EventKind
+from ridgecap.events.recording import record_event
+from ridgecap.jobs.models import Job, JobStatus
+from ridgecap.jobs.schemas import JobOwnedQuery
+from ridgecap.jobs.service import check_handover_unsigned, get_job, refresh_job_status
+from ridgecap.stages.models import JobStage, StageState
+from ridgecap.stages.schemas import StageReopen, StageUpdate
+from ridgecap.stages.visibility import select_visible_stages
+from ridgecap.transactions.context import Context, WriteContext
+
+# Every transition of a stage's state, with the event that it records.
+TRANSITION_EVENT_KINDS = {
+    (StageState.NOT_STARTED, StageState.IN_PROGRESS): EventKind.STAGE_STARTED,
+    (StageState.NOT_STARTED, StageState.COMPLETE): EventKind.STAGE_COMPLETED,
+    (StageState.IN_PROGRESS, StageState.COMPLETE): EventKind.STAGE_COMPLETED,
+    (StageState.COMPLETE, StageState.IN_PROGRESS): EventKind.STAGE_REOPENED,
+}
+
+
+def select_stages(context: Context, filters: JobOwnedQuery) -> Select[JobStage]:
+    query = select_visible_stages(context.actor).order_by(JobStage.job_id, JobStage.order)
+    return query.where(JobStage.job_id == filters.job_id) if filters.job_id else query
+
+
+async def get_stage(context: Context, stage_id: UUID) -> JobStage:
+    return await context.fetch_by_id(select_visible_stages(context.actor), stage_id)
+
+
+async def update_stage(context: WriteContext, stage_id: UUID, body: StageUpdate) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    apply_patch(stage, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
+    if stage.planned_start and stage.planned_end and stage.planned_end < stage.planned_start:
+        message = f"plannedEnd={stage.planned_end} is before plannedStart={stage.planned_start}"
+        raise RuleError("end_before_start", message, field="plannedEnd")
+    return stage
+
+
+async def update_checklist_item(
+    context: WriteContext, stage_id: UUID, item_id: UUID, body: ChecklistItemUpdate
+) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    if stage.state is StageState.COMPLETE and not body.done:
+        raise RuleError("stage_complete", f"stage {stage_id} has state=complete; reopen it to set done=false")
+    stage.checklist = apply_item_update(context, stage.checklist, item_id, body)
+    if body.done:
+        await start_stage(context, stage, body.occurred_at)
+    return stage
+
+
+async def start_stage(context: WriteContext, stage: JobStage, occurred_at: datetime | None) -> None:
+    """Call it for every tick and note. A stage that has already started keeps its state."""
+    update_actual_start(stage, get_work_date(context, occurred_at))
+    if stage.state is StageState.NOT_STARTED:
+        job = await get_job(context, stage.job_id)
+        await transition_stage(context, job, stage, StageState.IN_PROGRESS, occurred_at=occurred_at)
+
+
+async def complete_stage(context: WriteContext, stage_id: UUID, occurred_at: datetime | None) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    if stage.state is StageState.COMPLETE:
+        return stage
+    check_checklist_complete(stage.checklist)
+    stage.actual_end = get_work_date(context, occurred_at)
+    update_actual_start(stage, stage.actual_end)
+    job = await get_job(context, stage.job_id)
+    await transition_stage(context, job, stage, StageState.COMPLETE, occurred_at=occurred_at)
+    if job.status is JobStatus.HANDOVER:
+        await record_event(
+            context,
+            EventKind.HANDOVER_READY,
+            subject=job,
+            subject_name=job.address,
+            job_id=job.id,
+            occurred_at=occurred_at,
+        )
+    return stage
+
+
+async def reopen_stage(context: WriteContext, stage_id: UUID, body: StageReopen) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    if stage.state is not StageState.COMPLETE:
+        return stage
+    job = await get_job(context, stage.job_id)
+    check_handover_unsigned(job)
+    stage.actual_end = None
+    await transition_stage(context, job, stage, StageState.IN_PROGRESS, reason=body.reason)
+    return stage
+
+
+async def transition_stage(
+    context: WriteContext,
+    job: Job,
+    stage: JobStage,
+    new_state: StageState,
+    *,
+    occurred_at: datetime | None = None,
+    reason: str | None = None,
+) -> None:
+    event_kind = TRANSITION_EVENT_KINDS[stage.state, new_state]
+    stage.state = new_state
+    await refresh_job_status(context, job)
+    await record_event(
+        context,
+        event_kind,
+        subject=stage,
+        subject_name=stage.name,
+        job_id=job.id,
+        details=EventDetails(reason=reason),
+        occurred_at=occurred_at,
+    )
+
+
+def get_work_date(context: Context, occurred_at: datetime | None) -> date:
+    return context.company.to_business_date(context.cap_timestamp(occurred_at))
+
+
+def update_actual_start(stage: JobStage, work_date: date) -> None:
+    # Phones sync in any order, so the earliest work can arrive last.
+    if stage.actual_start is None or work_date < stage.actual_start:
+        stage.actual_start = work_date
