@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.error_handlers import ErrorResponse, register_error_handlers
+from ridgecap.request_id import RequestIdMiddleware
 from ridgecap.resources import open_resources
 from ridgecap.routers import ROUTERS
 from ridgecap.settings import Settings
@@ -32,6 +33,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(RequestIdMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
