@@ -45,12 +45,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_company")),
     )
     op.create_table(
+        "email_code",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("registration", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_email_code")),
+    )
+    op.create_table(
         "outbox_email",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("text_body", sa.Text(), nullable=False),
         sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_email")),
     )
@@ -112,6 +126,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invite_company_id"), "invite", ["company_id"], unique=False)
     op.create_index(op.f("ix_invite_email"), "invite", ["email"], unique=False)
+    op.create_index(
+        "uq_invite_unused",
+        "invite",
+        ["company_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("used_at IS NULL"),
+    )
+    op.create_table(
+        "login_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_login_session_account_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_session")),
+    )
+    op.create_index(op.f("ix_login_session_account_id"), "login_session", ["account_id"], unique=False)
     op.create_table(
         "member",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -146,6 +183,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "email", name=op.f("uq_member_company_id_email")),
     )
     op.create_index(op.f("ix_member_auth_uid"), "member", ["auth_uid"], unique=False)
+    op.create_table(
+        "quote_counter",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_quote_counter_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_quote_counter")),
+    )
     op.create_table(
         "record_change",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -311,10 +361,67 @@ def upgrade() -> None:
         postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.create_table(
+        "push_token",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_push_token_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["member.id"],
+            name=op.f("fk_push_token_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
+    )
+    op.create_index(op.f("ix_push_token_member_id"), "push_token", ["member_id"], unique=False)
+    op.create_table(
+        "refresh_token",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("login_session_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_session_id"],
+            ["login_session.id"],
+            name=op.f("fk_refresh_token_login_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["member.id"],
+            name=op.f("fk_refresh_token_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refresh_token")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_refresh_token_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_refresh_token_login_session_id"), "refresh_token", ["login_session_id"], unique=False
+    )
+    op.create_table(
         "stored_file",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_id", sa.Uuid(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("is_blank", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -935,6 +1042,10 @@ def downgrade() -> None:
     op.drop_table("quote")
     op.drop_index(op.f("ix_stored_file_company_id"), table_name="stored_file")
     op.drop_table("stored_file")
+    op.drop_index(op.f("ix_refresh_token_login_session_id"), table_name="refresh_token")
+    op.drop_table("refresh_token")
+    op.drop_index(op.f("ix_push_token_member_id"), table_name="push_token")
+    op.drop_table("push_token")
     op.drop_index(
         "ix_lead_name_trigram",
         table_name="lead",
@@ -951,13 +1062,18 @@ def downgrade() -> None:
     op.drop_table("stage_template")
     op.drop_index(op.f("ix_record_change_company_id_sequence"), table_name="record_change")
     op.drop_table("record_change")
+    op.drop_table("quote_counter")
     op.drop_index(op.f("ix_member_auth_uid"), table_name="member")
     op.drop_table("member")
+    op.drop_index(op.f("ix_login_session_account_id"), table_name="login_session")
+    op.drop_table("login_session")
+    op.drop_index("uq_invite_unused", table_name="invite", postgresql_where=sa.text("used_at IS NULL"))
     op.drop_index(op.f("ix_invite_email"), table_name="invite")
     op.drop_index(op.f("ix_invite_company_id"), table_name="invite")
     op.drop_table("invite")
     op.drop_index(op.f("ix_colour_category_company_id"), table_name="colour_category")
     op.drop_table("colour_category")
     op.drop_table("outbox_email")
+    op.drop_table("email_code")
     op.drop_table("company")
     op.drop_table("account")

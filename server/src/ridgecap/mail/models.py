@@ -16,4 +16,7 @@ class OutboxEmail(Base):
     subject: Mapped[str]
     text_body: Mapped[str]
     html_body: Mapped[str]
+    failure_count: Mapped[int] = mapped_column(default=0)
+    # None until a delivery attempt has failed.
+    retry_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
@@ -43,13 +43,22 @@ class Member(CompanyOwnedRecord):
 
 class Invite(CompanyOwnedRecord):
     __tablename__ = "invite"
-    __table_args__ = (Index(None, "company_id"),)
+    __table_args__ = (
+        Index(None, "company_id"),
+        Index(
+            "uq_invite_unused", "company_id", "email", unique=True, postgresql_where=text("used_at IS NULL")
+        ),
+    )
     record_type = RecordType.INVITE
 
     email: Mapped[str] = mapped_column(index=True)
+    # Empty if the admin gave none.
     name: Mapped[str]
     role: Mapped[Role]
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    def is_expired(self, now: datetime) -> bool:
+        return self.expires_at <= now

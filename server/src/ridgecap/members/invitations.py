@@ -1,0 +1,113 @@
+"""Issuing and revoking invites. An e-mail address has at most one unused invite in a company."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ridgecap.accounts.codes import generate_code, hash_code
+from ridgecap.common.errors import RuleError
+from ridgecap.members.invite_email import enqueue_invite_email
+from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
+from ridgecap.members.schemas import InviteCreate
+from ridgecap.members.visibility import select_visible_invites
+from ridgecap.transactions.context import Context, WriteContext
+
+INVITE_LIFETIME = timedelta(days=7)
+
+
+async def get_invite(context: Context, invite_id: UUID) -> Invite:
+    return await context.fetch_by_id(select_visible_invites(context.actor), invite_id)
+
+
+async def invite_staff(context: WriteContext, body: InviteCreate) -> Invite:
+    if await find_member_by_email(context.session, context.company.id, body.email):
+        raise RuleError("already_member", "email belongs to a member of the company", field="email")
+    previous_invite = await find_unused_invite(context, body.email)
+    name = body.name or (previous_invite.name if previous_invite else "")
+    return await issue_invite(context, invite_id=body.id, email=body.email, name=name, role=body.role)
+
+
+async def get_or_invite_customer(
+    context: WriteContext, *, email: str, name: str, phone: str | None
+) -> Member:
+    """Return the customer with `email`, and invite them unless they have redeemed or hold a valid invite."""
+    member = await find_member_by_email(context.session, context.company.id, email)
+    invite = await find_unused_invite(context, email)
+    invited_role = invite.role if invite and not invite.is_expired(context.now) else None
+    if invited_role in STAFF_ROLES or (member and not member.is_customer):
+        raise RuleError("email_belongs_to_staff", "email belongs to a staff member or invite", field="email")
+    if member is None:
+        member = Member(
+            company_id=context.company.id,
+            role=Role.CUSTOMER,
+            name=name,
+            email=email,
+            phone=phone,
+            created_at=context.now,
+        )
+        context.session.add(member)
+        await context.session.flush()
+    check_customer_is_active(member)
+    if member.auth_uid is None and invited_role is None:
+        await resend_invite(context, member)
+    return member
+
+
+async def resend_invite(context: WriteContext, member: Member) -> Invite:
+    """Send a pending customer a new code, and revoke the previous one."""
+    if member.auth_uid is not None:
+        raise RuleError("already_member", f"member {member.id} already has an account")
+    check_customer_is_active(member)
+    return await issue_invite(
+        context, invite_id=uuid4(), email=member.email, name=member.name, role=member.role
+    )
+
+
+async def revoke_invites(context: WriteContext, email: str) -> None:
+    if invite := await find_unused_invite(context, email):
+        await context.session.delete(invite)
+        # SQLAlchemy flushes inserts before deletes, so a replacement would violate uq_invite_unused.
+        await context.session.flush()
+
+
+async def delete_invite(context: WriteContext, invite_id: UUID) -> None:
+    invite = await get_invite(context, invite_id)
+    if invite.used_at is not None:
+        raise RuleError("already_member", f"invite {invite_id} has been redeemed; deactivate its member")
+    await context.session.delete(invite)
+
+
+async def issue_invite(
+    context: WriteContext, *, invite_id: UUID, email: str, name: str, role: Role
+) -> Invite:
+    await revoke_invites(context, email)
+    code = generate_code()
+    invite = Invite(
+        id=invite_id,
+        company_id=context.company.id,
+        email=email,
+        name=name,
+        role=role,
+        code_hash=hash_code(code, email=email, settings=context.settings),
+        expires_at=context.now + INVITE_LIFETIME,
+        created_at=context.now,
+    )
+    context.session.add(invite)
+    enqueue_invite_email(context, invite, code)
+    return invite
+
+
+async def find_member_by_email(session: AsyncSession, company_id: UUID, email: str) -> Member | None:
+    return await session.scalar(select(Member).where(Member.company_id == company_id, Member.email == email))
+
+
+async def find_unused_invite(context: Context, email: str) -> Invite | None:
+    query = select_visible_invites(context.actor).where(Invite.email == email, Invite.used_at.is_(None))
+    return await context.session.scalar(query)
+
+
+def check_customer_is_active(member: Member) -> None:
+    if not member.active:
+        raise RuleError("customer_deactivated", f"customer {member.id} has active=false", field="email")

@@ -1,0 +1,27 @@
+from ridgecap.mail.outbox import enqueue_email
+from ridgecap.members.models import Invite, Role
+from ridgecap.transactions.context import WriteContext
+
+INTRODUCTIONS = {
+    Role.ADMIN: "Join as an admin to look after the team, the company's settings and every job.",
+    Role.SALES: "Join as a sales consultant to record leads, send quotes and turn them into jobs.",
+    Role.SUPERVISOR: "Join as a site supervisor to run stages, share site photos and hand over homes.",
+    Role.CUSTOMER: "See your quote, choose your colours and follow your new home from site works to keys.",
+}
+
+
+def enqueue_invite_email(context: WriteContext, invite: Invite, code: str) -> None:
+    enqueue_email(
+        context.session,
+        recipient=invite.email,
+        subject=f"{context.company.name} has invited you to Ridgecap",
+        template_name="invite",
+        variables={
+            "company": context.company,
+            "invite": invite,
+            "introduction": INTRODUCTIONS[invite.role],
+            "code": code,
+            "lifetime_days": (invite.expires_at - invite.created_at).days,
+        },
+        now=context.now,
+    )
