@@ -10,6 +10,7 @@ from celery import Celery
 from ridgecap.accounts.tasks import delete_expired_credentials
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.common.task_queue import create_celery
+from ridgecap.jobs.tasks import close_expired_jobs
 from ridgecap.mail.outbox import DELIVER_EMAIL_TASK
 from ridgecap.mail.tasks import deliver_email, retry_due_emails
 from ridgecap.resources import Resources, open_resources
@@ -23,6 +24,7 @@ ROW_TASKS: dict[str, Callable[[Resources, UUID], Awaitable[None]]] = {
 # Published by Celery beat, at the given interval.
 PERIODIC_TASKS: dict[str, tuple[Callable[[Resources], Awaitable[None]], timedelta]] = {
     "accounts.delete_expired_credentials": (delete_expired_credentials, timedelta(hours=1)),
+    "jobs.close_expired_jobs": (close_expired_jobs, timedelta(hours=1)),
     "mail.retry_due_emails": (retry_due_emails, timedelta(minutes=1)),
 }
 
@@ -44,5 +46,5 @@ def create_worker(settings: Settings, clock: Clock = get_system_time) -> Celery:
         register_task(name, row_function)
     for name, (periodic_function, interval) in PERIODIC_TASKS.items():
         register_task(name, periodic_function)
-        celery.add_periodic_task(interval, celery.signature(name), name=name)
+        celery.add_periodic_task(interval.total_seconds(), celery.signature(name), name=name)
     return celery

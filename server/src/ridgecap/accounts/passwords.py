@@ -8,9 +8,11 @@ PASSWORD_CONTEXT = CryptContext(schemes=["bcrypt_sha256"])
 
 
 async def hash_password(password: str) -> str:
-    return await to_thread.run_sync(PASSWORD_CONTEXT.hash, password)
+    password_hash: str = await to_thread.run_sync(PASSWORD_CONTEXT.hash, password)
+    return password_hash
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """For `password_hash=None`, passlib verifies a dummy hash and returns False, in the same time."""
-    return await to_thread.run_sync(PASSWORD_CONTEXT.verify, password, password_hash)
+    is_valid: bool = await to_thread.run_sync(PASSWORD_CONTEXT.verify, password, password_hash)
+    return is_valid
