@@ -1,3 +1,56 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Form, Request, Response, UploadFile
+
+from ridgecap.accounts.access_tokens import Claims
+from ridgecap.files import service
+from ridgecap.files.schemas import ImageSize, UploadedFile
+from ridgecap.members.models import ALL_ROLES
+from ridgecap.resources import AppResources
+from ridgecap.transactions.authorization import open_read_context, open_write_context
+from ridgecap.transactions.idempotency import IdempotencyKeyHeader, identify_request
+
+MAX_UPLOAD_BODY_BYTES = 20 * 1024 * 1024
 
 router = APIRouter(tags=["files"])
+
+
+@router.post("/files", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES)
+async def upload_file(
+    request: Request,
+    resources: AppResources,
+    claims: Claims,
+    file: UploadFile,
+    client_id: Annotated[UUID | None, Form(alias="id")] = None,
+    key: IdempotencyKeyHeader = None,
+) -> UploadedFile:
+    """Store a JPEG, PNG or WebP image. Repeating an `id` succeeds and keeps the first image."""
+    file_id = client_id or uuid4()
+    # Two short contexts, so that image processing holds neither a connection nor the company lock.
+    async with open_read_context(resources, claims, ALL_ROLES) as read_context:
+        previous_upload = await service.find_previous_upload(read_context, file_id)
+    upload = await file.read()
+    stored_file = previous_upload or await service.store_image(resources, read_context.actor, file_id, upload)
+
+    # The raw body cannot identify the request: each retry has a new multipart boundary.
+    identity = identify_request(request, key, f"{client_id}\n".encode() + upload)
+    async with open_write_context(resources, claims, ALL_ROLES, identity) as context:
+        await service.register_file(context, stored_file)
+        return await context.build_response(UploadedFile, stored_file)
+
+
+@router.get(
+    "/files/{file_id}",
+    response_class=Response,
+    responses={200: {"content": {"image/jpeg": {}, "image/png": {}}}},
+)
+async def download_file(
+    resources: AppResources, claims: Claims, file_id: UUID, size: ImageSize = ImageSize.FULL
+) -> Response:
+    async with open_read_context(resources, claims, ALL_ROLES) as context:
+        file = await service.get_file(context, file_id)
+    # Unsharing a note revokes access, so an HTTP cache must not answer for the server.
+    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    content = await service.read_image(resources, file, size)
+    return Response(content, media_type=file.content_type, headers=headers)
