@@ -88,3 +88,16 @@ class Quote(CompanyOwnedRecord):
     items: Mapped[list[QuoteItem]] = relationship(
         lazy="raise", order_by=QuoteItem.sort, cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def reference(self) -> str:
+        return f"Q-{self.number}"
+
+
+class QuoteCounter(Base):
+    """The highest quote number that a company has issued. `max(number)` would reuse a deleted quote's."""
+
+    __tablename__ = "quote_counter"
+
+    company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"), primary_key=True)
+    last_number: Mapped[int]
