@@ -5,14 +5,13 @@ from typing import Protocol
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy.orm import Mapped
 
 from ridgecap.common.schemas import RequestModel
 
 
 class OrderedRecord(Protocol):
-    id: Mapped[UUID]
-    order: Mapped[int]
+    id: UUID
+    order: int
 
 
 class OrderUpdate(RequestModel):

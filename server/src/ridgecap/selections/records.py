@@ -1,7 +1,8 @@
+from decimal import Decimal
 from uuid import UUID
 
 from ridgecap.common.fields import Timestamp
-from ridgecap.common.schemas import RecordModel
+from ridgecap.common.schemas import RecordModel, ResponseModel
 from ridgecap.selections.models import OptionSnapshot, SelectionStatus
 
 
@@ -15,3 +16,8 @@ class SelectionRecord(RecordModel):
     locked_option: OptionSnapshot | None
     locked_at: Timestamp | None
     unlock_reason: str | None
+
+
+class SubmittedSelections(ResponseModel):
+    selections: list[SelectionRecord]
+    upgrade_total: Decimal

@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from ridgecap.common.fields import Money, RequiredLongText
+from ridgecap.common.pagination import PageQuery
+from ridgecap.common.schemas import RequestModel
+
+
+class SelectionQuery(PageQuery):
+    job_id: UUID | None = None
+
+
+class SelectionFields(RequestModel):
+    option_id: UUID | None = None
+
+
+class SelectionUpdate(SelectionFields):
+    expected_values: SelectionFields | None = None
+
+
+class SelectionSubmit(RequestModel):
+    job_id: UUID
+    expected_total: Money = Field(description="The upgrade total that the customer saw.")
+
+
+class SelectionUnlock(RequestModel):
+    reason: RequiredLongText
