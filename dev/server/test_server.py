@@ -5,6 +5,7 @@ A request with an ISO 8601 timestamp in its X-Test-Time header is handled as if 
 """
 
 import argparse
+import asyncio
 import json
 import signal
 import socket
@@ -22,9 +23,11 @@ from dev.server.api import allow_preview_origins
 from dev.server.databases import migrate_database, open_temporary_database
 from dev.server.mail_catcher import create_inbox_app
 from dev.server.request_clock import apply_time_header, get_request_time
+from dev.server.seed import seed_database
 from dev.server.settings import HOST, create_local_settings
 from ridgecap.accounts.passwords import PASSWORD_CONTEXT
 from ridgecap.app import create_app
+from ridgecap.common.clock import get_system_time
 from ridgecap.settings import Settings
 from ridgecap.tasks import create_worker
 
@@ -71,7 +74,7 @@ def run_worker_in_thread(settings: Settings) -> Iterator[None]:
 
 
 @contextmanager
-def run_test_server(*, api_port: int, inbox_port: int) -> Iterator[dict[str, str]]:
+def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Iterator[dict[str, str]]:
     with (
         open_temporary_database() as database_url,
         TemporaryDirectory(prefix="ridgecap-files-") as storage_directory,
@@ -85,6 +88,8 @@ def run_test_server(*, api_port: int, inbox_port: int) -> Iterator[dict[str, str
             storage_directory=Path(storage_directory),
             smtp_port=smtp_socket.getsockname()[1],
         )
+        if should_seed:
+            asyncio.run(seed_database(settings, get_system_time()))
         with (
             serve_in_thread(create_inbox_app(smtp_socket), inbox_port) as inbox_url,
             run_worker_in_thread(settings),
@@ -97,6 +102,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--api-port", type=int, default=0, help="default: a free port")
     parser.add_argument("--inbox-port", type=int, default=0, help="default: a free port")
+    parser.add_argument("--seed", action="store_true", help="create the demo company")
     arguments = parser.parse_args()
 
     stop_event = threading.Event()
@@ -104,7 +110,9 @@ def main() -> None:
         signal.signal(signal_number, lambda _number, _frame: stop_event.set())
 
     minimize_password_cost()
-    with run_test_server(api_port=arguments.api_port, inbox_port=arguments.inbox_port) as urls:
+    with run_test_server(
+        api_port=arguments.api_port, inbox_port=arguments.inbox_port, should_seed=arguments.seed
+    ) as urls:
         print(json.dumps(urls), flush=True)
         stop_event.wait()
 

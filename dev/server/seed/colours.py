@@ -1,0 +1,28 @@
+from decimal import Decimal
+
+from dev.server.seed.context import SeedContext, SeededJob
+from dev.server.seed.specs import DEMO_DATA, ColoursSpec
+from dev.server.seed.timeline import Process
+
+
+async def simulate_colours(context: SeedContext, job: SeededJob, spec: ColoursSpec) -> Process:
+    """The customer submits the scheme only if it covers every category."""
+    yield context.timeline.to_time(spec.day, 20)
+    selections = await job.customer.list_records(f"/selections?jobId={job.id}")
+    selection_ids = {selection["categoryId"]: selection["id"] for selection in selections}
+    scheme = DEMO_DATA.colour_schemes[spec.scheme]
+    options = {category: context.options[category, name] for category, name in scheme.items()}
+    for option in options.values():
+        selection_id = selection_ids[option["categoryId"]]
+        await job.customer.send("PATCH", f"/selections/{selection_id}", {"optionId": option["id"]})
+
+    if len(options) == len(selections):
+        total = sum(Decimal(option["upgradePrice"]) for option in options.values())
+        await job.customer.send("POST", "/selections/submit", {"jobId": job.id, "expectedTotal": str(total)})
+
+    if spec.unlock:
+        yield context.timeline.to_time(spec.unlock.day, 9)
+        selection_id = selection_ids[options[spec.unlock.category]["categoryId"]]
+        await job.supervisor.send(
+            "POST", f"/selections/{selection_id}/unlock", {"reason": spec.unlock.reason}
+        )

@@ -1,0 +1,48 @@
+from dev.server.seed.accounts import (
+    create_session_client,
+    redeem_invite,
+    register_account,
+    simulate_reading_updates,
+)
+from dev.server.seed.catalogue import simulate_catalogue
+from dev.server.seed.context import SeedContext
+from dev.server.seed.specs import DEMO_DATA, StaffSpec
+from dev.server.seed.timeline import Process
+
+FIRST_UNREAD_DAY = -1
+
+
+async def simulate_company(context: SeedContext) -> Process:
+    timeline = context.timeline
+    founder, *employees = DEMO_DATA.staff
+
+    yield timeline.to_time(founder.day, 9)
+    account = await register_account(context, email=founder.email, name=founder.name)
+    admin = create_session_client(context, await account.send("POST", "/companies", DEMO_DATA.company))
+    await admin.send("PATCH", "/company", DEMO_DATA.company_settings)
+    context.staff[founder.key] = admin
+
+    timeline.add_process(simulate_catalogue(context))
+    timeline.add_process(simulate_reading_updates(context, admin, FIRST_UNREAD_DAY))
+    for employee in employees:
+        timeline.add_process(simulate_employee(context, employee))
+
+
+async def simulate_employee(context: SeedContext, spec: StaffSpec) -> Process:
+    timeline = context.timeline
+    admin = context.staff["admin"]
+
+    yield timeline.to_time(spec.day, 9)
+    await admin.send("POST", "/invites", {"email": spec.email, "name": spec.name, "role": spec.role})
+    if spec.is_pending:
+        return
+
+    yield timeline.to_time(spec.day, 11)
+    employee = await redeem_invite(context, spec.email)
+    context.staff[spec.key] = employee
+
+    if spec.deactivation_day is None:
+        timeline.add_process(simulate_reading_updates(context, employee, FIRST_UNREAD_DAY))
+    else:
+        yield timeline.to_time(spec.deactivation_day, 17)
+        await admin.send("PATCH", f"/members/{employee.member_id}", {"active": False})

@@ -1,0 +1,63 @@
+"""Plans a job's stages back to back, and does the work that was planned before `JobSpec.stop_day`."""
+
+from dev.server.seed.context import JsonObject, SeedContext, SeededJob
+from dev.server.seed.specs import DEMO_DATA, NoteSpec
+from dev.server.seed.timeline import Process
+from dev.server.seed.uploads import upload_photos
+
+
+async def simulate_construction(context: SeedContext, job: SeededJob) -> Process:
+    timeline = context.timeline
+    if job.spec.start_day is None:
+        return
+
+    yield timeline.to_time(job.spec.contract_day, 15)
+    stages = await job.supervisor.list_records(f"/stages?jobId={job.id}")
+    start_day = job.spec.start_day
+    for stage in stages:
+        stage_spec = DEMO_DATA.stages[stage["name"]]
+        days = range(start_day, start_day + stage_spec.day_count)
+        planned_dates = {"plannedStart": timeline.to_date(days[0]), "plannedEnd": timeline.to_date(days[-1])}
+        await job.supervisor.send("PATCH", f"/stages/{stage['id']}", planned_dates)
+        timeline.add_process(simulate_stage(context, job, stage, days))
+        for note in stage_spec.notes:
+            if days[note.day] < job.spec.stop_day:
+                timeline.add_process(simulate_note(context, job, note, days[note.day], stage["id"]))
+        start_day = days.stop
+
+    stage_ids = {stage["name"]: stage["id"] for stage in stages}
+    for note in job.spec.notes:
+        stage_id = stage_ids[note.stage] if note.stage else None
+        timeline.add_process(simulate_note(context, job, note, note.day, stage_id))
+
+
+async def simulate_stage(context: SeedContext, job: SeededJob, stage: JsonObject, days: range) -> Process:
+    """Tick the checklist at even intervals over `days`, then complete the stage."""
+    for item_number, item in enumerate(stage["checklist"], start=1):
+        day = days[item_number * len(days) // len(stage["checklist"]) - 1]
+        if day >= job.spec.stop_day:
+            return
+        yield context.timeline.to_time(day, 11)
+        await job.supervisor.send("PUT", f"/stages/{stage['id']}/checklist/{item['id']}", {"done": True})
+
+    yield context.timeline.to_time(days[-1], 16)
+    await job.supervisor.send("POST", f"/stages/{stage['id']}/complete")
+
+
+async def simulate_note(
+    context: SeedContext, job: SeededJob, spec: NoteSpec, day: int, stage_id: str | None
+) -> Process:
+    yield context.timeline.to_time(day, 14)
+    author = context.staff[spec.author] if spec.author else job.supervisor
+    # Only the supervisor writes notes on site.
+    latitude, longitude = job.spec.coordinates if author is job.supervisor else (None, None)
+    body = {
+        "jobId": job.id,
+        "stageId": stage_id,
+        "text": spec.text,
+        "photoPaths": await upload_photos(context, job, author, spec.photos),
+        "lat": latitude,
+        "lng": longitude,
+        "sharedWithCustomer": spec.is_shared,
+    }
+    await author.send("POST", "/notes", body)

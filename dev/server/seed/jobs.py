@@ -1,0 +1,31 @@
+from dev.server.seed.colours import simulate_colours
+from dev.server.seed.construction import simulate_construction
+from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob
+from dev.server.seed.handover import simulate_handover
+from dev.server.seed.maintenance import simulate_request
+from dev.server.seed.specs import JobSpec
+from dev.server.seed.timeline import Process
+
+
+async def simulate_job(
+    context: SeedContext, spec: JobSpec, lead: JsonObject, consultant: ApiClient
+) -> Process:
+    timeline = context.timeline
+
+    yield timeline.to_time(spec.contract_day, 10)
+    supervisor = context.staff[spec.supervisor]
+    body = {
+        "contractDate": timeline.to_date(spec.contract_day),
+        "address": lead["siteAddress"],
+        "supervisorId": supervisor.member_id,
+    }
+    record = await consultant.send("POST", f"/leads/{lead['id']}/convert", body)
+    job = SeededJob(record["id"], spec, lead["name"], context.customers[lead["email"]], supervisor)
+
+    timeline.add_process(simulate_construction(context, job))
+    if spec.colours:
+        timeline.add_process(simulate_colours(context, job, spec.colours))
+    if spec.handover:
+        timeline.add_process(simulate_handover(context, job, spec.handover))
+    for request in spec.requests:
+        timeline.add_process(simulate_request(context, job, request))

@@ -1,0 +1,178 @@
+"""The schema of the files in `data/`. `timeline.py` defines what a `day` is."""
+
+import tomllib
+from pathlib import Path
+from typing import Any, Literal, NamedTuple
+
+from pydantic import BaseModel, ConfigDict
+
+from ridgecap.leads.models import LeadSource, LeadStatus
+from ridgecap.maintenance.models import RequestPriority, RequestStatus
+from ridgecap.members.models import Role
+
+
+class Spec(BaseModel):
+    model_config = ConfigDict(extra="forbid", frozen=True)
+
+
+class StaffSpec(Spec):
+    key: str
+    name: str
+    email: str
+    role: Role
+    day: int
+    is_pending: bool = False
+    deactivation_day: int | None = None
+
+
+class OptionPhotoSpec(Spec):
+    category: str
+    option: str
+    texture: str
+
+
+class DiscontinuedOptionSpec(Spec):
+    category: str
+    option: str
+    day: int
+
+
+class PriceItem(NamedTuple):
+    description: str
+    qty: str
+    unit: str
+    unit_price: str
+
+
+class PricesSpec(Spec):
+    designs: dict[str, PriceItem]
+    site_costs: list[PriceItem]
+    extras: list[PriceItem]
+
+
+class NoteSpec(Spec):
+    day: int
+    text: str
+    photos: list[str] = []
+    is_shared: bool = False
+    stage: str | None = None
+    # A staff key. The default is the job's supervisor.
+    author: str | None = None
+
+
+class StageSpec(Spec):
+    day_count: int
+    # Each note's `day` is an index into the days of the stage.
+    notes: list[NoteSpec]
+
+
+class UnlockSpec(Spec):
+    day: int
+    category: str
+    reason: str
+
+
+class ColoursSpec(Spec):
+    day: int
+    scheme: str
+    unlock: UnlockSpec | None = None
+
+
+class DefectSpec(Spec):
+    day: int
+    description: str
+    area: str
+    photos: list[str] = []
+    fix_day: int | None = None
+
+
+class HandoverSpec(Spec):
+    day: int
+    is_signed: bool
+    defects: list[DefectSpec]
+
+
+class RequestUpdateSpec(Spec):
+    day: int
+    status: RequestStatus
+    comment: str
+    assignee: str | None = None
+    scheduled_day: int | None = None
+    reply: str | None = None
+
+
+class RequestSpec(Spec):
+    day: int
+    title: str
+    description: str
+    area: str
+    priority: RequestPriority
+    photos: list[str] = []
+    updates: list[RequestUpdateSpec] = []
+
+
+class JobSpec(Spec):
+    supervisor: str
+    coordinates: tuple[float, float]
+    contract_day: int
+    # None leaves the stages without planned dates.
+    start_day: int | None = None
+    # Work planned for this day or later is not done, so a negative value makes the job late.
+    stop_day: int = 0
+    colours: ColoursSpec | None = None
+    notes: list[NoteSpec] = []
+    handover: HandoverSpec | None = None
+    requests: list[RequestSpec] = []
+
+
+class QuoteSpec(Spec):
+    day: int
+    design: str
+    extra_count: int
+    discount: str = "0"
+    # "sent" leaves the customer's invite unused; "opened" redeems it without a response.
+    outcome: Literal["draft", "sent", "opened", "accepted", "declined"]
+    decline_reason: str | None = None
+
+
+class StatusChangeSpec(Spec):
+    day: int
+    status: LeadStatus
+
+
+class LeadSpec(Spec):
+    day: int
+    name: str
+    phone: str | None = None
+    email: str | None = None
+    address: str | None = None
+    source: LeadSource
+    notes: str = ""
+    consultant: str = "sales"
+    quotes: list[QuoteSpec] = []
+    status_change: StatusChangeSpec | None = None
+    job: JobSpec | None = None
+
+
+class DemoData(Spec):
+    company: dict[str, Any]
+    company_settings: dict[str, Any]
+    staff: list[StaffSpec]
+    option_photos: list[OptionPhotoSpec]
+    discontinued_option: DiscontinuedOptionSpec
+    # Scheme name, then category name, to option name.
+    colour_schemes: dict[str, dict[str, str]]
+    prices: PricesSpec
+    stages: dict[str, StageSpec]
+    leads: list[LeadSpec]
+    converted_leads: list[LeadSpec]
+
+
+def load_demo_data() -> DemoData:
+    tables: dict[str, Any] = {}
+    for path in (Path(__file__).parent / "data").glob("*.toml"):
+        tables |= tomllib.loads(path.read_text(encoding="utf-8"))
+    return DemoData.model_validate(tables)
+
+
+DEMO_DATA = load_demo_data()
