@@ -37,9 +37,9 @@ async def seed_database(settings: Settings, now: datetime) -> None:
 
 
 def bind_sessions(resources: Resources, connection: AsyncConnection) -> Resources:
-    """Return resources whose sessions commit to savepoints in the transaction of `connection`."""
+    """Return resources whose sessions join the transaction of `connection` and never commit it."""
     create_session = async_sessionmaker(
-        connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+        connection, expire_on_commit=False, join_transaction_mode="rollback_only"
     )
     return replace(
         resources,

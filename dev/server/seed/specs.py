@@ -63,7 +63,7 @@ class NoteSpec(Spec):
 class StageSpec(Spec):
     day_count: int
     # Each note's `day` is an index into the days of the stage.
-    notes: list[NoteSpec]
+    notes: list[NoteSpec] = []
 
 
 class UnlockSpec(Spec):
