@@ -21,8 +21,6 @@ async def get_event(context: Context, event_id: UUID) -> Event:
 
 async def mark_updates_read(context: WriteContext, read_at: datetime) -> Member:
     actor = context.actor
-    # The statement that waited for the company lock read the actor from a snapshot taken before the wait.
-    await context.session.refresh(actor)
     read_at = context.cap_timestamp(read_at)
     if actor.updates_read_at is None or read_at > actor.updates_read_at:
         actor.updates_read_at = read_at

@@ -16,7 +16,9 @@ from ridgecap.transactions.idempotency import RequestIdentity, check_for_replay,
 from ridgecap.transactions.transaction import open_transaction
 
 ACTOR_QUERY = select(Member, Company).join(Company).where(Member.id == bindparam("member_id"))
-LOCKING_ACTOR_QUERY = ACTOR_QUERY.with_for_update(of=Company, key_share=True)
+# PostgreSQL re-reads only locked rows after a lock wait, so the member is locked too: a write that
+# waited behind the member's deactivation then sees it.
+LOCKING_ACTOR_QUERY = ACTOR_QUERY.with_for_update(of=[Company, Member], key_share=True)
 
 
 async def authorize_actor(
