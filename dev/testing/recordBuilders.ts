@@ -1,0 +1,235 @@
+// A staff record is also a valid value for its `portal*` type.
+import { randomUUID } from 'node:crypto';
+import type { ChecklistItem, RecordOf, RecordType, Role } from '../../src/shared/domain/records';
+import type { Session } from '../../src/shared/session';
+
+export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
+export const CURRENT_MEMBER_ID = '00000000-0000-4000-8000-000000000002';
+const UNRELATED_ID = '00000000-0000-4000-8000-000000000003';
+const CREATED_AT = '2026-11-02T00:00:00.000000Z';
+
+type Builder<Type extends RecordType> = (overrides?: Partial<RecordOf<Type>>) => RecordOf<Type>;
+
+function defineBuilder<Type extends RecordType>(
+  defaults: Omit<RecordOf<Type>, 'id' | 'companyId'>,
+): Builder<Type> {
+  return overrides =>
+    ({ id: randomUUID(), companyId: COMPANY_ID, ...defaults, ...overrides }) as RecordOf<Type>;
+}
+
+export const buildCompany: Builder<'company'> = overrides => ({
+  id: COMPANY_ID,
+  name: 'Banksia Homes',
+  taxNumber: null,
+  currency: 'AUD',
+  taxRate: '10.00',
+  country: 'AU',
+  region: 'VIC',
+  timezone: 'Australia/Melbourne',
+  phone: '+61391234567',
+  email: 'office@example.com',
+  address: null,
+  selectionDeadlineDays: 30,
+  maintenancePeriodDays: 365,
+  handoverChecklist: ['Keys and remotes'],
+  createdAt: CREATED_AT,
+  ...overrides,
+});
+
+export const buildMember = defineBuilder<'member'>({
+  authUid: UNRELATED_ID,
+  role: 'sales',
+  name: 'Test Member',
+  email: 'member@example.com',
+  phone: null,
+  active: true,
+  updatesReadAt: null,
+});
+
+export const buildInvite = defineBuilder<'invite'>({
+  email: 'invited@example.com',
+  name: 'Test Invitee',
+  role: 'sales',
+  expiresAt: '2099-01-01T00:00:00.000000Z',
+  usedAt: null,
+  createdAt: CREATED_AT,
+});
+
+export const buildLead = defineBuilder<'lead'>({
+  name: 'Test Buyer',
+  phone: '+61412345678',
+  email: 'buyer@example.com',
+  siteAddress: '1 Test Street, Tarneit',
+  source: 'web',
+  status: 'new',
+  notes: '',
+  createdBy: CURRENT_MEMBER_ID,
+  createdAt: CREATED_AT,
+  updatedAt: CREATED_AT,
+});
+
+export const buildQuote = defineBuilder<'quote'>({
+  leadId: UNRELATED_ID,
+  number: 1001,
+  version: 1,
+  status: 'draft',
+  items: [
+    {
+      id: UNRELATED_ID,
+      description: 'Base house',
+      qty: '1.000',
+      unit: 'each',
+      unitPrice: '1000.00',
+      sort: 0,
+    },
+  ],
+  discount: '0.00',
+  subtotal: '1000.00',
+  total: '1000.00',
+  snapshot: null,
+  sentAt: null,
+  respondedAt: null,
+  declineReason: null,
+  customerMemberId: null,
+  createdBy: CURRENT_MEMBER_ID,
+  createdAt: CREATED_AT,
+});
+
+export const buildStageTemplate = defineBuilder<'stageTemplate'>({
+  name: 'Base',
+  order: 0,
+  checklist: ['Slab poured'],
+  archived: false,
+});
+
+export const buildJob = defineBuilder<'job'>({
+  number: 1,
+  leadId: UNRELATED_ID,
+  quoteId: UNRELATED_ID,
+  customerMemberId: UNRELATED_ID,
+  supervisorId: CURRENT_MEMBER_ID,
+  soldBy: UNRELATED_ID,
+  address: '1 Test Street, Tarneit',
+  status: 'pre_construction',
+  contractDate: '2026-11-02',
+  handoverDate: null,
+  maintenanceEndsOn: null,
+  createdAt: CREATED_AT,
+});
+
+export const buildJobStage = defineBuilder<'jobStage'>({
+  jobId: UNRELATED_ID,
+  templateId: UNRELATED_ID,
+  name: 'Base',
+  order: 0,
+  state: 'not_started',
+  plannedStart: null,
+  plannedEnd: null,
+  actualStart: null,
+  actualEnd: null,
+  checklist: [],
+});
+
+export const buildNote = defineBuilder<'note'>({
+  jobId: UNRELATED_ID,
+  stageId: null,
+  authorId: CURRENT_MEMBER_ID,
+  text: 'Slab is down',
+  photoPaths: [],
+  lat: null,
+  lng: null,
+  sharedWithCustomer: false,
+  createdAt: CREATED_AT,
+});
+
+export const buildColourCategory = defineBuilder<'colourCategory'>({
+  name: 'Roof',
+  order: 0,
+  housePart: null,
+});
+
+export const buildColourOption = defineBuilder<'colourOption'>({
+  categoryId: UNRELATED_ID,
+  name: 'Charcoal',
+  hex: '#3A4048',
+  imagePath: null,
+  upgradePrice: '0.00',
+  active: true,
+});
+
+export const buildSelection = defineBuilder<'selection'>({
+  jobId: UNRELATED_ID,
+  categoryId: UNRELATED_ID,
+  optionId: null,
+  status: 'open',
+  lockedOption: null,
+  lockedAt: null,
+  unlockReason: null,
+});
+
+export const buildHandover = defineBuilder<'handover'>({
+  jobId: UNRELATED_ID,
+  checklist: [],
+  signerName: null,
+  signaturePath: null,
+  signedAt: null,
+});
+
+export const buildDefect = defineBuilder<'defect'>({
+  jobId: UNRELATED_ID,
+  description: 'Paint run on skirting',
+  area: 'Bedroom 2',
+  photoPaths: [],
+  fixed: false,
+  requestId: null,
+  createdAt: CREATED_AT,
+});
+
+export const buildMaintenanceRequest = defineBuilder<'maintenanceRequest'>({
+  jobId: UNRELATED_ID,
+  raisedBy: UNRELATED_ID,
+  title: 'Tap drips',
+  description: '',
+  area: 'Kitchen',
+  photoPaths: [],
+  priority: 'normal',
+  assigneeId: null,
+  status: 'open',
+  scheduledDate: null,
+  createdAt: CREATED_AT,
+  resolvedAt: null,
+});
+
+export const buildComment = defineBuilder<'comment'>({
+  requestId: UNRELATED_ID,
+  authorId: CURRENT_MEMBER_ID,
+  text: 'Plumber booked',
+  createdAt: CREATED_AT,
+});
+
+export const buildEvent = defineBuilder<'event'>({
+  kind: 'stage_completed',
+  actorId: UNRELATED_ID,
+  jobId: null,
+  subjectType: 'jobStage',
+  subjectId: UNRELATED_ID,
+  subjectName: 'Base',
+  details: { reason: null, photoCount: null, assigneeName: null, requestStatus: null, dueDate: null },
+  occurredAt: CREATED_AT,
+  createdAt: CREATED_AT,
+});
+
+export function buildChecklistItem(overrides?: Partial<ChecklistItem>): ChecklistItem {
+  return { id: randomUUID(), text: 'Slab poured', done: false, doneBy: null, doneAt: null, ...overrides };
+}
+
+export function buildSession(role: Role, memberId = CURRENT_MEMBER_ID): Session {
+  const membership = { memberId, companyId: COMPANY_ID, companyName: 'Banksia Homes', role };
+  return {
+    accessToken: `access-${memberId}`,
+    refreshToken: `refresh-${memberId}`,
+    account: { id: `account-${memberId}`, email: 'member@example.com', name: 'Test Member' },
+    membership,
+    memberships: [membership],
+  };
+}

@@ -1,0 +1,25 @@
+import { join } from 'node:path';
+import { PROJECT_DIRECTORY } from '../../dev/testing/startTestServer';
+import type { AppPage } from './AppPage';
+
+const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'build/screenshots');
+// Photos load and layout settles after a resize with no event that marks the end.
+const SETTLE_DELAY_MS = 250;
+
+// The default variant is last, so that the test continues in it.
+const VARIANTS = [
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 320, height: 568 },
+  { colorScheme: 'light', width: 320, height: 568 },
+  { colorScheme: 'light', width: 390, height: 844 },
+] as const;
+
+/** Writes build/screenshots/<scheme>-<width>/<name>.png for each variant. */
+export async function captureScreen({ page }: AppPage, name: string): Promise<void> {
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${colorScheme}-${width}`, `${name}.png`) });
+  }
+}

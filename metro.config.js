@@ -1,0 +1,8 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [/[/\\]\.venv[/\\]/, /[/\\]\.data[/\\]/] },
+});
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,33 @@
+import './i18n';
+import { type ReactNode, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { type Services, ServicesContext } from '../shared/ports';
+import { SessionContext, SessionManager } from '../shared/session';
+import { ThemeProvider } from '../shared/ui';
+import { SessionRouter } from './SessionRouter';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [sessionManager] = useState(() => new SessionManager(services));
+
+  useEffect(() => {
+    void sessionManager.restoreSession();
+  }, [sessionManager]);
+
+  return (
+    <ServicesContext value={services}>
+      <SessionContext value={sessionManager}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <SessionRouter />
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SessionContext>
+    </ServicesContext>
+  );
+}

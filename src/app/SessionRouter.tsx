@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { authScreens } from '../features/auth';
+import { OnboardingNavigator } from '../features/company';
+import { CustomerJobProvider } from '../features/customerJob';
+import { FirstPullGate, SyncStatusFrame } from '../features/syncStatus';
+import { StackNavigator } from '../shared/navigation';
+import { useSessionState } from '../shared/session';
+import { MEMBER_SCREENS } from './memberScreens';
+import { NavigationRoot } from './NavigationRoot';
+import { WorkspaceProvider } from './WorkspaceProvider';
+
+const NEW_COMPANY_NAVIGATION_STATE = {
+  routes: [{ name: 'Tabs' }, { name: 'Staff', params: { isOnboarding: true } }],
+};
+
+export function SessionRouter(): ReactNode {
+  const state = useSessionState();
+  if (state.status === 'loading') {
+    return null;
+  }
+  if (state.status === 'signedOut') {
+    return (
+      <NavigationRoot key="signedOut">
+        <StackNavigator screens={authScreens} />
+      </NavigationRoot>
+    );
+  }
+  const { membership } = state.session;
+  if (!membership) {
+    return (
+      <NavigationRoot key="onboarding">
+        <OnboardingNavigator />
+      </NavigationRoot>
+    );
+  }
+  return (
+    <WorkspaceProvider key={membership.memberId} membership={membership}>
+      <CustomerJobProvider>
+        <NavigationRoot initialState={state.isNewCompany ? NEW_COMPANY_NAVIGATION_STATE : undefined}>
+          <FirstPullGate>
+            <SyncStatusFrame>
+              <StackNavigator screens={MEMBER_SCREENS} />
+            </SyncStatusFrame>
+          </FirstPullGate>
+        </NavigationRoot>
+      </CustomerJobProvider>
+    </WorkspaceProvider>
+  );
+}

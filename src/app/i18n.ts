@@ -1,0 +1,60 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { authStrings } from '../features/auth';
+import { catalogueStrings } from '../features/catalogue';
+import { colourStrings } from '../features/colours';
+import { companyStrings } from '../features/company';
+import { customerJobStrings } from '../features/customerJob';
+import { handoverStrings } from '../features/handover';
+import { homeStrings } from '../features/home';
+import { jobStrings } from '../features/jobs';
+import { leadStrings } from '../features/leads';
+import { maintenanceStrings } from '../features/maintenance';
+import { moreStrings } from '../features/more';
+import { noteStrings } from '../features/notes';
+import { quoteStrings } from '../features/quotes';
+import { staffStrings } from '../features/staff';
+import { stageTemplateStrings } from '../features/stageTemplates';
+import { syncStatusStrings } from '../features/syncStatus';
+import { updateStrings } from '../features/updates';
+import commonStrings from '../shared/i18n/strings.en.json';
+
+const ENGLISH_STRINGS = {
+  common: commonStrings,
+  auth: authStrings,
+  catalogue: catalogueStrings,
+  colours: colourStrings,
+  company: companyStrings,
+  customerJob: customerJobStrings,
+  handover: handoverStrings,
+  home: homeStrings,
+  jobs: jobStrings,
+  leads: leadStrings,
+  maintenance: maintenanceStrings,
+  more: moreStrings,
+  notes: noteStrings,
+  quotes: quoteStrings,
+  staff: staffStrings,
+  stageTemplates: stageTemplateStrings,
+  syncStatus: syncStatusStrings,
+  updates: updateStrings,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof ENGLISH_STRINGS;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: ENGLISH_STRINGS },
+  ns: Object.keys(ENGLISH_STRINGS),
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders text, never HTML.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,34 @@
+import { catalogueScreens } from '../features/catalogue';
+import { colourScreens } from '../features/colours';
+import { companyScreens } from '../features/company';
+import { handoverScreens } from '../features/handover';
+import { jobScreens } from '../features/jobs';
+import { leadScreens } from '../features/leads';
+import { maintenanceScreens } from '../features/maintenance';
+import { moreScreens } from '../features/more';
+import { noteScreens } from '../features/notes';
+import { quoteScreens } from '../features/quotes';
+import { staffScreens } from '../features/staff';
+import { stageTemplateScreens } from '../features/stageTemplates';
+import { syncStatusScreens } from '../features/syncStatus';
+import { updateScreens } from '../features/updates';
+import type { ScreenMap } from '../shared/navigation';
+import { RoleTabs } from './RoleTabs';
+
+export const MEMBER_SCREENS: ScreenMap = {
+  Tabs: RoleTabs,
+  ...catalogueScreens,
+  ...colourScreens,
+  ...companyScreens,
+  ...handoverScreens,
+  ...jobScreens,
+  ...leadScreens,
+  ...maintenanceScreens,
+  ...moreScreens,
+  ...noteScreens,
+  ...quoteScreens,
+  ...staffScreens,
+  ...stageTemplateScreens,
+  ...syncStatusScreens,
+  ...updateScreens,
+};

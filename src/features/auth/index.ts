@@ -1,0 +1,2 @@
+export { authScreens } from './routes';
+export { default as authStrings } from './strings.en.json';

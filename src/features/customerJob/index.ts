@@ -1,0 +1,3 @@
+export { JobSwitcher } from './components/JobSwitcher';
+export { CustomerJobProvider, useCustomerJob } from './hooks/useCustomerJob';
+export { default as customerJobStrings } from './strings.en.json';

@@ -1,0 +1,5 @@
+export { jobScreens } from './routes';
+export const jobMutations = [];
+export { default as jobStrings } from './strings.en.json';
+export const JobsScreen = (): null => null;
+export const ProgressScreen = (): null => null;

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipsField, EmailField, PhoneField, SubmitButton, TextField } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation';
+import { DetailHeader, Screen } from '../../../shared/ui';
+import { LEAD_SOURCES } from '../domain/leadSchema';
+import { useLeadForm } from '../hooks/useLeadForm';
+
+export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
+  const { t } = useTranslation(['leads', 'common']);
+  const form = useLeadForm(route.params);
+  const isNew = !route.params.leadId;
+  return (
+    <Screen
+      header={<DetailHeader title={t(isNew ? 'form.newTitle' : 'form.editTitle')} />}
+      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
+    >
+      <TextField
+        form={form}
+        name="name"
+        nextName="phone"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={isNew}
+      />
+      <PhoneField
+        form={form}
+        name="phone"
+        nextName="email"
+        label={t('fields.phone')}
+        hint={isNew ? t('form.contactHint') : undefined}
+      />
+      <EmailField form={form} name="email" nextName="siteAddress" label={t('fields.email')} />
+      <TextField
+        form={form}
+        name="siteAddress"
+        nextName="notes"
+        label={t('fields.siteAddress')}
+        placeholder={t('form.addressPlaceholder')}
+        autoCapitalize="words"
+        isOptional
+      />
+      <ChipsField
+        form={form}
+        name="source"
+        label={t('fields.source')}
+        options={LEAD_SOURCES.map(source => ({ value: source, label: t(`source.${source}`) }))}
+      />
+      <TextField
+        form={form}
+        name="notes"
+        label={t('fields.notes')}
+        placeholder={t('form.notesPlaceholder')}
+        multiline
+        isOptional
+      />
+    </Screen>
+  );
+}

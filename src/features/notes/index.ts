@@ -1,0 +1,3 @@
+export { noteScreens } from './routes';
+export const noteMutations = [];
+export { default as noteStrings } from './strings.en.json';

@@ -1,0 +1,2 @@
+export { staffScreens } from './routes';
+export { default as staffStrings } from './strings.en.json';

@@ -1,0 +1,3 @@
+export { updateScreens } from './routes';
+export const updateMutations = [];
+export { default as updateStrings } from './strings.en.json';

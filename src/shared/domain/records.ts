@@ -1,0 +1,41 @@
+import type { Schemas } from '../api';
+
+type StaffRecords = Schemas['StaffRecords'];
+type PortalRecords = Schemas['PortalRecords'];
+type RecordLists = StaffRecords & Omit<PortalRecords, keyof StaffRecords>;
+
+/** The `portal*` types are a customer's reduced views. A staff replica never holds them. */
+export type RecordType = keyof RecordLists;
+export type RecordOf<Type extends RecordType> = RecordLists[Type][number];
+export type RecordSet = Partial<RecordLists>;
+
+export interface RecordKey {
+  recordType: RecordType;
+  recordId: string;
+}
+
+export type ChecklistItem = Schemas['ChecklistItem'];
+export type ColourCategory = RecordOf<'colourCategory'>;
+export type ColourOption = RecordOf<'colourOption'>;
+export type Comment = RecordOf<'comment'>;
+export type Company = RecordOf<'company'>;
+export type Defect = RecordOf<'defect'>;
+export type EventRecord = RecordOf<'event'>;
+export type Handover = RecordOf<'handover'>;
+export type Invite = RecordOf<'invite'>;
+export type Job = RecordOf<'job'>;
+export type JobStage = RecordOf<'jobStage'>;
+export type Lead = RecordOf<'lead'>;
+export type MaintenanceRequest = RecordOf<'maintenanceRequest'>;
+export type Member = RecordOf<'member'>;
+export type Note = RecordOf<'note'>;
+export type PortalCompany = RecordOf<'portalCompany'>;
+export type PortalJob = RecordOf<'portalJob'>;
+export type PortalJobStage = RecordOf<'portalJobStage'>;
+export type PortalMember = RecordOf<'portalMember'>;
+export type PortalNote = RecordOf<'portalNote'>;
+export type PortalQuote = RecordOf<'portalQuote'>;
+export type Quote = RecordOf<'quote'>;
+export type Role = Schemas['Role'];
+export type Selection = RecordOf<'selection'>;
+export type StageTemplate = RecordOf<'stageTemplate'>;

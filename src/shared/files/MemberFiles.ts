@@ -1,0 +1,112 @@
+import type { ApiClient } from '../api';
+import { generateId } from '../lib/generateId';
+import { Observable } from '../lib/Observable';
+import type { FileStore } from '../ports';
+import { throwStorageError } from '../storage/StorageError';
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+const FILE_PATH_PREFIX = '/files/';
+
+export type PhotoSize = 'thumbnail' | 'full';
+
+export interface UploadProgress {
+  path: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+function getFileId(path: string): string {
+  return path.slice(FILE_PATH_PREFIX.length);
+}
+
+/**
+ * One member's files. The phone chooses a file's id, so its server path is final from the start.
+ * A file stays in `outbox` until it is uploaded, and then moves to `cache` beside the downloads.
+ */
+export class MemberFiles {
+  readonly uploadProgress = new Observable<UploadProgress | null>(null);
+
+  constructor(
+    private readonly fileStore: FileStore,
+    private readonly api: ApiClient,
+    private readonly memberId: string,
+  ) {}
+
+  /** Copies a picker's temporary file to durable storage, and returns its path. */
+  async importPhoto(uri: string): Promise<string> {
+    const path = FILE_PATH_PREFIX + generateId();
+    await this.fileStore.copyFromUri(uri, this.getOutboxName(path)).catch(throwStorageError);
+    return path;
+  }
+
+  async importBase64Image(base64: string): Promise<string> {
+    const path = FILE_PATH_PREFIX + generateId();
+    await this.fileStore.writeBase64(this.getOutboxName(path), base64).catch(throwStorageError);
+    return path;
+  }
+
+  /** Does nothing for a file that has already left the outbox. */
+  async uploadFile(path: string): Promise<void> {
+    const outboxName = this.getOutboxName(path);
+    if (!(await this.fileStore.getUri(outboxName))) {
+      return;
+    }
+    const body = new FormData();
+    body.append('id', getFileId(path));
+    body.append('file', (await this.fileStore.createUploadPart(outboxName)) as Blob);
+    try {
+      await this.api.fetchResponse(
+        { method: 'post', url: '/files', body },
+        {
+          headers: { 'Idempotency-Key': getFileId(path), 'Content-Type': 'multipart/form-data' },
+          timeout: UPLOAD_TIMEOUT_MS,
+          onUploadProgress: ({ progress = 0 }) => this.uploadProgress.setValue({ path, fraction: progress }),
+        },
+      );
+    } finally {
+      this.uploadProgress.setValue(null);
+    }
+    await this.fileStore.moveFile(outboxName, this.getPhotoCacheName(path, 'full'));
+  }
+
+  /** Returns a local URI, and downloads the photo only if no copy of at least `size` is on the phone. */
+  async getPhotoUri(path: string, size: PhotoSize): Promise<string> {
+    return (
+      (await this.fileStore.getUri(this.getPhotoCacheName(path, size))) ??
+      (await this.fileStore.getUri(this.getOutboxName(path))) ??
+      (await this.fileStore.getUri(this.getPhotoCacheName(path, 'full'))) ??
+      this.downloadFile(
+        size === 'thumbnail' ? `${path}?size=thumbnail` : path,
+        this.getPhotoCacheName(path, size),
+      )
+    );
+  }
+
+  /** `fileName` must change whenever the content at `url` does. */
+  async getDocumentUri(url: string, fileName: string): Promise<string> {
+    const name = `${this.memberId}/cache/${fileName}`;
+    return (await this.fileStore.getUri(name)) ?? this.downloadFile(url, name);
+  }
+
+  deleteAllFiles(): Promise<void> {
+    return this.fileStore.deletePath(this.memberId);
+  }
+
+  private async downloadFile(url: string, name: string): Promise<string> {
+    await this.api.downloadFile(url, this.fileStore, name);
+    const uri = await this.fileStore.getUri(name);
+    if (!uri) {
+      throw new Error(`file ${name} is missing after its download`);
+    }
+    return uri;
+  }
+
+  // iOS appends ".png" to an image path with no extension. Decoders read the format from the content.
+  private getOutboxName(path: string): string {
+    return `${this.memberId}/outbox/${getFileId(path)}.jpg`;
+  }
+
+  private getPhotoCacheName(path: string, size: PhotoSize): string {
+    return `${this.memberId}/cache/${getFileId(path)}-${size}.jpg`;
+  }
+}

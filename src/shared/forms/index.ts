@@ -1,0 +1,12 @@
+export { ChipsField } from './ChipsField';
+export { DateField } from './DateField';
+export { FieldFrame, type FieldProps } from './FieldFrame';
+export * from './fieldSchemas';
+export { FormSheet } from './FormSheet';
+export { PhotoField } from './PhotoField';
+export { SelectField } from './SelectField';
+export { SubmitButton } from './SubmitButton';
+export { SwitchField } from './SwitchField';
+export { EmailField, MoneyField, PasswordField, PhoneField, TextField } from './TextField';
+export { type AppForm, useAppForm } from './useAppForm';
+export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

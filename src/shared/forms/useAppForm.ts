@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { type RefObject, useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { ApiError } from '../api';
+import { translateError, translateErrorCode } from '../i18n/translateError';
+
+interface AppFormOptions<Values, Output> {
+  schema: z.ZodType<Output, Values>;
+  defaultValues: NoInfer<Values>;
+  onSubmit(output: Output): Promise<void> | void;
+}
+
+export interface AppForm<Values extends FieldValues> extends Pick<
+  UseFormReturn<Values, unknown, unknown>,
+  'control' | 'getValues' | 'reset' | 'setError' | 'setFocus' | 'setValue' | 'subscribe'
+> {
+  submit(): void;
+  /** Unlike form state, it changes synchronously. */
+  isSubmittingRef: RefObject<boolean>;
+}
+
+/** Validates, submits once at a time, and shows a failure at its field or else at `SubmitButton`. */
+export function useAppForm<Values extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<Values, Output>): AppForm<Values> {
+  const { handleSubmit, control, getValues, reset, setError, setFocus, setValue, subscribe } = useForm<
+    Values,
+    unknown,
+    unknown
+  >({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Values>,
+  });
+  const isSubmittingRef = useRef(false);
+
+  function showFailure(error: unknown): void {
+    const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+      ([name]) => name in defaultValues,
+    );
+    for (const [name, code] of fieldErrors) {
+      setError(
+        name as Path<Values>,
+        { message: translateErrorCode(code, t('validation.invalid')) },
+        { shouldFocus: true },
+      );
+    }
+    if (fieldErrors.length === 0) {
+      setError('root', { message: translateError(error) });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    await handleSubmit(output => onSubmit(output as Output))().catch(showFailure);
+    isSubmittingRef.current = false;
+  }
+
+  return { control, getValues, reset, setError, setFocus, setValue, subscribe, submit, isSubmittingRef };
+}

@@ -1,0 +1,29 @@
+import { useContext, useEffect } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { WorkspaceContext } from '../sync';
+import type { AppForm } from './useAppForm';
+
+/** Restores and then stores the form's values under `draftKey`. Returns a function that deletes them. */
+export function useFormDraft<Values extends FieldValues>(
+  { reset, subscribe }: AppForm<Values>,
+  draftKey: string | undefined,
+): () => void {
+  const drafts = useContext(WorkspaceContext)?.drafts;
+
+  useEffect(() => {
+    if (!drafts || !draftKey) {
+      return;
+    }
+    const draft = drafts.getDraft(draftKey);
+    if (draft) {
+      reset(draft as Values, { keepDefaultValues: true });
+    }
+    return subscribe({
+      formState: { values: true, isDirty: true },
+      callback: ({ values, isDirty }) =>
+        isDirty ? drafts.saveDraft(draftKey, values) : drafts.deleteDraft(draftKey),
+    });
+  }, [drafts, draftKey, reset, subscribe]);
+
+  return () => draftKey && drafts?.deleteDraft(draftKey);
+}

@@ -1,0 +1,28 @@
+/** Returns a sorted copy. Strings compare by code unit, which orders timestamps and dates. */
+export function sortBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | number,
+  direction: 'ascending' | 'descending' = 'ascending',
+): Item[] {
+  const sign = direction === 'ascending' ? 1 : -1;
+  return [...items].sort((first, second) => {
+    const firstKey = getKey(first);
+    const secondKey = getKey(second);
+    if (firstKey === secondKey) {
+      return 0;
+    }
+    return firstKey < secondKey ? -sign : sign;
+  });
+}
+
+export function countBy<Item, Key extends string>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Partial<Record<Key, number>> {
+  const counts: Partial<Record<Key, number>> = {};
+  for (const item of items) {
+    const key = getKey(item);
+    counts[key] = (counts[key] ?? 0) + 1;
+  }
+  return counts;
+}

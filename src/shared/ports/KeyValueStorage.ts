@@ -1,0 +1,8 @@
+/** The part of AsyncStorage that the app uses. Each call is one transaction. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}

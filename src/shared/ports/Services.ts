@@ -1,0 +1,38 @@
+import type { AxiosAdapter } from 'axios';
+import { type ComponentType, createContext } from 'react';
+import type Svg from 'react-native-svg';
+import { useRequiredContext } from '../lib/useRequiredContext';
+import type { AppLifecycle } from './AppLifecycle';
+import type { Connectivity } from './Connectivity';
+import type { FileStore } from './FileStore';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { LocationProvider } from './LocationProvider';
+import type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';
+import type { Permissions } from './Permissions';
+import type { PhotoPicker } from './PhotoPicker';
+import type { TokenStore } from './TokenStore';
+
+/** Everything that the app needs from the platform. An entry point hands it to `App`. */
+export interface Services {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  openStorage(name: string): KeyValueStorage;
+  /** Resolves to a base64 PNG of a mounted drawing. */
+  rasterizeSvg(svg: Svg): Promise<string>;
+  appLifecycle: AppLifecycle;
+  connectivity: Connectivity;
+  fileStore: FileStore;
+  locationProvider: LocationProvider;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
+  tokenStore: TokenStore;
+  DatePicker: ComponentType<DatePickerProps>;
+  Gradient: ComponentType<GradientProps>;
+  PdfView: ComponentType<PdfViewProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,10 @@
+export type { AppLifecycle } from './AppLifecycle';
+export type { Connectivity } from './Connectivity';
+export type { DownloadResult, FileInfo, FileStore, UploadPart } from './FileStore';
+export type { KeyValueStorage } from './KeyValueStorage';
+export type { Coordinates, LocationProvider } from './LocationProvider';
+export type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';
+export type { Permissions } from './Permissions';
+export type { PhotoPicker, PhotoPickerResult } from './PhotoPicker';
+export { type Services, ServicesContext, useServices } from './Services';
+export type { TokenStore } from './TokenStore';

@@ -1,0 +1,8 @@
+export { SessionContext, useSessionManager, useSessionState } from './SessionContext';
+export {
+  type Membership,
+  type Session,
+  SessionManager,
+  type SessionState,
+  type SignOutReason,
+} from './SessionManager';

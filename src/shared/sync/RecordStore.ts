@@ -1,0 +1,156 @@
+import type { RecordKey, RecordOf, RecordSet, RecordType, Role } from '../domain/records';
+import { generateId } from '../lib/generateId';
+import { Mutex } from '../lib/Mutex';
+import { Observable } from '../lib/Observable';
+import type { KeyValueStorage } from '../ports';
+import { JsonStorage } from '../storage/JsonStorage';
+
+/** Increase it when a record schema changes: phones then discard the replica and keep the queue. */
+const STORAGE_VERSION = 1;
+const CHECKPOINT_KEY = `v${STORAGE_VERSION}/checkpoint`;
+const BUCKET_KEY_PREFIX = `v${STORAGE_VERSION}/bucket/`;
+const DEFAULT_BUCKET_CAPACITY = 200;
+// A quote carries its items, so it is about 50 times the size of another record.
+const BUCKET_CAPACITIES: Partial<Record<RecordType, number>> = { quote: 10 };
+
+/** Where the next pull resumes. */
+export type Checkpoint =
+  | { kind: 'staff'; epoch: string; role: Role; cursor: number; latestCursor: number }
+  | { kind: 'portal'; etag: string };
+
+type AnyRecord = RecordOf<RecordType>;
+
+interface StoredBucket {
+  type: RecordType;
+  records: AnyRecord[];
+}
+
+interface Bucket {
+  storageKey: string;
+  type: RecordType;
+  records: Map<string, AnyRecord>;
+}
+
+/** The server's copy of each record, persisted in buckets so that a change rewrites one bucket. */
+export class RecordStore {
+  /** Null until the first pull is stored. */
+  readonly checkpoint = new Observable<Checkpoint | null>(null);
+  private readonly bucketsByRecord = new Map<RecordType, Map<string, Bucket>>();
+  private readonly newestBuckets = new Map<RecordType, Bucket>();
+  private readonly unsavedBuckets = new Set<Bucket>();
+  private readonly bucketStorage: JsonStorage<StoredBucket>;
+  private readonly checkpointStorage: JsonStorage<Checkpoint>;
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly onChange: (changedKeys: RecordKey[]) => void,
+  ) {
+    this.bucketStorage = new JsonStorage(storage);
+    this.checkpointStorage = new JsonStorage(storage);
+  }
+
+  async loadRecords(): Promise<void> {
+    const checkpoint = await this.checkpointStorage.readValue(CHECKPOINT_KEY);
+    if (!checkpoint) {
+      // Whatever is stored belongs to another storage version or to an interrupted first pull.
+      await this.storage.clear();
+      return;
+    }
+    for (const [storageKey, { type, records }] of await this.bucketStorage.readValues(BUCKET_KEY_PREFIX)) {
+      const bucket = { storageKey, type, records: new Map(records.map(record => [record.id, record])) };
+      records.forEach(record => this.getBucketsById(type).set(record.id, bucket));
+      if (!isBucketFull(bucket)) {
+        this.newestBuckets.set(type, bucket);
+      }
+    }
+    this.onChange(this.listKeys());
+    this.checkpoint.setValue(checkpoint);
+  }
+
+  getRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
+    return this.getBucketsById(type).get(id)?.records.get(id);
+  }
+
+  listKeys(): RecordKey[] {
+    return [...this.bucketsByRecord].flatMap(([recordType, bucketsById]) =>
+      [...bucketsById.keys()].map(recordId => ({ recordType, recordId })),
+    );
+  }
+
+  applyChanges(
+    records: RecordSet,
+    deletedKeys: readonly RecordKey[],
+    checkpoint?: Checkpoint,
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const changedKeys = [...deletedKeys];
+      deletedKeys.forEach(key => this.deleteRecord(key));
+      for (const recordType of Object.keys(records) as RecordType[]) {
+        for (const record of records[recordType] ?? []) {
+          this.putRecord(recordType, record);
+          changedKeys.push({ recordType, recordId: record.id });
+        }
+      }
+      if (changedKeys.length > 0) {
+        this.onChange(changedKeys);
+      }
+      await this.saveBuckets();
+      // Persist the checkpoint last: a crash then replays the page instead of skipping it.
+      if (checkpoint && JSON.stringify(checkpoint) !== JSON.stringify(this.checkpoint.getValue())) {
+        await this.checkpointStorage.writeValues([[CHECKPOINT_KEY, checkpoint]]);
+        this.checkpoint.setValue(checkpoint);
+      }
+    });
+  }
+
+  private async saveBuckets(): Promise<void> {
+    if (this.unsavedBuckets.size > 0) {
+      const buckets = [...this.unsavedBuckets];
+      await this.bucketStorage.writeValues(
+        buckets.map(({ storageKey, type, records }) => [
+          storageKey,
+          { type, records: [...records.values()] },
+        ]),
+      );
+      this.unsavedBuckets.clear();
+    }
+  }
+
+  private putRecord(type: RecordType, record: AnyRecord): void {
+    const bucketsById = this.getBucketsById(type);
+    const bucket = bucketsById.get(record.id) ?? this.getBucketWithSpace(type);
+    bucket.records.set(record.id, record);
+    bucketsById.set(record.id, bucket);
+    this.unsavedBuckets.add(bucket);
+  }
+
+  private deleteRecord({ recordType, recordId }: RecordKey): void {
+    const bucketsById = this.getBucketsById(recordType);
+    const bucket = bucketsById.get(recordId);
+    if (bucket) {
+      bucket.records.delete(recordId);
+      bucketsById.delete(recordId);
+      this.unsavedBuckets.add(bucket);
+    }
+  }
+
+  private getBucketWithSpace(type: RecordType): Bucket {
+    let bucket = this.newestBuckets.get(type);
+    if (!bucket || isBucketFull(bucket)) {
+      bucket = { storageKey: `${BUCKET_KEY_PREFIX}${type}/${generateId()}`, type, records: new Map() };
+      this.newestBuckets.set(type, bucket);
+    }
+    return bucket;
+  }
+
+  private getBucketsById(type: RecordType): Map<string, Bucket> {
+    const bucketsById = this.bucketsByRecord.get(type) ?? new Map<string, Bucket>();
+    this.bucketsByRecord.set(type, bucketsById);
+    return bucketsById;
+  }
+}
+
+function isBucketFull(bucket: Bucket): boolean {
+  return bucket.records.size >= (BUCKET_CAPACITIES[bucket.type] ?? DEFAULT_BUCKET_CAPACITY);
+}

@@ -1,0 +1,106 @@
+import { type ApiClient, ApiError, isRefusal, NetworkError } from '../api';
+import type { MemberFiles } from '../files/MemberFiles';
+import { calculateBackoffMs } from '../lib/calculateBackoffMs';
+import { Mutex } from '../lib/Mutex';
+import { Observable } from '../lib/Observable';
+import type { MutationQueue, QueueEntry, RejectionReason } from './MutationQueue';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** Why the latest cycle failed. */
+export type SyncFailure = 'offline' | 'server' | 'storage';
+
+interface SyncEngineDependencies {
+  api: ApiClient;
+  files: MemberFiles;
+  queue: MutationQueue;
+  pullRecords(): Promise<void>;
+}
+
+function classifyFailure(error: unknown): SyncFailure {
+  if (error instanceof NetworkError) {
+    return 'offline';
+  }
+  return error instanceof ApiError ? 'server' : 'storage';
+}
+
+/** Runs one cycle at a time: send the queue in order, then pull. */
+export class SyncEngine {
+  readonly failure = new Observable<SyncFailure | null>(null);
+  readonly latestRejection = new Observable<RejectionReason | null>(null);
+  private readonly mutex = new Mutex();
+  private nextCycle: Promise<void> | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: SyncEngineDependencies) {}
+
+  /** Settles with a cycle that starts after this call. Callers that are waiting share one cycle. */
+  runCycle(): Promise<void> {
+    this.nextCycle ??= this.mutex.runExclusive(async () => {
+      this.nextCycle = null;
+      if (!this.isStopped) {
+        await this.executeCycle();
+      }
+    });
+    return this.nextCycle;
+  }
+
+  /** Never rejects: a failure is published through `failure` and retried with backoff. */
+  readonly requestCycle = (): Promise<void> => this.runCycle().catch(() => {});
+
+  /** Resolves once the cycle in progress has ended. */
+  async stopCycles(): Promise<void> {
+    this.isStopped = true;
+    await this.mutex.runExclusive(async () => clearTimeout(this.timer));
+  }
+
+  private async executeCycle(): Promise<void> {
+    clearTimeout(this.timer);
+    try {
+      await this.sendAndPull();
+      this.failureCount = 0;
+      this.failure.setValue(null);
+    } catch (error) {
+      this.failureCount += 1;
+      this.failure.setValue(classifyFailure(error));
+      throw error;
+    } finally {
+      const delayMs = this.failureCount > 0 ? calculateBackoffMs(this.failureCount) : POLL_INTERVAL_MS;
+      this.timer = setTimeout(this.requestCycle, delayMs);
+    }
+  }
+
+  private async sendAndPull(): Promise<void> {
+    const { queue, pullRecords } = this.dependencies;
+    try {
+      for (let [entry] = queue.listEntries('pending'); entry; [entry] = queue.listEntries('pending')) {
+        await this.sendEntry(entry);
+      }
+    } finally {
+      // An entry that keeps failing must not stop other members' changes from arriving.
+      await pullRecords();
+      await queue.deleteSentEntries();
+    }
+  }
+
+  private async sendEntry(entry: QueueEntry): Promise<void> {
+    const { api, files, queue } = this.dependencies;
+    try {
+      for (const path of entry.filePaths) {
+        await files.uploadFile(path);
+      }
+      await api.sendRequest(entry.request, entry.id);
+      await queue.markSent(entry.id);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      const reason = { code: error.code, message: error.message };
+      await queue.rejectEntry(entry.id, reason);
+      this.latestRejection.setValue(reason);
+    }
+    this.failure.setValue(null);
+  }
+}

@@ -1,0 +1,162 @@
+import { QueryClient } from '@tanstack/react-query';
+import { type ApiClient, type ApiRequest, isRefusal } from '../api';
+import type { RecordKey } from '../domain/records';
+import { MemberFiles } from '../files/MemberFiles';
+import { generateId } from '../lib/generateId';
+import type { KeyValueStorage, Services } from '../ports';
+import type { Membership } from '../session';
+import { DraftStore } from './DraftStore';
+import { LocalView } from './LocalView';
+import type { MutationContext, MutationDefinition } from './MutationDefinition';
+import { MutationQueue } from './MutationQueue';
+import { pullPortalRecords, pullStaffRecords } from './pullRecords';
+import { queryKeys } from './queryKeys';
+import { RecordStore } from './RecordStore';
+import type { RecordEditor, RecordReader } from './RecordTables';
+import { SyncEngine } from './SyncEngine';
+
+type WorkspaceServices = Pick<Services, 'appLifecycle' | 'connectivity' | 'fileStore' | 'openStorage'>;
+
+/** One member's data on this phone: replica, queue and files, and the engine that syncs them. */
+export class Workspace {
+  readonly queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 0 } },
+  });
+  readonly store: RecordStore;
+  readonly queue: MutationQueue;
+  readonly drafts: DraftStore;
+  readonly files: MemberFiles;
+  readonly engine: SyncEngine;
+  readonly records: RecordReader;
+  private readonly view: LocalView;
+  private readonly storages: KeyValueStorage[] = [];
+  private readonly unconfirmedRequestKeys = new Map<string, string>();
+  private subscriptions: (() => void)[] = [];
+
+  constructor(
+    private readonly services: WorkspaceServices,
+    readonly api: ApiClient,
+    readonly membership: Membership,
+    private readonly mutations: readonly MutationDefinition<unknown>[],
+  ) {
+    const pullRecords = membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
+    this.store = new RecordStore(this.openStorage('replica'), changedKeys => this.rebuildView(changedKeys));
+    this.queue = new MutationQueue(this.openStorage('queue'));
+    this.drafts = new DraftStore(this.openStorage('drafts'));
+    this.files = new MemberFiles(services.fileStore, api, membership.memberId);
+    this.view = new LocalView(this.store, records => this.applyQueuedMutations(records));
+    this.records = this.view.records;
+    this.engine = new SyncEngine({
+      api,
+      files: this.files,
+      queue: this.queue,
+      pullRecords: () => pullRecords(api, this.store),
+    });
+  }
+
+  /** Resolves once the stored data is readable. It does not wait for the network. */
+  async open(): Promise<void> {
+    await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts()]);
+    await this.store.loadRecords();
+    this.subscriptions = [
+      this.queue.entries.subscribe(() => this.rebuildView([])),
+      this.services.appLifecycle.onForeground(this.engine.requestCycle),
+      // On a disconnect, the cycle's failure is what shows the offline banner.
+      this.services.connectivity.onChange(this.engine.requestCycle),
+    ];
+    void this.engine.requestCycle();
+  }
+
+  async close(): Promise<void> {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.api.abortRequests();
+    await this.engine.stopCycles();
+  }
+
+  /** Call it after `close`. */
+  async deleteLocalData(): Promise<void> {
+    await Promise.all([...this.storages.map(storage => storage.clear()), this.files.deleteAllFiles()]);
+  }
+
+  getMutationDefinition(type: string): MutationDefinition<unknown> {
+    const definition = this.mutations.find(mutation => mutation.type === type);
+    if (!definition) {
+      throw new Error(`no mutation is registered with type=${type}`);
+    }
+    return definition;
+  }
+
+  /** Resolves once the action is stored on the phone and visible to screens. */
+  readonly enqueueMutation = async <Payload>(
+    definition: MutationDefinition<Payload>,
+    payload: NoInfer<Payload>,
+    options: { rejectionId?: string } = {},
+  ): Promise<void> => {
+    const createdAt = new Date().toISOString();
+    const entry = {
+      id: generateId(),
+      // Throws for an unregistered definition, whose entry could not be applied.
+      type: this.getMutationDefinition(definition.type).type,
+      payload,
+      request: definition.buildRequest(payload, this.createMutationContext(createdAt)),
+      targetId: definition.getTargetId(payload),
+      isCreate: definition.isCreate ?? false,
+      filePaths: definition.getFilePaths?.(payload) ?? [],
+      description: definition.describeChange(this.records, payload),
+      createdAt,
+    };
+    await this.queue.addEntry(entry, options.rejectionId);
+    void this.engine.requestCycle();
+  };
+
+  /** For actions that need a connection. Sends the queue, then `request`, then pulls the result. */
+  async sendOnline<Body>(request: ApiRequest<Body>): Promise<Body> {
+    if (this.queue.listEntries('pending').length > 0) {
+      await this.engine.runCycle();
+    }
+    // If the response is lost and the user tries again, the same key returns the first result.
+    const requestJson = JSON.stringify(request);
+    const idempotencyKey = this.unconfirmedRequestKeys.get(requestJson) ?? generateId();
+    this.unconfirmedRequestKeys.set(requestJson, idempotencyKey);
+    try {
+      const body = await this.api.sendRequest(request, idempotencyKey);
+      this.unconfirmedRequestKeys.delete(requestJson);
+      await this.engine.requestCycle();
+      return body;
+    } catch (error) {
+      // A refusal usually means that the replica is out of date.
+      if (isRefusal(error)) {
+        void this.engine.requestCycle();
+      }
+      throw error;
+    }
+  }
+
+  private openStorage(name: string): KeyValueStorage {
+    const storage = this.services.openStorage(`${name}-${this.membership.memberId}`);
+    this.storages.push(storage);
+    return storage;
+  }
+
+  private createMutationContext(createdAt: string): MutationContext {
+    return { companyId: this.membership.companyId, memberId: this.membership.memberId, createdAt };
+  }
+
+  private applyQueuedMutations(records: RecordEditor): void {
+    for (const { type, payload, status, createdAt } of this.queue.entries.getValue()) {
+      if (status !== 'rejected') {
+        this.getMutationDefinition(type).applyLocally(
+          records,
+          payload,
+          this.createMutationContext(createdAt),
+        );
+      }
+    }
+  }
+
+  private rebuildView(changedKeys: readonly RecordKey[]): void {
+    for (const type of this.view.rebuildRecords(changedKeys)) {
+      void this.queryClient.invalidateQueries({ queryKey: queryKeys.recordType(type) });
+    }
+  }
+}

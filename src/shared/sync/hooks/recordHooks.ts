@@ -1,0 +1,42 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+import type { RecordOf, RecordType } from '../../domain/records';
+import { queryKeys } from '../queryKeys';
+import type { RecordReader } from '../RecordTables';
+import { useWorkspace } from './useWorkspace';
+
+/** `read` must return the same reference while its records are unchanged. */
+function useLocalQuery<Result>(queryKey: QueryKey, read: (records: RecordReader) => Result): Result {
+  const { records } = useWorkspace();
+  const queryFn = (): Result | null => read(records) ?? null;
+  useQuery({
+    queryKey,
+    queryFn,
+    initialData: queryFn,
+    staleTime: Infinity,
+    structuralSharing: false,
+    notifyOnChangeProps: ['data'],
+  });
+  // The query schedules the render. Its data lags by a refetch, so two queries could disagree.
+  return read(records);
+}
+
+export function useRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null | undefined,
+): RecordOf<Type> | undefined {
+  return useLocalQuery(queryKeys.record(type, id), records => (id ? records.getRecord(type, id) : undefined));
+}
+
+export function useRecords<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
+  return useLocalQuery(queryKeys.allRecords(type), records => records.listRecords(type));
+}
+
+export function useRecordsBy<Type extends RecordType, Field extends keyof RecordOf<Type>>(
+  type: Type,
+  field: Field,
+  value: RecordOf<Type>[Field] | undefined,
+): readonly RecordOf<Type>[] {
+  return useLocalQuery(queryKeys.recordsBy(type, field, value), records =>
+    records.listRecordsBy(type, field, value),
+  );
+}

@@ -1,0 +1,18 @@
+export { buildPatch, type Patch, toPatchBody } from './buildPatch';
+export {
+  useCompany,
+  useCurrentMember,
+  useMemberName,
+  useMoneyFormatter,
+  usePermission,
+  useToday,
+} from './hooks/companyHooks';
+export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './hooks/queueHooks';
+export { useOnDemandRecords } from './hooks/useOnDemandRecords';
+export { useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
+export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';
+export type { RecordEditor, RecordReader } from './RecordTables';
+export type { MutationContext, MutationDefinition } from './MutationDefinition';
+export type { QueueEntry } from './MutationQueue';
+export { queryKeys } from './queryKeys';
+export { Workspace } from './Workspace';

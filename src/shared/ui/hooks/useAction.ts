@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import { translateError } from '../../i18n/translateError';
+import { useToast } from '../overlays/Toast';
+
+export interface AsyncAction<Args extends unknown[] = []> {
+  run(...args: Args): void;
+  isRunning: boolean;
+}
+
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return error => showToast(translateError(error), 'error');
+}
+
+/**
+ * Runs one button's action: it ignores presses while running, and shows a failure as a toast.
+ * Where every press counts, as in a checklist, catch with `useErrorToast` instead.
+ */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): AsyncAction<Args> {
+  const showError = useErrorToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // State alone would let a second press through before the next render.
+  const isRunningRef = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

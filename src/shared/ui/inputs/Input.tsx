@@ -1,0 +1,57 @@
+import clsx from 'clsx';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+
+export interface InputProps extends TextInputProps {
+  inputRef?: Ref<TextInput>;
+  hasError?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function Input({
+  inputRef,
+  hasError,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  className,
+  ...props
+}: InputProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderClass = isFocused ? 'border-link' : 'border-border';
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center rounded-xl border bg-card',
+        hasError ? 'border-error' : validBorderClass,
+      )}
+    >
+      {leading ? <View className="-mr-1 pl-3.5">{leading}</View> : null}
+      <TextInput
+        ref={inputRef}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors['muted-foreground']}
+        maxFontSizeMultiplier={2}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        {...props}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        className={clsx(
+          'min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-foreground',
+          className ?? (props.multiline ? 'min-h-28' : 'min-h-12'),
+        )}
+      />
+      {trailing}
+    </View>
+  );
+}

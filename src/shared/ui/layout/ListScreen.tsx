@@ -1,0 +1,87 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Section } from '../lists/Section';
+import { ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
+import { useSyncRefreshControl } from './useSyncRefreshControl';
+
+export interface ListSection<Item> {
+  key: string;
+  title?: string;
+  action?: ReactNode;
+  data: readonly Item[];
+}
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** Empty sections are not shown. */
+  sections: ListSection<Item>[];
+  renderItem(item: Item): ReactNode;
+  /** `rows` joins each section into one divided card. `cards` spaces items that draw their own. */
+  layout?: 'rows' | 'cards';
+  emptyState?: ReactNode;
+  /** Scrolls below the items, as `children` scrolls above them. */
+  trailingContent?: ReactNode;
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 20, paddingTop: 16 } });
+
+/** A virtualised list with pull to refresh. */
+export function ListScreen<Item extends { id: string }>({
+  header,
+  footer,
+  sections,
+  renderItem,
+  layout = 'rows',
+  emptyState,
+  trailingContent,
+  children,
+}: ListScreenProps<Item>): ReactNode {
+  const bottomInset = useBottomInset();
+  const refreshControl = useSyncRefreshControl();
+  const visibleSections = sections.filter(section => section.data.length > 0);
+
+  function getItemClasses(index: number, itemCount: number): string {
+    if (layout === 'cards') {
+      return 'pb-3';
+    }
+    return clsx(
+      'overflow-hidden border-x border-t border-border bg-card',
+      index === 0 && 'rounded-t-2xl',
+      index === itemCount - 1 && 'mb-3 rounded-b-2xl border-b',
+    );
+  }
+
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <SectionList
+        sections={visibleSections}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index, section }) => (
+          <View className={getItemClasses(index, section.data.length)}>{renderItem(item)}</View>
+        )}
+        renderSectionHeader={({ section }) =>
+          section.title ? <Section title={section.title} action={section.action} /> : null
+        }
+        ListHeaderComponent={
+          children ? (
+            <View className={clsx('gap-3', visibleSections[0]?.title ? 'pb-1' : 'pb-3')}>{children}</View>
+          ) : null
+        }
+        ListEmptyComponent={emptyState ? <View className="grow">{emptyState}</View> : null}
+        ListFooterComponent={
+          <View className="gap-3 pb-3">
+            {trailingContent}
+            {!footer && <View style={{ height: bottomInset }} />}
+          </View>
+        }
+        contentContainerStyle={styles.content}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        windowSize={9}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import clsx from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface CheckboxRowProps {
+  label: string;
+  detail?: string;
+  isChecked: boolean;
+  /** Without it, the row is read-only. */
+  onChange?(isChecked: boolean): void;
+}
+
+export function CheckboxRow({ label, detail, isChecked, onChange }: CheckboxRowProps): ReactNode {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityHint={detail}
+      disabled={!onChange}
+      onPress={() => onChange?.(!isChecked)}
+      className="min-h-[50px] flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+    >
+      <View
+        className={clsx(
+          'size-6 items-center justify-center rounded-md border-2',
+          isChecked ? 'border-primary bg-primary' : 'border-outline',
+          !onChange && 'opacity-60',
+        )}
+      >
+        {isChecked && <Icon icon={Check} color="on-primary" size={16} strokeWidth={2.5} />}
+      </View>
+      <Text className="flex-1">{label}</Text>
+      {detail ? <Text variant="secondary">{detail}</Text> : null}
+    </Pressable>
+  );
+}

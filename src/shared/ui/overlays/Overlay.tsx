@@ -1,0 +1,73 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { Keyboard, View } from 'react-native';
+import { Observable, useObservable } from '../../lib/Observable';
+import { useRequiredContext } from '../../lib/useRequiredContext';
+import { useServices } from '../../ports';
+
+interface OverlayProps extends PropsWithChildren {
+  onClose(): void;
+}
+
+type OverlayLayers = ReadonlyMap<string, OverlayProps>;
+
+const OverlayContext = createContext<Observable<OverlayLayers> | null>(null);
+
+/**
+ * Draws overlays above `children`. React Native's `Modal` is not used, because iOS cannot present
+ * another modal or the camera while one is being dismissed.
+ */
+export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const { appLifecycle } = useServices();
+  const [layerStore] = useState(() => new Observable<OverlayLayers>(new Map()));
+  const layers = [...useObservable(layerStore)];
+  const closeTopLayer = layers.at(-1)?.[1].onClose;
+
+  useEffect(() => closeTopLayer && appLifecycle.onBackPress(closeTopLayer), [appLifecycle, closeTopLayer]);
+
+  return (
+    <OverlayContext value={layerStore}>
+      <View className="flex-1 overflow-hidden">
+        <View className="flex-1" aria-hidden={layers.length > 0} collapsable={false}>
+          {children}
+        </View>
+        {layers.map(([id, layer], index) => (
+          <View
+            key={id}
+            className="absolute inset-0"
+            aria-hidden={index < layers.length - 1}
+            onAccessibilityEscape={layer.onClose}
+            collapsable={false}
+          >
+            {layer.children}
+          </View>
+        ))}
+      </View>
+    </OverlayContext>
+  );
+}
+
+/** Renders `children` in the nearest host while mounted. They get the host's context, not the screen's. */
+export function Overlay({ children, onClose }: OverlayProps): ReactNode {
+  const layerStore = useRequiredContext(OverlayContext, 'OverlayContext');
+  const id = useId();
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () =>
+      layerStore.setValue(new Map([...layerStore.getValue()].filter(([layerId]) => layerId !== id)));
+  }, [layerStore, id]);
+
+  useLayoutEffect(() => {
+    layerStore.setValue(new Map(layerStore.getValue()).set(id, { children, onClose }));
+  }, [layerStore, id, children, onClose]);
+
+  return null;
+}
