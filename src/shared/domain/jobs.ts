@@ -1,0 +1,59 @@
+import type { Schemas } from '../api';
+import { sortBy } from '../lib/collections';
+import type { PortalJobStage } from './records';
+
+export type JobStatus = Schemas['JobStatus'];
+export type StageState = Schemas['StageState'];
+
+export interface JobProgress<Stage extends PortalJobStage = PortalJobStage> {
+  orderedStages: Stage[];
+  /** The first incomplete stage. Undefined once every stage is complete. */
+  currentStage: Stage | undefined;
+  /** The first incomplete stage after `currentStage`. */
+  nextStage: Stage | undefined;
+  percentComplete: number;
+  /** The latest actual or planned end of any stage. Null while the last stage has neither. */
+  expectedFinish: string | null;
+}
+
+export function hasMaintenanceEnded(maintenanceEndsOn: string | null, today: string): boolean {
+  return maintenanceEndsOn !== null && today > maintenanceEndsOn;
+}
+
+export function deriveJobStatus(
+  stageStates: readonly StageState[],
+  maintenanceEndsOn: string | null,
+  today: string,
+): JobStatus {
+  if (maintenanceEndsOn !== null) {
+    return hasMaintenanceEnded(maintenanceEndsOn, today) ? 'closed' : 'maintenance';
+  }
+  if (stageStates.every(state => state === 'not_started')) {
+    return 'pre_construction';
+  }
+  return stageStates.every(state => state === 'complete') ? 'handover' : 'construction';
+}
+
+function calculateExpectedFinish(orderedStages: readonly PortalJobStage[]): string | null {
+  const endDates = orderedStages.map(stage => stage.actualEnd ?? stage.plannedEnd);
+  const lastStageEnd = endDates.at(-1);
+  if (!lastStageEnd) {
+    return null;
+  }
+  return endDates.reduce<string>((latest, date) => (date && date > latest ? date : latest), lastStageEnd);
+}
+
+export function calculateJobProgress<Stage extends PortalJobStage>(
+  stages: readonly Stage[],
+): JobProgress<Stage> {
+  const orderedStages = sortBy(stages, stage => stage.order);
+  const incompleteStages = orderedStages.filter(stage => stage.state !== 'complete');
+  const completeCount = stages.length - incompleteStages.length;
+  return {
+    orderedStages,
+    currentStage: incompleteStages[0],
+    nextStage: incompleteStages[1],
+    percentComplete: stages.length > 0 ? Math.floor((100 * completeCount) / stages.length) : 0,
+    expectedFinish: calculateExpectedFinish(orderedStages),
+  };
+}
