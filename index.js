@@ -1,0 +1,17 @@
+// Hermes has no `crypto`, so this polyfill must load before any module that generates an id.
+import 'react-native-get-random-values';
+import './global.css';
+import { useState } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/shared/infrastructure/createNativeServices';
+import { parseApiUrl } from './src/shared/infrastructure/parseApiUrl';
+
+/** MainActivity and AppDelegate pass the `RIDGECAP_API_URL` build setting as `apiUrl`. */
+function Root({ apiUrl }) {
+  const [services] = useState(() => createNativeServices(parseApiUrl(apiUrl)));
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import { Platform } from 'react-native';
+import type { Services } from '../ports';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { appLifecycle } from './appLifecycle';
+import { createConnectivity } from './createConnectivity';
+import { createLocationProvider } from './createLocationProvider';
+import { fileStore } from './fileStore';
+import { Gradient } from './Gradient';
+import { IosDatePicker } from './IosDatePicker';
+import { PdfView } from './PdfView';
+import { permissions } from './permissions';
+import { photoPicker } from './photoPicker';
+import { rasterizeSvg } from './rasterizeSvg';
+import { tokenStore } from './tokenStore';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    openStorage: createAsyncStorage,
+    rasterizeSvg,
+    appLifecycle,
+    connectivity: createConnectivity(apiUrl),
+    fileStore,
+    locationProvider: createLocationProvider(),
+    permissions,
+    photoPicker,
+    tokenStore,
+    DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+    Gradient,
+    PdfView,
+  };
+}
