@@ -1,20 +1,24 @@
 from decimal import Decimal
+from uuid import UUID
 
 from dev.server.seed.context import SeedContext, SeededJob
 from dev.server.seed.specs import DEMO_DATA, ColoursSpec
 from dev.server.seed.timeline import Process
+from ridgecap.selections.schemas import SelectionUpdate
+from ridgecap.selections.service import update_selection
 
 
 async def simulate_colours(context: SeedContext, job: SeededJob, spec: ColoursSpec) -> Process:
     """The customer submits the scheme only if it covers every category."""
     yield context.timeline.to_time(spec.day, 20)
     selections = await job.customer.list_records(f"/selections?jobId={job.id}")
-    selection_ids = {selection["categoryId"]: selection["id"] for selection in selections}
+    selection_ids = {selection["categoryId"]: UUID(selection["id"]) for selection in selections}
     scheme = DEMO_DATA.colour_schemes[spec.scheme]
     options = {category: context.options[category, name] for category, name in scheme.items()}
-    for option in options.values():
-        selection_id = selection_ids[option["categoryId"]]
-        await job.customer.send("PATCH", f"/selections/{selection_id}", {"optionId": option["id"]})
+    async with job.customer.open_batch() as batch:
+        for option in options.values():
+            selection_id = selection_ids[option["categoryId"]]
+            await update_selection(batch, selection_id, SelectionUpdate(option_id=option["id"]))
 
     if len(options) == len(selections):
         total = sum(Decimal(option["upgradePrice"]) for option in options.values())

@@ -1,9 +1,21 @@
 """Plans a job's stages back to back, and does the work that was planned before `JobSpec.stop_day`."""
 
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
 from dev.server.seed.context import JsonObject, SeedContext, SeededJob
 from dev.server.seed.specs import DEMO_DATA, NoteSpec
 from dev.server.seed.timeline import Process
 from dev.server.seed.uploads import upload_photos
+from ridgecap.checklists.schemas import ChecklistItemUpdate
+from ridgecap.stages.schemas import StageUpdate
+from ridgecap.stages.service import update_checklist_item, update_stage
+
+
+class Tick(NamedTuple):
+    item_id: UUID
+    occurred_at: datetime
 
 
 async def simulate_construction(context: SeedContext, job: SeededJob) -> Process:
@@ -14,16 +26,15 @@ async def simulate_construction(context: SeedContext, job: SeededJob) -> Process
     yield timeline.to_time(job.spec.contract_day, 15)
     stages = await job.supervisor.list_records(f"/stages?jobId={job.id}")
     start_day = job.spec.start_day
-    for stage in stages:
-        stage_spec = DEMO_DATA.stages[stage["name"]]
-        days = range(start_day, start_day + stage_spec.day_count)
-        planned_dates = {"plannedStart": timeline.to_date(days[0]), "plannedEnd": timeline.to_date(days[-1])}
-        await job.supervisor.send("PATCH", f"/stages/{stage['id']}", planned_dates)
-        timeline.add_process(simulate_stage(context, job, stage, days))
-        for note in stage_spec.notes:
-            if days[note.day] < job.spec.stop_day:
-                timeline.add_process(simulate_note(context, job, note, days[note.day], stage["id"]))
-        start_day = days.stop
+    async with job.supervisor.open_batch() as batch:
+        for stage in stages:
+            days = range(start_day, start_day + DEMO_DATA.stages[stage["name"]].day_count)
+            plan = StageUpdate(
+                planned_start=timeline.to_date(days[0]), planned_end=timeline.to_date(days[-1])
+            )
+            await update_stage(batch, UUID(stage["id"]), plan)
+            timeline.add_process(simulate_stage(context, job, stage, days))
+            start_day = days.stop
 
     stage_ids = {stage["name"]: stage["id"] for stage in stages}
     for note in job.spec.notes:
@@ -33,15 +44,28 @@ async def simulate_construction(context: SeedContext, job: SeededJob) -> Process
 
 async def simulate_stage(context: SeedContext, job: SeededJob, stage: JsonObject, days: range) -> Process:
     """Tick the checklist at even intervals over `days`, then complete the stage."""
+    timeline = context.timeline
+    for note in DEMO_DATA.stages[stage["name"]].notes:
+        if days[note.day] < job.spec.stop_day:
+            timeline.add_process(simulate_note(context, job, note, days[note.day], stage["id"]))
+
+    ticks = []
     for item_number, item in enumerate(stage["checklist"], start=1):
         day = days[item_number * len(days) // len(stage["checklist"]) - 1]
-        if day >= job.spec.stop_day:
-            return
-        yield context.timeline.to_time(day, 11)
-        await job.supervisor.send("PUT", f"/stages/{stage['id']}/checklist/{item['id']}", {"done": True})
+        if day < job.spec.stop_day:
+            ticks.append(Tick(UUID(item["id"]), timeline.to_time(day, 11)))
 
-    yield context.timeline.to_time(days[-1], 16)
-    await job.supervisor.send("POST", f"/stages/{stage['id']}/complete")
+    # The first tick records an event, so it is sent when it occurs. The others share one batch.
+    for tick_group in filter(None, (ticks[:1], ticks[1:])):
+        yield tick_group[-1].occurred_at
+        async with job.supervisor.open_batch() as batch:
+            for tick in tick_group:
+                update = ChecklistItemUpdate(done=True, occurred_at=tick.occurred_at)
+                await update_checklist_item(batch, UUID(stage["id"]), tick.item_id, update)
+
+    if len(ticks) == len(stage["checklist"]):
+        yield timeline.to_time(days[-1], 16)
+        await job.supervisor.send("POST", f"/stages/{stage['id']}/complete")
 
 
 async def simulate_note(

@@ -1,3 +1,4 @@
+from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -7,7 +8,10 @@ from httpx import AsyncClient, Response
 from dev.server.seed.specs import JobSpec
 from dev.server.seed.timeline import Timeline
 from ridgecap.accounts.access_tokens import AccessClaims, encode_access_token
+from ridgecap.members.models import ALL_ROLES
 from ridgecap.resources import Resources
+from ridgecap.transactions.authorization import open_write_context
+from ridgecap.transactions.context import WriteContext
 
 JsonObject = dict[str, Any]
 
@@ -38,6 +42,12 @@ class ApiClient:
             "/files", files={"file": content}, headers=self.build_headers()
         )
         return str(parse_response(response)["path"])
+
+    def open_batch(self) -> AbstractAsyncContextManager[WriteContext]:
+        """Open one context for repeated service calls, which is faster than a request for each."""
+        if self.claims is None:
+            raise ValueError("an anonymous client has no write context")
+        return open_write_context(self.resources, self.claims, ALL_ROLES, None)
 
     def build_headers(self) -> dict[str, str]:
         if self.claims is None:

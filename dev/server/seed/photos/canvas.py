@@ -14,6 +14,7 @@ from PIL import Image, ImageDraw
 SUPERSAMPLING_FACTOR = 2
 WIDTH = 960 * SUPERSAMPLING_FACTOR
 HEIGHT = 720 * SUPERSAMPLING_FACTOR
+# Shapes are not clipped, so a scene must keep them in front of the camera.
 MIN_DEPTH = 0.1
 
 Point2 = tuple[float, float]
@@ -55,7 +56,8 @@ class Canvas:
         self.draw.polygon([self.project_point(point) for point in points], colour)
 
     def draw_line(self, points: list[Point3], colour: str, width: float) -> None:
-        pixel_width = max(1, round(width * self.get_pixels_per_metre(points[0])))
+        scale = min(self.get_pixels_per_metre(points[0]), self.get_pixels_per_metre(points[-1]))
+        pixel_width = max(1, round(width * scale))
         self.draw.line([self.project_point(point) for point in points], colour, pixel_width, "curve")
 
     def draw_sphere(self, centre: Point3, radius: float, colour: str) -> None:

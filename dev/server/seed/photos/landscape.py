@@ -25,11 +25,12 @@ def draw_landscape(canvas: Canvas, ground_colour: str = SOIL_COLOUR) -> None:
             [darken_colour(ground_colour, 0.03), lighten_colour(ground_colour, 0.1)]
         )
         ground.draw_circle(centre, canvas.random.uniform(0.3, 1.2), patch_colour, distortion=0.1)
-    for x in (-30, -22, -15, -2, 16, 29, 36, 44):
+    for x in (-26, -15, -2, 16, 29, 40):
         draw_tree(canvas, x + canvas.random.uniform(-1.5, 1.5), 17, canvas.random.uniform(4.5, 7))
     fence = Surface(canvas, "z", 14)
-    fence.draw_rectangle((-40, 0, 54, 1.7), "#E6E5DA")
-    fence.draw_grid((-40, 0, 54, 1.7), (2.4, 1.7), "#CBCABD", 0.05)
+    fence_bounds = (-28, 0, 42, 1.7)
+    fence.draw_rectangle(fence_bounds, "#E6E5DA")
+    fence.draw_grid(fence_bounds, (2.4, 1.7), "#CBCABD", 0.05)
 
 
 def draw_sky(canvas: Canvas, horizon_row: int) -> None:
