@@ -1,6 +1,6 @@
-import type { HouseColors } from '../../shared/ui';
+export { colourMutations } from './application/selectionMutations';
+export type { SelectionSummary } from './domain/summarizeSelections';
+export { useHouseColors, useSelectionSummary } from './hooks/selectionHooks';
 export { colourScreens } from './routes';
-export const colourMutations = [];
+export { ColoursScreen } from './screens/ColoursScreen';
 export { default as colourStrings } from './strings.en.json';
-export const ColoursScreen = (): null => null;
-export const useHouseColors = (_jobId: string): Partial<HouseColors> => ({});

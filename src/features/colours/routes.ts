@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { JobSelectionsScreen } from './screens/JobSelectionsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const colourScreens: ScreenMap = {};
+export const colourScreens: ScreenMap = { JobSelections: JobSelectionsScreen };

@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile, ListRow, Text } from '../../../shared/ui';
+import { Swatch, useUpgradeFormatter } from '../../catalogue';
+import type { SelectionDetail } from '../domain/selectionDetails';
+
+interface SelectionRowProps {
+  selection: SelectionDetail;
+  statusPill?: ReactNode;
+  hasError?: boolean;
+  onPress?(): void;
+}
+
+export function SelectionRow({ selection, statusPill, hasError, onPress }: SelectionRowProps): ReactNode {
+  const { t } = useTranslation('colours');
+  const formatUpgrade = useUpgradeFormatter();
+  const { category, choice, isMissing } = selection;
+  return (
+    <ListRow
+      title={category.name}
+      titleColor={hasError ? 'error' : 'foreground'}
+      subtitle={choice?.name ?? t(isMissing ? 'notChosen' : 'nothingToChoose')}
+      leading={
+        choice ? (
+          <Swatch
+            hex={choice.hex}
+            imagePath={choice.imagePath}
+            className="size-11 rounded-xl border border-border"
+          />
+        ) : (
+          <IconTile icon={hasError ? CircleAlert : Palette} tone={hasError ? 'danger' : 'neutral'} />
+        )
+      }
+      trailing={
+        <View className="items-end gap-0.5">
+          {statusPill}
+          {choice && (
+            <Text variant="secondary" isAmount>
+              {formatUpgrade(choice.upgradePrice)}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PortalJob } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
+import { useCompany, useMoneyFormatter } from '../../../shared/sync';
+import { ListScreen, Notice, TabHeader } from '../../../shared/ui';
+import { JobSwitcher } from '../../customerJob';
+import { isApplicable } from '../domain/selectionDetails';
+import { useSelectionDetails, useUpgradeTotal } from '../hooks/selectionHooks';
+import { HousePreview } from './HousePreview';
+import { SelectionRow } from './SelectionRow';
+import { SelectionStatusPill } from './SelectionStatusPill';
+import { UpgradeFooter } from './UpgradeFooter';
+
+export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
+  const { t } = useTranslation('colours');
+  const builder = useCompany().name;
+  const formatMoney = useMoneyFormatter();
+  const selections = useSelectionDetails(job.id).filter(isApplicable);
+  const upgradeTotal = useUpgradeTotal(job.id);
+  const isQueued = selections.some(selection => selection.status === 'submitted');
+  return (
+    <ListScreen
+      header={<TabHeader title={t('title')} subtitle={splitAddress(job.address).street} />}
+      footer={<UpgradeFooter label={t('upgradeTotal')} totalText={formatMoney(upgradeTotal)} />}
+      sections={[{ key: 'selections', data: selections }]}
+      renderItem={selection => (
+        <SelectionRow selection={selection} statusPill={<SelectionStatusPill selection={selection} />} />
+      )}
+    >
+      <JobSwitcher />
+      <HousePreview jobId={job.id} />
+      {isQueued ? (
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title={t('submitted.title')}
+          message={t('submitted.message', { builder })}
+        />
+      ) : (
+        <Notice
+          tone="success"
+          icon={Lock}
+          title={t('locked.title')}
+          message={t('locked.message', { builder })}
+        />
+      )}
+    </ListScreen>
+  );
+}
