@@ -655,6 +655,7 @@ def upgrade() -> None:
         ),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column(
             "subject_type",
             sa.Enum(

@@ -2,7 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import CompanyOwnedRecord, PydanticJson, create_foreign_key
@@ -56,6 +57,8 @@ class Event(CompanyOwnedRecord):
     audience: Mapped[EventAudience]
     actor_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     job_id: Mapped[UUID | None] = mapped_column(create_foreign_key("job.id"), index=True)
+    # The members in whose updates the event appears. Others in its audience see it only as history.
+    recipient_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     subject_type: Mapped[RecordType]
     subject_id: Mapped[UUID] = mapped_column(index=True)
     subject_name: Mapped[str]

@@ -1,4 +1,7 @@
+from typing import Self
 from uuid import UUID
+
+from pydantic import Field, ValidationInfo, model_validator
 
 from ridgecap.common.fields import Timestamp
 from ridgecap.common.record_type import RecordType
@@ -18,3 +21,11 @@ class EventRecord(RecordModel):
     details: EventDetails
     occurred_at: Timestamp
     created_at: Timestamp
+    is_recipient: bool = Field(default=False, description="Whether the event is one of the caller's updates.")
+    recipient_ids: list[UUID] = Field(exclude=True)
+
+    @model_validator(mode="after")
+    def derive_is_recipient(self, info: ValidationInfo) -> Self:
+        if info.context:
+            self.is_recipient = info.context["actor_id"] in self.recipient_ids
+        return self

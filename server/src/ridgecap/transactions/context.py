@@ -36,8 +36,8 @@ class Context:
         return min(occurred_at, self.now) if occurred_at else self.now
 
     def serialize(self, schema: type[SchemaT], value: object) -> SchemaT:
-        # Schemas with date-dependent fields read `today` from the validation context.
-        return schema.model_validate(value, context={"today": self.today})
+        # Fields that depend on the date or on the caller are derived from the validation context.
+        return schema.model_validate(value, context={"today": self.today, "actor_id": self.actor.id})
 
     async def fetch_by_id(self, query: Select[RowT], row_id: UUID) -> RowT:
         """Return the row of a visibility `query` with `row_id`, or raise NotFoundError."""

@@ -1,0 +1,70 @@
+"""Who is told about an event."""
+
+from enum import Enum, auto
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ridgecap.common.models import Record
+from ridgecap.events.models import Event, EventKind
+from ridgecap.jobs.models import Job
+from ridgecap.maintenance.models import MaintenanceRequest
+from ridgecap.members.models import Member, Role
+from ridgecap.quotes.models import Quote
+
+
+class Party(Enum):
+    CUSTOMER = auto()
+    SELLER = auto()
+    SUPERVISOR = auto()
+    ASSIGNEE = auto()
+    ADMINS = auto()
+
+
+PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
+    EventKind.QUOTE_SENT: {Party.CUSTOMER, Party.SELLER},
+    EventKind.QUOTE_ACCEPTED: {Party.SELLER, Party.ADMINS},
+    EventKind.QUOTE_DECLINED: {Party.SELLER, Party.ADMINS},
+    EventKind.JOB_CREATED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.STAGE_STARTED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.STAGE_COMPLETED: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.STAGE_REOPENED: {Party.SUPERVISOR, Party.ADMINS},
+    EventKind.NOTE_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.COLOURS_SUBMITTED: {Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.COLOURS_UNLOCKED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.HANDOVER_READY: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.HANDOVER_SIGNED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.REQUEST_RAISED: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.REQUEST_ASSIGNED: {Party.CUSTOMER, Party.ASSIGNEE},
+    EventKind.REQUEST_STATUS_CHANGED: {Party.CUSTOMER, Party.ASSIGNEE},
+    EventKind.REQUEST_COMMENTED: {Party.CUSTOMER, Party.ASSIGNEE, Party.SUPERVISOR, Party.ADMINS},
+}
+
+
+async def get_party_member_ids(
+    session: AsyncSession, event: Event, subject: Record
+) -> dict[Party, UUID | None]:
+    if isinstance(subject, Quote):
+        return {Party.CUSTOMER: subject.customer_member_id, Party.SELLER: subject.created_by}
+    job = await session.get_one(Job, event.job_id)
+    return {
+        Party.CUSTOMER: job.customer_member_id,
+        Party.SELLER: job.sold_by,
+        Party.SUPERVISOR: job.supervisor_id,
+        Party.ASSIGNEE: subject.assignee_id if isinstance(subject, MaintenanceRequest) else None,
+    }
+
+
+async def list_recipients(session: AsyncSession, event: Event, subject: Record) -> list[Member]:
+    """Return the active members whom `event` concerns, except its actor."""
+    parties = PARTIES_BY_KIND[event.kind]
+    member_ids = await get_party_member_ids(session, event, subject)
+    is_concerned = Member.id.in_([member_ids.get(party) for party in parties])
+    query = select(Member).where(
+        Member.company_id == event.company_id,
+        Member.active,
+        Member.id.is_distinct_from(event.actor_id),
+        is_concerned | (Member.role == Role.ADMIN) if Party.ADMINS in parties else is_concerned,
+    )
+    return list(await session.scalars(query))
