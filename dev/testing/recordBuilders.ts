@@ -209,6 +209,7 @@ export const buildComment = defineBuilder<'comment'>({
 
 export const buildEvent = defineBuilder<'event'>({
   kind: 'stage_completed',
+  isRecipient: true,
   actorId: UNRELATED_ID,
   jobId: null,
   subjectType: 'jobStage',

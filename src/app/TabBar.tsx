@@ -11,6 +11,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { UnreadBadge } from '../features/updates';
 import type { TabParams } from '../shared/navigation';
 import { Icon, Text } from '../shared/ui';
 
@@ -48,7 +49,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             onPress={() => navigation.navigate(name)}
             className="grow items-center gap-1 pb-2 pt-2.5 active:opacity-60"
           >
-            <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+            <View>
+              <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+              {name === 'More' && <UnreadBadge className="-right-3 -top-1.5" />}
+            </View>
             <Text
               variant="caption"
               color={color}

@@ -1,4 +1,6 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { JobHistoryScreen } from './screens/JobHistoryScreen';
+import { UpdatesScreen } from './screens/UpdatesScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -9,4 +11,4 @@ declare global {
   }
 }
 
-export const updateScreens: ScreenMap = {};
+export const updateScreens: ScreenMap = { Updates: UpdatesScreen, JobHistory: JobHistoryScreen };

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { translateError } from '../../i18n/translateError';
 import { useToast } from '../overlays/Toast';
 
@@ -9,7 +9,7 @@ export interface AsyncAction<Args extends unknown[] = []> {
 
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
-  return error => showToast(translateError(error), 'error');
+  return useCallback(error => showToast(translateError(error), 'error'), [showToast]);
 }
 
 /**

@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hammer from 'lucide-react-native/icons/hammer';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Palette from 'lucide-react-native/icons/palette';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import type { EventRecord } from '../../../shared/domain/records';
+import { usePermission } from '../../../shared/sync';
+import { IconTile, ListRow, type Tone } from '../../../shared/ui';
+import { formatEventTitle } from '../domain/formatEventTitle';
+import { useEventSubtitle } from '../hooks/useEventSubtitle';
+import { useOpenEvent } from '../hooks/useOpenEvent';
+
+const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }> = {
+  quote_sent: { icon: FileText, tone: 'info' },
+  quote_accepted: { icon: FileCheck, tone: 'success' },
+  quote_declined: { icon: FileX, tone: 'danger' },
+  job_created: { icon: HardHat, tone: 'info' },
+  stage_started: { icon: Hammer, tone: 'info' },
+  stage_completed: { icon: Check, tone: 'success' },
+  stage_reopened: { icon: RotateCcw, tone: 'warning' },
+  note_shared: { icon: Camera, tone: 'info' },
+  colours_submitted: { icon: Palette, tone: 'success' },
+  colours_unlocked: { icon: Palette, tone: 'warning' },
+  handover_ready: { icon: KeyRound, tone: 'warning' },
+  handover_signed: { icon: KeyRound, tone: 'success' },
+  request_raised: { icon: Wrench, tone: 'warning' },
+  request_assigned: { icon: Wrench, tone: 'info' },
+  request_status_changed: { icon: Wrench, tone: 'info' },
+  request_commented: { icon: MessageSquare, tone: 'info' },
+};
+
+export function EventRow({
+  event,
+  isInJobHistory = false,
+}: {
+  event: EventRecord;
+  isInJobHistory?: boolean;
+}): ReactNode {
+  const isStaff = usePermission('actAsStaff');
+  const subtitle = useEventSubtitle(event, isInJobHistory);
+  const openEvent = useOpenEvent();
+  return (
+    <ListRow
+      title={formatEventTitle(event, isStaff)}
+      subtitle={subtitle}
+      leading={<IconTile {...EVENT_ICONS[event.kind]} />}
+      onPress={() => openEvent(event)}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { t } from 'i18next';
+import type { EventRecord } from '../../../shared/domain/records';
+import { formatWeekdayDate } from '../../../shared/i18n/formatDates';
+
+export function formatEventTitle({ kind, subjectName, details }: EventRecord, isStaff: boolean): string {
+  const values = {
+    name: subjectName,
+    assignee: details.assigneeName,
+    date: details.dueDate && formatWeekdayDate(details.dueDate),
+  };
+  if (kind === 'request_status_changed') {
+    return t(`updates:requestStatus.${details.requestStatus ?? 'open'}`, values);
+  }
+  if (kind === 'note_shared') {
+    return t('updates:events.note_shared', { count: details.photoCount ?? 0 });
+  }
+  const title = t(`updates:events.${kind}`, values);
+  return isStaff ? t(`updates:events.${kind}_staff`, { ...values, defaultValue: '{{title}}', title }) : title;
+}

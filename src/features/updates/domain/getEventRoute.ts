@@ -1,0 +1,32 @@
+import type { EventRecord } from '../../../shared/domain/records';
+import type { RouteTarget } from '../../../shared/navigation';
+
+/** The screen that shows what the event is about. */
+export function getEventRoute(
+  { kind, subjectType, subjectId, jobId }: EventRecord,
+  isStaff: boolean,
+): RouteTarget {
+  if (subjectType === 'quote') {
+    return { name: isStaff ? 'Quote' : 'CustomerQuote', params: { quoteId: subjectId } };
+  }
+  if (subjectType === 'maintenanceRequest') {
+    return { name: 'RequestDetail', params: { requestId: subjectId } };
+  }
+  if (!jobId) {
+    return { name: 'Updates', params: undefined };
+  }
+  if (kind.startsWith('handover_')) {
+    return { name: 'Handover', params: { jobId } };
+  }
+  if (kind.startsWith('colours_')) {
+    return isStaff
+      ? { name: 'JobSelections', params: { jobId } }
+      : { name: 'Tabs', params: { screen: 'Colours' } };
+  }
+  if (!isStaff) {
+    return { name: 'Tabs', params: { screen: 'Progress' } };
+  }
+  return subjectType === 'jobStage'
+    ? { name: 'StageDetail', params: { stageId: subjectId } }
+    : { name: 'JobDetail', params: { jobId } };
+}

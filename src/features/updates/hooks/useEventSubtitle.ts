@@ -1,0 +1,18 @@
+import type { EventRecord } from '../../../shared/domain/records';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatRelativeTime } from '../../../shared/i18n/formatDates';
+import { useMemberName, useRecord } from '../../../shared/sync';
+
+/** A job's history names who acted. A feed names the job or buyer for staff, and the note for a customer. */
+export function useEventSubtitle(event: EventRecord, isInJobHistory: boolean): string {
+  const actorName = useMemberName(event.actorId);
+  const job = useRecord('job', event.jobId);
+  const quote = useRecord('quote', event.subjectId);
+  const sharedNote = useRecord('portalNote', event.subjectId);
+  const source = job ? splitAddress(job.address).street : quote?.snapshot?.customerName;
+  return joinDetails(
+    formatRelativeTime(event.occurredAt),
+    isInJobHistory ? actorName : source,
+    event.details.reason ?? sharedNote?.text,
+  );
+}

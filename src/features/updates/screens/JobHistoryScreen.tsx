@@ -1,0 +1,27 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sortBy } from '../../../shared/lib/collections';
+import type { ScreenProps } from '../../../shared/navigation';
+import { useRecordsBy } from '../../../shared/sync';
+import { DetailHeader, EmptyState, ListScreen } from '../../../shared/ui';
+import { EventRow } from '../components/EventRow';
+
+export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>): ReactNode {
+  const { t } = useTranslation('updates');
+  const events = sortBy(
+    useRecordsBy('event', 'jobId', route.params.jobId),
+    event => event.occurredAt,
+    'descending',
+  );
+  return (
+    <ListScreen
+      header={<DetailHeader title={t('history.title')} />}
+      sections={[{ key: 'history', data: events }]}
+      renderItem={event => <EventRow event={event} isInJobHistory />}
+      emptyState={
+        <EmptyState icon={Clock} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader, EmptyState, ListScreen } from '../../../shared/ui';
+import { EventRow } from '../components/EventRow';
+import { useUpdatesScreen } from '../hooks/useUpdatesScreen';
+
+export function UpdatesScreen(): ReactNode {
+  const { t } = useTranslation('updates');
+  const sections = useUpdatesScreen();
+  return (
+    <ListScreen
+      header={<DetailHeader title={t('title')} />}
+      sections={sections}
+      renderItem={event => <EventRow event={event} />}
+      emptyState={<EmptyState icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')} />}
+    />
+  );
+}

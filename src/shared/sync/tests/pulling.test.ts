@@ -1,0 +1,87 @@
+import { FakePhone } from '../../../../dev/fakes/FakePhone';
+import { openWorkspace } from '../../../../dev/testing/openWorkspace';
+import { buildLead, buildNote, buildSession } from '../../../../dev/testing/recordBuilders';
+import { storeSession } from '../../../../dev/testing/storeSession';
+import { stubPulls } from '../../../../dev/testing/stubPulls';
+import type { Lead } from '../../domain/records';
+import type { Workspace } from '../Workspace';
+
+const AMARA = buildLead({ name: 'Amara' });
+const SOFIA = buildLead({ name: 'Sofia' });
+
+/** Serves one lead a page. */
+function stubPages(phone: FakePhone, leads: Lead[], overrides = {}) {
+  phone.network.stubResponse('GET /sync', ({ query }) => {
+    const cursor = Number(query.get('cursor'));
+    const records = { lead: leads.slice(cursor, cursor + 1) };
+    const latestCursor = leads.length;
+    return {
+      body: {
+        epoch: 'first',
+        role: 'sales',
+        cursor: Math.min(cursor + 1, latestCursor),
+        latestCursor,
+        records,
+        deleted: [],
+        ...overrides,
+      },
+    };
+  });
+}
+
+async function openSyncedWorkspace(leads: Lead[]) {
+  const phone = new FakePhone();
+  stubPages(phone, leads);
+  const sessionManager = await storeSession(phone, buildSession('sales'));
+  const workspace = await openWorkspace(phone, sessionManager);
+  await workspace.engine.runCycle();
+  return { phone, sessionManager, workspace };
+}
+
+function listLeadNames(workspace: Workspace) {
+  return workspace.records.listRecords('lead').map(lead => lead.name);
+}
+
+test('pulls every page', async () => {
+  const { workspace } = await openSyncedWorkspace([AMARA, SOFIA]);
+
+  expect(listLeadNames(workspace)).toEqual(['Amara', 'Sofia']);
+});
+
+test.each([{ epoch: 'restored' }, { role: 'supervisor' }])(
+  'rebuilds the replica when a page has %j',
+  async overrides => {
+    const { phone, workspace } = await openSyncedWorkspace([AMARA]);
+    stubPages(phone, [SOFIA], overrides);
+
+    await workspace.engine.runCycle();
+
+    expect(listLeadNames(workspace)).toEqual(['Sofia']);
+  },
+);
+
+test('pulls a page again if it could not be stored', async () => {
+  const { phone, sessionManager, workspace } = await openSyncedWorkspace([AMARA]);
+  stubPages(phone, [AMARA, SOFIA]);
+  phone.isDiskFull = true;
+  await workspace.engine.requestCycle();
+  await workspace.close();
+  phone.isDiskFull = false;
+
+  const restartedWorkspace = await openWorkspace(phone, sessionManager);
+  await restartedWorkspace.engine.runCycle();
+
+  expect(listLeadNames(restartedWorkspace)).toEqual(['Amara', 'Sofia']);
+});
+
+test("drops a record that is missing from a customer's new view", async () => {
+  const phone = new FakePhone();
+  stubPulls(phone.network, 'customer', { portalNote: [buildNote()] });
+  const workspace = await openWorkspace(phone, await storeSession(phone, buildSession('customer')));
+  await workspace.engine.runCycle();
+  stubPulls(phone.network, 'customer', { portalNote: [] });
+
+  await workspace.engine.runCycle();
+
+  expect(workspace.records.listRecords('portalNote')).toEqual([]);
+});
