@@ -1,18 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmailField, PasswordField, SubmitButton } from '../../../shared/forms';
-import { House, Screen } from '../../../shared/ui';
-import { useSignInForm } from '../hooks/useSignInForm';
+import { Button, Notice, Text } from '../../../shared/ui';
+import { HeroScreen } from '../components/HeroScreen';
+import { Logo } from '../components/Logo';
+import { useSignInScreen } from '../hooks/useSignInScreen';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
-  const form = useSignInForm();
+  const { form, signOutMessage, openInvite, openRegistration } = useSignInScreen();
   return (
-    <Screen>
-      <House phase="complete" />
-      <EmailField form={form} name="email" nextName="password" label={t('fields.email')} />
-      <PasswordField form={form} name="password" label={t('fields.password')} />
-      <SubmitButton form={form} label={t('signIn.submit')} />
-    </Screen>
+    <HeroScreen>
+      <Logo />
+      {signOutMessage ? (
+        <Notice tone="warning" message={signOutMessage} />
+      ) : (
+        <Text color="muted-foreground">{t('signIn.tagline')}</Text>
+      )}
+      <EmailField
+        form={form}
+        name="email"
+        nextName="password"
+        label={t('fields.email')}
+        placeholder={t('fields.emailPlaceholder')}
+        autoComplete="username"
+      />
+      <PasswordField
+        form={form}
+        name="password"
+        label={t('fields.password')}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <View className="gap-3 pt-1">
+        <SubmitButton form={form} label={t('signIn.submit')} />
+        <Button label={t('signIn.openInvite')} variant="secondary" onPress={openInvite} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
+        <Text variant="secondary">{t('signIn.builderPrompt')}</Text>
+        <Button label={t('registration.title')} variant="link" onPress={openRegistration} />
+      </View>
+    </HeroScreen>
   );
 }
