@@ -1,4 +1,4 @@
+export { companyMutations, updateCompany } from './application/companyMutations';
+export { OnboardingNavigator } from './OnboardingNavigator';
 export { companyScreens } from './routes';
-export const companyMutations = [];
 export { default as companyStrings } from './strings.en.json';
-export const OnboardingNavigator = (): null => null;
