@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, Avatar, ListRow, StatusPill } from '../../../shared/ui';
+import type { StaffInvite } from '../domain/staffRules';
+import { useInviteRow } from '../hooks/useInviteRow';
+
+const STATUS_TONES = { pending: 'warning', expired: 'danger', saving: 'neutral' } as const;
+
+export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
+  const { t } = useTranslation(['staff', 'common']);
+  const { name, status, canManage, menu, menuActions } = useInviteRow(invite);
+  return (
+    <>
+      <ListRow
+        title={name}
+        subtitle={`${t(`common:roles.${invite.role}`)}\n${invite.email}`}
+        leading={<Avatar name={name} />}
+        trailing={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+        onPress={canManage && status !== 'saving' ? menu.open : undefined}
+      />
+      {menu.isOpen && <ActionSheet title={invite.email} actions={menuActions} onClose={menu.close} />}
+    </>
+  );
+}
