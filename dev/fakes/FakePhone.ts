@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { Coordinates, Services } from '../../src/shared/ports';
 import { FakeDatePicker, FakeGradient, FakePdfView } from './fakeComponents';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeSocket } from './FakeSocket';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -15,6 +16,7 @@ export class FakePhone {
   readonly network: FakeNetwork;
   readonly fileStore: MemoryFileStore;
   readonly storages = new Map<string, MemoryStorage>();
+  readonly sockets: FakeSocket[] = [];
   readonly services: Services;
   readonly grantedPermissions = { camera: true, location: true };
   readonly permissionRequests: string[] = [];
@@ -33,6 +35,11 @@ export class FakePhone {
       httpAdapter: this.network.adapter,
       connectivity: this.network,
       fileStore: this.fileStore,
+      openSocket: (url, handlers) => {
+        const socket = new FakeSocket(url, handlers);
+        this.sockets.push(socket);
+        return socket;
+      },
       openStorage: name => this.openStorage(name),
       rasterizeSvg: async () => SAMPLE_PNG_BASE64,
       appLifecycle: {

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { openWebSocket } from '../../src/shared/infrastructure/openWebSocket';
 import type { Services } from '../../src/shared/ports';
 import { BrowserDatePicker, BrowserGradient, BrowserPdfView } from './browserComponents';
 import { browserAppLifecycle, browserConnectivity } from './browserEvents';
@@ -11,6 +12,7 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg: svg => new Promise(resolve => svg.toDataURL(resolve)),
     appLifecycle: browserAppLifecycle,

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.error_handlers import ErrorResponse, register_error_handlers
+from ridgecap.live.hub import open_change_hub
 from ridgecap.request_id import RequestIdMiddleware
 from ridgecap.resources import open_resources
 from ridgecap.routers import ROUTERS
@@ -18,8 +19,12 @@ MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
 def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        async with open_resources(settings, clock) as resources:
+        async with (
+            open_resources(settings, clock) as resources,
+            open_change_hub(resources.engine.url) as change_hub,
+        ):
             app.state.resources = resources
+            app.state.change_hub = change_hub
             yield
 
     app = FastAPI(

@@ -6,6 +6,7 @@ from ridgecap.files.router import router as files_router
 from ridgecap.handover.router import router as handover_router
 from ridgecap.jobs.router import router as jobs_router
 from ridgecap.leads.router import router as leads_router
+from ridgecap.live.router import router as live_router
 from ridgecap.maintenance.router import router as maintenance_router
 from ridgecap.members.router import router as members_router
 from ridgecap.notes.router import router as notes_router
@@ -25,6 +26,7 @@ ROUTERS = (
     handover_router,
     jobs_router,
     leads_router,
+    live_router,
     maintenance_router,
     members_router,
     notes_router,

@@ -10,7 +10,9 @@ class MemberAuth(Auth):
         self.claims = AccessClaims(member.auth_uid, member.id)
         self.resources = resources
 
+    def create_token(self):
+        return encode_access_token(self.claims, settings=self.resources.settings, now=self.resources.clock())
+
     def auth_flow(self, request):
-        token = encode_access_token(self.claims, settings=self.resources.settings, now=self.resources.clock())
-        request.headers["Authorization"] = f"Bearer {token}"
+        request.headers["Authorization"] = f"Bearer {self.create_token()}"
         yield request

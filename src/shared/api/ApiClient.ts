@@ -55,6 +55,11 @@ export class ApiClient {
     });
   }
 
+  /** Throws once the session has ended. */
+  getAccessToken(): string {
+    return this.credentials.getAccessToken();
+  }
+
   /** Fails the requests in flight and every later one. */
   abortRequests(): void {
     this.abortController.abort();

@@ -9,6 +9,7 @@ import { createLocationProvider } from './createLocationProvider';
 import { fileStore } from './fileStore';
 import { Gradient } from './Gradient';
 import { IosDatePicker } from './IosDatePicker';
+import { openWebSocket } from './openWebSocket';
 import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
@@ -19,6 +20,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg,
     appLifecycle,

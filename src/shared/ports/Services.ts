@@ -10,12 +10,14 @@ import type { LocationProvider } from './LocationProvider';
 import type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
+import type { Socket, SocketHandlers } from './Socket';
 import type { TokenStore } from './TokenStore';
 
 /** Everything that the app needs from the platform. An entry point hands it to `App`. */
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  openSocket(url: string, handlers: SocketHandlers): Socket;
   openStorage(name: string): KeyValueStorage;
   /** Resolves to a base64 PNG of a mounted drawing. */
   rasterizeSvg(svg: Svg): Promise<string>;

@@ -7,4 +7,5 @@ export type { DatePickerProps, GradientProps, PdfViewProps } from './nativeCompo
 export type { Permissions } from './Permissions';
 export type { PhotoPicker, PhotoPickerResult } from './PhotoPicker';
 export { type Services, ServicesContext, useServices } from './Services';
+export type { Socket, SocketHandlers } from './Socket';
 export type { TokenStore } from './TokenStore';

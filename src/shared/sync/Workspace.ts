@@ -6,6 +6,7 @@ import { generateId } from '../lib/generateId';
 import type { KeyValueStorage, Services } from '../ports';
 import type { Membership } from '../session';
 import { DraftStore } from './DraftStore';
+import { LiveConnection } from './LiveConnection';
 import { LocalView } from './LocalView';
 import type { MutationContext, MutationDefinition } from './MutationDefinition';
 import { MutationQueue } from './MutationQueue';
@@ -14,8 +15,6 @@ import { queryKeys } from './queryKeys';
 import { RecordStore } from './RecordStore';
 import type { RecordEditor, RecordReader } from './RecordTables';
 import { SyncEngine } from './SyncEngine';
-
-type WorkspaceServices = Pick<Services, 'appLifecycle' | 'connectivity' | 'fileStore' | 'openStorage'>;
 
 /** One member's data on this phone: replica, queue and files, and the engine that syncs them. */
 export class Workspace {
@@ -27,6 +26,7 @@ export class Workspace {
   readonly drafts: DraftStore;
   readonly files: MemberFiles;
   readonly engine: SyncEngine;
+  readonly liveConnection: LiveConnection;
   readonly records: RecordReader;
   private readonly view: LocalView;
   private readonly storages: KeyValueStorage[] = [];
@@ -34,7 +34,7 @@ export class Workspace {
   private subscriptions: (() => void)[] = [];
 
   constructor(
-    private readonly services: WorkspaceServices,
+    private readonly services: Services,
     readonly api: ApiClient,
     readonly membership: Membership,
     private readonly mutations: readonly MutationDefinition<unknown>[],
@@ -52,6 +52,7 @@ export class Workspace {
       queue: this.queue,
       pullRecords: () => pullRecords(api, this.store),
     });
+    this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
   }
 
   /** Resolves once the stored data is readable. It does not wait for the network. */
@@ -60,15 +61,16 @@ export class Workspace {
     await this.store.loadRecords();
     this.subscriptions = [
       this.queue.entries.subscribe(() => this.rebuildView([])),
-      this.services.appLifecycle.onForeground(this.engine.requestCycle),
+      this.services.appLifecycle.onForeground(() => this.resumeSync()),
       // On a disconnect, the cycle's failure is what shows the offline banner.
-      this.services.connectivity.onChange(this.engine.requestCycle),
+      this.services.connectivity.onChange(() => this.resumeSync()),
     ];
-    void this.engine.requestCycle();
+    this.resumeSync();
   }
 
   async close(): Promise<void> {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.liveConnection.disconnect();
     this.api.abortRequests();
     await this.engine.stopCycles();
   }
@@ -130,6 +132,11 @@ export class Workspace {
       }
       throw error;
     }
+  }
+
+  private resumeSync(): void {
+    this.liveConnection.connect();
+    void this.engine.requestCycle();
   }
 
   private openStorage(name: string): KeyValueStorage {

@@ -4,6 +4,8 @@ The counter lives on the locked company row. A timestamp or a database sequence 
 commit, so a reader could advance its cursor past a transaction that commits later.
 """
 
+from collections import defaultdict
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import event, text
@@ -12,11 +14,7 @@ from sqlalchemy.orm import Session, UOWTransaction
 
 from ridgecap.common.models import Record
 from ridgecap.common.record_type import RecordType
-
-NOTIFY_CHANNEL = "records_changed"
-
-# company id -> (record type, record id) -> is_deleted
-PendingChanges = dict[UUID, dict[tuple[RecordType, UUID], bool]]
+from ridgecap.live.topics import NOTIFY_CHANNEL, build_notification, list_topics
 
 WRITE_CHANGES_STATEMENT = text("""
     WITH counter AS (
@@ -31,19 +29,28 @@ WRITE_CHANGES_STATEMENT = text("""
         ON CONFLICT (company_id, record_type, record_id)
         DO UPDATE SET sequence = excluded.sequence, is_deleted = excluded.is_deleted
     )
-    SELECT pg_notify(:channel, CAST(:company_id AS text))
+    SELECT pg_notify(:channel, :payload)
 """)
 
 
-def get_pending_changes(session: Session | AsyncSession) -> PendingChanges:
-    pending_changes: PendingChanges = session.info.setdefault("pending_changes", {})
-    return pending_changes
+@dataclass
+class CompanyChanges:
+    is_deleted_by_record: dict[tuple[RecordType, UUID], bool] = field(default_factory=dict)
+    topics: set[UUID] = field(default_factory=set)
+
+
+def get_pending_changes(session: Session | AsyncSession) -> dict[UUID, CompanyChanges]:
+    changes_by_company: dict[UUID, CompanyChanges] = session.info.setdefault(
+        "pending_changes", defaultdict(CompanyChanges)
+    )
+    return changes_by_company
 
 
 def mark_changed(session: Session | AsyncSession, record: Record, *, is_deleted: bool = False) -> None:
     """Call it for changes that the flush hook cannot see: bulk statements, cascades and child rows."""
-    company_changes = get_pending_changes(session).setdefault(record.get_company_id(), {})
-    company_changes[record.record_type, record.id] = is_deleted
+    changes = get_pending_changes(session)[record.get_company_id()]
+    changes.is_deleted_by_record[record.record_type, record.id] = is_deleted
+    changes.topics.update(filter(None, list_topics(record)))
 
 
 @event.listens_for(Session, "after_flush")
@@ -58,12 +65,14 @@ def collect_flushed_records(session: Session, _flush_context: UOWTransaction) ->
 
 async def write_record_changes(session: AsyncSession) -> None:
     for company_id, changes in get_pending_changes(session).items():
+        records = changes.is_deleted_by_record
         parameters = {
             "company_id": company_id,
-            "change_count": len(changes),
-            "types": [record_type.value for record_type, _ in changes],
-            "ids": [record_id for _, record_id in changes],
-            "deletions": list(changes.values()),
+            "change_count": len(records),
+            "types": [record_type.value for record_type, _ in records],
+            "ids": [record_id for _, record_id in records],
+            "deletions": list(records.values()),
             "channel": NOTIFY_CHANNEL,
+            "payload": build_notification(company_id, changes.topics).model_dump_json(),
         }
         await session.execute(WRITE_CHANGES_STATEMENT, parameters)
