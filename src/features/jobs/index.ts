@@ -1,7 +1,7 @@
+export { jobMutations } from './application/jobMutations';
 export { JobCover } from './components/JobCover';
 export { JobStatusPill } from './components/JobStatusPill';
 export { jobScreens } from './routes';
-export const jobMutations = [];
+export { JobsScreen } from './screens/JobsScreen';
+export { ProgressScreen } from './screens/ProgressScreen';
 export { default as jobStrings } from './strings.en.json';
-export const JobsScreen = (): null => null;
-export const ProgressScreen = (): null => null;

@@ -1,3 +1,6 @@
+export { noteMutations } from './application/noteMutations';
+export { updateStageLocally } from './application/updateStageLocally';
+export { NoteListLayout } from './components/NoteListLayout';
+export { SharedNote } from './components/SharedNote';
 export { noteScreens } from './routes';
-export const noteMutations = [];
 export { default as noteStrings } from './strings.en.json';

@@ -34,6 +34,16 @@ export function deriveJobStatus(
   return stageStates.every(state => state === 'complete') ? 'handover' : 'construction';
 }
 
+/** Returns `stage` after a tick or a note on `workDate`. A stage that has started keeps its state. */
+export function startStage<Stage extends PortalJobStage>(stage: Stage, workDate: string): Stage {
+  return {
+    ...stage,
+    state: stage.state === 'not_started' ? 'in_progress' : stage.state,
+    // Phones sync in any order, so the earliest work can be applied last.
+    actualStart: stage.actualStart && stage.actualStart < workDate ? stage.actualStart : workDate,
+  };
+}
+
 function calculateExpectedFinish(orderedStages: readonly PortalJobStage[]): string | null {
   const endDates = orderedStages.map(stage => stage.actualEnd ?? stage.plannedEnd);
   const lastStageEnd = endDates.at(-1);

@@ -25,13 +25,17 @@ function CoverPhoto({
   children,
 }: PropsWithChildren<{ path: string; aspectRatio: number }>): ReactNode {
   const { t } = useTranslation('jobs');
-  const { data: uri, errorUpdateCount } = usePhotoUri(path, 'thumbnail');
-  if (!uri && errorUpdateCount > 0) {
+  const thumbnail = usePhotoUri(path, 'thumbnail');
+  // The thumbnail arrives first, but has too few pixels for the width of a screen.
+  const uri = usePhotoUri(path, 'full').data ?? thumbnail.data;
+  if (!uri && thumbnail.errorUpdateCount > 0) {
     return children;
   }
   return (
     <View role="img" aria-label={t('coverPhoto')} className="w-full bg-muted" style={{ aspectRatio }}>
-      {uri ? <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} /> : null}
+      {uri ? (
+        <Image source={{ uri }} resizeMode="cover" resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

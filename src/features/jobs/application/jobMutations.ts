@@ -1,0 +1,23 @@
+import { t } from 'i18next';
+import { buildRequest } from '../../../shared/api';
+import { splitAddress } from '../../../shared/domain/text';
+import { type MutationDefinition, type Patch, toPatchBody } from '../../../shared/sync';
+import type { JobFields } from '../domain/jobSchema';
+import { stageMutations } from './stageMutations';
+
+export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields> }> = {
+  type: 'job.update',
+  getTargetId: ({ id }) => id,
+  buildRequest: ({ id, patch }) =>
+    buildRequest('patch', '/jobs/{job_id}', { path: { job_id: id }, body: toPatchBody(patch) }),
+  applyLocally: (records, { id, patch }) => records.updateRecord('job', id, patch.changes),
+  describeChange: (records, { id, patch }) => ({
+    title: t('jobs:changes.update', {
+      street: splitAddress(records.getRecord('job', id)?.address ?? '').street,
+    }),
+    text: patch.changes.address,
+  }),
+  getRetryRoute: ({ id }, rejectionId) => ({ name: 'EditJob', params: { jobId: id, rejectionId } }),
+};
+
+export const jobMutations = [updateJob, ...stageMutations];

@@ -1,0 +1,98 @@
+import { t } from 'i18next';
+import { buildRequest } from '../../../shared/api';
+import { setChecklistItem } from '../../../shared/domain/checklists';
+import { startStage } from '../../../shared/domain/jobs';
+import { splitAddress } from '../../../shared/domain/text';
+import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
+import { updateStageLocally } from '../../notes';
+import type { PlannedDates } from '../domain/stageSchemas';
+import { describePlannedDates } from '../domain/stageText';
+
+function getStageLabel(records: RecordReader, stageId: string): string {
+  const stage = records.getRecord('jobStage', stageId);
+  const job = stage && records.getRecord('job', stage.jobId);
+  return job
+    ? t('jobs:changes.stageLabel', { name: stage.name, street: splitAddress(job.address).street })
+    : '';
+}
+
+/** Differs from `stageId`, so that a conflict on the dates does not move queued ticks to "Not sent". */
+export function getPlannedDatesTargetId(stageId: string): string {
+  return `${stageId}/plannedDates`;
+}
+
+export const updatePlannedDates: MutationDefinition<{ id: string; patch: Patch<PlannedDates> }> = {
+  type: 'stage.updatePlannedDates',
+  getTargetId: ({ id }) => getPlannedDatesTargetId(id),
+  buildRequest: ({ id, patch }) =>
+    buildRequest('patch', '/stages/{stage_id}', { path: { stage_id: id }, body: toPatchBody(patch) }),
+  applyLocally: (records, { id, patch }) => records.updateRecord('jobStage', id, patch.changes),
+  describeChange: (records, { id, patch }) => ({
+    title: t('jobs:changes.plannedDates', { stage: getStageLabel(records, id) }),
+    text: describePlannedDates(patch.changes),
+  }),
+  getRetryRoute: ({ id }, rejectionId) => ({ name: 'StageDetail', params: { stageId: id, rejectionId } }),
+};
+
+export const setStageChecklistItem: MutationDefinition<{ id: string; itemId: string; isDone: boolean }> = {
+  type: 'stage.setChecklistItem',
+  getTargetId: ({ id }) => id,
+  buildRequest: ({ id, itemId, isDone }, { createdAt }) =>
+    buildRequest('put', '/stages/{stage_id}/checklist/{item_id}', {
+      path: { stage_id: id, item_id: itemId },
+      body: { done: isDone, occurredAt: createdAt },
+    }),
+  applyLocally(records, { id, itemId, isDone }, context) {
+    updateStageLocally(records, id, context, (stage, workDate) => {
+      if (stage.state === 'complete') {
+        return stage;
+      }
+      const checklist = setChecklistItem(stage.checklist, itemId, isDone, context);
+      return { ...(isDone ? startStage(stage, workDate) : stage), checklist };
+    });
+  },
+  describeChange: (records, { id, itemId, isDone }) => ({
+    title: t(isDone ? 'jobs:changes.tick' : 'jobs:changes.untick', { stage: getStageLabel(records, id) }),
+    text: records.getRecord('jobStage', id)?.checklist.find(item => item.id === itemId)?.text,
+  }),
+};
+
+export const completeStage: MutationDefinition<{ id: string }> = {
+  type: 'stage.complete',
+  getTargetId: ({ id }) => id,
+  buildRequest: ({ id }, { createdAt }) =>
+    buildRequest('post', '/stages/{stage_id}/complete', {
+      path: { stage_id: id },
+      body: { occurredAt: createdAt },
+    }),
+  applyLocally(records, { id }, context) {
+    updateStageLocally(records, id, context, (stage, workDate) => {
+      // A colleague may have completed the stage, or unticked an item, since this entry was queued.
+      if (stage.state === 'complete' || stage.checklist.some(item => !item.done)) {
+        return stage;
+      }
+      return { ...startStage(stage, workDate), state: 'complete', actualEnd: workDate };
+    });
+  },
+  describeChange: (records, { id }) => ({
+    title: t('jobs:changes.complete', { stage: getStageLabel(records, id) }),
+  }),
+};
+
+export const reopenStage: MutationDefinition<{ id: string; reason: string }> = {
+  type: 'stage.reopen',
+  getTargetId: ({ id }) => id,
+  buildRequest: ({ id, reason }) =>
+    buildRequest('post', '/stages/{stage_id}/reopen', { path: { stage_id: id }, body: { reason } }),
+  applyLocally(records, { id }, context) {
+    updateStageLocally(records, id, context, stage =>
+      stage.state === 'complete' ? { ...stage, state: 'in_progress', actualEnd: null } : stage,
+    );
+  },
+  describeChange: (records, { id, reason }) => ({
+    title: t('jobs:changes.reopen', { stage: getStageLabel(records, id) }),
+    text: reason,
+  }),
+};
+
+export const stageMutations = [updatePlannedDates, setStageChecklistItem, completeStage, reopenStage];

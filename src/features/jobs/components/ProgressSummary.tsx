@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { JobProgress } from '../../../shared/domain/jobs';
+import type { PortalJob } from '../../../shared/domain/records';
+import { useToday } from '../../../shared/sync';
+import { Card, ProgressSteps, Text } from '../../../shared/ui';
+import { describeFinish } from '../domain/jobText';
+import { JobSchedulePill } from './JobSchedulePill';
+
+export function ProgressSummary({ job, progress }: { job: PortalJob; progress: JobProgress }): ReactNode {
+  const { t } = useTranslation('jobs');
+  const today = useToday();
+  return (
+    <Card className="mb-2 gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="heading">{t('summary.percentComplete', { percent: progress.percentComplete })}</Text>
+        <JobSchedulePill job={job} progress={progress} />
+      </View>
+      <ProgressSteps steps={progress.orderedStages.map(stage => stage.state)} />
+      <Text variant="secondary">{describeFinish(job, progress, today)}</Text>
+    </Card>
+  );
+}

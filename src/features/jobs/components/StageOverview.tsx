@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Job, JobStage } from '../../../shared/domain/records';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatShortDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
+import { InfoTile, Text } from '../../../shared/ui';
+import { StageLateness } from './StageLateness';
+import { StageStatePill } from './StagePills';
+
+interface StageOverviewProps {
+  job: Job;
+  stage: JobStage;
+  /** Without it, the planned dates are read-only. */
+  onEditDates?(): void;
+}
+
+/** The stage's site, state, and actual and planned dates. */
+export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): ReactNode {
+  const { t } = useTranslation('jobs');
+  const missingDateText = t(onEditDates ? 'stage.setDate' : 'stage.noDate');
+  const actualDatesText = joinDetails(
+    stage.actualStart && t('dates.started', { date: formatShortDate(stage.actualStart) }),
+    stage.actualEnd && t('dates.finished', { date: formatShortDate(stage.actualEnd) }),
+  );
+  return (
+    <>
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+            {splitAddress(job.address).street}
+          </Text>
+          <StageStatePill stage={stage} />
+        </View>
+        {/* Always present, so that the first tick does not move the checklist under the next tap. */}
+        <Text variant="secondary">{actualDatesText || t('stage.noWorkYet')}</Text>
+        <StageLateness stage={stage} />
+      </View>
+      <View className="flex-row gap-3">
+        <InfoTile
+          label={t('fields.plannedStart')}
+          value={stage.plannedStart ? formatWeekdayDate(stage.plannedStart) : missingDateText}
+          onPress={onEditDates}
+        />
+        <InfoTile
+          label={t('fields.plannedEnd')}
+          value={stage.plannedEnd ? formatWeekdayDate(stage.plannedEnd) : missingDateText}
+          onPress={onEditDates}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import Clock from 'lucide-react-native/icons/clock';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Palette from 'lucide-react-native/icons/palette';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { calculateJobProgress, type JobProgress } from '../../../shared/domain/jobs';
+import type { Job, JobStage } from '../../../shared/domain/records';
+import { joinDetails } from '../../../shared/domain/text';
+import { translateError } from '../../../shared/i18n/translateError';
+import { useAppNavigation } from '../../../shared/navigation';
+import { usePermission, useRecord, useRecordsBy } from '../../../shared/sync';
+import { type Action, type MenuAction, useContactActions } from '../../../shared/ui';
+import { formatJobNumber } from '../domain/jobText';
+import { useClosedJobRecords } from './useClosedJobRecords';
+
+interface JobDetailViewModel {
+  title: string;
+  subtitle: string;
+  progress: JobProgress<JobStage>;
+  /** Why a closed job's records did not load. */
+  loadFailure: string | null;
+  callAction: Action | undefined;
+  tileActions: Action[];
+  menuActions: MenuAction[];
+  retryLoad(): void;
+  addNote(): void;
+}
+
+export function useJobDetail(job: Job): JobDetailViewModel {
+  const { t } = useTranslation('jobs');
+  const { navigate } = useAppNavigation();
+  const jobId = job.id;
+  const canEdit = usePermission('manageSite');
+  const lead = useRecord('lead', job.leadId);
+  const customer = useRecord('member', job.customerMemberId);
+  const stages = useRecordsBy('jobStage', 'jobId', jobId);
+  const closedJobRecords = useClosedJobRecords(job);
+  const phone = lead?.phone ?? customer?.phone;
+  const [callAction] = useContactActions({ phone });
+  const contactActions = useContactActions({ phone, email: lead?.email });
+  const progress = calculateJobProgress(stages);
+  const editAction = { label: t('detail.edit'), icon: Pencil, onPress: () => navigate('EditJob', { jobId }) };
+
+  return {
+    title: t('detail.numberedTitle', { number: formatJobNumber(job.number) }),
+    subtitle: joinDetails(
+      lead?.name,
+      stages.length > 0 && t('summary.percentComplete', { percent: progress.percentComplete }),
+    ),
+    progress,
+    loadFailure: closedJobRecords.error && translateError(closedJobRecords.error),
+    callAction,
+    tileActions: [
+      { label: t('detail.colours'), icon: Palette, onPress: () => navigate('JobSelections', { jobId }) },
+      { label: t('detail.handover'), icon: KeyRound, onPress: () => navigate('Handover', { jobId }) },
+      { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },
+      { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },
+    ],
+    menuActions: canEdit ? [editAction, ...contactActions] : contactActions,
+    retryLoad: closedJobRecords.refetch,
+    addNote: () => navigate('NoteForm', { jobId, stageId: progress.currentStage?.id }),
+  };
+}

@@ -1,0 +1,79 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Job } from '../../../shared/domain/records';
+import { joinDetails } from '../../../shared/domain/text';
+import { useOpenRoute } from '../../../shared/navigation';
+import { useCompany, useCurrentMember, useRecords, useToday } from '../../../shared/sync';
+import type { ChipOption, ListSection } from '../../../shared/ui';
+import { createJobSearch, getJobGroup, isOwnJob, JOB_GROUPS, sortJobs } from '../domain/jobList';
+import { countStageDaysLate } from '../domain/schedule';
+
+type JobFilter = 'own' | 'all';
+
+interface JobsViewModel {
+  subtitle: string;
+  hasJobs: boolean;
+  sections: ListSection<Job>[];
+  /** Null while the search field is closed. */
+  query: string | null;
+  filter: JobFilter;
+  filterOptions: ChipOption<JobFilter>[];
+  isClosed(job: Job): boolean;
+  setQuery(query: string | null): void;
+  setFilter(filter: JobFilter): void;
+  openLeads(): void;
+}
+
+export function useJobsScreen(): JobsViewModel {
+  const { t } = useTranslation(['jobs', 'common']);
+  const openRoute = useOpenRoute();
+  const company = useCompany();
+  const member = useCurrentMember();
+  const today = useToday();
+  const jobs = useRecords('job');
+  const leads = useRecords('lead');
+  const stages = useRecords('jobStage');
+  const [query, setQuery] = useState<string | null>(null);
+  const [filter, setFilter] = useState<JobFilter>(() =>
+    member.role !== 'admin' && jobs.some(job => isOwnJob(job, member.id)) ? 'own' : 'all',
+  );
+  const deferredQuery = useDeferredValue(query ?? '');
+
+  const lateJobIds = useMemo(
+    () => new Set(stages.filter(stage => countStageDaysLate(stage, today) > 0).map(stage => stage.jobId)),
+    [stages, today],
+  );
+  const searchJobs = useMemo(() => createJobSearch(jobs, leads), [jobs, leads]);
+  const matches = useMemo(
+    () => sortJobs(searchJobs(deferredQuery), lateJobIds),
+    [searchJobs, deferredQuery, lateJobIds],
+  );
+  const ownMatches = matches.filter(job => isOwnJob(job, member.id));
+  const visibleJobs = filter === 'own' ? ownMatches : matches;
+  const underWayCount = visibleJobs.filter(job => getJobGroup(job, today) === 'underWay').length;
+  const lateCount = visibleJobs.filter(job => lateJobIds.has(job.id)).length;
+  const summary = joinDetails(
+    underWayCount > 0 && t('list.underWayCount', { count: underWayCount }),
+    lateCount > 0 && t('list.lateCount', { count: lateCount }),
+  );
+
+  return {
+    subtitle: summary || company.name,
+    hasJobs: jobs.length > 0,
+    sections: JOB_GROUPS.map(group => ({
+      key: group,
+      title: group === 'underWay' ? undefined : t(`list.groups.${group}`),
+      data: visibleJobs.filter(job => getJobGroup(job, today) === group),
+    })),
+    query,
+    filter,
+    filterOptions: [
+      { value: 'own', label: t('list.own'), count: ownMatches.length },
+      { value: 'all', label: t('common:states.all'), count: matches.length },
+    ],
+    isClosed: job => getJobGroup(job, today) === 'closed',
+    setQuery,
+    setFilter,
+    openLeads: () => openRoute({ name: 'Tabs', params: { screen: 'Leads' } }),
+  };
+}

@@ -1,0 +1,77 @@
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  FilterChips,
+  IconButton,
+  ListScreen,
+  NoMatchesState,
+  Screen,
+  SearchField,
+  TabHeader,
+} from '../../../shared/ui';
+import { ClosedJobCard } from '../components/ClosedJobCard';
+import { JobCard } from '../components/JobCard';
+import { useJobsScreen } from '../hooks/useJobsScreen';
+
+export function JobsScreen(): ReactNode {
+  const { t } = useTranslation('jobs');
+  const {
+    subtitle,
+    hasJobs,
+    sections,
+    query,
+    filter,
+    filterOptions,
+    isClosed,
+    setQuery,
+    setFilter,
+    openLeads,
+  } = useJobsScreen();
+
+  if (!hasJobs) {
+    return (
+      <Screen header={<TabHeader title={t('list.title')} subtitle={subtitle} />} isRefreshable>
+        <EmptyState housePhase="slab" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+          <Button label={t('list.openLeads')} variant="secondary" onPress={openLeads} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const searchButton =
+    query === null ? (
+      <IconButton icon={Search} variant="muted" label={t('list.openSearch')} onPress={() => setQuery('')} />
+    ) : (
+      <IconButton icon={X} variant="muted" label={t('list.closeSearch')} onPress={() => setQuery(null)} />
+    );
+  const header = (
+    <>
+      <TabHeader title={t('list.title')} subtitle={subtitle} action={searchButton} />
+      {query !== null && (
+        <View className="px-5 pt-4">
+          <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} autoFocus />
+        </View>
+      )}
+    </>
+  );
+  const noOwnJobsState = (
+    <EmptyState icon={HardHat} title={t('list.noOwnJobsTitle')} message={t('list.noOwnJobsMessage')} />
+  );
+  return (
+    <ListScreen
+      header={header}
+      layout="cards"
+      sections={sections}
+      renderItem={job => (isClosed(job) ? <ClosedJobCard job={job} /> : <JobCard job={job} />)}
+      emptyState={query ? <NoMatchesState /> : noOwnJobsState}
+    >
+      <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+    </ListScreen>
+  );
+}

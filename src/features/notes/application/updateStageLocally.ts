@@ -1,0 +1,28 @@
+import { toBusinessDate } from '../../../shared/domain/dates';
+import { deriveJobStatus } from '../../../shared/domain/jobs';
+import type { JobStage } from '../../../shared/domain/records';
+import type { MutationContext, RecordEditor } from '../../../shared/sync';
+
+/**
+ * The local effect of work on a stage: replaces it with the result of `transition`, then derives its
+ * job's status. `workDate` is the date of the action in the company's time zone.
+ */
+export function updateStageLocally(
+  records: RecordEditor,
+  stageId: string,
+  { companyId, createdAt }: MutationContext,
+  transition: (stage: JobStage, workDate: string) => JobStage,
+): void {
+  const company = records.getRecord('company', companyId);
+  const stage = records.getRecord('jobStage', stageId);
+  const job = stage && records.getRecord('job', stage.jobId);
+  if (!company || !job) {
+    return;
+  }
+  const workDate = toBusinessDate(createdAt, company.timezone);
+  records.updateRecord('jobStage', stageId, transition(stage, workDate));
+  const stageStates = records.listRecordsBy('jobStage', 'jobId', job.id).map(({ state }) => state);
+  records.updateRecord('job', job.id, {
+    status: deriveJobStatus(stageStates, job.maintenanceEndsOn, workDate),
+  });
+}

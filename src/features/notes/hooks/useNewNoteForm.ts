@@ -1,0 +1,64 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
+import { sortBy } from '../../../shared/lib/collections';
+import { generateId } from '../../../shared/lib/generateId';
+import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
+import { useMutate, useRecord, useRecordsBy, useRejectedPayload } from '../../../shared/sync';
+import { type SelectOption, useToast } from '../../../shared/ui';
+import { createNote } from '../application/noteMutations';
+import { createNoteSchema, type NoteFields } from '../domain/noteSchema';
+import { useCoordinates } from './useCoordinates';
+
+interface NewNoteViewModel {
+  form: AppForm<NoteFields>;
+  stageOptions: SelectOption<string | null>[];
+  stageHint: string | undefined;
+  hasLocation: boolean;
+}
+
+export function useNewNoteForm({ jobId, stageId, rejectionId }: RouteParams['NoteForm']): NewNoteViewModel {
+  const { t } = useTranslation('notes');
+  const navigation = useAppNavigation();
+  const mutate = useMutate();
+  const showToast = useToast();
+  const stages = sortBy(useRecordsBy('jobStage', 'jobId', jobId), stage => stage.order);
+  const rejectedNote = useRejectedPayload(createNote, rejectionId);
+  const coordinates = useCoordinates(!rejectedNote);
+
+  async function saveNote(fields: NoteFields): Promise<void> {
+    const note = rejectedNote ?? {
+      id: generateId(),
+      jobId,
+      coordinates,
+      occurredAt: new Date().toISOString(),
+    };
+    await mutate(createNote, { ...note, fields }, { rejectionId });
+    const stage = stages.find(({ id }) => id === fields.stageId);
+    showToast(stage ? t('form.savedToStage', { stage: stage.name }) : t('form.saved'));
+    navigation.goBack();
+  }
+
+  const form = useAppForm({
+    schema: createNoteSchema(),
+    defaultValues: rejectedNote?.fields ?? {
+      text: '',
+      photoPaths: [],
+      stageId: stageId ?? null,
+      sharedWithCustomer: false,
+    },
+    onSubmit: saveNote,
+  });
+  useUnsavedChangesGuard(form, rejectionId ? undefined : `newNote/${jobId}`);
+  const selectedStage = useRecord('jobStage', useWatch({ control: form.control, name: 'stageId' }));
+
+  return {
+    form,
+    stageOptions: [
+      { value: null, label: t('form.noStage') },
+      ...stages.map(stage => ({ value: stage.id, label: stage.name })),
+    ],
+    stageHint: selectedStage?.state === 'not_started' ? t('form.startsStage') : undefined,
+    hasLocation: Boolean(rejectedNote?.coordinates ?? coordinates),
+  };
+}

@@ -1,0 +1,45 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PhotoField, SelectField, SubmitButton, TextField } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation';
+import { DetailHeader, Screen } from '../../../shared/ui';
+import { NoteAttribute } from '../components/NoteAttribute';
+import { SharingField } from '../components/SharingField';
+import { MAX_NOTE_PHOTO_COUNT } from '../domain/noteSchema';
+import { useNewNoteForm } from '../hooks/useNewNoteForm';
+
+export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): ReactNode {
+  const { t } = useTranslation(['notes', 'common']);
+  const { form, stageOptions, stageHint, hasLocation } = useNewNoteForm(route.params);
+  return (
+    <Screen
+      header={<DetailHeader title={t('form.newTitle')} />}
+      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
+    >
+      <TextField
+        form={form}
+        name="text"
+        label={t('fields.text')}
+        placeholder={t('form.textPlaceholder')}
+        multiline
+      />
+      <PhotoField
+        form={form}
+        name="photoPaths"
+        label={t('fields.photoPaths')}
+        hint={t('form.photoLimit', { limit: MAX_NOTE_PHOTO_COUNT })}
+        maxCount={MAX_NOTE_PHOTO_COUNT}
+      />
+      <SelectField
+        form={form}
+        name="stageId"
+        label={t('fields.stageId')}
+        hint={stageHint}
+        options={stageOptions}
+      />
+      <SharingField form={form} />
+      {hasLocation && <NoteAttribute icon={MapPin} label={t('form.locationFound')} />}
+    </Screen>
+  );
+}
