@@ -1,3 +1,3 @@
+export { handoverMutations } from './application/handoverMutations';
 export { handoverScreens } from './routes';
-export const handoverMutations = [];
 export { default as handoverStrings } from './strings.en.json';

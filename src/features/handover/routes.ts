@@ -1,11 +1,14 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { DefectFormScreen } from './screens/DefectFormScreen';
+import { HandoverScreen } from './screens/HandoverScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Handover: { jobId: string };
+      DefectForm: { jobId: string; defectId?: string; rejectionId?: string };
     }
   }
 }
 
-export const handoverScreens: ScreenMap = {};
+export const handoverScreens: ScreenMap = { Handover: HandoverScreen, DefectForm: DefectFormScreen };

@@ -1,5 +1,8 @@
+export { maintenanceMutations } from './application/maintenanceMutations';
+export { AreaField } from './components/AreaField';
+export { RequestStatusPill } from './components/RequestStatusPill';
+export { MAX_REQUEST_PHOTO_COUNT } from './domain/requestSchemas';
 export { maintenanceScreens } from './routes';
-export const maintenanceMutations = [];
+export { CustomerRequestsScreen } from './screens/CustomerRequestsScreen';
+export { MaintenanceScreen } from './screens/MaintenanceScreen';
 export { default as maintenanceStrings } from './strings.en.json';
-export const MaintenanceScreen = (): null => null;
-export const CustomerRequestsScreen = (): null => null;

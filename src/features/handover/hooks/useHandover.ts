@@ -1,0 +1,69 @@
+import { addDays } from '../../../shared/domain/dates';
+import { deriveJobStatus } from '../../../shared/domain/jobs';
+import type { Defect, Handover, PortalJob, PortalJobStage } from '../../../shared/domain/records';
+import { sortBy } from '../../../shared/lib/collections';
+import {
+  useCompany,
+  useCurrentMember,
+  useMemberName,
+  useMutate,
+  usePermission,
+  useRecord,
+  useRecordsBy,
+  useToday,
+} from '../../../shared/sync';
+import { useErrorToast } from '../../../shared/ui';
+import { setHandoverItem } from '../application/handoverMutations';
+
+export interface HandoverViewModel {
+  job: PortalJob;
+  /** Derived from the local stages, so it includes completions that are still queued. */
+  jobStatus: PortalJob['status'];
+  handover: Handover;
+  stages: PortalJobStage[];
+  defects: Defect[];
+  customerName: string;
+  /** Until the handover is signed, the date that signing today would give. */
+  maintenanceEndsOn: string;
+  isCustomer: boolean;
+  canEdit: boolean;
+  canSign: boolean;
+  setItemDone(itemId: string, isDone: boolean): void;
+}
+
+/** Returns null if the job is not on this phone. */
+export function useHandover(jobId: string): HandoverViewModel | null {
+  const mutate = useMutate();
+  const showError = useErrorToast();
+  const today = useToday();
+  const { maintenancePeriodDays } = useCompany();
+  const member = useCurrentMember();
+  const canManageSite = usePermission('manageSite');
+  const isCustomer = member.role === 'customer';
+  const staffJob = useRecord('job', jobId);
+  const job = useRecord('portalJob', jobId) ?? staffJob;
+  const stages = useRecordsBy(isCustomer ? 'portalJobStage' : 'jobStage', 'jobId', jobId);
+  const [handover] = useRecordsBy('handover', 'jobId', jobId);
+  const defects = useRecordsBy('defect', 'jobId', jobId);
+  const customerName = useMemberName(isCustomer ? member.id : staffJob?.customerMemberId) ?? '';
+  if (!job || !handover) {
+    return null;
+  }
+
+  const stageStates = stages.map(stage => stage.state);
+  const jobStatus = deriveJobStatus(stageStates, job.maintenanceEndsOn, today);
+  return {
+    job,
+    jobStatus,
+    handover,
+    stages: sortBy(stages, stage => stage.order),
+    defects: sortBy(defects, defect => defect.createdAt + defect.id),
+    customerName,
+    maintenanceEndsOn: job.maintenanceEndsOn ?? addDays(today, maintenancePeriodDays),
+    isCustomer,
+    canEdit: canManageSite && !handover.signedAt,
+    canSign: (canManageSite || isCustomer) && jobStatus === 'handover' && !handover.signedAt,
+    setItemDone: (itemId, isDone) =>
+      mutate(setHandoverItem, { handoverId: handover.id, itemId, isDone }).catch(showError),
+  };
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, PhotoField, SubmitButton, TextField } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation';
+import { DetailHeader, PhotoGrid, Screen } from '../../../shared/ui';
+import { AreaField, MAX_REQUEST_PHOTO_COUNT } from '../../maintenance';
+import { useDefectForm } from '../hooks/useDefectForm';
+
+export function DefectFormScreen({ route }: ScreenProps<'DefectForm'>): ReactNode {
+  const { t } = useTranslation(['handover', 'common']);
+  const form = useDefectForm(route.params);
+  const isNew = !route.params.defectId;
+  const savedPhotoPaths = isNew ? [] : form.getValues('photoPaths');
+  return (
+    <Screen
+      header={<DetailHeader title={t(isNew ? 'defectForm.newTitle' : 'defectForm.editTitle')} />}
+      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
+    >
+      <TextField
+        form={form}
+        name="description"
+        label={t('defectForm.description')}
+        placeholder={t('defectForm.descriptionPlaceholder')}
+        hint={t('defectForm.descriptionHint')}
+        autoFocus={isNew}
+        multiline
+      />
+      <AreaField form={form} name="area" label={t('defectForm.area')} />
+      {isNew && (
+        <PhotoField
+          form={form}
+          name="photoPaths"
+          label={t('defectForm.photos')}
+          maxCount={MAX_REQUEST_PHOTO_COUNT}
+          isOptional
+        />
+      )}
+      {savedPhotoPaths.length > 0 && (
+        <FieldFrame label={t('defectForm.photos')} hint={t('defectForm.savedPhotosHint')}>
+          <PhotoGrid paths={savedPhotoPaths} />
+        </FieldFrame>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../../shared/forms';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { type ScreenProps, useOpenRoute } from '../../../shared/navigation';
+import {
+  Button,
+  ChecklistSection,
+  DetailHeader,
+  MissingRecordScreen,
+  Notice,
+  Screen,
+  Text,
+} from '../../../shared/ui';
+import { DefectsSection } from '../components/DefectsSection';
+import { HandoverHeading } from '../components/HandoverHeading';
+import { RemainingStagesCard } from '../components/RemainingStagesCard';
+import { SignatureSection } from '../components/SignatureSection';
+import { SignedSummary } from '../components/SignedSummary';
+import { type HandoverViewModel, useHandover } from '../hooks/useHandover';
+import { useSigningForm } from '../hooks/useSigningForm';
+
+function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
+  const { t } = useTranslation('handover');
+  const { handover, maintenanceEndsOn, canEdit, setItemDone } = viewModel;
+  const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
+  const footer = (
+    <>
+      {missingSummary ? (
+        <Text role="alert" variant="secondaryStrong" color="error" className="text-center">
+          {missingSummary}
+        </Text>
+      ) : (
+        <Text variant="secondary" className="text-center">
+          {t('coverRunsTo', { date: formatFullDate(maintenanceEndsOn) })}
+        </Text>
+      )}
+      <SubmitButton form={form} label={t('confirm')} icon={KeyRound} />
+    </>
+  );
+  return (
+    <Screen header={<DetailHeader title={t('title')} />} footer={footer} isRefreshable>
+      <HandoverHeading viewModel={viewModel} />
+      <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
+      {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
+      <DefectsSection viewModel={viewModel} />
+      <SignatureSection form={form} svgRef={svgRef} />
+    </Screen>
+  );
+}
+
+/** Before the stages are complete, after signing, and for a member who may not sign. */
+function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
+  const { t } = useTranslation('handover');
+  const openRoute = useOpenRoute();
+  const { job, jobStatus, handover, isCustomer, canEdit, setItemDone } = viewModel;
+  const isSigned = handover.signedAt !== null;
+
+  function openRequests(): void {
+    openRoute(
+      isCustomer
+        ? { name: 'Tabs', params: { screen: 'Requests' } }
+        : { name: 'JobRequests', params: { jobId: job.id } },
+    );
+  }
+
+  return (
+    <Screen
+      header={<DetailHeader title={t('title')} />}
+      footer={
+        isSigned && (
+          <Button label={t('signed.openRequests')} icon={Wrench} variant="secondary" onPress={openRequests} />
+        )
+      }
+      isRefreshable
+    >
+      <HandoverHeading viewModel={viewModel} />
+      <SignedSummary viewModel={viewModel} />
+      {!isSigned && jobStatus !== 'handover' && <RemainingStagesCard viewModel={viewModel} />}
+      {!isSigned && !canEdit && !isCustomer && <Notice tone="neutral" message={t('readOnly')} />}
+      <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
+      <DefectsSection viewModel={viewModel} />
+    </Screen>
+  );
+}
+
+export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactNode {
+  const { t } = useTranslation('handover');
+  const viewModel = useHandover(route.params.jobId);
+  if (!viewModel) {
+    return <MissingRecordScreen title={t('title')} />;
+  }
+  // A notification can change the params of this screen, and a drawing must not move to another job.
+  return viewModel.canSign ? (
+    <HandoverSigning key={viewModel.job.id} viewModel={viewModel} />
+  ) : (
+    <HandoverOverview viewModel={viewModel} />
+  );
+}

@@ -1,0 +1,71 @@
+import Wrench from 'lucide-react-native/icons/wrench';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { MaintenanceRequest } from '../../../shared/domain/records';
+import { getFirstName, joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatRelativeDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useMemberName, usePermission, useRecord } from '../../../shared/sync';
+import { IconTile, Photo, StatusPill, Text } from '../../../shared/ui';
+import { getVisitDate, isUnassigned, isUrgent } from '../domain/requestStatus';
+import { RequestStatusPill } from './RequestStatusPill';
+
+interface RequestRowProps {
+  request: MaintenanceRequest;
+  shouldShowAddress?: boolean;
+}
+
+export const RequestRow = memo(function RequestRow({
+  request,
+  shouldShowAddress,
+}: RequestRowProps): ReactNode {
+  const { t } = useTranslation('maintenance');
+  const navigation = useAppNavigation();
+  const isStaff = usePermission('actAsStaff');
+  const job = useRecord('job', shouldShowAddress ? request.jobId : null);
+  const assigneeName = useMemberName(request.assigneeId);
+  const [photoPath] = request.photoPaths;
+  const location = joinDetails(job && splitAddress(job.address).street, request.area);
+  const visitDate = getVisitDate(request);
+  const visitDetails = joinDetails(
+    visitDate && formatWeekdayDate(visitDate),
+    assigneeName && getFirstName(assigneeName),
+  );
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
+      className="flex-row gap-3 px-4 py-3 active:bg-muted"
+    >
+      {photoPath ? (
+        <Photo path={photoPath} className="size-11 rounded-xl" />
+      ) : (
+        <IconTile icon={Wrench} tone={isUrgent(request) ? 'danger' : 'neutral'} />
+      )}
+      <View className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+            {request.title}
+          </Text>
+          <Text variant="caption">{formatRelativeDate(request.createdAt)}</Text>
+        </View>
+        {location ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {location}
+          </Text>
+        ) : null}
+        <View className="flex-row flex-wrap items-center gap-1.5 pt-2">
+          <RequestStatusPill request={request} />
+          {isUrgent(request) && <StatusPill label={t('priority.urgent')} tone="danger" />}
+          {isStaff && isUnassigned(request) && <StatusPill label={t('unassigned')} tone="neutral" />}
+          {visitDetails ? (
+            <Text variant="caption" numberOfLines={1} className="shrink pl-0.5">
+              {visitDetails}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </Pressable>
+  );
+});
