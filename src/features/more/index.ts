@@ -1,3 +1,3 @@
 export { moreScreens } from './routes';
+export { MoreScreen } from './screens/MoreScreen';
 export { default as moreStrings } from './strings.en.json';
-export const MoreScreen = (): null => null;

@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { AccountScreen } from './screens/AccountScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const moreScreens: ScreenMap = {};
+export const moreScreens: ScreenMap = { Account: AccountScreen };

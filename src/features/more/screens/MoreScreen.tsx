@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCompany } from '../../../shared/sync';
+import { ListGroup, Screen, TabHeader } from '../../../shared/ui';
+import { CompanySection } from '../components/CompanySection';
+import { DeviceSection } from '../components/DeviceSection';
+import { ProfileCard } from '../components/ProfileCard';
+import { UpdatesRow } from '../components/UpdatesRow';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const company = useCompany();
+  return (
+    <Screen isRefreshable header={<TabHeader title={t('tabs.More')} subtitle={company.name} />}>
+      <ProfileCard />
+      <ListGroup>
+        <UpdatesRow />
+      </ListGroup>
+      <CompanySection />
+      <DeviceSection />
+    </Screen>
+  );
+}
