@@ -1,2 +1,2 @@
+export { HomeScreen } from './screens/HomeScreen';
 export { default as homeStrings } from './strings.en.json';
-export const HomeScreen = (): null => null;

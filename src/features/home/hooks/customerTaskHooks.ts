@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Palette from 'lucide-react-native/icons/palette';
+import { useTranslation } from 'react-i18next';
+import type { PortalJob } from '../../../shared/domain/records';
+import { joinDetails } from '../../../shared/domain/text';
+import { formatShortDate } from '../../../shared/i18n/formatDates';
+import type { RouteTarget } from '../../../shared/navigation';
+import { useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
+import { useSelectionSummary } from '../../colours';
+
+/** Something that is waiting on the customer. */
+export interface CustomerTask {
+  key: string;
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  isOverdue?: boolean;
+  route: RouteTarget;
+}
+
+export function useQuoteTasks(): CustomerTask[] {
+  const { t } = useTranslation('home');
+  const formatMoney = useMoneyFormatter();
+  return useRecordsBy('portalQuote', 'status', 'sent').map(quote => ({
+    key: quote.id,
+    title: t('needsYou.quote'),
+    subtitle: joinDetails(formatMoney(quote.total), quote.snapshot?.siteAddress),
+    icon: FileText,
+    route: { name: 'CustomerQuote', params: { quoteId: quote.id } },
+  }));
+}
+
+export function useJobTasks(job: PortalJob): CustomerTask[] {
+  const { t } = useTranslation('home');
+  const { isOpen, isOverdue, chosenCount, totalCount, dueDate } = useSelectionSummary(job);
+  const tasks: CustomerTask[] = [];
+  if (job.status === 'handover') {
+    tasks.push({
+      key: 'handover',
+      title: t('needsYou.handover'),
+      subtitle: t('needsYou.handoverHint'),
+      icon: KeyRound,
+      route: { name: 'Handover', params: { jobId: job.id } },
+    });
+  }
+  if (isOpen && !job.handoverDate) {
+    const date = formatShortDate(dueDate);
+    tasks.push({
+      key: 'colours',
+      title: t('needsYou.colours'),
+      subtitle: isOverdue
+        ? t('needsYou.coloursOverdue', { date })
+        : t('needsYou.coloursDue', { chosenCount, totalCount, date }),
+      icon: Palette,
+      isOverdue,
+      route: { name: 'Tabs', params: { screen: 'Colours' } },
+    });
+  }
+  return tasks;
+}
