@@ -1,10 +1,15 @@
 import type { ApiClient } from '../api';
 import { generateId } from '../lib/generateId';
 import { Observable } from '../lib/Observable';
-import type { FileStore } from '../ports';
+import type { FileInfo, FileStore } from '../ports';
 import { throwStorageError } from '../storage/StorageError';
+import { selectFilesToEvict } from './eviction';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
+const DOWNLOADS_PER_TRIM = 25;
+// A form that is still open may hold a photo that no entry or draft refers to yet.
+const UNSAVED_PHOTO_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const FILE_ID_LENGTH = 36;
 const FILE_PATH_PREFIX = '/files/';
 
 export type PhotoSize = 'thumbnail' | 'full';
@@ -25,11 +30,15 @@ function getFileId(path: string): string {
  */
 export class MemberFiles {
   readonly uploadProgress = new Observable<UploadProgress | null>(null);
+  private downloadCount = 0;
+  private isDeleted = false;
 
   constructor(
     private readonly fileStore: FileStore,
     private readonly api: ApiClient,
     private readonly memberId: string,
+    /** Queue entries and drafts. A file whose id appears in them is never deleted. */
+    private readonly listUnsentWork: () => unknown[],
   ) {}
 
   /** Copies a picker's temporary file to durable storage, and returns its path. */
@@ -69,6 +78,14 @@ export class MemberFiles {
     await this.fileStore.moveFile(outboxName, this.getPhotoCacheName(path, 'full'));
   }
 
+  /** For a refused entry: the server deletes unattached uploads, so a retry must send them again. */
+  async returnToOutbox(path: string): Promise<void> {
+    const cacheName = this.getPhotoCacheName(path, 'full');
+    if (await this.fileStore.getUri(cacheName)) {
+      await this.fileStore.moveFile(cacheName, this.getOutboxName(path));
+    }
+  }
+
   /** Returns a local URI, and downloads the photo only if no copy of at least `size` is on the phone. */
   async getPhotoUri(path: string, size: PhotoSize): Promise<string> {
     return (
@@ -88,12 +105,35 @@ export class MemberFiles {
     return (await this.fileStore.getUri(name)) ?? this.downloadFile(url, name);
   }
 
+  /** Brings the cache within its size limit, and deletes old photos that were picked and never saved. */
+  async trimFiles(): Promise<void> {
+    const cachedFiles = await this.fileStore.listFiles(`${this.memberId}/cache`);
+    const outboxFiles = await this.fileStore.listFiles(`${this.memberId}/outbox`);
+    const unsentJson = JSON.stringify(this.listUnsentWork());
+    const isUnsent = ({ name }: FileInfo): boolean =>
+      unsentJson.includes(name.slice(name.lastIndexOf('/') + 1).slice(0, FILE_ID_LENGTH));
+    const unsavedFiles = outboxFiles.filter(
+      file => file.modifiedAtMs < Date.now() - UNSAVED_PHOTO_LIFETIME_MS && !isUnsent(file),
+    );
+    for (const file of [...selectFilesToEvict(cachedFiles, isUnsent), ...unsavedFiles]) {
+      await this.fileStore.deletePath(file.name);
+    }
+  }
+
   deleteAllFiles(): Promise<void> {
+    this.isDeleted = true;
     return this.fileStore.deletePath(this.memberId);
   }
 
   private async downloadFile(url: string, name: string): Promise<string> {
+    if (this.downloadCount++ % DOWNLOADS_PER_TRIM === 0) {
+      await this.trimFiles();
+    }
     await this.api.downloadFile(url, this.fileStore, name);
+    if (this.isDeleted) {
+      // The download was in flight when the member signed out.
+      await this.fileStore.deletePath(name);
+    }
     const uri = await this.fileStore.getUri(name);
     if (!uri) {
       throw new Error(`file ${name} is missing after its download`);

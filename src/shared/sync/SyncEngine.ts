@@ -97,6 +97,7 @@ export class SyncEngine {
       if (!isRefusal(error)) {
         throw error;
       }
+      await Promise.all(entry.filePaths.map(path => files.returnToOutbox(path)));
       const reason = { code: error.code, message: error.message };
       await queue.rejectEntry(entry.id, reason);
       this.latestRejection.setValue(reason);

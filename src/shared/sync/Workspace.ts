@@ -10,6 +10,7 @@ import { LiveConnection } from './LiveConnection';
 import { LocalView } from './LocalView';
 import type { MutationContext, MutationDefinition } from './MutationDefinition';
 import { MutationQueue } from './MutationQueue';
+import { OfflinePhotos } from './OfflinePhotos';
 import { pullPortalRecords, pullStaffRecords } from './pullRecords';
 import { queryKeys } from './queryKeys';
 import { RecordStore } from './RecordStore';
@@ -28,6 +29,7 @@ export class Workspace {
   readonly engine: SyncEngine;
   readonly liveConnection: LiveConnection;
   readonly records: RecordReader;
+  private readonly offlinePhotos: OfflinePhotos;
   private readonly view: LocalView;
   private readonly storages: KeyValueStorage[] = [];
   private readonly unconfirmedRequestKeys = new Map<string, string>();
@@ -39,18 +41,21 @@ export class Workspace {
     readonly membership: Membership,
     private readonly mutations: readonly MutationDefinition<unknown>[],
   ) {
-    const pullRecords = membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
     this.store = new RecordStore(this.openStorage('replica'), changedKeys => this.rebuildView(changedKeys));
     this.queue = new MutationQueue(this.openStorage('queue'));
     this.drafts = new DraftStore(this.openStorage('drafts'));
-    this.files = new MemberFiles(services.fileStore, api, membership.memberId);
+    this.files = new MemberFiles(services.fileStore, api, membership.memberId, () => [
+      ...this.queue.entries.getValue().map(entry => entry.filePaths),
+      ...this.drafts.listDrafts(),
+    ]);
     this.view = new LocalView(this.store, records => this.applyQueuedMutations(records));
     this.records = this.view.records;
+    this.offlinePhotos = new OfflinePhotos(this.records, this.files, membership.memberId);
     this.engine = new SyncEngine({
       api,
       files: this.files,
       queue: this.queue,
-      pullRecords: () => pullRecords(api, this.store),
+      pullRecords: () => this.pullRecords(),
     });
     this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
   }
@@ -134,6 +139,12 @@ export class Workspace {
     }
   }
 
+  private async pullRecords(): Promise<void> {
+    const pull = this.membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
+    await pull(this.api, this.store);
+    void this.offlinePhotos.downloadThumbnails();
+  }
+
   private resumeSync(): void {
     this.liveConnection.connect();
     void this.engine.requestCycle();
@@ -162,6 +173,7 @@ export class Workspace {
   }
 
   private rebuildView(changedKeys: readonly RecordKey[]): void {
+    this.offlinePhotos.trackChanges(changedKeys);
     for (const type of this.view.rebuildRecords(changedKeys)) {
       void this.queryClient.invalidateQueries({ queryKey: queryKeys.recordType(type) });
     }
