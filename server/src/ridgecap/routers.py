@@ -4,6 +4,7 @@ from ridgecap.companies.router import router as companies_router
 from ridgecap.events.router import router as events_router
 from ridgecap.files.router import router as files_router
 from ridgecap.handover.router import router as handover_router
+from ridgecap.health.router import router as health_router
 from ridgecap.jobs.router import router as jobs_router
 from ridgecap.leads.router import router as leads_router
 from ridgecap.live.router import router as live_router
@@ -24,6 +25,7 @@ ROUTERS = (
     events_router,
     files_router,
     handover_router,
+    health_router,
     jobs_router,
     leads_router,
     live_router,
