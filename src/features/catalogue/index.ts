@@ -1,8 +1,11 @@
+import { categoryMutations } from './application/categoryMutations';
+import { optionMutations } from './application/optionMutations';
+
+export const catalogueMutations = [...categoryMutations, ...optionMutations];
 export { OptionCard } from './components/OptionCard';
 export { OptionGrid } from './components/OptionGrid';
 export { Swatch } from './components/Swatch';
 export { sortOptions } from './domain/sortOptions';
 export { useUpgradeFormatter } from './hooks/useUpgradeFormatter';
 export { catalogueScreens } from './routes';
-export const catalogueMutations = [];
 export { default as catalogueStrings } from './strings.en.json';

@@ -1,3 +1,3 @@
+export { stageTemplateMutations } from './application/templateMutations';
 export { stageTemplateScreens } from './routes';
-export const stageTemplateMutations = [];
 export { default as stageTemplateStrings } from './strings.en.json';

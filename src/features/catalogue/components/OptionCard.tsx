@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Schemas } from '../../../shared/api';
 import { Icon, StatusPill, Text } from '../../../shared/ui';
 import { useUpgradeFormatter } from '../hooks/useUpgradeFormatter';
 import { Swatch } from './Swatch';
 
-interface OptionCardProps {
+/** `children` are pills drawn over the swatch. */
+interface OptionCardProps extends PropsWithChildren {
   option: Schemas['OptionSnapshot'];
   statusLabel?: string;
   /** Makes the card a radio button. */
@@ -15,7 +16,13 @@ interface OptionCardProps {
   onPress?(): void;
 }
 
-export function OptionCard({ option, statusLabel, isSelected, onPress }: OptionCardProps): ReactNode {
+export function OptionCard({
+  option,
+  statusLabel,
+  isSelected,
+  onPress,
+  children,
+}: OptionCardProps): ReactNode {
   const formatUpgrade = useUpgradeFormatter();
   const priceText = formatUpgrade(option.upgradePrice);
   return (
@@ -38,11 +45,10 @@ export function OptionCard({ option, statusLabel, isSelected, onPress }: OptionC
           </Text>
         </View>
       </View>
-      {statusLabel ? (
-        <View className="absolute left-2 right-2 top-9 items-start">
-          <StatusPill label={statusLabel} tone="neutral" />
-        </View>
-      ) : null}
+      <View className="absolute left-1.5 right-1.5 top-1.5 items-start gap-1">
+        {statusLabel ? <StatusPill label={statusLabel} tone="neutral" /> : null}
+        {children}
+      </View>
       {isSelected && (
         <View className="absolute -inset-0.5 items-end rounded-[18px] border-2 border-link p-2">
           <View className="size-6 items-center justify-center rounded-full border-2 border-on-primary bg-primary">

@@ -1,0 +1,21 @@
+/** Common building colours, offered as a shortcut to typing a hex code. */
+export const PALETTE = [
+  { name: 'white', hex: '#F4F1EA' },
+  { name: 'cream', hex: '#E6DCC3' },
+  { name: 'silver', hex: '#C4C7CB' },
+  { name: 'grey', hex: '#8E8C86' },
+  { name: 'charcoal', hex: '#3A4048' },
+  { name: 'black', hex: '#1C1E22' },
+  { name: 'sand', hex: '#C9B8A3' },
+  { name: 'gold', hex: '#D9A441' },
+  { name: 'timber', hex: '#A8672F' },
+  { name: 'terracotta', hex: '#B0593C' },
+  { name: 'red', hex: '#7B3428' },
+  { name: 'brown', hex: '#5C4638' },
+  { name: 'sage', hex: '#A3B09A' },
+  { name: 'olive', hex: '#6F7B62' },
+  { name: 'forest', hex: '#2F4A3C' },
+  { name: 'sky', hex: '#A9C0D1' },
+  { name: 'slate', hex: '#566C82' },
+  { name: 'navy', hex: '#22344F' },
+] as const;

@@ -1,0 +1,70 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReorderSheet } from '../../../shared/forms';
+import {
+  Button,
+  DetailHeader,
+  EmptyState,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ListScreen,
+  Notice,
+} from '../../../shared/ui';
+import { CategoryCard } from '../components/CategoryCard';
+import { DeadlineSheet } from '../components/DeadlineSheet';
+import { useCatalogueScreen } from '../hooks/useCatalogueScreen';
+
+export function CatalogueScreen(): ReactNode {
+  const { t } = useTranslation('catalogue');
+  const { categories, deadlineDays, canEdit, deadlineSheet, reorderSheet, addCategory, saveOrder } =
+    useCatalogueScreen();
+  const reorderButton = canEdit && categories.length > 1 && (
+    <Button label={t('list.reorder')} variant="link" onPress={reorderSheet.open} />
+  );
+  return (
+    <ListScreen
+      layout="cards"
+      header={<DetailHeader title={t('list.title')} />}
+      footer={canEdit && <Button label={t('list.add')} icon={Plus} onPress={addCategory} />}
+      sections={[
+        {
+          key: 'categories',
+          title: t('list.categories', { count: categories.length }),
+          action: reorderButton,
+          data: categories,
+        },
+      ]}
+      renderItem={category => <CategoryCard category={category} />}
+      emptyState={
+        <EmptyState
+          icon={SwatchBook}
+          title={t('list.emptyTitle')}
+          message={t(canEdit ? 'list.emptyMessage' : 'list.emptyReadOnlyMessage')}
+        />
+      }
+    >
+      {!canEdit && <Notice tone="neutral" message={t('list.readOnly')} />}
+      <ListGroup>
+        <ListRow
+          title={t('deadline.title')}
+          subtitle={t('deadline.summary', { count: deadlineDays })}
+          leading={<IconTile icon={CalendarClock} />}
+          onPress={canEdit ? deadlineSheet.open : undefined}
+        />
+      </ListGroup>
+      {deadlineSheet.isOpen && <DeadlineSheet onClose={deadlineSheet.close} />}
+      {reorderSheet.isOpen && (
+        <ReorderSheet
+          title={t('list.reorderTitle')}
+          items={categories}
+          onSave={saveOrder}
+          onClose={reorderSheet.close}
+        />
+      )}
+    </ListScreen>
+  );
+}

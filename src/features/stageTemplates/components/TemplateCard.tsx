@@ -1,0 +1,60 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { StageTemplate } from '../../../shared/domain/records';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
+import { ActionSheet, Card, Icon, IconTile, ListRow, PendingPill, Text } from '../../../shared/ui';
+import { useTemplateActions } from '../hooks/useTemplateActions';
+
+interface TemplateCardProps {
+  template: StageTemplate;
+  /** From 1, among the stages that are not archived. */
+  position: number;
+  canEdit: boolean;
+}
+
+function PositionTile({ position }: { position: number }): ReactNode {
+  return (
+    <View className="size-11 items-center justify-center rounded-xl bg-info">
+      <Text variant="cardTitle" color="on-info" maxFontSizeMultiplier={1.2}>
+        {position}
+      </Text>
+    </View>
+  );
+}
+
+export function TemplateCard({ template, position, canEdit }: TemplateCardProps): ReactNode {
+  const { t } = useTranslation('stageTemplates');
+  const menu = useDisclosure();
+  const actions = useTemplateActions(template);
+  const { id, name, checklist, archived } = template;
+  return (
+    <Card isFlush onPress={canEdit ? menu.open : undefined}>
+      <ListRow
+        title={name}
+        subtitle={t('list.itemCount', { count: checklist.length })}
+        leading={archived ? <IconTile icon={Archive} tone="neutral" /> : <PositionTile position={position} />}
+        trailing={
+          <PendingPill recordId={id}>
+            {canEdit && <Icon icon={Ellipsis} color="muted-foreground" />}
+          </PendingPill>
+        }
+      />
+      {!archived && checklist.length > 0 && (
+        <View className="gap-1.5 border-t border-border px-4 py-3">
+          {checklist.map((text, index) => (
+            <View key={index} className="flex-row gap-2.5">
+              <View className="mt-[7px] size-1.5 rounded-full bg-outline" />
+              <Text variant="secondary" color="foreground" className="flex-1">
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
+    </Card>
+  );
+}

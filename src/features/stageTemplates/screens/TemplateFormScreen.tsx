@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton, TextField, TextListField } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation';
+import { useRecord } from '../../../shared/sync';
+import { DetailHeader, MissingRecordScreen, Notice, Screen } from '../../../shared/ui';
+import { useTemplateForm } from '../hooks/useTemplateForm';
+
+function TemplateForm({ route }: ScreenProps<'StageTemplateForm'>): ReactNode {
+  const { t } = useTranslation(['stageTemplates', 'common']);
+  const form = useTemplateForm(route.params);
+  const isNew = !route.params.templateId;
+  return (
+    <Screen
+      header={<DetailHeader title={t(isNew ? 'form.newTitle' : 'actions.edit')} />}
+      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoFocus={isNew}
+      />
+      <TextListField
+        form={form}
+        name="checklist"
+        label={t('form.checklist')}
+        addLabel={t('form.addItem')}
+        placeholder={t('form.itemPlaceholder')}
+        isOptional
+      />
+      <Notice tone="neutral" message={t('form.explanation')} />
+    </Screen>
+  );
+}
+
+export function TemplateFormScreen({ route }: ScreenProps<'StageTemplateForm'>): ReactNode {
+  const { t } = useTranslation('stageTemplates');
+  const { templateId } = route.params;
+  const template = useRecord('stageTemplate', templateId);
+  return templateId && !template ? (
+    <MissingRecordScreen title={t('actions.edit')} />
+  ) : (
+    <TemplateForm route={route} />
+  );
+}
