@@ -1,8 +1,8 @@
-export { quoteScreens } from './routes';
-export const quoteMutations = [];
-export { default as quoteStrings } from './strings.en.json';
-export const QuotesScreen = (): null => null;
-export const CustomerQuotesScreen = (): null => null;
-export const LeadQuotesSection = (_props: { leadId: string }): null => null;
-export const LeadQuoteButton = (_props: { leadId: string }): null => null;
+export { quoteMutations } from './application/quoteMutations';
+export { LeadQuoteButton } from './components/LeadQuoteButton';
+export { LeadQuotesSection } from './components/LeadQuotesSection';
 export { calculateQuoteTotals } from './domain/quoteTotals';
+export { quoteScreens } from './routes';
+export { CustomerQuotesScreen } from './screens/CustomerQuotesScreen';
+export { QuotesScreen } from './screens/QuotesScreen';
+export { default as quoteStrings } from './strings.en.json';

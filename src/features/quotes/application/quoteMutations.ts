@@ -1,0 +1,11 @@
+import { createQuote, deleteQuote, updateQuote } from './draftMutations';
+import { addLeadEmail, changeRecipient, sendQuote } from './sendMutations';
+
+export const quoteMutations = [
+  createQuote,
+  updateQuote,
+  deleteQuote,
+  addLeadEmail,
+  sendQuote,
+  changeRecipient,
+];

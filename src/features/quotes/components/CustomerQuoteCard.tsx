@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PortalQuote } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
+import { Card, House, StatusPill, Text } from '../../../shared/ui';
+import { getDisplayStatus } from '../domain/quoteVersions';
+import { formatVersionLabel } from './quoteLabels';
+import { QuoteStatusPill } from './QuoteStatusPill';
+
+interface CustomerQuoteCardProps extends PropsWithChildren {
+  quote: PortalQuote;
+  onPress?(): void;
+}
+
+export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCardProps): ReactNode {
+  const { t } = useTranslation('quotes');
+  const siteAddress = quote.snapshot?.siteAddress;
+  return (
+    <Card isFlush onPress={onPress}>
+      {(quote.status === 'sent' || quote.status === 'accepted') && (
+        <House phase="complete" aspectRatio={2.6} />
+      )}
+      <View className="flex-row items-start gap-3 px-4 py-3">
+        <View className="flex-1">
+          <Text variant="cardTitle">
+            {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
+          </Text>
+          <Text variant="secondary">{formatVersionLabel(quote)}</Text>
+        </View>
+        {quote.status === 'sent' ? (
+          <StatusPill label={t('customer.toReview')} tone="warning" />
+        ) : (
+          <QuoteStatusPill quoteId={quote.id} status={getDisplayStatus(quote)} />
+        )}
+      </View>
+      <View className="border-t border-border">{children}</View>
+    </Card>
+  );
+}

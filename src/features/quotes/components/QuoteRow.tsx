@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { MoneyFormatter } from '../../../shared/domain/money';
+import type { Quote } from '../../../shared/domain/records';
+import { ListRow, Text } from '../../../shared/ui';
+import type { DisplayStatus } from '../domain/quoteVersions';
+import { QuoteStatusPill } from './QuoteStatusPill';
+
+interface QuoteRowProps {
+  quote: Quote;
+  status: DisplayStatus;
+  title: string;
+  subtitle: string;
+  formatMoney: MoneyFormatter;
+  onPress(quote: Quote): void;
+}
+
+export const QuoteRow = memo(function QuoteRow({
+  quote,
+  status,
+  title,
+  subtitle,
+  formatMoney,
+  onPress,
+}: QuoteRowProps): ReactNode {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      maxLineCount={1}
+      trailing={
+        <View className="items-end gap-1">
+          <Text variant="secondaryStrong" isAmount>
+            {formatMoney(quote.total)}
+          </Text>
+          <QuoteStatusPill quoteId={quote.id} status={status} />
+        </View>
+      }
+      onPress={() => onPress(quote)}
+    />
+  );
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Quote } from '../../../shared/domain/records';
+import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
+import { useMutate, useRejectedPayload } from '../../../shared/sync';
+import { Notice } from '../../../shared/ui';
+import { changeRecipient } from '../application/sendMutations';
+
+interface RecipientSheetProps {
+  quote: Quote;
+  rejectionId: string | undefined;
+  onClose(): void;
+}
+
+export function RecipientSheet({ quote, rejectionId, onClose }: RecipientSheetProps): ReactNode {
+  const { t } = useTranslation('quotes');
+  const mutate = useMutate();
+  const rejectedChange = useRejectedPayload(changeRecipient, rejectionId);
+  const form = useAppForm({
+    schema: z.object({ email: createEmailSchema() }),
+    defaultValues: { email: rejectedChange?.email ?? '' },
+    onSubmit: async ({ email }) => {
+      await mutate(changeRecipient, { id: quote.id, leadId: quote.leadId, email }, { rejectionId });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      title={t('recipient.change')}
+      form={form}
+      submitLabel={t('recipient.changeConfirm')}
+      onClose={onClose}
+    >
+      <EmailField form={form} name="email" label={t('recipient.newEmail')} autoFocus />
+      <Notice tone="warning" message={t('recipient.changeMessage')} />
+    </FormSheet>
+  );
+}

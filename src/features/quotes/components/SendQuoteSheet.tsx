@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { Lead } from '../../../shared/domain/records';
+import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
+import { useRecordsBy } from '../../../shared/sync';
+import { Avatar, ListGroup, ListRow, Notice, Text } from '../../../shared/ui';
+import { useRecipient } from '../hooks/useRecipient';
+import { TotalBanner } from './TotalBanner';
+
+interface SendQuoteSheetProps {
+  lead: Lead;
+  total: string;
+  onSend(newEmail: string | null): Promise<void>;
+  onClose(): void;
+}
+
+export function SendQuoteSheet({ lead, total, onSend, onClose }: SendQuoteSheetProps): ReactNode {
+  const { t } = useTranslation('quotes');
+  const recipient = useRecipient(lead);
+  const sentVersion = useRecordsBy('quote', 'leadId', lead.id).find(({ status }) => status === 'sent');
+  const form = useAppForm({
+    schema: z.object({ email: recipient.email ? z.string() : createEmailSchema() }),
+    defaultValues: { email: '' },
+    onSubmit: ({ email }) => onSend(recipient.email ? null : email),
+  });
+  return (
+    <FormSheet title={t('send.title')} form={form} submitLabel={t('send.confirm')} onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          title={lead.name}
+          subtitle={recipient.email ?? t('send.noEmail')}
+          maxLineCount={0}
+          leading={<Avatar name={lead.name} tone="info" />}
+        />
+      </ListGroup>
+      {!recipient.email && (
+        <EmailField
+          form={form}
+          name="email"
+          label={t('recipient.email')}
+          hint={t('send.emailHint')}
+          autoFocus
+        />
+      )}
+      <TotalBanner total={total} snapshot={null} />
+      {sentVersion && <Notice tone="info" message={t('send.replaces', { version: sentVersion.version })} />}
+      <Text variant="secondary">
+        {t(recipient.member?.authUid ? 'send.memberMessage' : 'send.inviteMessage')}
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { t } from 'i18next';
+import type { Quote } from '../../../shared/domain/records';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatReference } from '../domain/quoteVersions';
+
+/** "Quote Q-1042" */
+export function formatQuoteTitle(number: number): string {
+  const reference = formatReference(number);
+  return reference ? t('quotes:numberedTitle', { reference }) : t('quotes:newTitle');
+}
+
+/** "Q-1042 · Version 2" */
+export function formatVersionLabel({ number, version }: Pick<Quote, 'number' | 'version'>): string {
+  return joinDetails(formatReference(number), t('quotes:version', { version }));
+}
+
+/** "6 Ironbark Court · Version 2" */
+export function formatSiteLabel(siteAddress: string | null, version: number): string {
+  return joinDetails(siteAddress && splitAddress(siteAddress).street, t('quotes:version', { version }));
+}

@@ -1,0 +1,144 @@
+import Copy from 'lucide-react-native/icons/copy';
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Quote } from '../../../shared/domain/records';
+import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
+import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
+import { useMutate, useRecordsBy } from '../../../shared/sync';
+import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } from '../../../shared/ui';
+import { deleteQuote } from '../application/draftMutations';
+import { addLeadEmail, sendQuote } from '../application/sendMutations';
+import { findSaveError, findSendError, hasNewerVersion, type QuoteErrorCode } from '../domain/quoteRules';
+import { calculateQuoteTotals, type QuoteTotals } from '../domain/quoteTotals';
+import { findAcceptedVersion, predictNextVersion } from '../domain/quoteVersions';
+import { useWorkingCopy, type WorkingCopy } from './useWorkingCopy';
+
+type EditorNotice = 'accepted' | 'detached' | 'notLatest' | 'restored';
+
+interface QuoteEditorViewModel extends Pick<WorkingCopy, 'fields' | 'isDirty' | 'editFields'> {
+  number: number;
+  version: number;
+  totals: QuoteTotals;
+  notice: EditorNotice | null;
+  menuActions: MenuAction[];
+  discountSheet: Disclosure;
+  sendSheet: Disclosure;
+  saveDraft: AsyncAction;
+  requestSend(): void;
+  /** `newEmail` is the address typed for a lead that had none. */
+  confirmSend(newEmail: string | null): Promise<void>;
+}
+
+function findNotice(workingCopy: WorkingCopy, versions: readonly Quote[]): EditorNotice | null {
+  if (findAcceptedVersion(versions)) {
+    return 'accepted';
+  }
+  if (workingCopy.isDetached) {
+    return 'detached';
+  }
+  if (workingCopy.draft && hasNewerVersion(workingCopy.draft, versions)) {
+    return 'notLatest';
+  }
+  return workingCopy.isRestored ? 'restored' : null;
+}
+
+export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorViewModel {
+  const { leadId } = params;
+  const { t } = useTranslation(['quotes', 'common']);
+  const navigation = useAppNavigation();
+  const mutate = useMutate();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const discountSheet = useDisclosure();
+  const sendSheet = useDisclosure();
+  const versions = useRecordsBy('quote', 'leadId', leadId);
+  const workingCopy = useWorkingCopy(params);
+  const { fields, draft, isDirty, editFields } = workingCopy;
+  const { number, version } = draft ?? predictNextVersion(versions);
+  const totals = useMemo(() => calculateQuoteTotals(fields.items, fields.discount), [fields]);
+
+  /** Returns whether there was an error to show. */
+  function showRuleError(code: QuoteErrorCode | null): boolean {
+    if (code) {
+      showToast(t(`errors.${code}`), 'error');
+    }
+    return code !== null;
+  }
+
+  const saveDraft = useAction(async () => {
+    if (!showRuleError(findSaveError(fields, versions))) {
+      await workingCopy.saveChanges();
+      showToast(t('editor.saved'));
+    }
+  });
+
+  const pdfPreview = useAction(async () => {
+    if (!showRuleError(findSaveError(fields, versions))) {
+      navigation.navigate('QuotePdf', { quoteId: await workingCopy.saveChanges() });
+    }
+  });
+
+  const duplication = useAction(async () => {
+    if (!showRuleError(findSaveError(fields, versions))) {
+      await workingCopy.saveAsNewVersion();
+      showToast(t('editor.duplicated'));
+    }
+  });
+
+  const deletion = useAction(async (id: string) => {
+    const isConfirmed = await confirm({
+      title: t('editor.deleteTitle'),
+      message: t('editor.deleteMessage', { version }),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await mutate(deleteQuote, { id, leadId });
+      workingCopy.clearChanges();
+      navigation.goBack();
+    }
+  });
+
+  function requestSend(): void {
+    if (!showRuleError(findSendError(fields, versions, draft))) {
+      sendSheet.open();
+    }
+  }
+
+  async function confirmSend(newEmail: string | null): Promise<void> {
+    const id = await workingCopy.saveChanges();
+    if (newEmail) {
+      await mutate(addLeadEmail, { id, leadId, email: newEmail });
+    }
+    await mutate(sendQuote, { id, leadId, expectedTotal: totals.total });
+    navigation.replace('Quote', { quoteId: id });
+  }
+
+  const menuActions: MenuAction[] = [
+    { label: t(draft && !isDirty ? 'pdf.view' : 'pdf.saveAndView'), icon: FileText, onPress: pdfPreview.run },
+  ];
+  if (draft) {
+    menuActions.push(
+      { label: t('editor.duplicate'), icon: Copy, onPress: duplication.run },
+      { label: t('editor.delete'), icon: Trash, onPress: () => deletion.run(draft.id), isDestructive: true },
+    );
+  }
+
+  return {
+    fields,
+    isDirty,
+    editFields,
+    number,
+    version,
+    totals,
+    notice: findNotice(workingCopy, versions),
+    menuActions,
+    discountSheet,
+    sendSheet,
+    saveDraft,
+    requestSend,
+    confirmSend,
+  };
+}

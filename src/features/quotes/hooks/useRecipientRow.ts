@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { buildRequest } from '../../../shared/api';
+import type { Invite, Lead, Member } from '../../../shared/domain/records';
+import { usePermission, useRecordsBy, useWorkspace } from '../../../shared/sync';
+import { type AsyncAction, useAction, useToast } from '../../../shared/ui';
+import { useRecipient } from './useRecipient';
+
+type PortalAccess = 'pending' | 'deactivated' | 'joined' | 'invited' | 'expired';
+
+interface RecipientRowViewModel {
+  email: string | null;
+  access: PortalAccess;
+  canResendInvite: boolean;
+  resendInvite: AsyncAction;
+}
+
+function getPortalAccess(member: Member | undefined, invites: readonly Invite[]): PortalAccess {
+  if (!member) {
+    return 'pending';
+  }
+  if (!member.active) {
+    return 'deactivated';
+  }
+  if (member.authUid) {
+    return 'joined';
+  }
+  return invites.some(invite => !invite.usedAt && dayjs().isBefore(invite.expiresAt)) ? 'invited' : 'expired';
+}
+
+export function useRecipientRow(lead: Lead): RecipientRowViewModel {
+  const { t } = useTranslation('quotes');
+  const workspace = useWorkspace();
+  const showToast = useToast();
+  const canManageSales = usePermission('manageSales');
+  const { email, member } = useRecipient(lead);
+  const access = getPortalAccess(member, useRecordsBy('invite', 'email', member?.email));
+
+  const resendInvite = useAction(async () => {
+    if (member) {
+      const path = { member_id: member.id };
+      await workspace.sendOnline(buildRequest('post', '/members/{member_id}/invite', { path }));
+      showToast(t('recipient.inviteSent', { email: member.email }));
+    }
+  });
+
+  return {
+    email,
+    access,
+    canResendInvite: canManageSales && (access === 'invited' || access === 'expired'),
+    resendInvite,
+  };
+}

@@ -1,0 +1,122 @@
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Lead } from '../../../shared/domain/records';
+import type { RouteParams, ScreenProps } from '../../../shared/navigation';
+import { useRecord } from '../../../shared/sync';
+import {
+  Button,
+  DetailHeader,
+  MissingRecordScreen,
+  Notice,
+  RecordHeading,
+  StatusPill,
+  Text,
+} from '../../../shared/ui';
+import { DiscountSheet } from '../components/DiscountSheet';
+import { LineItemList } from '../components/LineItemList';
+import { formatQuoteTitle, formatSiteLabel } from '../components/quoteLabels';
+import { SendQuoteSheet } from '../components/SendQuoteSheet';
+import { SubtotalRows } from '../components/SubtotalRows';
+import { TotalBanner } from '../components/TotalBanner';
+import { useQuoteEditor } from '../hooks/useQuoteEditor';
+
+// In a smaller window, relative to the text size, the full footer would leave too little room for the items.
+const MIN_FULL_FOOTER_WINDOW = { width: 360, height: 640 };
+
+function useIsCompactWindow(): boolean {
+  const { width, height, fontScale } = useWindowDimensions();
+  return (
+    width / fontScale < MIN_FULL_FOOTER_WINDOW.width || height / fontScale < MIN_FULL_FOOTER_WINDOW.height
+  );
+}
+
+function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteEditor'] }): ReactNode {
+  const { t } = useTranslation(['quotes', 'common']);
+  const isCompact = useIsCompactWindow();
+  const editor = useQuoteEditor(params);
+  const { fields, totals, notice, discountSheet, sendSheet, saveDraft, editFields } = editor;
+  const subtotalRows = (
+    <SubtotalRows subtotal={totals.subtotal} discount={fields.discount} onEditDiscount={discountSheet.open} />
+  );
+  return (
+    <>
+      <LineItemList
+        items={fields.items}
+        onChange={items => editFields({ items })}
+        header={<DetailHeader title={formatQuoteTitle(editor.number)} menuActions={editor.menuActions} />}
+        trailingContent={
+          <>
+            {fields.items.length === 0 && <Text variant="secondary">{t('editor.emptyHint')}</Text>}
+            {isCompact && subtotalRows}
+          </>
+        }
+        footer={
+          <>
+            {!isCompact && subtotalRows}
+            <TotalBanner total={totals.total} snapshot={null} />
+            <View className="flex-row gap-2.5">
+              <Button
+                label={t(isCompact ? 'common:actions.save' : 'editor.save')}
+                variant="secondary"
+                onPress={saveDraft.run}
+                className="grow"
+              />
+              <Button
+                label={t('editor.send')}
+                icon={Send}
+                onPress={editor.requestSend}
+                className="shrink grow-[2]"
+              />
+            </View>
+          </>
+        }
+      >
+        <RecordHeading
+          title={lead.name}
+          subtitle={formatSiteLabel(lead.siteAddress, editor.version)}
+          action={
+            editor.isDirty ? (
+              <StatusPill label={t('editor.unsaved')} tone="warning" />
+            ) : (
+              <StatusPill label={t('status.draft')} tone="neutral" />
+            )
+          }
+        />
+        {notice && (
+          <Notice
+            tone={notice === 'restored' ? 'info' : 'warning'}
+            message={t(`editor.notices.${notice}`, { version: editor.version })}
+          />
+        )}
+      </LineItemList>
+      {discountSheet.isOpen && (
+        <DiscountSheet
+          subtotal={totals.subtotal}
+          discount={fields.discount}
+          onSave={discount => editFields({ discount })}
+          onClose={discountSheet.close}
+        />
+      )}
+      {sendSheet.isOpen && (
+        <SendQuoteSheet
+          lead={lead}
+          total={totals.total}
+          onSend={editor.confirmSend}
+          onClose={sendSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactNode {
+  const { t } = useTranslation('quotes');
+  const lead = useRecord('lead', route.params.leadId);
+  return lead ? (
+    <QuoteEditor lead={lead} params={route.params} />
+  ) : (
+    <MissingRecordScreen title={t('title')} />
+  );
+}
