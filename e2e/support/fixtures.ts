@@ -47,7 +47,10 @@ export const test = base.extend<TestFixtures, ServerOptions & { server: TestServ
       page.on('pageerror', error => errors.push(error.stack ?? error.message));
       page.on('console', message => {
         // Chromium logs every refused or offline request, which the tests cause on purpose.
-        if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        if (
+          message.type() === 'error' &&
+          !/^(Failed to load resource|WebSocket connection)/.test(message.text())
+        ) {
           errors.push(message.text());
         }
       });
