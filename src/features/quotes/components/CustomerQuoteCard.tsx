@@ -19,7 +19,7 @@ export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCar
   return (
     <Card isFlush onPress={onPress}>
       {(quote.status === 'sent' || quote.status === 'accepted') && (
-        <House phase="complete" aspectRatio={2.6} />
+        <House phase="complete" aspectRatio={2.2} />
       )}
       <View className="flex-row items-start gap-3 px-4 py-3">
         <View className="flex-1">

@@ -1,0 +1,124 @@
+import { buildCompany, buildLead, buildMember, buildQuote } from '../../../../dev/testing/recordBuilders';
+import { calculateTypedLineTotal, formatRate } from '../domain/lineItems';
+import { calculatePdfFingerprint } from '../domain/pdfFingerprint';
+import { findSaveError, findSendError } from '../domain/quoteRules';
+import { listQuoteSummaries, searchQuoteSummaries } from '../domain/quoteSummaries';
+import { findCurrentVersion, getDisplayStatus, predictNextVersion } from '../domain/quoteVersions';
+import { findRecipientEmail } from '../domain/recipient';
+import { getTaxKind } from '../domain/taxKind';
+
+const ITEM = { id: 'item-1', description: 'Piers', qty: '42.500', unit: 'm', unitPrice: '118.50' };
+const FIELDS = { items: [ITEM], discount: '0.00' };
+
+describe('versions', () => {
+  test('the current version is the newest', () => {
+    const versions = [buildQuote({ version: 1, status: 'sent' }), buildQuote({ version: 2 })];
+
+    expect(findCurrentVersion(versions)?.version).toBe(2);
+  });
+
+  test('an accepted version takes precedence over a later superseded draft', () => {
+    const versions = [buildQuote({ version: 2, status: 'superseded' }), buildQuote({ status: 'accepted' })];
+
+    expect(findCurrentVersion(versions)?.version).toBe(1);
+  });
+
+  test('a new version keeps the number', () => {
+    expect(predictNextVersion([buildQuote({ number: 1042, version: 3 })])).toEqual({
+      number: 1042,
+      version: 4,
+    });
+  });
+
+  test.each([
+    ['sent', 'superseded'],
+    ['draft', 'withdrawn'],
+  ] as const)('a superseded quote followed by a %s version shows as %s', (nextStatus, expected) => {
+    const quote = buildQuote({ status: 'superseded' });
+
+    expect(getDisplayStatus(quote, [quote, buildQuote({ version: 2, status: nextStatus })])).toBe(expected);
+  });
+});
+
+describe('save and send rules', () => {
+  test('refuses a subtotal over the maximum amount', () => {
+    const items = [{ ...ITEM, unitPrice: '999999999.99' }];
+
+    expect(findSaveError({ ...FIELDS, items }, [])).toBe('quote_total_too_large');
+  });
+
+  test('refuses a version after acceptance', () => {
+    expect(findSaveError(FIELDS, [buildQuote({ status: 'accepted' })])).toBe('quote_already_accepted');
+  });
+
+  test('refuses to send a draft that has a newer version', () => {
+    const draft = buildQuote();
+
+    expect(findSendError(FIELDS, [draft, buildQuote({ version: 2 })], draft)).toBe('quote_not_latest');
+  });
+
+  test("the previous recipient takes precedence over the lead's edited e-mail", () => {
+    const lead = buildLead({ email: 'edited@example.com' });
+
+    expect(findRecipientEmail(lead, [], buildMember({ email: 'first@example.com' }))).toBe(
+      'first@example.com',
+    );
+  });
+});
+
+describe('line items', () => {
+  test('calculates the line total from typed text', () => {
+    expect(calculateTypedLineTotal('2', '$1,250.50')).toBe('2501.00');
+  });
+
+  test('has no line total for an ambiguous price', () => {
+    expect(calculateTypedLineTotal('2', '12,75')).toBeNull();
+  });
+
+  test('formats a rate with no unit', () => {
+    expect(formatRate({ ...ITEM, unit: '' }, '$118.50')).toBe('42.5 × $118.50');
+  });
+});
+
+test.each(['nguyen', 'q-1042', 'ironbark'])('the search finds a quote by "%s"', query => {
+  const lead = buildLead({ name: 'Tuấn Nguyễn', siteAddress: '6 Ironbark Court' });
+  const otherLead = buildLead();
+  const quotes = [buildQuote({ leadId: lead.id, number: 1042 }), buildQuote({ leadId: otherLead.id })];
+
+  const matches = searchQuoteSummaries(listQuoteSummaries([lead, otherLead], quotes), query);
+
+  expect(matches.map(match => match.leadName)).toEqual(['Tuấn Nguyễn']);
+});
+
+test.each([
+  ['NZ', 'gst'],
+  ['GB', 'vat'],
+  ['US', 'tax'],
+])('the tax in %s is named %s', (country, expected) => {
+  expect(getTaxKind(country)).toBe(expected);
+});
+
+describe('PDF fingerprint', () => {
+  const company = buildCompany();
+  const lead = buildLead();
+  const draft = buildQuote({ items: [{ ...ITEM, sort: 0 }] });
+  const draftFingerprint = calculatePdfFingerprint(draft, company, lead);
+
+  test('changes with an edit that keeps the total', () => {
+    const editedDraft = { ...draft, items: [{ ...ITEM, description: 'Screw piles', sort: 0 }] };
+
+    expect(calculatePdfFingerprint(editedDraft, company, lead)).not.toBe(draftFingerprint);
+  });
+
+  test("changes with the lead's name", () => {
+    expect(calculatePdfFingerprint(draft, company, { ...lead, name: 'Renamed' })).not.toBe(draftFingerprint);
+  });
+
+  test("does not change when an old quote's items are loaded", () => {
+    const loadedQuote = buildQuote({ status: 'declined' });
+
+    expect(calculatePdfFingerprint({ ...loadedQuote, items: null }, company, undefined)).toBe(
+      calculatePdfFingerprint(loadedQuote, company, undefined),
+    );
+  });
+});
