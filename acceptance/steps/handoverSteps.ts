@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import type { StepDefinitions } from 'jest-cucumber';
+import { SAMPLE_PNG_BASE64 } from '../../dev/fakes/FakePhone';
+import { updateCompany } from '../../dev/testing/arrangeCompany';
+import { signHandover } from '../../dev/testing/arrangeJob';
+import { drawSignature } from '../../dev/testing/drawSignature';
+import { fillField, pressButton } from '../../dev/testing/interactions';
+import type { Job } from '../../src/shared/domain/records';
+import { arrangeJobReadyToSign, CUSTOMER_NAME } from '../support/arrangeHome';
+import { getRecordBy } from '../support/getRecordBy';
+import { openJob } from '../support/navigation';
+import { world } from '../support/World';
+
+async function fetchJob(): Promise<Job> {
+  return getRecordBy((await world.fetchRecords()).job, 'id', world.job.id);
+}
+
+export const handoverSteps: StepDefinitions = ({ given, when, then }) => {
+  given(/^a maintenance period of (\d+) days$/, (dayCount: string) =>
+    updateCompany(world.company.admin, { maintenancePeriodDays: Number(dayCount) }),
+  );
+
+  given('a job that is ready to sign', arrangeJobReadyToSign);
+
+  given(/^a job that was handed over on ([\d-]+)$/, async (date: string) => {
+    await arrangeJobReadyToSign();
+    // Midnight UTC is on the same date in the company's time zone.
+    await signHandover(world.customer, world.job.id, SAMPLE_PNG_BASE64, new Date(date));
+  });
+
+  when('they open the handover', async () => {
+    await openJob();
+    await pressButton('Handover');
+  });
+
+  when('the customer signs it', async () => {
+    await drawSignature();
+    await fillField("Signer's name", CUSTOMER_NAME);
+    await pressButton('Confirm handover');
+  });
+
+  then(
+    /^maintenance ends (\d+) days after the handover date, on screen and on the server$/,
+    async (dayCount: string) => {
+      const { handoverDate, maintenanceEndsOn } = await fetchJob();
+      const expectedDate = dayjs(handoverDate).add(Number(dayCount), 'day');
+      expect(maintenanceEndsOn).toBe(expectedDate.format('YYYY-MM-DD'));
+      expect(
+        await screen.findByText(`Maintenance cover runs to ${expectedDate.format('D MMM YYYY')}.`),
+      ).toBeOnTheScreen();
+    },
+  );
+};

@@ -1,0 +1,16 @@
+import type { StepDefinitions } from 'jest-cucumber';
+import { buildRequest } from '../../src/shared/api';
+import { world } from '../support/World';
+
+export const maintenanceSteps: StepDefinitions = ({ then }) => {
+  // The app refuses before sending, so this sends the request that a phone with a wrong clock would.
+  then(/^the server also refuses their request with "([^"]+)"$/, async (message: string) => {
+    const body = { jobId: world.job.id, title: 'Tap drips' };
+    const response = world.customer.api.sendRequest(buildRequest('post', '/maintenance-requests', { body }));
+    await expect(response).rejects.toMatchObject({
+      status: 422,
+      code: 'maintenance_ended',
+      message: expect.stringContaining(message),
+    });
+  });
+};
