@@ -2,7 +2,7 @@ import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-const SEARCH_LABEL = 'Search name, number or address';
+const SEARCH_LABEL = 'Search quotes';
 
 async function openQuotesTab(app: AppPage, roleOrEmail: string): Promise<AppPage> {
   await app.signInToDemo(roleOrEmail);

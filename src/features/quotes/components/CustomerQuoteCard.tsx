@@ -5,6 +5,7 @@ import type { PortalQuote } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { Card, House, StatusPill, Text } from '../../../shared/ui';
 import { getDisplayStatus } from '../domain/quoteVersions';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { formatVersionLabel } from './quoteLabels';
 import { QuoteStatusPill } from './QuoteStatusPill';
 
@@ -15,12 +16,12 @@ interface CustomerQuoteCardProps extends PropsWithChildren {
 
 export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCardProps): ReactNode {
   const { t } = useTranslation('quotes');
+  const isCompact = useIsCompactWindow();
+  const isActive = quote.status === 'sent' || quote.status === 'accepted';
   const siteAddress = quote.snapshot?.siteAddress;
   return (
     <Card isFlush onPress={onPress}>
-      {(quote.status === 'sent' || quote.status === 'accepted') && (
-        <House phase="complete" aspectRatio={2.2} />
-      )}
+      {isActive && !isCompact && <House phase="complete" aspectRatio={2.2} />}
       <View className="flex-row items-start gap-3 px-4 py-3">
         <View className="flex-1">
           <Text variant="cardTitle">

@@ -12,8 +12,8 @@ export function RecipientRow({ lead }: { lead: Lead }): ReactNode {
   return (
     <View>
       <ListRow
-        title={email ?? lead.name}
-        subtitle={t(`recipient.access.${access}`)}
+        title={t(`recipient.access.${access}`)}
+        subtitle={email}
         maxLineCount={0}
         leading={<IconTile icon={Mail} tone={access === 'joined' ? 'success' : 'warning'} />}
       />

@@ -6,35 +6,37 @@ import type { Quote } from '../../../shared/domain/records';
 import { useCompany, useMoneyFormatter, useRecord } from '../../../shared/sync';
 import { Text } from '../../../shared/ui';
 import { getTaxKind } from '../domain/taxKind';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 
 /** Without a `snapshot`, the company's current tax rate applies. */
 export function TotalBanner({ total, snapshot }: Pick<Quote, 'total' | 'snapshot'>): ReactNode {
   const { t } = useTranslation('quotes');
   const formatMoney = useMoneyFormatter();
+  const isCompact = useIsCompactWindow();
   const { id: companyId, country } = useCompany();
   const company = useRecord('company', companyId);
-  const taxRate = (snapshot ?? company)?.taxRate;
+  const taxRate = (snapshot ?? company)?.taxRate ?? '0';
+  const includedTax = !isZero(taxRate) && (
+    <Text variant="caption" color="on-primary" maxFontSizeMultiplier={1.3}>
+      {t(`totals.includes.${getTaxKind(country)}`, {
+        amount: formatMoney(calculateIncludedTax(total, taxRate)),
+      })}
+    </Text>
+  );
   return (
-    <View
-      accessible
-      role="summary"
-      className="min-h-[60px] flex-row items-center gap-2 rounded-2xl bg-inverse px-4 py-2.5"
-    >
-      <View className="flex-1">
-        <Text variant="bodyStrong" color="on-primary" maxFontSizeMultiplier={1.3}>
-          {t('totals.total')}
-        </Text>
-        {taxRate && !isZero(taxRate) ? (
-          <Text variant="caption" color="on-primary" maxFontSizeMultiplier={1.3}>
-            {t(`totals.includes.${getTaxKind(country)}`, {
-              amount: formatMoney(calculateIncludedTax(total, taxRate)),
-            })}
+    <View accessible role="summary" className="min-h-[60px] justify-center rounded-2xl bg-inverse px-4 py-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="bodyStrong" color="on-primary" maxFontSizeMultiplier={1.3}>
+            {t('totals.total')}
           </Text>
-        ) : null}
+          {!isCompact && includedTax}
+        </View>
+        <Text variant="heading" color="on-primary" isAmount maxFontSizeMultiplier={1.2}>
+          {formatMoney(total)}
+        </Text>
       </View>
-      <Text variant="heading" color="on-primary" isAmount maxFontSizeMultiplier={1.2}>
-        {formatMoney(total)}
-      </Text>
+      {isCompact && <View className="items-end">{includedTax}</View>}
     </View>
   );
 }

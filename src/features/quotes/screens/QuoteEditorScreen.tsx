@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Lead } from '../../../shared/domain/records';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
@@ -20,20 +20,12 @@ import { formatQuoteTitle, formatSiteLabel } from '../components/quoteLabels';
 import { SendQuoteSheet } from '../components/SendQuoteSheet';
 import { SubtotalRows } from '../components/SubtotalRows';
 import { TotalBanner } from '../components/TotalBanner';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { useQuoteEditor } from '../hooks/useQuoteEditor';
-
-// In a smaller window, relative to the text size, the full footer would leave too little room for the items.
-const MIN_FULL_FOOTER_WINDOW = { width: 360, height: 640 };
-
-function useIsCompactWindow(): boolean {
-  const { width, height, fontScale } = useWindowDimensions();
-  return (
-    width / fontScale < MIN_FULL_FOOTER_WINDOW.width || height / fontScale < MIN_FULL_FOOTER_WINDOW.height
-  );
-}
 
 function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteEditor'] }): ReactNode {
   const { t } = useTranslation(['quotes', 'common']);
+  // In a compact window, the full footer would leave too little room for the items.
   const isCompact = useIsCompactWindow();
   const editor = useQuoteEditor(params);
   const { fields, totals, notice, discountSheet, sendSheet, saveDraft, editFields } = editor;

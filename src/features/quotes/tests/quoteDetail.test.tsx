@@ -111,7 +111,7 @@ describe('recipient', () => {
   test('offers no invite for a customer who has joined', async () => {
     await openCurrentQuote({ quote: [SENT_QUOTE] });
 
-    await screen.findByText('Can see this quote in the app');
+    await screen.findByText('Has joined the app');
     expect(screen.queryByRole('button', { name: 'Resend invite' })).not.toBeOnTheScreen();
   });
 });
