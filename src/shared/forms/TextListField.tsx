@@ -74,9 +74,12 @@ export function TextListField<Values extends FieldValues>({
           placeholder={placeholder}
           autoFocus={row.shouldFocus}
           hasError={Boolean(error)}
+          multiline
+          scrollEnabled={false}
+          className="min-h-11"
           enterKeyHint="next"
           submitBehavior={row.text ? 'submit' : 'blurAndSubmit'}
-          onChangeText={text => setRowText(row, text)}
+          onChangeText={text => setRowText(row, text.replace(/[\r\n]+/g, ' '))}
           onFocus={() => setExpandedRowId(null)}
           onSubmitEditing={() => row.text && canInsertRow && insertRow(index + 1)}
           trailing={renderActions(row, index, row.text.trim() || rowLabel)}

@@ -29,13 +29,14 @@ export function CategoryStep({ selection }: { selection: SelectionDetail }): Rea
   }
 
   function renderNotice(): ReactNode {
+    const names = { builder: company.name, category: selection.category.name };
     if (!isOpen) {
-      return <Notice tone="neutral" icon={Lock} message={t('picker.locked', { builder: company.name })} />;
+      return <Notice tone="neutral" icon={Lock} message={t('picker.locked', names)} />;
     }
     if (!selection.unlockReason) {
       return null;
     }
-    const title = t('picker.unlocked', { builder: company.name });
+    const title = t('picker.unlocked', names);
     return <Notice tone="warning" icon={LockOpen} title={title} message={selection.unlockReason} />;
   }
 

@@ -17,9 +17,10 @@ export function useChooseOption(selectionId: string): (option: ColourOption) => 
   const confirm = useConfirm();
   const showError = useErrorToast();
 
-  async function confirmReplacement(currentOptionId: string | null): Promise<boolean> {
+  async function confirmReplacement(option: ColourOption): Promise<boolean> {
+    const currentOptionId = records.getRecord('selection', selectionId)?.optionId;
     const currentOption = currentOptionId ? records.getRecord('colourOption', currentOptionId) : undefined;
-    if (!currentOption || currentOption.active) {
+    if (!currentOption || currentOption.active || currentOption.id === option.id) {
       return true;
     }
     return confirm({
@@ -29,12 +30,9 @@ export function useChooseOption(selectionId: string): (option: ColourOption) => 
     });
   }
 
-  async function saveChoice(option: ColourOption): Promise<void> {
+  async function enqueueChoice(option: ColourOption): Promise<void> {
     const selection = records.getRecord('selection', selectionId);
-    if (!selection || selection.optionId === option.id || !canChooseOption(selection, option)) {
-      return;
-    }
-    if (await confirmReplacement(selection.optionId)) {
+    if (selection && selection.optionId !== option.id && canChooseOption(selection, option)) {
       await mutate(chooseOption, {
         id: selectionId,
         jobId: selection.jobId,
@@ -44,5 +42,11 @@ export function useChooseOption(selectionId: string): (option: ColourOption) => 
     }
   }
 
-  return option => void choiceMutex.runExclusive(() => saveChoice(option)).catch(showError);
+  async function saveChoice(option: ColourOption): Promise<void> {
+    if (await confirmReplacement(option)) {
+      await choiceMutex.runExclusive(() => enqueueChoice(option));
+    }
+  }
+
+  return option => void saveChoice(option).catch(showError);
 }

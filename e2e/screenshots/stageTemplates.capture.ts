@@ -1,0 +1,47 @@
+import type { AppPage } from '../support/AppPage';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+async function openTemplates(app: AppPage, role: string): Promise<void> {
+  await app.signInToDemo(role);
+  await app.openTab('More');
+  await app.pressButton(/^Stage template/);
+}
+
+test('editing the stage template', async ({ openApp }) => {
+  const app = await openApp();
+  await openTemplates(app, 'admin');
+  await captureScreen(app, 'stageTemplates-list');
+
+  await app.pressButton('Reorder');
+  await captureScreen(app, 'stageTemplates-reorder');
+
+  await app.pressButton('Close');
+  await app.pressButton(/^2 Base/);
+  await app.pressButton('Edit stage');
+  await app.pressButton('Add item');
+  await app.page.keyboard.type('Slab surveyed');
+  await app.pressButton('More options, Slab surveyed');
+  await app.pressButton('Move Slab surveyed up');
+  await captureScreen(app, 'stageTemplates-form');
+
+  await app.setOffline(true);
+  await app.pressButton('Save');
+  await app.pressButton(/^2 Base/);
+  await app.pressButton('Delete stage');
+  await captureScreen(app, 'stageTemplates-in-use');
+
+  await app.pressButton('Archive stage');
+  await app.pressButton(/^Base/);
+  await captureScreen(app, 'stageTemplates-menu');
+
+  await app.pressButton('Close');
+  await app.getByRole('button', /^Base/).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'stageTemplates-archived');
+});
+
+test('reading the stage template', async ({ openApp }) => {
+  const app = await openApp();
+  await openTemplates(app, 'supervisor');
+  await captureScreen(app, 'stageTemplates-read-only');
+});
