@@ -1,39 +1,12 @@
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { JobProgress } from '../../../shared/domain/jobs';
 import type { PortalJobStage } from '../../../shared/domain/records';
-import { sortBy } from '../../../shared/lib/collections';
-import { useRecordsBy } from '../../../shared/sync';
-import { Button, Card, Text } from '../../../shared/ui';
-import { SharedNote } from '../../notes';
+import { Card, Text } from '../../../shared/ui';
 import { describeDatesForCustomer } from '../domain/stageText';
+import { CustomerStageNotes } from './CustomerStageNotes';
 import { StageStatePill } from './StagePills';
 import { TimelineItem } from './TimelineItem';
-
-// The list virtualises whole stages, so paging limits the photos that one stage mounts.
-const NOTE_PAGE_SIZE = 3;
-
-function StageNotes({ stageId }: { stageId: string }): ReactNode {
-  const { t } = useTranslation('jobs');
-  const notes = sortBy(useRecordsBy('portalNote', 'stageId', stageId), note => note.createdAt, 'descending');
-  const [visibleCount, setVisibleCount] = useState(NOTE_PAGE_SIZE);
-  return (
-    <>
-      {notes.slice(0, visibleCount).map(note => (
-        <SharedNote key={note.id} note={note} />
-      ))}
-      {notes.length > visibleCount && (
-        <Button
-          label={t('progress.showEarlier')}
-          variant="link"
-          className="self-start"
-          onPress={() => setVisibleCount(visibleCount + NOTE_PAGE_SIZE)}
-        />
-      )}
-    </>
-  );
-}
 
 /** One stage of the customer's timeline, with its shared notes. */
 export function CustomerStage({
@@ -55,7 +28,7 @@ export function CustomerStage({
         </View>
         <Text variant="secondary">{describeDatesForCustomer(stage)}</Text>
       </View>
-      <StageNotes stageId={stage.id} />
+      <CustomerStageNotes stage={stage} />
     </View>
   );
   // The negative margin cancels the list's item spacing, which would break the timeline's line.

@@ -11,14 +11,26 @@ import { JobSchedulePill } from './JobSchedulePill';
 export function ProgressSummary({ job, progress }: { job: PortalJob; progress: JobProgress }): ReactNode {
   const { t } = useTranslation('jobs');
   const today = useToday();
+  const { orderedStages, currentStage, percentComplete } = progress;
   return (
     <Card className="mb-2 gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="heading">{t('summary.percentComplete', { percent: progress.percentComplete })}</Text>
+        <Text variant="heading">{t('summary.percentComplete', { percent: percentComplete })}</Text>
         <JobSchedulePill job={job} progress={progress} />
       </View>
-      <ProgressSteps steps={progress.orderedStages.map(stage => stage.state)} />
-      <Text variant="secondary">{describeFinish(job, progress, today)}</Text>
+      <ProgressSteps steps={orderedStages.map(stage => stage.state)} />
+      <View>
+        {currentStage && (
+          <Text variant="label">
+            {t('progress.currentStage', {
+              number: orderedStages.indexOf(currentStage) + 1,
+              total: orderedStages.length,
+              name: currentStage.name,
+            })}
+          </Text>
+        )}
+        <Text variant="secondary">{describeFinish(job, progress, today)}</Text>
+      </View>
     </Card>
   );
 }

@@ -1,12 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { JobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecordsBy } from '../../../shared/sync';
 import { Card, Icon, ProgressSteps, Text } from '../../../shared/ui';
-import { describeActualDates, describePlannedDates, describeStageWork } from '../domain/stageText';
+import { describeActualDates, describeChecklist, describePlannedDates } from '../domain/stageText';
 import { StageLateness } from './StageLateness';
 import { StagePendingPill, StageStatePill } from './StagePills';
 
@@ -18,13 +19,18 @@ export function StageSummary({
   stage: JobStage;
   isHighlighted: boolean;
 }): ReactNode {
+  const { t } = useTranslation('jobs');
   const navigation = useAppNavigation();
-  const workText = describeStageWork(stage.checklist, useRecordsBy('note', 'stageId', stage.id));
+  const noteCount = useRecordsBy('note', 'stageId', stage.id).length;
   // A highlighted stage's pill already says "Not started".
-  const hasActualDatesText = !isHighlighted || stage.actualStart !== null;
-  const datesText = joinDetails(
+  const shouldShowActualDates = !isHighlighted || stage.actualStart !== null;
+  const workText = joinDetails(
+    shouldShowActualDates && describeActualDates(stage),
+    describeChecklist(stage.checklist),
+  );
+  const planText = joinDetails(
     describePlannedDates(stage),
-    hasActualDatesText && describeActualDates(stage),
+    noteCount > 0 && t('stage.noteCount', { count: noteCount }),
   );
 
   function openStage(): void {
@@ -45,10 +51,10 @@ export function StageSummary({
           )}
         </StagePendingPill>
       </View>
-      {datesText ? <Text variant="secondary">{datesText}</Text> : null}
-      {workText ? (
+      {workText ? <Text variant="secondary">{workText}</Text> : null}
+      {planText ? (
         <Text variant="caption" className="pt-0.5">
-          {workText}
+          {planText}
         </Text>
       ) : null}
       <StageLateness stage={stage} />

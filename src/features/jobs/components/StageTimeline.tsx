@@ -8,7 +8,7 @@ import { TimelineItem } from './TimelineItem';
 export function StageTimeline({ progress }: { progress: JobProgress<JobStage> }): ReactNode {
   const { orderedStages, currentStage } = progress;
   return (
-    <View>
+    <View className="py-1">
       {orderedStages.map(stage => (
         <TimelineItem key={stage.id} state={stage.state} isLast={stage === orderedStages.at(-1)}>
           <StageSummary

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { countDoneItems } from '../../../shared/domain/checklists';
-import type { ChecklistItem, PortalJobStage, PortalNote } from '../../../shared/domain/records';
+import type { ChecklistItem, PortalJobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatDateRange, formatShortDate } from '../../../shared/i18n/formatDates';
 import type { PlannedDates } from './stageSchemas';
@@ -34,13 +34,8 @@ export function describeDatesForCustomer(stage: PortalJobStage): string {
   return joinDetails(describeActualDates(stage), describePlannedDates({ plannedEnd }));
 }
 
-/** "3 of 5 done · 2 notes · 6 photos" */
-export function describeStageWork(checklist: readonly ChecklistItem[], notes: readonly PortalNote[]): string {
-  const photoCount = notes.reduce((count, note) => count + note.photoPaths.length, 0);
-  return joinDetails(
-    checklist.length > 0 &&
-      t('jobs:checklist.progress', { doneCount: countDoneItems(checklist), total: checklist.length }),
-    notes.length > 0 && t('jobs:stage.noteCount', { count: notes.length }),
-    photoCount > 0 && t('jobs:stage.photoCount', { count: photoCount }),
-  );
+/** "3 of 5 done", or nothing for an empty `checklist`. */
+export function describeChecklist(checklist: readonly ChecklistItem[]): string {
+  const total = checklist.length;
+  return total > 0 ? t('jobs:checklist.progress', { doneCount: countDoneItems(checklist), total }) : '';
 }

@@ -38,7 +38,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
   const closedJobRecords = useClosedJobRecords(job);
   const phone = lead?.phone ?? customer?.phone;
   const [callAction] = useContactActions({ phone });
-  const contactActions = useContactActions({ phone, email: lead?.email });
+  const contactActions = useContactActions({ phone, email: lead?.email, address: job.address });
   const progress = calculateJobProgress(stages);
   const editAction = { label: t('detail.edit'), icon: Pencil, onPress: () => navigate('EditJob', { jobId }) };
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
@@ -50,7 +51,16 @@ export function useNewNoteForm({ jobId, stageId, rejectionId }: RouteParams['Not
     onSubmit: saveNote,
   });
   useUnsavedChangesGuard(form, rejectionId ? undefined : `newNote/${jobId}`);
-  const selectedStage = useRecord('jobStage', useWatch({ control: form.control, name: 'stageId' }));
+  const { control, getValues, setValue } = form;
+  const selectedStage = useRecord('jobStage', useWatch({ control, name: 'stageId' }));
+  const hasPhotos = useWatch({ control, name: 'photoPaths' }).length > 0;
+
+  // A change revalidates only its own field, but a photo also resolves the `note_empty` error on `text`.
+  useEffect(() => {
+    if (hasPhotos) {
+      setValue('text', getValues('text'), { shouldValidate: true });
+    }
+  }, [hasPhotos, getValues, setValue]);
 
   return {
     form,
