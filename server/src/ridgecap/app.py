@@ -2,16 +2,20 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware import Middleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.error_handlers import ErrorResponse, register_error_handlers
 from ridgecap.live.hub import open_change_hub
+from ridgecap.logs.access_log import AccessLogMiddleware
 from ridgecap.request_id import RequestIdMiddleware
 from ridgecap.resources import open_resources
 from ridgecap.routers import ROUTERS
 from ridgecap.settings import Settings
+from ridgecap.unexpected_errors import UnexpectedErrorMiddleware
 
 MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
 
@@ -31,14 +35,19 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
         title="Ridgecap API",
         version="0.1.0",
         lifespan=manage_resources,
-        max_body_size=MAX_JSON_BODY_BYTES,
+        middleware=[
+            Middleware(RequestIdMiddleware),
+            Middleware(AccessLogMiddleware),
+            Middleware(UnexpectedErrorMiddleware),
+            # FastAPI(max_body_size=...) would answer 413 with no request id. A route may raise the limit.
+            Middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES),
+            Middleware(GZipMiddleware, minimum_size=2048, compresslevel=3),
+        ],
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs_url=None,
         redoc_url=None,
     )
-    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
-    app.add_middleware(RequestIdMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -5,11 +5,15 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from psycopg.errors import UniqueViolation
 from pydantic import BaseModel, Field
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from ridgecap.common.errors import ApiError, RuleError
+from ridgecap.logs.configuration import get_logger
 from ridgecap.transactions.idempotency import ReplayedRequestError
+
+logger = get_logger(__name__)
 
 
 class ErrorResponse(BaseModel):
@@ -44,6 +48,16 @@ async def handle_integrity_error(request: Request, error: IntegrityError) -> Res
     return await handle_api_error(request, RuleError("already_exists", message))
 
 
+async def handle_database_outage(request: Request, error: OperationalError | PoolTimeoutError) -> Response:
+    cause = error.orig if isinstance(error, OperationalError) else error
+    # Only an error that PostgreSQL raised for a statement has an SQLSTATE, and can quote its parameters.
+    reason = getattr(cause, "sqlstate", None) or str(cause)
+    logger.warning("database_unavailable", error_type=type(cause).__name__, reason=reason)
+    message = "the database is unavailable; retry the request"
+    api_error = ApiError(503, "database_unavailable", message, headers={"Retry-After": "1"})
+    return await handle_api_error(request, api_error)
+
+
 async def handle_replayed_request(request: Request, replay: ReplayedRequestError) -> Response:
     status_code = request.scope["route"].status_code or 200
     return Response(replay.response_body, status_code, media_type="application/json")
@@ -54,4 +68,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(IntegrityError)(handle_integrity_error)
+    app.exception_handler(OperationalError)(handle_database_outage)
+    app.exception_handler(PoolTimeoutError)(handle_database_outage)
     app.exception_handler(ReplayedRequestError)(handle_replayed_request)

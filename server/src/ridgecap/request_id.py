@@ -7,6 +7,10 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 REQUEST_ID_HEADER = "X-Ridgecap-Request-Id"
 
 
+def generate_request_id() -> str:
+    return uuid4().hex
+
+
 class RequestIdMiddleware:
     """Gives each response an id. The app treats a success without it as a captive portal's answer."""
 
@@ -14,7 +18,7 @@ class RequestIdMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        request_id = uuid4().hex
+        request_id = generate_request_id()
 
         async def send_with_request_id(message: Message) -> None:
             if message["type"] == "http.response.start":

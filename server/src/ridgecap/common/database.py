@@ -9,11 +9,22 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
+    # No pool_pre_ping, which costs each request a round trip. After a PostgreSQL restart, the first
+    # failed statement invalidates the whole pool, and its request answers 503.
     return create_async_engine(
         parse_database_url(database_url),
         pool_size=10,
         max_overflow=5,
-        connect_args={"options": "-c timezone=UTC"},
+        pool_timeout=10,
+        hide_parameters=True,
+        connect_args={
+            "options": "-c timezone=UTC",
+            "connect_timeout": 5,
+            # A host that fails over sends no reset, and the kernel's defaults wait 15 minutes or more.
+            "keepalives_idle": 30,
+            "keepalives_interval": 5,
+            "tcp_user_timeout": 60_000,
+        },
     )
 
 
