@@ -163,6 +163,7 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("email_notifications", sa.Boolean(), nullable=False),
         sa.Column("updates_read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -259,6 +260,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stage_template_company_id"), "stage_template", ["company_id"], unique=False)
     op.create_table(
+        "stored_content",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("written_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_stored_content_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_content")),
+    )
+    op.create_table(
         "colour_option",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -291,6 +306,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_colour_option_category_id"), "colour_option", ["category_id"], unique=False)
     op.create_index(op.f("ix_colour_option_company_id"), "colour_option", ["company_id"], unique=False)
+    op.create_table(
+        "export",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "ready", "failed", name="exportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_export_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"],
+            ["member.id"],
+            name=op.f("fk_export_requested_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export")),
+    )
+    op.create_index(op.f("ix_export_company_id"), "export", ["company_id"], unique=False)
+    op.create_index(
+        "uq_export_pending",
+        "export",
+        ["company_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_table(
         "idempotent_request",
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -425,6 +479,7 @@ def upgrade() -> None:
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("is_blank", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["company_id"],
             ["company.id"],
@@ -442,6 +497,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_file")),
     )
     op.create_index(op.f("ix_stored_file_company_id"), "stored_file", ["company_id"], unique=False)
+    op.create_index(op.f("ix_stored_file_storage_id"), "stored_file", ["storage_id"], unique=False)
     op.create_table(
         "quote",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -634,6 +690,8 @@ def upgrade() -> None:
                 "stage_completed",
                 "stage_reopened",
                 "note_shared",
+                "colours_due",
+                "colours_overdue",
                 "colours_submitted",
                 "colours_unlocked",
                 "handover_ready",
@@ -1041,6 +1099,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_quote_customer_member_id"), table_name="quote")
     op.drop_table("quote")
+    op.drop_index(op.f("ix_stored_file_storage_id"), table_name="stored_file")
     op.drop_index(op.f("ix_stored_file_company_id"), table_name="stored_file")
     op.drop_table("stored_file")
     op.drop_index(op.f("ix_refresh_token_login_session_id"), table_name="refresh_token")
@@ -1056,9 +1115,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lead_company_id_created_at_id"), table_name="lead")
     op.drop_table("lead")
     op.drop_table("idempotent_request")
+    op.drop_index("uq_export_pending", table_name="export", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index(op.f("ix_export_company_id"), table_name="export")
+    op.drop_table("export")
     op.drop_index(op.f("ix_colour_option_company_id"), table_name="colour_option")
     op.drop_index(op.f("ix_colour_option_category_id"), table_name="colour_option")
     op.drop_table("colour_option")
+    op.drop_table("stored_content")
     op.drop_index(op.f("ix_stage_template_company_id"), table_name="stage_template")
     op.drop_table("stage_template")
     op.drop_index(op.f("ix_record_change_company_id_sequence"), table_name="record_change")

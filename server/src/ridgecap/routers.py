@@ -2,6 +2,7 @@ from ridgecap.accounts.router import router as accounts_router
 from ridgecap.catalogue.router import router as catalogue_router
 from ridgecap.companies.router import router as companies_router
 from ridgecap.events.router import router as events_router
+from ridgecap.exports.router import router as exports_router
 from ridgecap.files.router import router as files_router
 from ridgecap.handover.router import router as handover_router
 from ridgecap.health.router import router as health_router
@@ -23,6 +24,7 @@ ROUTERS = (
     catalogue_router,
     companies_router,
     events_router,
+    exports_router,
     files_router,
     handover_router,
     health_router,

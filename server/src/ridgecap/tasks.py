@@ -10,22 +10,33 @@ from celery import Celery
 from ridgecap.accounts.tasks import delete_expired_credentials
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.common.task_queue import create_celery
+from ridgecap.exports.service import BUILD_EXPORT_TASK
+from ridgecap.exports.tasks import build_export, delete_expired_exports, retry_pending_exports
+from ridgecap.files.tasks import delete_unreferenced_files
 from ridgecap.jobs.tasks import close_expired_jobs
 from ridgecap.mail.outbox import DELIVER_EMAIL_TASK
 from ridgecap.mail.tasks import deliver_email, retry_due_emails
+from ridgecap.reminders.tasks import send_colour_reminders
 from ridgecap.resources import Resources, open_resources
 from ridgecap.settings import Settings
+from ridgecap.transactions.tasks import delete_old_idempotency_records
 
 # Published by `enqueue_task`, with the id of one row.
 ROW_TASKS: dict[str, Callable[[Resources, UUID], Awaitable[None]]] = {
+    BUILD_EXPORT_TASK: build_export,
     DELIVER_EMAIL_TASK: deliver_email,
 }
 
 # Published by Celery beat, at the given interval.
 PERIODIC_TASKS: dict[str, tuple[Callable[[Resources], Awaitable[None]], timedelta]] = {
     "accounts.delete_expired_credentials": (delete_expired_credentials, timedelta(hours=1)),
+    "exports.delete_expired_exports": (delete_expired_exports, timedelta(hours=1)),
+    "exports.retry_pending_exports": (retry_pending_exports, timedelta(minutes=1)),
+    "files.delete_unreferenced_files": (delete_unreferenced_files, timedelta(hours=6)),
     "jobs.close_expired_jobs": (close_expired_jobs, timedelta(hours=1)),
     "mail.retry_due_emails": (retry_due_emails, timedelta(minutes=1)),
+    "reminders.send_colour_reminders": (send_colour_reminders, timedelta(hours=1)),
+    "transactions.delete_old_idempotency_records": (delete_old_idempotency_records, timedelta(hours=6)),
 }
 
 

@@ -2,6 +2,8 @@ from io import BytesIO
 
 from PIL import Image
 
+from ridgecap.files.tasks import delete_unreferenced_files
+
 
 def encode_image(image, image_format="JPEG", **options):
     buffer = BytesIO()
@@ -27,3 +29,19 @@ async def upload_file(client, content):
 
 async def download_image(client, path, **params):
     return Image.open(BytesIO((await client.get(path, params=params)).raise_for_status().content))
+
+
+async def count_objects(resources, company):
+    return len(await resources.object_store.list(str(company.id)).collect_async())
+
+
+async def delete_objects(resources, company):
+    objects = await resources.object_store.list(str(company.id)).collect_async()
+    await resources.object_store.delete_async([metadata["path"] for metadata in objects])
+
+
+async def expire_unreferenced_files(resources):
+    """Run the clean-up task at the start and at the end of the retention period."""
+    await delete_unreferenced_files(resources)
+    resources.clock.advance_time(days=90)
+    await delete_unreferenced_files(resources)

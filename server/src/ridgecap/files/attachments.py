@@ -18,4 +18,6 @@ async def get_own_uploads(context: WriteContext, paths: Collection[str]) -> list
     missing_paths = set(paths) - {file.path for file in files}
     if missing_paths:
         raise NotFoundError(f"the caller has not uploaded {', '.join(sorted(missing_paths))}")
+    for file in files:
+        file.unreferenced_since = None
     return files

@@ -12,7 +12,7 @@ from ridgecap.common.errors import RuleError
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 64_000_000
 MAX_LONG_SIDE = 2000
-THUMBNAIL_LONG_SIDE = 480
+THUMBNAIL_LONG_SIDE = 720
 JPEG_QUALITY = 85
 
 # Pillow has no common exception type for malformed input.

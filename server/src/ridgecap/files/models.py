@@ -6,6 +6,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 from ridgecap.common.models import Base, create_foreign_key
 
 
+class StoredContent(Base):
+    """An image and its thumbnail in the object store. It is committed before they are written."""
+
+    __tablename__ = "stored_content"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"))
+    written_at: Mapped[datetime]
+
+
 class StoredFile(Base):
     """An upload. Records refer to it by `path`; its bytes are in the object store."""
 
@@ -14,12 +24,14 @@ class StoredFile(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"), index=True)
     uploader_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
-    # Names the objects in the store. One member's uploads of the same image share it.
-    storage_id: Mapped[UUID] = mapped_column(default=uuid4)
+    # The id of its StoredContent. One member's uploads of the same image share it.
+    storage_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
     content_type: Mapped[str]
     # True for an image of one uniform colour, which cannot serve as a signature.
     is_blank: Mapped[bool]
     created_at: Mapped[datetime]
+    # Set by the clean-up task. Attaching the file, or uploading it again, clears it.
+    unreferenced_since: Mapped[datetime | None]
 
     @property
     def path(self) -> str:

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Form, Request, Response, UploadFile
 
 from ridgecap.accounts.access_tokens import Claims
 from ridgecap.files import service
+from ridgecap.files.authenticated_route import AuthenticatedRoute
 from ridgecap.files.schemas import ImageSize, UploadedFile
 from ridgecap.members.models import ALL_ROLES
 from ridgecap.resources import AppResources
@@ -13,7 +14,7 @@ from ridgecap.transactions.idempotency import IdempotencyKeyHeader, identify_req
 
 MAX_UPLOAD_BODY_BYTES = 20 * 1024 * 1024
 
-router = APIRouter(tags=["files"])
+router = APIRouter(tags=["files"], route_class=AuthenticatedRoute)
 
 
 @router.post("/files", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES)
@@ -26,15 +27,15 @@ async def upload_file(
     key: IdempotencyKeyHeader = None,
 ) -> UploadedFile:
     """Store a JPEG, PNG or WebP image. Repeating an `id` succeeds and keeps the first image."""
-    file_id = client_id or uuid4()
     # Two short contexts, so that image processing holds neither a connection nor the company lock.
     async with open_read_context(resources, claims, ALL_ROLES) as read_context:
-        previous_upload = await service.find_previous_upload(read_context, file_id)
+        uploader = read_context.actor
     upload = await file.read()
-    stored_file = previous_upload or await service.store_image(resources, read_context.actor, file_id, upload)
+    stored_file = await service.store_image(resources, uploader, client_id or uuid4(), upload)
 
-    # The raw body cannot identify the request: each retry has a new multipart boundary.
-    identity = identify_request(request, key, f"{client_id}\n".encode() + upload)
+    # An `id` makes the request idempotent, and a stored response would outlive a deleted file.
+    # Without one, `upload` identifies the request: each retry has a new multipart boundary.
+    identity = None if client_id else identify_request(request, key, upload)
     async with open_write_context(resources, claims, ALL_ROLES, identity) as context:
         await service.register_file(context, stored_file)
         return await context.build_response(UploadedFile, stored_file)

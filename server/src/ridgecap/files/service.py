@@ -2,15 +2,18 @@ import hashlib
 from uuid import UUID, uuid5
 
 from anyio import CapacityLimiter, to_thread
+from sqlalchemy.dialects.postgresql import insert
 
-from ridgecap.common.errors import RuleError
-from ridgecap.files.images import process_image
-from ridgecap.files.models import StoredFile
+from ridgecap.common.errors import NotFoundError, RuleError
+from ridgecap.files.images import ProcessedImage, process_image
+from ridgecap.files.models import StoredContent, StoredFile
 from ridgecap.files.schemas import ImageSize
+from ridgecap.files.storage import get_image_key, read_object
 from ridgecap.files.visibility import select_visible_files
 from ridgecap.members.models import Member
 from ridgecap.resources import Resources
 from ridgecap.transactions.context import Context, WriteContext
+from ridgecap.transactions.transaction import open_transaction
 
 # A decoded image takes up to 256 MB, so few are processed at once.
 IMAGE_LIMITER = CapacityLimiter(2)
@@ -18,14 +21,6 @@ IMAGE_LIMITER = CapacityLimiter(2)
 
 async def get_file(context: Context, file_id: UUID) -> StoredFile:
     return await context.fetch_by_id(select_visible_files(context.actor), file_id)
-
-
-async def find_previous_upload(context: Context, file_id: UUID) -> StoredFile | None:
-    """Return the actor's upload with `file_id`, if any. Refuse an id that another member has used."""
-    file = await context.session.get(StoredFile, file_id)
-    if file and file.uploader_id != context.actor.id:
-        raise RuleError("already_exists", f"another member has uploaded id={file_id}", field="id")
-    return file
 
 
 async def store_image(resources: Resources, uploader: Member, file_id: UUID, upload: bytes) -> StoredFile:
@@ -41,20 +36,36 @@ async def store_image(resources: Resources, uploader: Member, file_id: UUID, upl
         is_blank=image.is_blank,
         created_at=resources.clock(),
     )
-    await resources.object_store.put_async(get_object_key(file, ImageSize.FULL), image.content)
-    await resources.object_store.put_async(get_object_key(file, ImageSize.THUMBNAIL), image.thumbnail)
+    await write_content(resources, file, image)
     return file
 
 
+async def write_content(resources: Resources, file: StoredFile, image: ProcessedImage) -> None:
+    # A recent `written_at` protects the objects from the clean-up task until `file` is committed,
+    # and lets that task find them if it never is.
+    async with open_transaction(resources) as session:
+        await session.execute(
+            insert(StoredContent)
+            .values(id=file.storage_id, company_id=file.company_id, written_at=file.created_at)
+            .on_conflict_do_update(index_elements=[StoredContent.id], set_={"written_at": file.created_at})
+        )
+    for size, content in [(ImageSize.FULL, image.content), (ImageSize.THUMBNAIL, image.thumbnail)]:
+        await resources.object_store.put_async(get_image_key(file.company_id, file.storage_id, size), content)
+
+
 async def register_file(context: WriteContext, file: StoredFile) -> None:
-    if await find_previous_upload(context, file.id) is None:
+    """If the actor has already uploaded `file.id`, keep that upload and restart its retention."""
+    previous_file = await context.session.get(StoredFile, file.id)
+    if previous_file is None:
         context.session.add(file)
+    elif previous_file.uploader_id == context.actor.id:
+        previous_file.unreferenced_since = None
+    else:
+        raise RuleError("already_exists", f"another member has uploaded id={file.id}", field="id")
 
 
 async def read_image(resources: Resources, file: StoredFile, size: ImageSize) -> bytes:
-    result = await resources.object_store.get_async(get_object_key(file, size))
-    return bytes(await result.bytes_async())
-
-
-def get_object_key(file: StoredFile, size: ImageSize) -> str:
-    return f"{file.company_id}/{file.storage_id}-{size}"
+    content = await read_object(resources.object_store, get_image_key(file.company_id, file.storage_id, size))
+    if content is None:
+        raise NotFoundError(f"the content of file {file.id} is not in the object store")
+    return content

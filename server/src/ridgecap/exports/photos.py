@@ -1,0 +1,44 @@
+import mimetypes
+from dataclasses import dataclass
+
+from sqlalchemy import null, select
+
+from ridgecap.files.models import StoredFile
+from ridgecap.files.references import FILE_REFERENCES
+from ridgecap.files.schemas import ImageSize
+from ridgecap.files.storage import get_image_key
+from ridgecap.jobs.models import Job, JobOwnedRecord
+from ridgecap.transactions.context import Context
+
+
+@dataclass(frozen=True, slots=True)
+class Photo:
+    object_key: str
+    archive_name: str
+
+
+async def index_photos(context: Context) -> dict[str, Photo]:
+    """Return each file that a record refers to, by API path. A job's files share a directory."""
+    company = context.company
+    photos_by_path: dict[str, Photo] = {}
+    for model, condition in FILE_REFERENCES.items():
+        job_number_column = (
+            select(Job.number).where(Job.id == model.job_id).scalar_subquery()
+            if issubclass(model, JobOwnedRecord)
+            else null()
+        )
+        query = (
+            select(StoredFile, job_number_column)
+            .join_from(StoredFile, model, condition)
+            .where(StoredFile.company_id == company.id)
+        )
+        async for file, job_number in await context.session.stream(query.execution_options(yield_per=1000)):
+            directory = f"J-{job_number:04}" if job_number else model.__tablename__
+            upload_date = company.to_business_date(file.created_at)
+            extension = mimetypes.guess_extension(file.content_type)
+            photo = Photo(
+                object_key=get_image_key(company.id, file.storage_id, ImageSize.FULL),
+                archive_name=f"photos/{directory}/{upload_date}-{file.id}{extension}",
+            )
+            photos_by_path.setdefault(file.path, photo)
+    return photos_by_path

@@ -1,0 +1,24 @@
+"""Where records refer to files. Download access, deletion and the company export all depend on it."""
+
+from sqlalchemy import ColumnElement, Text, cast, func
+from sqlalchemy.dialects.postgresql import array
+
+from ridgecap.catalogue.models import ColourOption
+from ridgecap.common.models import CompanyOwnedRecord
+from ridgecap.files.models import StoredFile
+from ridgecap.handover.models import Defect, Handover
+from ridgecap.maintenance.models import MaintenanceRequest
+from ridgecap.notes.models import Note
+from ridgecap.selections.models import Selection
+
+FILE_PATH = "/files/" + cast(StoredFile.id, Text)
+
+# The join condition between each model and StoredFile. A file that matches none is deleted.
+FILE_REFERENCES: dict[type[CompanyOwnedRecord], ColumnElement[bool]] = {
+    Note: Note.photo_paths.contains(array([FILE_PATH])),
+    Defect: Defect.photo_paths.contains(array([FILE_PATH])),
+    MaintenanceRequest: MaintenanceRequest.photo_paths.contains(array([FILE_PATH])),
+    Handover: Handover.signature_path == FILE_PATH,
+    ColourOption: ColourOption.image_path == FILE_PATH,
+    Selection: func.jsonb_extract_path_text(Selection.locked_option, "image_path") == FILE_PATH,
+}
