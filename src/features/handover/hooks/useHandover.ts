@@ -2,6 +2,7 @@ import { addDays } from '../../../shared/domain/dates';
 import { deriveJobStatus } from '../../../shared/domain/jobs';
 import type { Defect, Handover, PortalJob, PortalJobStage } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
+import { useOpenRoute } from '../../../shared/navigation';
 import {
   useCompany,
   useCurrentMember,
@@ -13,6 +14,7 @@ import {
   useToday,
 } from '../../../shared/sync';
 import { useErrorToast } from '../../../shared/ui';
+import { useCustomerJob } from '../../customerJob';
 import { setHandoverItem } from '../application/handoverMutations';
 
 export interface HandoverViewModel {
@@ -29,11 +31,14 @@ export interface HandoverViewModel {
   canEdit: boolean;
   canSign: boolean;
   setItemDone(itemId: string, isDone: boolean): void;
+  openRequests(): void;
 }
 
 /** Returns null if the job is not on this phone. */
 export function useHandover(jobId: string): HandoverViewModel | null {
   const mutate = useMutate();
+  const openRoute = useOpenRoute();
+  const { selectJob } = useCustomerJob();
   const showError = useErrorToast();
   const today = useToday();
   const { maintenancePeriodDays } = useCompany();
@@ -48,6 +53,15 @@ export function useHandover(jobId: string): HandoverViewModel | null {
   const customerName = useMemberName(isCustomer ? member.id : staffJob?.customerMemberId) ?? '';
   if (!job || !handover) {
     return null;
+  }
+
+  function openRequests(): void {
+    if (isCustomer) {
+      selectJob(jobId);
+      openRoute({ name: 'Tabs', params: { screen: 'Requests' } });
+    } else {
+      openRoute({ name: 'JobRequests', params: { jobId } });
+    }
   }
 
   const stageStates = stages.map(stage => stage.state);
@@ -65,5 +79,6 @@ export function useHandover(jobId: string): HandoverViewModel | null {
     canSign: (canManageSite || isCustomer) && jobStatus === 'handover' && !handover.signedAt,
     setItemDone: (itemId, isDone) =>
       mutate(setHandoverItem, { handoverId: handover.id, itemId, isDone }).catch(showError),
+    openRequests,
   };
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../shared/forms';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
-import { type ScreenProps, useOpenRoute } from '../../../shared/navigation';
+import type { ScreenProps } from '../../../shared/navigation';
 import {
   Button,
   ChecklistSection,
@@ -24,7 +24,7 @@ import { useSigningForm } from '../hooks/useSigningForm';
 
 function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
   const { t } = useTranslation('handover');
-  const { handover, maintenanceEndsOn, canEdit, setItemDone } = viewModel;
+  const { handover, maintenanceEndsOn, isCustomer, canEdit, setItemDone } = viewModel;
   const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
   const footer = (
     <>
@@ -43,6 +43,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
   return (
     <Screen header={<DetailHeader title={t('title')} />} footer={footer} isRefreshable>
       <HandoverHeading viewModel={viewModel} />
+      {isCustomer && <Notice tone="info" message={t('customerIntro')} />}
       <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
       {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
       <DefectsSection viewModel={viewModel} />
@@ -54,17 +55,8 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
 /** Before the stages are complete, after signing, and for a member who may not sign. */
 function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
   const { t } = useTranslation('handover');
-  const openRoute = useOpenRoute();
-  const { job, jobStatus, handover, isCustomer, canEdit, setItemDone } = viewModel;
+  const { jobStatus, handover, isCustomer, canEdit, setItemDone, openRequests } = viewModel;
   const isSigned = handover.signedAt !== null;
-
-  function openRequests(): void {
-    openRoute(
-      isCustomer
-        ? { name: 'Tabs', params: { screen: 'Requests' } }
-        : { name: 'JobRequests', params: { jobId: job.id } },
-    );
-  }
 
   return (
     <Screen

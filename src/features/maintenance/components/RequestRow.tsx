@@ -28,9 +28,11 @@ export const RequestRow = memo(function RequestRow({
   const [photoPath] = request.photoPaths;
   const location = joinDetails(job && splitAddress(job.address).street, request.area);
   const visitDate = getVisitDate(request);
-  const visitDetails = joinDetails(
-    visitDate && formatWeekdayDate(visitDate),
+  const details = joinDetails(
     assigneeName && getFirstName(assigneeName),
+    visitDate
+      ? t('list.visit', { date: formatWeekdayDate(visitDate) })
+      : formatRelativeDate(request.createdAt),
   );
   return (
     <Pressable
@@ -44,12 +46,9 @@ export const RequestRow = memo(function RequestRow({
         <IconTile icon={Wrench} tone={isUrgent(request) ? 'danger' : 'neutral'} />
       )}
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
-            {request.title}
-          </Text>
-          <Text variant="caption">{formatRelativeDate(request.createdAt)}</Text>
-        </View>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {request.title}
+        </Text>
         {location ? (
           <Text variant="secondary" numberOfLines={1}>
             {location}
@@ -59,11 +58,9 @@ export const RequestRow = memo(function RequestRow({
           <RequestStatusPill request={request} />
           {isUrgent(request) && <StatusPill label={t('priority.urgent')} tone="danger" />}
           {isStaff && isUnassigned(request) && <StatusPill label={t('unassigned')} tone="neutral" />}
-          {visitDetails ? (
-            <Text variant="caption" numberOfLines={1} className="shrink pl-0.5">
-              {visitDetails}
-            </Text>
-          ) : null}
+          <Text variant="caption" numberOfLines={1} className="shrink pl-0.5">
+            {details}
+          </Text>
         </View>
       </View>
     </Pressable>

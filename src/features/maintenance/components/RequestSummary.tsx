@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { usePermission, useRecord } from '../../../shared/sync';
-import { PhotoGrid, RecordHeading, Text } from '../../../shared/ui';
+import { PhotoGrid, Text } from '../../../shared/ui';
 import { CustomerSection } from './CustomerSection';
 import { RequestProgress } from './RequestProgress';
 import { RequestStatusPill } from './RequestStatusPill';
@@ -20,11 +21,17 @@ export function RequestSummary({ request, rejectionId }: RequestSummaryProps): R
   const job = useRecord('job', request.jobId);
   return (
     <>
-      <RecordHeading
-        title={request.title}
-        subtitle={joinDetails(job && splitAddress(job.address).street, request.area)}
-        action={<RequestStatusPill request={request} />}
-      />
+      <View className="gap-2">
+        <Text role="heading" variant="heading" selectable>
+          {request.title}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <RequestStatusPill request={request} />
+          <Text variant="secondary" className="flex-1">
+            {joinDetails(job && splitAddress(job.address).street, request.area)}
+          </Text>
+        </View>
+      </View>
       {request.description && request.description !== request.title ? (
         <Text selectable>{request.description}</Text>
       ) : null}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { buildRequest } from '../../../shared/api';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
-import { useOnDemandRecords, useRecord, useRecordsBy } from '../../../shared/sync';
+import { useIsPending, useOnDemandRecords, useRecord, useRecordsBy } from '../../../shared/sync';
 import { buildRequestHistory, type HistoryEntry } from '../domain/requestHistory';
 
 interface RequestHistoryViewModel {
@@ -12,14 +12,15 @@ interface RequestHistoryViewModel {
 }
 
 export function useRequestHistory(request: MaintenanceRequest): RequestHistoryViewModel {
-  const { jobId } = request;
+  const { jobId, status, scheduledDate, assigneeId } = request;
   const events = useRecordsBy('event', 'subjectId', request.id);
   const comments = useRecordsBy('comment', 'requestId', request.id);
   const job = useRecord('job', jobId);
-  const stages = useRecordsBy('jobStage', 'jobId', jobId);
+  const isPending = useIsPending(request.id);
+  // Pulls omit a closed job's events, so they are fetched again after each change that records one.
   const { isError, refetch } = useOnDemandRecords(
-    jobId,
-    job?.status === 'closed' && stages.length === 0,
+    [request.id, status, scheduledDate, assigneeId].join('/'),
+    job?.status === 'closed' && !isPending,
     api => api.sendRequest(buildRequest('get', '/sync/jobs/{job_id}', { path: { job_id: jobId } })),
   );
   const entries = useMemo(() => buildRequestHistory(request, events, comments), [request, events, comments]);

@@ -34,7 +34,8 @@ export function useStatusForm(
       expectedValues,
       comment: comment ? { id: generateId(), text: comment } : null,
     };
-    await mutate(setRequestStatus, change, { rejectionId });
+    // `rejectionId` may identify a refused comment, which this change must not replace.
+    await mutate(setRequestStatus, change, { rejectionId: rejectedChange && rejectionId });
     onSaved();
   }
 

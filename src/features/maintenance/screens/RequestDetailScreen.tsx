@@ -7,21 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
 import { usePermission, useRecord } from '../../../shared/sync';
-import {
-  Button,
-  DetailHeader,
-  IconButton,
-  MissingRecordScreen,
-  Notice,
-  ScreenFrame,
-  Section,
-} from '../../../shared/ui';
+import { Button, DetailHeader, IconButton, Notice, ScreenFrame, Section } from '../../../shared/ui';
 import { useSyncRefreshControl } from '../../../shared/ui/layout/useSyncRefreshControl';
 import { CommentComposer } from '../components/CommentComposer';
 import { HistoryRow } from '../components/HistoryRow';
 import { RequestSummary } from '../components/RequestSummary';
 import { useRequestHistory } from '../hooks/useRequestHistory';
 import { useScrollToNewEntry } from '../hooks/useScrollToNewEntry';
+import { MissingRequestScreen } from './MissingRequestScreen';
 
 interface RequestDetailProps {
   request: MaintenanceRequest;
@@ -87,11 +80,10 @@ function RequestDetail({ request, rejectionId }: RequestDetailProps): ReactNode 
 }
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactNode {
-  const { t } = useTranslation('maintenance');
   const { requestId, rejectionId } = route.params;
   const request = useRecord('maintenanceRequest', requestId);
   if (!request) {
-    return <MissingRecordScreen title={t('detail.title')} />;
+    return <MissingRequestScreen requestId={requestId} />;
   }
   // A notification can change the params of this screen, and a typed comment must not move with them.
   return <RequestDetail key={requestId} request={request} rejectionId={rejectionId} />;

@@ -1,0 +1,99 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('staff maintenance', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Maintenance');
+  await captureScreen(app, 'maintenance-list');
+
+  await app.fillField('Search request, address or name', 'zebra');
+  await captureScreen(app, 'maintenance-no-matches');
+
+  await app.pressButton('Clear search');
+  await app.pressButton(/Water stain on the ceiling/);
+  await captureScreen(app, 'maintenance-detail');
+
+  await app.pressButton(/^Assigned to/);
+  await captureScreen(app, 'maintenance-assignee');
+
+  await app.pressButton('Close');
+  await app.setOffline(true);
+  await app.pressButton(/^Status/);
+  await app.selectOption('Scheduled');
+  await app.pressButton('Save');
+  await captureScreen(app, 'maintenance-status-error');
+
+  await app.pressButton('Close');
+  await app.pressButton('Discard');
+  await app.fillField('Comment', 'The painter can come on Thursday morning. Will someone be home?');
+  await app.pressButton('Send comment');
+  await captureScreen(app, 'maintenance-history');
+});
+
+test("one job's requests", async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Maintenance');
+  await app.pressButton(/Water stain on the ceiling/);
+  await app.pressButton(/Open the job/);
+  await app.pressButton('Requests');
+  await captureScreen(app, 'maintenance-job');
+});
+
+test("a job's requests before handover", async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Jobs');
+  await app.pressButton(/14 Wattlebird Rise/);
+  await app.pressButton('Requests');
+  await captureScreen(app, 'maintenance-job-not-started');
+});
+
+test('customer requests', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('daniel.osei@example.com');
+  await app.openTab('Requests');
+  await captureScreen(app, 'requests-list');
+
+  await app.pressButton(/Sliding door is hard to open/);
+  await captureScreen(app, 'requests-detail');
+
+  await app.pressButton('Back');
+  await app.setOffline(true);
+  await app.pressButton('Raise a request');
+  await app.pressButton('Send request');
+  await captureScreen(app, 'requests-form-error');
+
+  await app.fillField(
+    'Title',
+    'The exhaust fan above the shower rattles loudly whenever the heat lamps are switched on',
+  );
+  await app.selectOption('Ensuite');
+  await app.addPhoto();
+  await app.pressButton('Send request');
+  await captureScreen(app, 'requests-pending');
+});
+
+test('customer requests after the maintenance period', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('daniel.osei@example.com');
+  await app.openTab('Requests');
+  await app.selectOption('19 Casuarina Street');
+  await captureScreen(app, 'requests-ended');
+
+  await app.pressButton('Raise a request');
+  await captureScreen(app, 'requests-refused');
+});
+
+for (const [state, email] of [
+  ['before-handover', 'priya.nair@example.com'],
+  ['no-job', 'mei.lin@example.com'],
+] as const) {
+  test(`customer requests, ${state}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(email);
+    await app.openTab('Requests');
+    await captureScreen(app, `requests-${state}`);
+  });
+}
