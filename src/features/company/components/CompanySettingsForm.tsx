@@ -40,6 +40,9 @@ export function CompanySettingsForm({ company, rejectionId }: CompanySettingsFor
           label={t('fields.address')}
           autoCapitalize="words"
           enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          className="min-h-[68px]"
+          multiline
           isOptional
         />
       </Section>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SubmitButton, SwitchField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { DetailHeader, ListGroup, Screen, Section, TabHeader } from '../../../shared/ui';
+import { DetailHeader, ListGroup, ProgressSteps, RecordHeading, Screen, Section } from '../../../shared/ui';
 import { IdentityFields } from '../components/IdentityFields';
 import { RegionalFields } from '../components/RegionalFields';
 import { SignedInAccount } from '../components/SignedInAccount';
@@ -13,13 +14,18 @@ export function CompanySetupScreen({ route }: ScreenProps<'CompanySetup'>): Reac
   const { t } = useTranslation('company');
   const form = useCompanySetupForm();
   const profileForm = toProfileForm(form);
-  const header = route.params?.isFromPicker ? (
-    <DetailHeader title={t('setup.title')} />
-  ) : (
-    <TabHeader title={t('setup.title')} subtitle={t('setup.subtitle')} />
-  );
+  const isFromPicker = route.params?.isFromPicker ?? false;
   return (
-    <Screen header={header} footer={<SubmitButton form={form} label={t('setup.submit')} />}>
+    <Screen
+      header={isFromPicker && <DetailHeader title={t('setup.title')} />}
+      footer={<SubmitButton form={form} label={t('setup.submit')} />}
+    >
+      {!isFromPicker && (
+        <View className="gap-5 pb-2 pt-2">
+          <ProgressSteps steps={['complete', 'complete', 'in_progress']} />
+          <RecordHeading title={t('setup.title')} subtitle={t('setup.subtitle')} />
+        </View>
+      )}
       <IdentityFields form={profileForm} />
       <Section title={t('sections.regional')}>
         <RegionalFields form={profileForm} />

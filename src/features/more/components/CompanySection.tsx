@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
 import Settings from 'lucide-react-native/icons/settings';
@@ -5,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
+import { usePermission } from '../../../shared/sync';
 import { IconTile, ListGroup, ListRow, Section } from '../../../shared/ui';
 
 const LINKS = [
@@ -13,14 +15,16 @@ const LINKS = [
   { routeName: 'ColourCatalogue', icon: Palette },
   { routeName: 'CompanySettings', icon: Settings },
 ] as const;
+const ADMIN_LINKS = [...LINKS, { routeName: 'DataExport', icon: Download }] as const;
 
 export function CompanySection(): ReactNode {
   const { t } = useTranslation('more');
   const navigation = useAppNavigation();
+  const links = usePermission('manageCompany') ? ADMIN_LINKS : LINKS;
   return (
     <Section title={t('company')}>
       <ListGroup>
-        {LINKS.map(({ routeName, icon }) => (
+        {links.map(({ routeName, icon }) => (
           <ListRow
             key={routeName}
             title={t(`links.${routeName}.title`)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader, Screen } from '../../../shared/ui';
 import { BuilderSection } from '../components/BuilderSection';
 import { DeviceSection } from '../components/DeviceSection';
+import { NotificationsSection } from '../components/NotificationsSection';
 import { ProfileCard } from '../components/ProfileCard';
 
 export function AccountScreen(): ReactNode {
@@ -11,6 +12,7 @@ export function AccountScreen(): ReactNode {
     <Screen isRefreshable header={<DetailHeader title={t('account.title')} />}>
       <ProfileCard />
       <BuilderSection />
+      <NotificationsSection />
       <DeviceSection />
     </Screen>
   );

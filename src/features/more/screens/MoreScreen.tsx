@@ -4,6 +4,7 @@ import { useCompany } from '../../../shared/sync';
 import { ListGroup, Screen, TabHeader } from '../../../shared/ui';
 import { CompanySection } from '../components/CompanySection';
 import { DeviceSection } from '../components/DeviceSection';
+import { NotificationsSection } from '../components/NotificationsSection';
 import { ProfileCard } from '../components/ProfileCard';
 import { UpdatesRow } from '../components/UpdatesRow';
 
@@ -17,6 +18,7 @@ export function MoreScreen(): ReactNode {
         <UpdatesRow />
       </ListGroup>
       <CompanySection />
+      <NotificationsSection />
       <DeviceSection />
     </Screen>
   );

@@ -11,7 +11,7 @@ export function WelcomeCard(): ReactNode {
   const company = useCompany();
   return (
     <Card isFlush>
-      <House phase="frame" aspectRatio={2.6} />
+      <House phase="frame" aspectRatio={2.2} />
       <View className="gap-1 p-4">
         <Text role="heading" variant="heading">
           {t('welcome.title', { name: getFirstName(member.name) })}

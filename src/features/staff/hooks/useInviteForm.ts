@@ -11,7 +11,10 @@ export function useInviteForm(): AppForm<InviteFields> {
     defaultValues: { name: '', email: '', role: 'sales' },
     async onSubmit(fields) {
       await sendInvite(fields);
-      navigation.goBack();
+      // The member can leave during a slow request, and `goBack` would then close another screen.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
   useUnsavedChangesGuard(form, 'newInvite');

@@ -1,0 +1,115 @@
+import { readEmailCode } from '../../dev/testing/readEmailCode';
+import type { TestServer } from '../../dev/testing/startTestServer';
+import type { AppPage } from '../support/AppPage';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+const PASSWORD = 'a-new-password';
+
+// These steps need a connection and create records, so they get an empty server.
+test.use({ isSeeded: false });
+
+async function requestCode(app: AppPage, email: string): Promise<void> {
+  await app.fillField('E-mail', email);
+  await app.pressButton('Send code');
+  await app.getField('Confirmation code').waitFor();
+}
+
+async function createAccount(app: AppPage, server: TestServer, email: string): Promise<void> {
+  await app.fillField('Confirmation code', await readEmailCode(server, email));
+  await app.fillField('Your name', 'Harriet Stone');
+  await app.fillField('Password', PASSWORD);
+  await app.pressButton('Create account');
+  await app.getField('Company name').waitFor();
+}
+
+async function createCompany(app: AppPage, name: string): Promise<void> {
+  await app.fillField('Company name', name);
+  await app.pressButton('Create company');
+  await app.getByText('Welcome, Harriet').waitFor();
+}
+
+async function inviteStaff(app: AppPage, name: string, email: string): Promise<void> {
+  await app.pressButton('Invite staff');
+  await app.fillField('Name', name);
+  await app.fillField('E-mail', email);
+  await app.pressButton('Send invite');
+  await app.getByText('Invited').waitFor();
+  await app.getByText(/Invite sent/).waitFor({ state: 'hidden' });
+}
+
+test('registration and company setup', async ({ openApp, server }) => {
+  const app = await openApp();
+  await app.pressButton('Set up a company');
+  await captureScreen(app, 'onboarding-email');
+
+  await requestCode(app, 'harriet@example.com');
+  await captureScreen(app, 'onboarding-code');
+
+  await createAccount(app, server, 'harriet@example.com');
+  await captureScreen(app, 'onboarding-setup');
+
+  await app.pressButton(/^Country/);
+  await captureScreen(app, 'onboarding-setup-country');
+
+  await app.selectOption('Australia');
+  await app.getByRole('button', 'Sign out').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'onboarding-setup-starters');
+
+  await createCompany(app, 'Ironbark Homes');
+  await captureScreen(app, 'onboarding-welcome');
+
+  await app.pressButton('Continue to Leads');
+  await app.openTab('More');
+  await app.pressButton(/^Staff/);
+  await captureScreen(app, 'staff-empty');
+
+  await inviteStaff(
+    app,
+    'Alexandria Wilhelmina Featherstonehaugh-Cholmondeley',
+    'alexandria.featherstonehaugh.cholmondeley@example.com',
+  );
+  await captureScreen(app, 'staff-long-text');
+});
+
+test('a member of two companies', async ({ openApp, server }) => {
+  async function registerCompany(email: string, name: string): Promise<AppPage> {
+    const app = await openApp();
+    await app.pressButton('Set up a company');
+    await requestCode(app, email);
+    await createAccount(app, server, email);
+    await createCompany(app, name);
+    return app;
+  }
+  await registerCompany('wattle@example.com', 'Wattle Constructions');
+  const invitingAdmin = await registerCompany('jarrah@example.com', 'Jarrah Living');
+  await inviteStaff(invitingAdmin, 'Harriet Stone', 'wattle@example.com');
+
+  const invitee = await openApp();
+  await invitee.pressButton('I have an invite code');
+  await invitee.fillField('Invite code', await readEmailCode(server, 'wattle@example.com'));
+  await invitee.fillField('E-mail', 'wattle@example.com');
+  await invitee.fillField('Password', PASSWORD);
+  await invitee.pressButton('Accept invite');
+  await invitee.openTab('More');
+  await invitee.pressButton('Sign out');
+  await invitee.getByRole('alertdialog', 'Sign out?').waitFor();
+  await invitee.pressButton('Sign out');
+
+  await invitee.fillField('E-mail', 'wattle@example.com');
+  await invitee.fillField('Password', PASSWORD);
+  await invitee.pressButton('Sign in');
+  await invitee.getByText('Choose a company').waitFor();
+  await captureScreen(invitee, 'onboarding-picker');
+
+  await invitee.pressButton(/Jarrah Living/);
+  await invitee.getByRole('tab', 'Leads').waitFor();
+  await invitingAdmin.getByText('Team · 2').waitFor();
+  await invitingAdmin.pressButton(/wattle@example.com/);
+  await invitingAdmin.pressButton('Deactivate');
+  await invitingAdmin.getByRole('alertdialog', 'Deactivate Harriet Stone?').waitFor();
+  await invitingAdmin.pressButton('Deactivate');
+  await invitingAdmin.getByText('Deactivated · 1').waitFor();
+  await invitee.getByText(/^You were signed out/).waitFor();
+  await captureScreen(invitee, 'auth-deactivated');
+});
