@@ -14,9 +14,12 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const;
 
+// SCREENSHOT_VARIANTS=1 captures only the default variant, for a quick look.
+const SELECTED_VARIANTS = VARIANTS.slice(-Number(process.env.SCREENSHOT_VARIANTS ?? VARIANTS.length));
+
 /** Writes build/screenshots/<scheme>-<width>/<name>.png for each variant. */
 export async function captureScreen({ page }: AppPage, name: string): Promise<void> {
-  for (const { colorScheme, width, height } of VARIANTS) {
+  for (const { colorScheme, width, height } of SELECTED_VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DELAY_MS);

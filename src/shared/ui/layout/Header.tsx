@@ -40,7 +40,7 @@ function TitleRow({
 
 export function TabHeader(props: TitleProps): ReactNode {
   return (
-    <View className="px-5 pt-3">
+    <View className="px-5 pb-2 pt-3">
       <TitleRow {...props} variant="title" />
     </View>
   );
