@@ -3,6 +3,8 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 const SEARCH_LABEL = 'Search quotes';
+// Chromium's PDF viewer paints with no event that the page can observe.
+const PDF_PAINT_DELAY_MS = 15_000;
 
 async function openQuotesTab(app: AppPage, roleOrEmail: string): Promise<AppPage> {
   await app.signInToDemo(roleOrEmail);
@@ -99,6 +101,7 @@ test("a customer's open quote", async ({ openApp }) => {
 
   await app.pressButton(/View PDF/);
   await app.page.getByTitle('PDF').waitFor();
+  await app.page.waitForTimeout(PDF_PAINT_DELAY_MS);
   await captureScreen(app, 'quotes-customer-pdf');
 
   await app.pressButton('Back');
