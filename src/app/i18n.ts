@@ -6,7 +6,9 @@ import { authStrings } from '../features/auth';
 import { catalogueStrings } from '../features/catalogue';
 import { colourStrings } from '../features/colours';
 import { companyStrings } from '../features/company';
+import { crashReportStrings } from '../features/crashReports';
 import { customerJobStrings } from '../features/customerJob';
+import { dataExportStrings } from '../features/dataExport';
 import { handoverStrings } from '../features/handover';
 import { homeStrings } from '../features/home';
 import { jobStrings } from '../features/jobs';
@@ -27,7 +29,9 @@ const ENGLISH_STRINGS = {
   catalogue: catalogueStrings,
   colours: colourStrings,
   company: companyStrings,
+  crashReports: crashReportStrings,
   customerJob: customerJobStrings,
+  dataExport: dataExportStrings,
   handover: handoverStrings,
   home: homeStrings,
   jobs: jobStrings,

@@ -1,6 +1,7 @@
 import { catalogueScreens } from '../features/catalogue';
 import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
+import { dataExportScreens } from '../features/dataExport';
 import { handoverScreens } from '../features/handover';
 import { jobScreens } from '../features/jobs';
 import { leadScreens } from '../features/leads';
@@ -20,6 +21,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...catalogueScreens,
   ...colourScreens,
   ...companyScreens,
+  ...dataExportScreens,
   ...handoverScreens,
   ...jobScreens,
   ...leadScreens,

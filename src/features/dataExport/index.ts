@@ -1,0 +1,2 @@
+export { dataExportScreens } from './routes';
+export { default as dataExportStrings } from './strings.en.json';
