@@ -52,6 +52,8 @@ def configure_logging() -> None:
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     logging.captureWarnings(True)
+    # Alembic logs two INFO entries for each readiness check.
+    logging.getLogger("alembic").setLevel(logging.WARNING)
     # uvicorn logs the URL of each request and socket with its query string.
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("uvicorn.error").addFilter(lambda record: '"WebSocket %s"' not in str(record.msg))
