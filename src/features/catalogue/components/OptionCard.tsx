@@ -35,7 +35,7 @@ export function OptionCard({
       className="grow active:opacity-80"
     >
       <View className="grow overflow-hidden rounded-2xl border border-border bg-card">
-        <Swatch hex={option.hex} imagePath={option.imagePath} className="min-h-16 grow" />
+        <Swatch hex={option.hex} imagePath={option.imagePath} className="h-16" />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-2.5">
           <Text variant="secondaryStrong" numberOfLines={4} className="shrink">
             {option.name}
