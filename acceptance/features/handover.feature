@@ -25,3 +25,10 @@ Feature: Handover and maintenance
     And they see "Cover for this home ran to 15 Mar 2025, so new requests can't be raised here."
     And the server also refuses their request with "Maintenance period has ended"
     And the server has the job with the status "closed"
+
+  Scenario: 12b. A request is accepted during the maintenance period
+    Given a job that was handed over today
+    And the customer opens the app
+    When they open the Requests tab
+    And they raise the request "Tap drips"
+    Then the server has only the open request "Tap drips"

@@ -3,10 +3,10 @@ Feature: Jobs
   Background:
     Given a company
     And this stage template:
-      | name       | checklist                        |
-      | Site works | Site cleared, Set-out confirmed  |
-      | Base       | Slab poured                      |
-      | Frame      | Frame inspection passed          |
+      | name       | checklist                       |
+      | Site works | Site cleared, Set-out confirmed |
+      | Base       | Slab poured                     |
+      | Frame      | Frame inspection passed         |
 
   Scenario: 6. Converting a won lead copies the stage template and opens the selections
     Given this colour catalogue:

@@ -30,3 +30,7 @@ Feature: Site notes
     When they add the note "Steel is tied"
     Then they see the note "Steel is tied" with no location
     And the server has only the note "Steel is tied", without coordinates
+
+  Scenario: 10b. A note is saved with coordinates when location permission is granted
+    When they add the note "Steel is tied"
+    Then the server has only the note "Steel is tied", with the phone's coordinates

@@ -7,9 +7,9 @@ Feature: Quotes
     Given a lead
     And the sales consultant opens the app
     When they start a quote with these items:
-      | description     | quantity | unitPrice |
-      | Skylight        | 2        | 1,000     |
-      | Rainwater tank  | 1        | 500       |
+      | description    | quantity | unitPrice |
+      | Skylight       | 2        | 1,000     |
+      | Rainwater tank | 1        | 500       |
     And they add a discount of "200"
     Then the quote's total shows "$2,300.00"
     When they tap "Save draft"

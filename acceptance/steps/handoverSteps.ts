@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import type { StepDefinitions } from 'jest-cucumber';
-import { SAMPLE_PNG_BASE64 } from '../../dev/fakes/FakePhone';
 import { updateCompany } from '../../dev/testing/arrangeCompany';
-import { signHandover } from '../../dev/testing/arrangeJob';
 import { drawSignature } from '../../dev/testing/drawSignature';
 import { fillField, pressButton } from '../../dev/testing/interactions';
 import type { Job } from '../../src/shared/domain/records';
-import { arrangeJobReadyToSign, CUSTOMER_NAME } from '../support/arrangeHome';
+import { arrangeJobReadyToSign, arrangeSignedHandover, CUSTOMER_NAME } from '../support/arrangeHome';
 import { getRecordBy } from '../support/getRecordBy';
 import { openJob } from '../support/navigation';
 import { world } from '../support/World';
@@ -23,11 +21,10 @@ export const handoverSteps: StepDefinitions = ({ given, when, then }) => {
 
   given('a job that is ready to sign', arrangeJobReadyToSign);
 
-  given(/^a job that was handed over on ([\d-]+)$/, async (date: string) => {
-    await arrangeJobReadyToSign();
-    // Midnight UTC is on the same date in the company's time zone.
-    await signHandover(world.customer, world.job.id, SAMPLE_PNG_BASE64, new Date(date));
-  });
+  given('a job that was handed over today', () => arrangeSignedHandover(new Date()));
+
+  // Midnight UTC is on the same date in the company's time zone.
+  given(/^a job that was handed over on ([\d-]+)$/, (date: string) => arrangeSignedHandover(new Date(date)));
 
   when('they open the handover', async () => {
     await openJob();

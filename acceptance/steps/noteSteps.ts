@@ -48,6 +48,10 @@ export const noteSteps: StepDefinitions = ({ given, when, then }) => {
     expect(download.status).toBe(200);
   });
 
+  then(/^the server has only the note "([^"]+)", with the phone's coordinates$/, (text: string) =>
+    world.waitForServer(({ note }) => expect(note).toMatchObject([{ text, lat: -38.1, lng: 145.34 }])),
+  );
+
   then(/^the server has only the note "([^"]+)", without coordinates$/, (text: string) =>
     world.waitForServer(({ note }) => expect(note).toMatchObject([{ text, lat: null, lng: null }])),
   );

@@ -1,4 +1,5 @@
 // Arranges the scenario's one home up to a phase, and stores its records in the world.
+import { SAMPLE_PNG_BASE64 } from '../../dev/fakes/FakePhone';
 import { redeemInvite } from '../../dev/testing/arrangeCompany';
 import {
   acceptQuote,
@@ -6,6 +7,7 @@ import {
   convertLead,
   createLead,
   sendQuote,
+  signHandover,
   tickHandoverChecklist,
 } from '../../dev/testing/arrangeJob';
 import type { Quote } from '../../src/shared/domain/records';
@@ -58,4 +60,9 @@ export async function arrangeJobReadyToSign(): Promise<void> {
   for (const handover of records.handover) {
     await tickHandoverChecklist(supervisor, handover);
   }
+}
+
+export async function arrangeSignedHandover(signedAt: Date): Promise<void> {
+  await arrangeJobReadyToSign();
+  await signHandover(world.customer, world.job.id, SAMPLE_PNG_BASE64, signedAt);
 }

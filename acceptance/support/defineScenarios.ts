@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { configure } from '@testing-library/react-native';
 import { autoBindSteps, loadFeatures } from 'jest-cucumber';
 import type { ServerAddress } from '../../dev/testing/ServerAddress';
 import { appSteps } from '../steps/appSteps';
@@ -13,6 +14,9 @@ import { quoteSteps } from '../steps/quoteSteps';
 import { stageSteps } from '../steps/stageSteps';
 import { syncSteps } from '../steps/syncSteps';
 import { resetWorld } from './World';
+
+// A step can wait for several requests to a server that shares the CPU with the renderer.
+configure({ asyncUtilTimeout: 45_000 });
 
 /** Defines a test for each scenario. Each arranges its own company on the server that `getServer` returns. */
 export function defineScenarios(getServer: () => Required<ServerAddress>): void {

@@ -38,7 +38,8 @@ const ROUTES: Route[] = [
 
 /**
  * A stand-in for the API and its mail catcher, with the routes that the acceptance scenarios use.
- * It holds one company, trusts request bodies to match their types, and records no events.
+ * It holds one company, trusts request bodies to match their types, and answers every success with 200.
+ * It has no events, conflict checks or token expiry.
  */
 export class MemoryApiServer {
   readonly apiUrl = 'http://api.invalid';
