@@ -18,6 +18,11 @@ async def pop_emails(resources, recipient):
         return (await session.scalars(statement)).all()
 
 
+async def pop_subjects(resources, recipient):
+    """Remove the outbox rows for `recipient`, and return their subjects in alphabetical order."""
+    return sorted(email.subject for email in await pop_emails(resources, recipient))
+
+
 async def pop_code(resources, recipient):
     [email] = await pop_emails(resources, recipient)
     return extract_code(email.text_body)

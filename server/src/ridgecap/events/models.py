@@ -21,6 +21,8 @@ class EventKind(StrEnum):
     STAGE_COMPLETED = "stage_completed"
     STAGE_REOPENED = "stage_reopened"
     NOTE_SHARED = "note_shared"
+    COLOURS_DUE = "colours_due"
+    COLOURS_OVERDUE = "colours_overdue"
     COLOURS_SUBMITTED = "colours_submitted"
     COLOURS_UNLOCKED = "colours_unlocked"
     HANDOVER_READY = "handover_ready"
@@ -55,6 +57,7 @@ class Event(CompanyOwnedRecord):
 
     kind: Mapped[EventKind]
     audience: Mapped[EventAudience]
+    # None for a reminder.
     actor_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     job_id: Mapped[UUID | None] = mapped_column(create_foreign_key("job.id"), index=True)
     # The members in whose updates the event appears. Others in its audience see it only as history.

@@ -31,6 +31,8 @@ PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.STAGE_COMPLETED: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
     EventKind.STAGE_REOPENED: {Party.SUPERVISOR, Party.ADMINS},
     EventKind.NOTE_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.COLOURS_DUE: {Party.CUSTOMER},
+    EventKind.COLOURS_OVERDUE: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR},
     EventKind.COLOURS_SUBMITTED: {Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
     EventKind.COLOURS_UNLOCKED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.HANDOVER_READY: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
@@ -56,9 +58,10 @@ async def get_party_member_ids(
     }
 
 
-async def list_recipients(session: AsyncSession, event: Event, subject: Record) -> list[Member]:
-    """Return the active members whom `event` concerns, except its actor."""
-    parties = PARTIES_BY_KIND[event.kind]
+async def list_party_members(
+    session: AsyncSession, event: Event, subject: Record, parties: set[Party]
+) -> list[Member]:
+    """Return the active members who are one of `parties` to `event`, except its actor."""
     member_ids = await get_party_member_ids(session, event, subject)
     is_concerned = Member.id.in_([member_ids.get(party) for party in parties])
     query = select(Member).where(

@@ -1,9 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from ridgecap.common.models import Record
+from ridgecap.companies.models import Company
+from ridgecap.events.emails import enqueue_event_emails
 from ridgecap.events.models import Event, EventAudience, EventDetails, EventKind
-from ridgecap.events.recipients import list_recipients
+from ridgecap.events.recipients import PARTIES_BY_KIND, list_party_members
+from ridgecap.jobs.models import Job
 from ridgecap.transactions.context import WriteContext
 
 STAFF_ONLY_KINDS = {EventKind.STAGE_REOPENED}
@@ -33,5 +38,36 @@ async def record_event(
         occurred_at=context.cap_timestamp(occurred_at),
         created_at=context.now,
     )
-    event.recipient_ids = [member.id for member in await list_recipients(context.session, event, subject)]
-    context.session.add(event)
+    await add_event(context.session, context.company, event, subject)
+
+
+async def record_reminder(
+    session: AsyncSession,
+    company: Company,
+    kind: EventKind,
+    *,
+    job: Job,
+    details: EventDetails,
+    now: datetime,
+) -> None:
+    """Append an event about `job` that has no actor."""
+    event = Event(
+        company_id=company.id,
+        kind=kind,
+        audience=EventAudience.EVERYONE,
+        job_id=job.id,
+        subject_type=job.record_type,
+        subject_id=job.id,
+        subject_name=job.address,
+        details=details,
+        occurred_at=now,
+        created_at=now,
+    )
+    await add_event(session, company, event, job)
+
+
+async def add_event(session: AsyncSession, company: Company, event: Event, subject: Record) -> None:
+    recipients = await list_party_members(session, event, subject, PARTIES_BY_KIND[event.kind])
+    event.recipient_ids = [member.id for member in recipients]
+    session.add(event)
+    await enqueue_event_emails(session, company, event, subject)

@@ -32,6 +32,8 @@ class Member(CompanyOwnedRecord):
     email: Mapped[str]
     phone: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
+    # Applies to e-mails about events. Invites and codes are always sent.
+    email_notifications: Mapped[bool] = mapped_column(default=True)
     # Events created after this time are unread.
     updates_read_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -15,6 +15,7 @@ class MemberRecord(PortalMember):
     email: str
     phone: str | None
     active: bool
+    email_notifications: bool
     updates_read_at: Timestamp | None
 
 

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from ridgecap.common.fields import Email, ShortText
+from ridgecap.common.fields import Email, RequiredShortText, ShortText
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
 from ridgecap.members.models import Role
 
@@ -12,6 +12,16 @@ class MemberFields(RequestModel):
 
 class MemberUpdate(MemberFields):
     expected_values: MemberFields | None = None
+
+
+class ProfileFields(RequestModel):
+    name: RequiredShortText = UNSET
+    phone: ShortText | None = None
+    email_notifications: bool = UNSET
+
+
+class ProfileUpdate(ProfileFields):
+    expected_values: ProfileFields | None = None
 
 
 class InviteCreate(CreateRequestModel):

@@ -4,9 +4,10 @@ from sqlalchemy import select
 
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
+from ridgecap.common.phones import normalize_phone_field
 from ridgecap.members.invitations import revoke_invites
 from ridgecap.members.models import Member, Role
-from ridgecap.members.schemas import MemberUpdate
+from ridgecap.members.schemas import MemberUpdate, ProfileUpdate
 from ridgecap.members.visibility import select_visible_members
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -26,6 +27,16 @@ async def update_member(context: WriteContext, member_id: UUID, body: MemberUpda
     if not member.active:
         await revoke_invites(context, member.email)
     return member
+
+
+def update_profile(context: WriteContext, body: ProfileUpdate) -> Member:
+    country = context.company.country
+    apply_patch(
+        context.actor,
+        changes=normalize_phone_field(get_sent_fields(body), country),
+        expected=normalize_phone_field(get_sent_fields(body.expected_values), country),
+    )
+    return context.actor
 
 
 async def check_has_active_admin(context: Context) -> None:

@@ -8,3 +8,22 @@
   </tr>
 </table>
 {% endmacro %}
+
+{% macro render_quotation(text) %}
+<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="table-layout: fixed;">
+  <tr>
+    <td style="padding: 4px 0 4px 14px; border-left: 3px solid #2563EB;">{{ text.splitlines() | join("<br>" | safe) }}</td>
+  </tr>
+</table>
+{% endmacro %}
+
+{% macro render_details(details) %}
+<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin: 20px 0; padding: 12px 16px; table-layout: fixed; background: #F1F5F9; border-radius: 12px; font-size: 15px; line-height: 22px;">
+  {% for label, value in details.items() if value %}
+  <tr>
+    <td width="92" valign="top" style="padding: 4px 0; color: #5B6B82;">{{ label }}</td>
+    <td style="padding: 4px 0; font-weight: 600;">{{ value }}</td>
+  </tr>
+  {% endfor %}
+</table>
+{% endmacro %}
