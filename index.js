@@ -5,12 +5,21 @@ import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
+import { createCrashReporter } from './src/shared/infrastructure/createCrashReporter';
 import { createNativeServices } from './src/shared/infrastructure/createNativeServices';
+import { createNotifier } from './src/shared/infrastructure/createNotifier';
 import { parseApiUrl } from './src/shared/infrastructure/parseApiUrl';
+
+const crashReporter = createCrashReporter();
+const notifier = createNotifier();
 
 /** MainActivity and AppDelegate pass the `RIDGECAP_API_URL` build setting as `apiUrl`. */
 function Root({ apiUrl }) {
-  const [services] = useState(() => createNativeServices(parseApiUrl(apiUrl)));
+  const [services] = useState(() => ({
+    ...createNativeServices(parseApiUrl(apiUrl)),
+    crashReporter,
+    notifier,
+  }));
   return <App services={services} />;
 }
 

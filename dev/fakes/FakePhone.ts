@@ -1,7 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import type { Coordinates, Services } from '../../src/shared/ports';
 import { FakeDatePicker, FakeGradient, FakePdfView } from './fakeComponents';
+import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifier } from './FakeNotifier';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSocket } from './FakeSocket';
 import { MemoryFileStore } from './MemoryFileStore';
 import { MemoryStorage } from './MemoryStorage';
@@ -17,6 +20,9 @@ export class FakePhone {
   readonly fileStore: MemoryFileStore;
   readonly storages = new Map<string, MemoryStorage>();
   readonly sockets: FakeSocket[] = [];
+  readonly crashReporter = new FakeCrashReporter();
+  readonly notifier = new FakeNotifier();
+  readonly pushGateway = new FakePushGateway();
   readonly services: Services;
   readonly grantedPermissions = { camera: true, location: true };
   readonly permissionRequests: string[] = [];
@@ -34,7 +40,10 @@ export class FakePhone {
       apiUrl,
       httpAdapter: this.network.adapter,
       connectivity: this.network,
+      crashReporter: this.crashReporter,
       fileStore: this.fileStore,
+      notifier: this.notifier,
+      createPushGateway: () => this.pushGateway,
       openSocket: (url, handlers) => {
         const socket = new FakeSocket(url, handlers);
         this.sockets.push(socket);

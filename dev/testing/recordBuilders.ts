@@ -43,6 +43,7 @@ export const buildMember = defineBuilder<'member'>({
   email: 'member@example.com',
   phone: null,
   active: true,
+  emailNotifications: true,
   updatesReadAt: null,
 });
 

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashScreen, ErrorBoundary } from '../features/crashReports';
 import { type Services, ServicesContext } from '../shared/ports';
 import { SessionContext, SessionManager } from '../shared/session';
 import { ThemeProvider } from '../shared/ui';
@@ -22,7 +23,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <SessionRouter />
+                <ErrorBoundary fallback={CrashScreen}>
+                  <SessionRouter />
+                </ErrorBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { authScreens } from '../features/auth';
 import { OnboardingNavigator } from '../features/company';
+import { ErrorBoundary, MemberCrashScreen, useCrashReportMemberId } from '../features/crashReports';
 import { CustomerJobProvider } from '../features/customerJob';
 import { FirstPullGate, SyncStatusFrame } from '../features/syncStatus';
+import { NotificationPressHandler, PushSubscriber } from '../features/updates';
 import { StackNavigator } from '../shared/navigation';
 import { useSessionState } from '../shared/session';
 import { MEMBER_SCREENS } from './memberScreens';
@@ -15,6 +17,7 @@ const NEW_COMPANY_NAVIGATION_STATE = {
 
 export function SessionRouter(): ReactNode {
   const state = useSessionState();
+  useCrashReportMemberId();
   if (state.status === 'loading') {
     return null;
   }
@@ -35,15 +38,19 @@ export function SessionRouter(): ReactNode {
   }
   return (
     <WorkspaceProvider key={membership.memberId} membership={membership}>
-      <CustomerJobProvider>
-        <NavigationRoot initialState={state.isNewCompany ? NEW_COMPANY_NAVIGATION_STATE : undefined}>
-          <FirstPullGate>
-            <SyncStatusFrame>
-              <StackNavigator screens={MEMBER_SCREENS} />
-            </SyncStatusFrame>
-          </FirstPullGate>
-        </NavigationRoot>
-      </CustomerJobProvider>
+      <PushSubscriber />
+      <ErrorBoundary fallback={MemberCrashScreen}>
+        <CustomerJobProvider>
+          <NavigationRoot initialState={state.isNewCompany ? NEW_COMPANY_NAVIGATION_STATE : undefined}>
+            <FirstPullGate>
+              <SyncStatusFrame>
+                <StackNavigator screens={MEMBER_SCREENS} />
+              </SyncStatusFrame>
+              <NotificationPressHandler />
+            </FirstPullGate>
+          </NavigationRoot>
+        </CustomerJobProvider>
+      </ErrorBoundary>
     </WorkspaceProvider>
   );
 }

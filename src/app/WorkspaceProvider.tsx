@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Mutex } from '../shared/lib/Mutex';
+import { reportUnexpectedError } from '../shared/lib/reportUnexpectedError';
 import { useServices } from '../shared/ports';
 import { type Membership, type SessionManager, useSessionManager } from '../shared/session';
 import { Workspace, WorkspaceContext } from '../shared/sync';
@@ -36,7 +37,10 @@ export function WorkspaceProvider(props: PropsWithChildren<{ membership: Members
       .runExclusive(() => newWorkspace.open())
       .then(
         () => setWorkspace(newWorkspace),
-        () => setWorkspace('failed'),
+        error => {
+          reportUnexpectedError(services.crashReporter, error);
+          setWorkspace('failed');
+        },
       );
     return () => void lifecycleMutex.runExclusive(() => closeWorkspace(newWorkspace, sessionManager));
   }, [services, sessionManager, membership, attemptCount]);

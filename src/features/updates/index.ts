@@ -1,5 +1,9 @@
 export { updateMutations } from './application/updateMutations';
+export { EmailUpdatesRow } from './components/EmailUpdatesRow';
 export { EventRow } from './components/EventRow';
+export { NotificationPressHandler } from './components/NotificationPressHandler';
+export { PhoneAlertsRow } from './components/PhoneAlertsRow';
+export { PushSubscriber } from './components/PushSubscriber';
 export { UnreadBadge } from './components/UnreadBadge';
 export { UpdatesButton } from './components/UpdatesButton';
 export { useUnreadUpdateCount, useUpdates } from './hooks/useUpdates';

@@ -11,6 +11,8 @@ import {
 import type { z } from 'zod';
 import { ApiError } from '../api';
 import { translateError, translateErrorCode } from '../i18n/translateError';
+import { reportUnexpectedError } from '../lib/reportUnexpectedError';
+import { useServices } from '../ports';
 
 interface AppFormOptions<Values, Output> {
   schema: z.ZodType<Output, Values>;
@@ -41,9 +43,11 @@ export function useAppForm<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
+  const { crashReporter } = useServices();
   const isSubmittingRef = useRef(false);
 
   function showFailure(error: unknown): void {
+    reportUnexpectedError(crashReporter, error);
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
       ([name]) => name in defaultValues,
     );

@@ -6,6 +6,7 @@ import { AndroidDatePicker } from './AndroidDatePicker';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './createConnectivity';
 import { createLocationProvider } from './createLocationProvider';
+import { createPushGateway } from './createPushGateway';
 import { fileStore } from './fileStore';
 import { Gradient } from './Gradient';
 import { IosDatePicker } from './IosDatePicker';
@@ -16,10 +17,12 @@ import { photoPicker } from './photoPicker';
 import { rasterizeSvg } from './rasterizeSvg';
 import { tokenStore } from './tokenStore';
 
-export function createNativeServices(apiUrl: string): Services {
+/** The entry point adds the omitted services, which must exist before anything renders. */
+export function createNativeServices(apiUrl: string): Omit<Services, 'crashReporter' | 'notifier'> {
   return {
     apiUrl,
     httpAdapter: axios.getAdapter('xhr'),
+    createPushGateway,
     openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg,

@@ -4,12 +4,15 @@ import type Svg from 'react-native-svg';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { AppLifecycle } from './AppLifecycle';
 import type { Connectivity } from './Connectivity';
+import type { CrashReporter } from './CrashReporter';
 import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
 import type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';
+import type { Notifier } from './Notifier';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
+import type { PushGateway, PushTransport } from './PushGateway';
 import type { Socket, SocketHandlers } from './Socket';
 import type { TokenStore } from './TokenStore';
 
@@ -17,14 +20,17 @@ import type { TokenStore } from './TokenStore';
 export interface Services {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  createPushGateway(transport: PushTransport): PushGateway;
   openSocket(url: string, handlers: SocketHandlers): Socket;
   openStorage(name: string): KeyValueStorage;
   /** Resolves to a base64 PNG of a mounted drawing. */
   rasterizeSvg(svg: Svg): Promise<string>;
   appLifecycle: AppLifecycle;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   fileStore: FileStore;
   locationProvider: LocationProvider;
+  notifier: Notifier;
   permissions: Permissions;
   photoPicker: PhotoPicker;
   tokenStore: TokenStore;

@@ -1,11 +1,14 @@
 export type { AppLifecycle } from './AppLifecycle';
 export type { Connectivity } from './Connectivity';
+export type { CrashReporter } from './CrashReporter';
 export type { DownloadResult, FileInfo, FileStore, UploadPart } from './FileStore';
 export type { KeyValueStorage } from './KeyValueStorage';
 export type { Coordinates, LocationProvider } from './LocationProvider';
 export type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';
+export type { LocalNotification, Notifier } from './Notifier';
 export type { Permissions } from './Permissions';
 export type { PhotoPicker, PhotoPickerResult } from './PhotoPicker';
+export type { PushGateway, PushTransport } from './PushGateway';
 export { type Services, ServicesContext, useServices } from './Services';
 export type { Socket, SocketHandlers } from './Socket';
 export type { TokenStore } from './TokenStore';

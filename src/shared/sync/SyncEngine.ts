@@ -15,6 +15,8 @@ interface SyncEngineDependencies {
   files: MemberFiles;
   queue: MutationQueue;
   pullRecords(): Promise<void>;
+  /** Not called again for retries that end in the same kind of failure. */
+  onFailure(error: unknown): void;
 }
 
 function classifyFailure(error: unknown): SyncFailure {
@@ -64,7 +66,11 @@ export class SyncEngine {
       this.failure.setValue(null);
     } catch (error) {
       this.failureCount += 1;
-      this.failure.setValue(classifyFailure(error));
+      const failure = classifyFailure(error);
+      if (failure !== this.failure.getValue()) {
+        this.failure.setValue(failure);
+        this.dependencies.onFailure(error);
+      }
       throw error;
     } finally {
       const delayMs = this.failureCount > 0 ? calculateBackoffMs(this.failureCount) : POLL_INTERVAL_MS;
@@ -90,6 +96,10 @@ export class SyncEngine {
     try {
       for (const path of entry.filePaths) {
         await files.uploadFile(path);
+        // An upload can take minutes, in which the member may set the entry aside or discard it.
+        if (queue.listEntries('pending')[0]?.id !== entry.id) {
+          return;
+        }
       }
       await api.sendRequest(entry.request, entry.id);
       await queue.markSent(entry.id);

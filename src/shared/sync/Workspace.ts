@@ -3,6 +3,7 @@ import { type ApiClient, type ApiRequest, isRefusal } from '../api';
 import type { RecordKey } from '../domain/records';
 import { MemberFiles } from '../files/MemberFiles';
 import { generateId } from '../lib/generateId';
+import { reportUnexpectedError } from '../lib/reportUnexpectedError';
 import type { KeyValueStorage, Services } from '../ports';
 import type { Membership } from '../session';
 import { DraftStore } from './DraftStore';
@@ -32,7 +33,8 @@ export class Workspace {
   private readonly offlinePhotos: OfflinePhotos;
   private readonly view: LocalView;
   private readonly storages: KeyValueStorage[] = [];
-  private readonly unconfirmedRequestKeys = new Map<string, string>();
+  private readonly failedEffectEntryIds = new Set<string>();
+  private unconfirmedRequest: { json: string; idempotencyKey: string } | undefined;
   private subscriptions: (() => void)[] = [];
 
   constructor(
@@ -56,6 +58,7 @@ export class Workspace {
       files: this.files,
       queue: this.queue,
       pullRecords: () => this.pullRecords(),
+      onFailure: error => reportUnexpectedError(services.crashReporter, error),
     });
     this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
   }
@@ -107,6 +110,7 @@ export class Workspace {
       payload,
       request: definition.buildRequest(payload, this.createMutationContext(createdAt)),
       targetId: definition.getTargetId(payload),
+      dependencyIds: definition.getDependencyIds?.(payload) ?? [],
       isCreate: definition.isCreate ?? false,
       filePaths: definition.getFilePaths?.(payload) ?? [],
       description: definition.describeChange(this.records, payload),
@@ -122,12 +126,14 @@ export class Workspace {
       await this.engine.runCycle();
     }
     // If the response is lost and the user tries again, the same key returns the first result.
-    const requestJson = JSON.stringify(request);
-    const idempotencyKey = this.unconfirmedRequestKeys.get(requestJson) ?? generateId();
-    this.unconfirmedRequestKeys.set(requestJson, idempotencyKey);
+    // After a different request, which may have undone this one, the same request is a new action.
+    const json = JSON.stringify(request);
+    if (this.unconfirmedRequest?.json !== json) {
+      this.unconfirmedRequest = { json, idempotencyKey: generateId() };
+    }
     try {
-      const body = await this.api.sendRequest(request, idempotencyKey);
-      this.unconfirmedRequestKeys.delete(requestJson);
+      const body = await this.api.sendRequest(request, this.unconfirmedRequest.idempotencyKey);
+      this.unconfirmedRequest = undefined;
       await this.engine.requestCycle();
       return body;
     } catch (error) {
@@ -161,13 +167,20 @@ export class Workspace {
   }
 
   private applyQueuedMutations(records: RecordEditor): void {
-    for (const { type, payload, status, createdAt } of this.queue.entries.getValue()) {
-      if (status !== 'rejected') {
+    for (const { id, type, payload, status, createdAt } of this.queue.entries.getValue()) {
+      if (status === 'rejected' || this.failedEffectEntryIds.has(id)) {
+        continue;
+      }
+      try {
         this.getMutationDefinition(type).applyLocally(
           records,
           payload,
           this.createMutationContext(createdAt),
         );
+      } catch (error) {
+        // The entry is stored, so throwing would fail every later launch. Its request can still be sent.
+        this.failedEffectEntryIds.add(id);
+        reportUnexpectedError(this.services.crashReporter, error);
       }
     }
   }

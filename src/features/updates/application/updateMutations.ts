@@ -15,4 +15,17 @@ export const markUpdatesRead: MutationDefinition<{ memberId: string; readAt: str
   describeChange: () => ({ title: t('updates:changes.markRead') }),
 };
 
-export const updateMutations = [markUpdatesRead];
+/** It sends no `expectedValues`: a boolean holds either the expected or the new value, so it never conflicts. */
+export const setEmailNotifications: MutationDefinition<{ memberId: string; emailNotifications: boolean }> = {
+  type: 'updates.setEmailNotifications',
+  getTargetId: ({ memberId }) => `emailNotifications:${memberId}`,
+  buildRequest: ({ emailNotifications }) => buildRequest('patch', '/me', { body: { emailNotifications } }),
+  applyLocally(records, { memberId, emailNotifications }) {
+    records.updateRecord('member', memberId, { emailNotifications });
+  },
+  describeChange: (_records, { emailNotifications }) => ({
+    title: t(emailNotifications ? 'updates:changes.emailOn' : 'updates:changes.emailOff'),
+  }),
+};
+
+export const updateMutations = [markUpdatesRead, setEmailNotifications];

@@ -28,6 +28,8 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   stage_completed: { icon: Check, tone: 'success' },
   stage_reopened: { icon: RotateCcw, tone: 'warning' },
   note_shared: { icon: Camera, tone: 'info' },
+  colours_due: { icon: Palette, tone: 'warning' },
+  colours_overdue: { icon: Palette, tone: 'danger' },
   colours_submitted: { icon: Palette, tone: 'success' },
   colours_unlocked: { icon: Palette, tone: 'warning' },
   handover_ready: { icon: KeyRound, tone: 'warning' },

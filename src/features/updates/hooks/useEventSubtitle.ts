@@ -1,7 +1,8 @@
 import type { EventRecord } from '../../../shared/domain/records';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime } from '../../../shared/i18n/formatDates';
 import { useMemberName, useRecord } from '../../../shared/sync';
+import { getEventSource } from '../domain/getEventSource';
 
 /** A job's history names who acted. A feed names the job or buyer for staff, and the note for a customer. */
 export function useEventSubtitle(event: EventRecord, isInJobHistory: boolean): string {
@@ -9,10 +10,9 @@ export function useEventSubtitle(event: EventRecord, isInJobHistory: boolean): s
   const job = useRecord('job', event.jobId);
   const quote = useRecord('quote', event.subjectId);
   const sharedNote = useRecord('portalNote', event.subjectId);
-  const source = job ? splitAddress(job.address).street : quote?.snapshot?.customerName;
   return joinDetails(
     formatRelativeTime(event.occurredAt),
-    isInJobHistory ? actorName : source,
+    isInJobHistory ? actorName : getEventSource(job, quote),
     event.details.reason ?? sharedNote?.text,
   );
 }

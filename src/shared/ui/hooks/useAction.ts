@@ -1,5 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { translateError } from '../../i18n/translateError';
+import { reportUnexpectedError } from '../../lib/reportUnexpectedError';
+import { useServices } from '../../ports';
 import { useToast } from '../overlays/Toast';
 
 export interface AsyncAction<Args extends unknown[] = []> {
@@ -8,8 +10,15 @@ export interface AsyncAction<Args extends unknown[] = []> {
 }
 
 export function useErrorToast(): (error: unknown) => void {
+  const { crashReporter } = useServices();
   const showToast = useToast();
-  return useCallback(error => showToast(translateError(error), 'error'), [showToast]);
+  return useCallback(
+    error => {
+      reportUnexpectedError(crashReporter, error);
+      showToast(translateError(error), 'error');
+    },
+    [crashReporter, showToast],
+  );
 }
 
 /**
