@@ -1,3 +1,6 @@
+// Company setup takes its defaults from the phone's time zone, so the tests fix one.
+process.env.TZ = 'Australia/Melbourne';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',

@@ -32,3 +32,6 @@ input,
 textarea {
   outline: none;
 }
+textarea {
+  field-sizing: content;
+}

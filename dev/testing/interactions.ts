@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -39,5 +39,6 @@ export async function fillField(label: Name, text: string): Promise<void> {
 
 export async function pickDate(fieldName: Name, date: string): Promise<void> {
   await pressButton(fieldName);
-  await fillField('Date picker', date);
+  // One event only: the picker unmounts on it, and `userEvent` would then fire more.
+  fireEvent.changeText(await screen.findByLabelText('Date picker'), date);
 }

@@ -9,8 +9,6 @@ export interface JobProgress<Stage extends PortalJobStage = PortalJobStage> {
   orderedStages: Stage[];
   /** The first incomplete stage. Undefined once every stage is complete. */
   currentStage: Stage | undefined;
-  /** The first incomplete stage after `currentStage`. */
-  nextStage: Stage | undefined;
   percentComplete: number;
   /** The latest actual or planned end of any stage. Null while the last stage has neither. */
   expectedFinish: string | null;
@@ -62,7 +60,6 @@ export function calculateJobProgress<Stage extends PortalJobStage>(
   return {
     orderedStages,
     currentStage: incompleteStages[0],
-    nextStage: incompleteStages[1],
     percentComplete: stages.length > 0 ? Math.floor((100 * completeCount) / stages.length) : 0,
     expectedFinish: calculateExpectedFinish(orderedStages),
   };

@@ -8,9 +8,9 @@ export function formatFullDate(date: string): string {
   return dayjs(date).format('D MMM YYYY');
 }
 
-/** "18 Jun", with the year if it is not the current one. */
+/** "18 Jun", with the year if the date is six months or more away. */
 export function formatShortDate(date: string): string {
-  return dayjs(date).isSame(dayjs(), 'year') ? dayjs(date).format('D MMM') : formatFullDate(date);
+  return Math.abs(dayjs().diff(date, 'month')) < 6 ? dayjs(date).format('D MMM') : formatFullDate(date);
 }
 
 /** "Fri 18 Jun" */

@@ -64,7 +64,10 @@ export function summarizeJob(job: PortalJob, progress: JobProgress, today: strin
     }),
     facts: [
       getNextPlannedDate(currentStage, orderedStages),
-      createFact(t('home:job.expectedFinish'), expectedFinish),
+      createFact(
+        t('home:job.expectedFinish'),
+        expectedFinish && expectedFinish >= today ? expectedFinish : null,
+      ),
     ],
   };
 }

@@ -35,7 +35,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
   const lead = useRecord('lead', job.leadId);
   const customer = useRecord('member', job.customerMemberId);
   const stages = useRecordsBy('jobStage', 'jobId', jobId);
-  const closedJobRecords = useClosedJobRecords(job);
+  const closedJobRecords = useClosedJobRecords(job.id);
   const phone = lead?.phone ?? customer?.phone;
   const [callAction] = useContactActions({ phone });
   const contactActions = useContactActions({ phone, email: lead?.email, address: job.address });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, selectOption } from '../../../../dev/testing/interactions';
+import { fillField, pickDate, pressButton, selectOption } from '../../../../dev/testing/interactions';
 import {
   buildJob,
   buildJobStage,
@@ -10,7 +10,6 @@ import {
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
 import type { RecordSet } from '../../../shared/domain/records';
-import { pickDate } from './pickDate';
 
 const LEAD = buildLead({ name: 'Priya Nair', status: 'won', siteAddress: '14 Wattlebird Rise, Clyde North' });
 const JOB = buildJob({ number: 214, leadId: LEAD.id });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
+  pickDate,
   pressButton,
   pressMenuAction,
   toggleCheckbox,
@@ -9,7 +10,6 @@ import {
 import { buildChecklistItem, buildJob, buildJobStage } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
-import { pickDate } from './pickDate';
 
 const JOB = buildJob({ address: '14 Wattlebird Rise, Clyde North' });
 const ROOF = buildChecklistItem({ text: 'Roof sheeted' });

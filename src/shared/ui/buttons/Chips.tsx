@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -60,13 +60,14 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChipsProps<Value>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsRef = useRef(new Map<Value, number>());
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({
-      x: Math.max(0, (offsetsRef.current.get(value) ?? 0) - SELECTED_CHIP_INSET),
+      x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET),
     });
-  }, [value]);
+  }, [selectedOffset]);
 
   return (
     <View role="radiogroup" aria-label={label} className="-mx-5">
@@ -80,7 +81,9 @@ export function FilterChips<Value extends string>({
         {options.map(option => (
           <View
             key={option.value}
-            onLayout={event => offsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets(current => ({ ...current, [option.value]: layout.x }))
+            }
           >
             <Chip
               option={option}

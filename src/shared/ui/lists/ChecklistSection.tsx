@@ -15,12 +15,12 @@ interface ChecklistSectionProps {
 
 /** Renders nothing for an empty `checklist`. */
 export function ChecklistSection({ checklist, onChange }: ChecklistSectionProps): ReactNode {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation();
   if (checklist.length === 0) {
     return null;
   }
   return (
-    <Section title={t('checklist.title', { doneCount: countDoneItems(checklist), total: checklist.length })}>
+    <Section title={t('checklistTitle', { doneCount: countDoneItems(checklist), total: checklist.length })}>
       <ListGroup>
         {checklist.map(item => (
           <CheckboxRow
