@@ -1,0 +1,3 @@
+/** What a spreadsheet is imported as. */
+export type ImportTarget =
+  { kind: 'leads' | 'priceList' | 'colourOptions' } | { kind: 'quoteLines'; quoteId: string };

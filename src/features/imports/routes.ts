@@ -1,0 +1,9 @@
+import type { ImportTarget } from './domain/importTarget';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Import: ImportTarget;
+    }
+  }
+}
