@@ -21,7 +21,7 @@ def get_broker_database_url() -> str:
 
 
 def create_local_settings(
-    *, database_url: str, broker_url: str, storage_directory: Path, smtp_port: int
+    *, database_url: str, broker_url: str, storage_directory: Path, smtp_port: int, api_port: int = API_PORT
 ) -> Settings:
     return Settings(
         database_url=database_url,
@@ -34,6 +34,10 @@ def create_local_settings(
         smtp_username=None,
         smtp_password=None,
         smtp_from="ridgecap@example.com",
+        public_url=f"http://{HOST}:{api_port}",
+        # The seed, the test suites and every local user share one client address.
+        max_failures_per_address=1_000_000,
+        max_codes_per_address=1_000_000,
     )
 
 

@@ -1,6 +1,7 @@
 """Run the API, the mail catcher and a Celery worker on a temporary database, until SIGTERM or SIGINT.
 
-When ready, it writes one line to standard output: {"apiUrl": ..., "inboxUrl": ...}.
+When ready, it writes one line to standard output: {"apiUrl": ..., "inboxUrl": ..., "apiEnvironment": ...}.
+`apiEnvironment` holds the variables with which dev.server.api_process serves the same data.
 A request with an ISO 8601 timestamp in its X-Test-Time header is handled as if sent at that time.
 """
 
@@ -47,19 +48,18 @@ def create_test_app(settings: Settings) -> FastAPI:
 
 
 @contextmanager
-def serve_in_thread(app: FastAPI, port: int) -> Iterator[str]:
-    """Yield the base URL once `app` accepts requests. `port=0` selects a free port."""
-    server = uvicorn.Server(
-        uvicorn.Config(app, host=HOST, port=port, log_level="warning", timeout_graceful_shutdown=2)
-    )
-    thread = threading.Thread(target=server.run)
+def serve_in_thread(app: FastAPI, listening_socket: socket.socket) -> Iterator[str]:
+    """Yield the base URL once `app` accepts requests."""
+    port = listening_socket.getsockname()[1]
+    server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2))
+    thread = threading.Thread(target=server.run, args=([listening_socket],))
     thread.start()
     try:
         while not server.started:
             thread.join(POLL_INTERVAL_SECONDS)
             if not thread.is_alive():
                 raise SystemExit(f"Cannot start the HTTP server on {HOST}:{port}")
-        yield f"http://{HOST}:{server.servers[0].sockets[0].getsockname()[1]}"
+        yield f"http://{HOST}:{port}"
     finally:
         server.should_exit = True
         thread.join()
@@ -74,11 +74,13 @@ def run_worker_in_thread(settings: Settings) -> Iterator[None]:
 
 
 @contextmanager
-def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Iterator[dict[str, str]]:
+def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Iterator[dict[str, object]]:
     with (
         open_temporary_database() as database_url,
         TemporaryDirectory(prefix="ridgecap-files-") as storage_directory,
         socket.create_server((HOST, 0)) as smtp_socket,
+        socket.create_server((HOST, inbox_port)) as inbox_socket,
+        socket.create_server((HOST, api_port)) as api_socket,
     ):
         migrate_database(database_url)
         settings = create_local_settings(
@@ -87,15 +89,17 @@ def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Ite
             broker_url="memory://",
             storage_directory=Path(storage_directory),
             smtp_port=smtp_socket.getsockname()[1],
+            api_port=api_socket.getsockname()[1],
         )
         if should_seed:
             asyncio.run(seed_database(settings, get_system_time()))
         with (
-            serve_in_thread(create_inbox_app(smtp_socket), inbox_port) as inbox_url,
+            serve_in_thread(create_inbox_app(smtp_socket), inbox_socket) as inbox_url,
             run_worker_in_thread(settings),
-            serve_in_thread(create_test_app(settings), api_port) as api_url,
+            serve_in_thread(create_test_app(settings), api_socket) as api_url,
         ):
-            yield {"apiUrl": api_url, "inboxUrl": inbox_url}
+            environment = {"TEST_DATABASE_URL": database_url, "TEST_STORAGE_DIRECTORY": storage_directory}
+            yield {"apiUrl": api_url, "inboxUrl": inbox_url, "apiEnvironment": environment}
 
 
 def main() -> None:
@@ -112,8 +116,8 @@ def main() -> None:
     minimize_password_cost()
     with run_test_server(
         api_port=arguments.api_port, inbox_port=arguments.inbox_port, should_seed=arguments.seed
-    ) as urls:
-        print(json.dumps(urls), flush=True)
+    ) as description:
+        print(json.dumps(description), flush=True)
         stop_event.wait()
 
 

@@ -64,6 +64,7 @@ export const buildLead = defineBuilder<'lead'>({
   source: 'web',
   status: 'new',
   notes: '',
+  assigneeId: CURRENT_MEMBER_ID,
   createdBy: CURRENT_MEMBER_ID,
   createdAt: CREATED_AT,
   updatedAt: CREATED_AT,

@@ -35,6 +35,10 @@ def settings(database_url, tmp_path_factory):
         storage_url=tmp_path_factory.mktemp("files").as_uri(),
         smtp_host="127.0.0.1",
         smtp_from="ridgecap@example.com",
+        public_url="https://api.example.com",
+        # Every test has the same client address and start time, so they share one window.
+        max_failures_per_address=1_000_000,
+        max_codes_per_address=1_000_000,
     )
 
 

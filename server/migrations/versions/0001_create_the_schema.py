@@ -21,10 +21,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_account_email")),
     )
     op.create_table(
+        "attempt_counter",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counter")),
+    )
+    op.create_table(
         "company",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("tax_number", sa.Text(), nullable=True),
+        sa.Column("licence_number", sa.Text(), nullable=True),
+        sa.Column("logo_path", sa.Text(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("tax_rate", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("country", sa.Text(), nullable=False),
@@ -36,6 +45,10 @@ def upgrade() -> None:
         sa.Column("selection_deadline_days", sa.Integer(), nullable=False),
         sa.Column("maintenance_period_days", sa.Integer(), nullable=False),
         sa.Column("handover_checklist", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("quote_inclusions", sa.Text(), nullable=False),
+        sa.Column("quote_exclusions", sa.Text(), nullable=False),
+        sa.Column("quote_terms", sa.Text(), nullable=False),
+        sa.Column("quote_validity_days", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
         sa.Column("sync_epoch", sa.Uuid(), nullable=False),
@@ -49,7 +62,7 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column(
             "purpose",
-            sa.Enum("registration", name="codepurpose", native_enum=False, length=40),
+            sa.Enum("registration", "reset", name="codepurpose", native_enum=False, length=40),
             nullable=False,
         ),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -100,6 +113,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_colour_category")),
     )
     op.create_index(op.f("ix_colour_category_company_id"), "colour_category", ["company_id"], unique=False)
+    op.create_table(
+        "house_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("inclusions", sa.Text(), nullable=False),
+        sa.Column("exclusions", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_house_template_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_house_template")),
+    )
+    op.create_index(op.f("ix_house_template_company_id"), "house_template", ["company_id"], unique=False)
     op.create_table(
         "invite",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -181,9 +212,51 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
-        sa.UniqueConstraint("company_id", "email", name=op.f("uq_member_company_id_email")),
     )
     op.create_index(op.f("ix_member_auth_uid"), "member", ["auth_uid"], unique=False)
+    op.create_index(op.f("ix_member_company_id"), "member", ["company_id"], unique=False)
+    op.create_index(
+        "uq_member_email",
+        "member",
+        ["company_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("email <> ''"),
+    )
+    op.create_table(
+        "price_list_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("section", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "standard",
+                "prime_cost",
+                "provisional_sum",
+                "credit",
+                name="linekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "unit_price >= 0 AND unit_price <> 'NaN'", name=op.f("ck_price_list_item_unit_price_non_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_price_list_item_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_list_item")),
+    )
+    op.create_index(op.f("ix_price_list_item_company_id"), "price_list_item", ["company_id"], unique=False)
     op.create_table(
         "quote_counter",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -208,6 +281,8 @@ def upgrade() -> None:
                 "invite",
                 "lead",
                 "quote",
+                "priceListItem",
+                "houseTemplate",
                 "stageTemplate",
                 "job",
                 "jobStage",
@@ -384,9 +459,17 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["member.id"],
+            name=op.f("fk_lead_assignee_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["company_id"],
             ["company.id"],
@@ -419,6 +502,7 @@ def upgrade() -> None:
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("login_session_id", sa.Uuid(), nullable=False),
         sa.Column(
             "platform",
             sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40),
@@ -432,6 +516,14 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.ForeignKeyConstraint(
+            ["login_session_id"],
+            ["login_session.id"],
+            name=op.f("fk_push_token_login_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
             ["member_id"],
             ["member.id"],
             name=op.f("fk_push_token_member_id"),
@@ -441,6 +533,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
     )
+    op.create_index(op.f("ix_push_token_login_session_id"), "push_token", ["login_session_id"], unique=False)
     op.create_index(op.f("ix_push_token_member_id"), "push_token", ["member_id"], unique=False)
     op.create_table(
         "refresh_token",
@@ -522,10 +615,19 @@ def upgrade() -> None:
         sa.Column("discount", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("subtotal", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("inclusions", sa.Text(), nullable=False),
+        sa.Column("exclusions", sa.Text(), nullable=False),
+        sa.Column("terms", sa.Text(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column("hide_line_prices", sa.Boolean(), nullable=False),
         sa.Column("snapshot", postgresql.JSONB(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("accepted_by_name", sa.Text(), nullable=True),
+        sa.Column("paper_signed_on", sa.Date(), nullable=True),
+        sa.Column("paper_photo_path", sa.Text(), nullable=True),
+        sa.Column("paper_recorded_by", sa.Uuid(), nullable=True),
         sa.Column("customer_member_id", sa.Uuid(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -557,6 +659,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["lead_id"], ["lead.id"], name=op.f("fk_quote_lead_id"), initially="DEFERRED", deferrable=True
         ),
+        sa.ForeignKeyConstraint(
+            ["paper_recorded_by"],
+            ["member.id"],
+            name=op.f("fk_quote_paper_recorded_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_quote")),
         sa.UniqueConstraint(
             "company_id", "number", "version", name=op.f("uq_quote_company_id_number_version")
@@ -564,6 +673,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("lead_id", "version", name=op.f("uq_quote_lead_id_version")),
     )
     op.create_index(op.f("ix_quote_customer_member_id"), "quote", ["customer_member_id"], unique=False)
+    op.create_index(op.f("ix_quote_paper_photo_path"), "quote", ["paper_photo_path"], unique=False)
     op.create_index(
         "uq_quote_accepted_per_lead",
         "quote",
@@ -653,6 +763,20 @@ def upgrade() -> None:
         sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
         sa.Column("unit", sa.Text(), nullable=False),
         sa.Column("unit_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("section", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "standard",
+                "prime_cost",
+                "provisional_sum",
+                "credit",
+                name="linekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
         sa.Column("sort", sa.Integer(), nullable=False),
         sa.CheckConstraint("qty >= 0 AND qty <> 'NaN'", name=op.f("ck_quote_item_qty_non_negative")),
         sa.CheckConstraint(
@@ -722,6 +846,8 @@ def upgrade() -> None:
                 "invite",
                 "lead",
                 "quote",
+                "priceListItem",
+                "houseTemplate",
                 "stageTemplate",
                 "job",
                 "jobStage",
@@ -1097,6 +1223,7 @@ def downgrade() -> None:
     op.drop_index(
         "uq_quote_accepted_per_lead", table_name="quote", postgresql_where=sa.text("status = 'accepted'")
     )
+    op.drop_index(op.f("ix_quote_paper_photo_path"), table_name="quote")
     op.drop_index(op.f("ix_quote_customer_member_id"), table_name="quote")
     op.drop_table("quote")
     op.drop_index(op.f("ix_stored_file_storage_id"), table_name="stored_file")
@@ -1105,6 +1232,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refresh_token_login_session_id"), table_name="refresh_token")
     op.drop_table("refresh_token")
     op.drop_index(op.f("ix_push_token_member_id"), table_name="push_token")
+    op.drop_index(op.f("ix_push_token_login_session_id"), table_name="push_token")
     op.drop_table("push_token")
     op.drop_index(
         "ix_lead_name_trigram",
@@ -1127,6 +1255,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_record_change_company_id_sequence"), table_name="record_change")
     op.drop_table("record_change")
     op.drop_table("quote_counter")
+    op.drop_index(op.f("ix_price_list_item_company_id"), table_name="price_list_item")
+    op.drop_table("price_list_item")
+    op.drop_index("uq_member_email", table_name="member", postgresql_where=sa.text("email <> ''"))
+    op.drop_index(op.f("ix_member_company_id"), table_name="member")
     op.drop_index(op.f("ix_member_auth_uid"), table_name="member")
     op.drop_table("member")
     op.drop_index(op.f("ix_login_session_account_id"), table_name="login_session")
@@ -1135,9 +1267,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invite_email"), table_name="invite")
     op.drop_index(op.f("ix_invite_company_id"), table_name="invite")
     op.drop_table("invite")
+    op.drop_index(op.f("ix_house_template_company_id"), table_name="house_template")
+    op.drop_table("house_template")
     op.drop_index(op.f("ix_colour_category_company_id"), table_name="colour_category")
     op.drop_table("colour_category")
     op.drop_table("outbox_email")
     op.drop_table("email_code")
     op.drop_table("company")
+    op.drop_table("attempt_counter")
     op.drop_table("account")

@@ -6,12 +6,15 @@ from ridgecap.exports.router import router as exports_router
 from ridgecap.files.router import router as files_router
 from ridgecap.handover.router import router as handover_router
 from ridgecap.health.router import router as health_router
+from ridgecap.house_templates.router import router as house_templates_router
 from ridgecap.jobs.router import router as jobs_router
 from ridgecap.leads.router import router as leads_router
 from ridgecap.live.router import router as live_router
 from ridgecap.maintenance.router import router as maintenance_router
 from ridgecap.members.router import router as members_router
 from ridgecap.notes.router import router as notes_router
+from ridgecap.pages.router import router as pages_router
+from ridgecap.price_list.router import router as price_list_router
 from ridgecap.push.router import router as push_router
 from ridgecap.quotes.router import router as quotes_router
 from ridgecap.selections.router import router as selections_router
@@ -28,12 +31,15 @@ ROUTERS = (
     files_router,
     handover_router,
     health_router,
+    house_templates_router,
     jobs_router,
     leads_router,
     live_router,
     maintenance_router,
     members_router,
     notes_router,
+    pages_router,
+    price_list_router,
     push_router,
     quotes_router,
     selections_router,

@@ -1,4 +1,4 @@
-from pydantic import EmailStr, Field, SecretStr, ValidationError, field_validator
+from pydantic import EmailStr, Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -11,6 +11,15 @@ class Settings(BaseSettings):
     broker_url: SecretStr
     jwt_secret: SecretStr = Field(min_length=32)
     storage_url: str = Field(default="file:///var/lib/ridgecap/files", pattern="^(file|s3)://")
+    # The API's own address, for links in e-mails.
+    public_url: str = Field(pattern=r"^https?://[^\s?#]+$")
+    # Shown on the public pages. Defaults to `smtp_from`.
+    contact_email: EmailStr | None = None
+
+    max_failures_per_email: PositiveInt = 10
+    max_failures_per_address: PositiveInt = 100
+    max_codes_per_email: PositiveInt = 5
+    max_codes_per_address: PositiveInt = 30
 
     smtp_host: str
     smtp_port: int = 587

@@ -3,6 +3,7 @@ from ridgecap.transactions.transaction import open_transaction
 from tests.mail.support import pop_code
 
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "a different password"
 
 
 async def create_session(resources, account, member=None):
@@ -37,3 +38,28 @@ async def refresh_session(client, session):
 
 async def log_out(client, session):
     return await client.post("/auth/logout", json={"refreshToken": session["refreshToken"]})
+
+
+async def request_reset_code(resources, client, email):
+    await client.post("/auth/reset-password/code", json={"email": email})
+    return await pop_code(resources, email)
+
+
+async def reset_password(client, email, code):
+    return await client.post(
+        "/auth/reset-password", json={"email": email, "code": code, "password": NEW_PASSWORD}
+    )
+
+
+async def change_password(client, session, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return await client.post("/auth/change-password", json=body, headers=build_auth_headers(session))
+
+
+async def delete_account(client, session, current_password=PASSWORD):
+    body = {"currentPassword": current_password}
+    return await client.post("/auth/delete-account", json=body, headers=build_auth_headers(session))
+
+
+async def get_company(client, session):
+    return await client.get("/company", headers=build_auth_headers(session))

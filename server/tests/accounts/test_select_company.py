@@ -47,3 +47,16 @@ async def test_access_token_obtains_no_tokens_after_logout(client, session, memb
     await log_out(client, session)
 
     assert get_error(await select_company(client, session, member.company_id)) == (401, "invalid_token")
+
+
+async def test_refresh_unbinds_a_member_deactivated_in_one_company(
+    client, factory, member, session, second_member
+):
+    await factory.update_row(member, active=False)
+
+    body = (await refresh_session(client, session)).json()
+
+    assert (body["membership"], [item["companyName"] for item in body["memberships"]]) == (
+        None,
+        ["Wattle Homes"],
+    )

@@ -1,12 +1,12 @@
 import pytest
 
-from ridgecap.accounts.access_tokens import AccessClaims
 from ridgecap.common.errors import RuleError
 from ridgecap.members.invitations import get_or_invite_customer
 from ridgecap.members.models import STAFF_ROLES, Role
 from ridgecap.transactions.authorization import open_write_context
 from tests.accounts.support import invite_staff, redeem_invite
 from tests.mail.support import pop_code, pop_emails
+from tests.support.authentication import MemberAuth
 from tests.support.factory import generate_email
 from tests.support.responses import get_error
 
@@ -14,7 +14,7 @@ from tests.support.responses import get_error
 @pytest.fixture
 def invite_customer(resources, sales):
     async def invite(email):
-        claims = AccessClaims(sales.auth_uid, sales.id)
+        claims = MemberAuth(sales, resources).claims
         async with open_write_context(resources, claims, STAFF_ROLES, None) as context:
             return await get_or_invite_customer(context, email=email, name="Priya Nair", phone=None)
 

@@ -32,6 +32,7 @@ def environment(settings, closed_port):
         "BROKER_URL": "memory://",
         "JWT_SECRET": settings.jwt_secret.get_secret_value(),
         "STORAGE_URL": settings.storage_url,
+        "PUBLIC_URL": settings.public_url,
         "SMTP_HOST": settings.smtp_host,
         "SMTP_PORT": str(closed_port),
         "SMTP_FROM": settings.smtp_from,

@@ -7,7 +7,7 @@ class MemberAuth(Auth):
     """Signs a new token for each request, so that a test can advance the clock."""
 
     def __init__(self, member, resources):
-        self.claims = AccessClaims(member.auth_uid, member.id)
+        self.claims = AccessClaims(member.auth_uid, member.id, login_session_id=member.id)
         self.resources = resources
 
     def create_token(self):

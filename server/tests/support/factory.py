@@ -3,7 +3,8 @@ from decimal import Decimal
 from itertools import count
 from uuid import uuid4
 
-from ridgecap.accounts.models import Account
+from ridgecap.accounts.login_sessions import REFRESH_TOKEN_LIFETIME
+from ridgecap.accounts.models import Account, LoginSession
 from ridgecap.catalogue.models import ColourCategory, ColourOption
 from ridgecap.checklists.models import ChecklistItem
 from ridgecap.companies.models import Company
@@ -73,8 +74,9 @@ class Factory:
         )
 
     async def create_member(self, company, role, account=None, **overrides):
+        """Also create the login session that `MemberAuth` uses, with the same id as the member."""
         account = account or await self.create_account(name=f"Test {role.title()}")
-        return await self.insert_row(
+        member = await self.insert_row(
             Member,
             overrides,
             company_id=company.id,
@@ -84,6 +86,9 @@ class Factory:
             email=account.email,
             created_at=self.now,
         )
+        expires_at = self.now + REFRESH_TOKEN_LIFETIME
+        await self.insert_row(LoginSession, {}, id=member.id, account_id=account.id, expires_at=expires_at)
+        return member
 
     async def create_lead(self, author, **overrides):
         return await self.insert_row(
@@ -97,6 +102,7 @@ class Factory:
             source=LeadSource.WEB,
             status=LeadStatus.NEW,
             notes="",
+            assignee_id=author.id,
             created_by=author.id,
             created_at=self.now,
             updated_at=self.now,

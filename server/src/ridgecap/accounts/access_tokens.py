@@ -19,15 +19,15 @@ class AccessClaims:
     account_id: UUID
     # None until the account has created or selected a company.
     member_id: UUID | None
-    # The token can be exchanged for new tokens only while this login session exists.
-    login_session_id: UUID | None = None
+    # The token is valid only while this login session exists.
+    login_session_id: UUID
 
 
 def encode_access_token(claims: AccessClaims, *, settings: Settings, now: datetime) -> str:
     payload = {
         "sub": str(claims.account_id),
         "member": str(claims.member_id) if claims.member_id else None,
-        "sid": str(claims.login_session_id) if claims.login_session_id else None,
+        "sid": str(claims.login_session_id),
     }
     return encode_jwt(payload, audience="access", expires_at=now + ACCESS_TOKEN_LIFETIME, settings=settings)
 
@@ -37,7 +37,7 @@ def decode_access_token(token: str, *, settings: Settings, now: datetime) -> Acc
     return AccessClaims(
         account_id=UUID(payload["sub"]),
         member_id=UUID(payload["member"]) if payload["member"] else None,
-        login_session_id=UUID(payload["sid"]) if payload["sid"] else None,
+        login_session_id=UUID(payload["sid"]),
     )
 
 

@@ -1,4 +1,4 @@
-"""The one-time codes that invites and registration send by e-mail."""
+"""The one-time codes that invites, registration and password resets send by e-mail."""
 
 import hmac
 import re

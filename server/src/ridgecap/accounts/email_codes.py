@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -44,3 +44,7 @@ async def verify_email_code(
     if email_code is None:
         raise InvalidCodeError
     return email_code
+
+
+async def delete_email_codes(session: AsyncSession, email: str) -> None:
+    await session.execute(delete(EmailCode).where(EmailCode.email == email))

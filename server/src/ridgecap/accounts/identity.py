@@ -28,11 +28,16 @@ async def find_active_member_id(session: AsyncSession, account_id: UUID, company
     )
 
 
-async def load_identity(session: AsyncSession, account_id: UUID, member_id: UUID | None) -> Identity:
-    """Raise UnauthorizedError if `member_id` is set and is not an active membership of the account."""
+async def get_account(session: AsyncSession, account_id: UUID) -> Account:
     account = await session.get(Account, account_id)
     if account is None:
-        raise UnauthorizedError("invalid_token", f"account {account_id} does not exist")
+        raise UnauthorizedError("account_deleted", f"account {account_id} does not exist")
+    return account
+
+
+async def load_identity(session: AsyncSession, account_id: UUID, member_id: UUID | None) -> Identity:
+    """Raise UnauthorizedError if `member_id` is set and is not an active membership of the account."""
+    account = await get_account(session, account_id)
     memberships = await list_active_memberships(session, account_id)
     membership = next((candidate for candidate in memberships if candidate.member_id == member_id), None)
     if member_id and membership is None:

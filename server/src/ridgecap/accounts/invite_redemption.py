@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.codes import InvalidCodeError, hash_code
-from ridgecap.accounts.credentials import authenticate_or_build_account
+from ridgecap.accounts.credentials import authenticate_or_build_account, lock_or_add_account
 from ridgecap.accounts.login_sessions import start_login_session
 from ridgecap.accounts.models import Account
 from ridgecap.accounts.schemas import InviteRedeem, Session
@@ -29,7 +29,7 @@ async def redeem_invite(resources: Resources, body: InviteRedeem) -> Session:
         invite = await get_redeemable_invite(resources, session, body)
         now = resources.clock()
         invite.used_at = now
-        session.add(account)
+        await lock_or_add_account(session, account)
         member = await join_company(session, invite, account, now)
         return await start_login_session(resources, session, account_id=account.id, member_id=member.id)
 

@@ -3,19 +3,21 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ridgecap.accounts.access_tokens import AccessClaims
-from ridgecap.accounts.credentials import authenticate_account
+from ridgecap.accounts.credentials import lock_account
 from ridgecap.accounts.identity import find_active_member_id
 from ridgecap.accounts.login_sessions import issue_tokens, lock_login_session, start_login_session
-from ridgecap.accounts.schemas import AccountLogin, Session
+from ridgecap.accounts.models import Account
+from ridgecap.accounts.schemas import Session
 from ridgecap.common.errors import NotFoundError, UnauthorizedError
 from ridgecap.members.models import Member
 from ridgecap.resources import Resources
 from ridgecap.transactions.transaction import open_transaction
 
 
-async def log_in(resources: Resources, body: AccountLogin) -> Session:
-    account = await authenticate_account(resources, email=body.email, password=body.password)
+async def log_in(resources: Resources, account: Account) -> Session:
+    """Start a login session for an `account` whose password the caller has verified or set."""
     async with open_transaction(resources) as session:
+        await lock_account(session, account)
         members = (await session.scalars(select(Member).where(Member.auth_uid == account.id))).all()
         active_member_ids = [member.id for member in members if member.active]
         if members and not active_member_ids:

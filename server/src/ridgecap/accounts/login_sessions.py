@@ -1,4 +1,4 @@
-"""Issuing, rotating and revoking the tokens of a login session."""
+"""Issuing and rotating the tokens of a login session."""
 
 import hashlib
 import secrets
@@ -9,7 +9,7 @@ from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.access_tokens import AccessClaims, encode_access_token
-from ridgecap.accounts.identity import load_identity
+from ridgecap.accounts.identity import get_account, list_active_memberships, load_identity
 from ridgecap.accounts.jwt_codec import decode_jwt, encode_jwt
 from ridgecap.accounts.models import LoginSession, RefreshToken
 from ridgecap.accounts.schemas import Session
@@ -26,7 +26,7 @@ async def start_login_session(
     return await issue_tokens(resources, session, LoginSession(id=uuid4(), account_id=account_id), member_id)
 
 
-async def lock_login_session(session: AsyncSession, login_session_id: UUID | None) -> LoginSession:
+async def lock_login_session(session: AsyncSession, login_session_id: UUID) -> LoginSession:
     """Serialize the session's token changes, so that a concurrent request cannot outlive a logout."""
     query = select(LoginSession).where(LoginSession.id == login_session_id).with_for_update()
     login_session = await session.scalar(query)
@@ -43,7 +43,11 @@ async def issue_tokens(
     now = resources.clock()
     login_session.expires_at = now + REFRESH_TOKEN_LIFETIME
     refresh_token = encode_jwt(
-        {"sub": str(login_session.id), "jti": secrets.token_urlsafe(16)},
+        {
+            "sub": str(login_session.account_id),
+            "sid": str(login_session.id),
+            "jti": secrets.token_urlsafe(16),
+        },
         audience="refresh",
         expires_at=login_session.expires_at,
         settings=resources.settings,
@@ -63,7 +67,9 @@ async def rotate_tokens(resources: Resources, refresh_token: str) -> Session:
         refresh_token, audience="refresh", settings=resources.settings, now=resources.clock()
     )
     async with open_transaction(resources) as session:
-        login_session = await lock_login_session(session, UUID(payload["sub"]))
+        # Read first, so that a phone can tell a deleted account from an ended session and delete its data.
+        account = await get_account(session, UUID(payload["sub"]))
+        login_session = await lock_login_session(session, UUID(payload["sid"]))
         stored_token = await session.scalar(select_stored_token(refresh_token))
         if stored_token is None:
             raise UnauthorizedError("invalid_token", "a successor of the refresh token has been used")
@@ -72,13 +78,16 @@ async def rotate_tokens(resources: Resources, refresh_token: str) -> Session:
                 RefreshToken.login_session_id == login_session.id, RefreshToken.id < stored_token.id
             )
         )
-        return await issue_tokens(resources, session, login_session, stored_token.member_id)
+        member_id = await choose_refreshed_member_id(session, account.id, stored_token.member_id)
+        return await issue_tokens(resources, session, login_session, member_id)
 
 
-async def end_login_session(resources: Resources, refresh_token: str) -> None:
-    login_session_ids = select_stored_token(refresh_token).with_only_columns(RefreshToken.login_session_id)
-    async with open_transaction(resources) as session:
-        await session.execute(delete(LoginSession).where(LoginSession.id.in_(login_session_ids)))
+async def choose_refreshed_member_id(
+    session: AsyncSession, account_id: UUID, member_id: UUID | None
+) -> UUID | None:
+    """Unbind a deactivated member if the account can select another company. Otherwise it is refused."""
+    active_ids = [membership.member_id for membership in await list_active_memberships(session, account_id)]
+    return None if active_ids and member_id not in active_ids else member_id
 
 
 def select_stored_token(refresh_token: str) -> Select[RefreshToken]:

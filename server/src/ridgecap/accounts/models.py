@@ -22,6 +22,7 @@ class Account(Base):
 
 class CodePurpose(StrEnum):
     REGISTRATION = "registration"
+    RESET = "reset"
 
 
 class EmailCode(Base):
@@ -36,7 +37,7 @@ class EmailCode(Base):
 
 
 class LoginSession(Base):
-    """One sign-in on one device. Deleting the row revokes all of its refresh tokens."""
+    """One sign-in on one device. Deleting the row revokes all of its tokens."""
 
     __tablename__ = "login_session"
 

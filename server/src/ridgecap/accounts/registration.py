@@ -1,6 +1,6 @@
 """Registering in order to set up a company. An existing account takes the same steps with its password."""
 
-from ridgecap.accounts.credentials import authenticate_or_build_account
+from ridgecap.accounts.credentials import authenticate_or_build_account, lock_or_add_account
 from ridgecap.accounts.email_codes import CODE_LIFETIME_MINUTES, issue_email_code, verify_email_code
 from ridgecap.accounts.login_sessions import start_login_session
 from ridgecap.accounts.models import CodePurpose
@@ -35,5 +35,5 @@ async def register_account(resources: Resources, body: AccountRegister) -> Sessi
     async with open_transaction(resources) as session:
         email_code = await verify_email_code(resources, session, PURPOSE, email=body.email, code=body.code)
         await session.delete(email_code)
-        session.add(account)
+        await lock_or_add_account(session, account)
         return await start_login_session(resources, session, account_id=account.id, member_id=None)

@@ -34,6 +34,25 @@ class InviteRedeem(RequestModel):
     password: Password
 
 
+class ResetCodeCreate(RequestModel):
+    email: Email
+
+
+class PasswordReset(RequestModel):
+    email: Email
+    code: RequiredShortText
+    password: Password
+
+
+class PasswordChange(RequestModel):
+    current_password: PasswordAttempt
+    new_password: Password
+
+
+class AccountDelete(RequestModel):
+    current_password: PasswordAttempt
+
+
 class CompanySelect(RequestModel):
     company_id: UUID
 

@@ -1,6 +1,7 @@
 from sqlalchemy import delete
 
 from ridgecap.accounts.models import EmailCode, LoginSession
+from ridgecap.attempts.models import AttemptCounter
 from ridgecap.resources import Resources
 from ridgecap.transactions.transaction import open_transaction
 
@@ -10,3 +11,4 @@ async def delete_expired_credentials(resources: Resources) -> None:
     async with open_transaction(resources) as session:
         await session.execute(delete(EmailCode).where(EmailCode.expires_at <= now))
         await session.execute(delete(LoginSession).where(LoginSession.expires_at <= now))
+        await session.execute(delete(AttemptCounter).where(AttemptCounter.expires_at <= now))

@@ -41,6 +41,8 @@ class Lead(CompanyOwnedRecord):
     source: Mapped[LeadSource]
     status: Mapped[LeadStatus]
     notes: Mapped[str]
+    # The consultant who looks after the lead.
+    assignee_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]

@@ -13,6 +13,7 @@ class LeadRecord(RecordModel):
     source: LeadSource
     status: LeadStatus
     notes: str
+    assignee_id: UUID
     created_by: UUID
     created_at: Timestamp
     updated_at: Timestamp

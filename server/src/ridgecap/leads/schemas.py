@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from ridgecap.common.fields import Email, LongText, RequiredShortText, ShortText
 from ridgecap.common.pagination import PageQuery
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
@@ -26,6 +28,7 @@ class LeadFields(RequestModel):
     source: LeadSource = UNSET
     status: LeadStatus = UNSET
     notes: LongText = UNSET
+    assignee_id: UUID = UNSET
 
 
 class LeadUpdate(LeadFields):

@@ -9,6 +9,8 @@ from ridgecap.common.phones import normalize_phone_field
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.schemas import LeadCreate, LeadQuery, LeadUpdate
 from ridgecap.leads.visibility import select_visible_leads
+from ridgecap.members.models import Role
+from ridgecap.members.visibility import select_visible_members
 from ridgecap.quotes.models import Quote, QuoteStatus
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -40,6 +42,7 @@ def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
         **normalize_phone_field(body.model_dump(), context.company.country),
         company_id=context.company.id,
         status=LeadStatus.NEW,
+        assignee_id=context.actor.id,
         created_by=context.actor.id,
         created_at=context.now,
         updated_at=context.now,
@@ -51,6 +54,8 @@ def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
 
 async def update_lead(context: WriteContext, lead_id: UUID, body: LeadUpdate) -> Lead:
     lead = await get_lead(context, lead_id)
+    if body.assignee_id and body.assignee_id != lead.assignee_id:
+        await check_lead_assignee(context, body.assignee_id)
     previous_status = lead.status
     country = context.company.country
     apply_patch(
@@ -86,6 +91,13 @@ async def supersede_sent_quote(context: WriteContext, lead: Lead) -> None:
     for quote in await list_lead_quotes(context, lead):
         if quote.status is QuoteStatus.SENT:
             quote.status = QuoteStatus.SUPERSEDED
+
+
+async def check_lead_assignee(context: Context, member_id: UUID) -> None:
+    member = await context.fetch_by_id(select_visible_members(context.actor), member_id)
+    if not member.active or member.role not in (Role.SALES, Role.ADMIN):
+        message = f"assigneeId={member_id} is not an active sales member or admin"
+        raise RuleError("invalid_lead_assignee", message, field="assigneeId")
 
 
 def check_has_contact(lead: Lead) -> None:

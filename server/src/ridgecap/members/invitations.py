@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.codes import generate_code, hash_code
+from ridgecap.attempts.counters import CODE_EMAIL_WINDOW, AttemptLimit, hash_key, increment_counter
 from ridgecap.common.errors import RuleError
 from ridgecap.members.invite_email import enqueue_invite_email
 from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
@@ -34,6 +35,8 @@ async def get_or_invite_customer(
 ) -> Member:
     """Return the customer with `email`, and invite them unless they have redeemed or hold a valid invite."""
     member = await find_member_by_email(context.session, context.company.id, email)
+    if member and member.is_deleted:
+        raise RuleError("customer_deleted", "the recipient has deleted their account; change the recipient")
     invite = await find_unused_invite(context, email)
     invited_role = invite.role if invite and not invite.is_expired(context.now) else None
     if invited_role in STAFF_ROLES or (member and not member.is_customer):
@@ -82,6 +85,10 @@ async def delete_invite(context: WriteContext, invite_id: UUID) -> None:
 async def issue_invite(
     context: WriteContext, *, invite_id: UUID, email: str, name: str, role: Role
 ) -> Invite:
+    # Counted for each company, so that the limit reveals nothing about the address's other invites.
+    key_hash = hash_key(f"send_invite:{context.company.id}:{email}", context.settings)
+    limit = AttemptLimit(key_hash, context.settings.max_codes_per_email, CODE_EMAIL_WINDOW)
+    await increment_counter(context.session, limit, context.now)
     await revoke_invites(context, email)
     code = generate_code()
     invite = Invite(

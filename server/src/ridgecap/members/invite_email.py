@@ -1,3 +1,5 @@
+from urllib.parse import urlencode
+
 from ridgecap.mail.outbox import enqueue_email
 from ridgecap.members.models import Invite, Role
 from ridgecap.transactions.context import WriteContext
@@ -11,6 +13,8 @@ INTRODUCTIONS = {
 
 
 def enqueue_invite_email(context: WriteContext, invite: Invite, code: str) -> None:
+    # Mail clients drop links with a custom scheme, so this one opens a page that links to the app.
+    fragment = urlencode({"code": code, "email": invite.email})
     enqueue_email(
         context.session,
         recipient=invite.email,
@@ -21,6 +25,7 @@ def enqueue_invite_email(context: WriteContext, invite: Invite, code: str) -> No
             "invite": invite,
             "introduction": INTRODUCTIONS[invite.role],
             "code": code,
+            "link": f"{context.settings.public_url.rstrip('/')}/invite#{fragment}",
             "lifetime_days": (invite.expires_at - invite.created_at).days,
         },
         now=context.now,

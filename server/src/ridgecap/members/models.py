@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
@@ -22,13 +22,17 @@ ALL_ROLES = tuple(Role)
 
 class Member(CompanyOwnedRecord):
     __tablename__ = "member"
-    __table_args__ = (UniqueConstraint("company_id", "email"),)
+    __table_args__ = (
+        Index(None, "company_id"),
+        Index("uq_member_email", "company_id", "email", unique=True, postgresql_where=text("email <> ''")),
+    )
     record_type = RecordType.MEMBER
 
-    # None for a customer who has been sent a quote and has not yet redeemed the invite.
+    # None for a customer who has not yet redeemed their invite, and once the account is deleted.
     auth_uid: Mapped[UUID | None] = mapped_column(create_foreign_key("account.id"), index=True)
     role: Mapped[Role]
     name: Mapped[str]
+    # Empty once the account is deleted.
     email: Mapped[str]
     phone: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
@@ -41,6 +45,10 @@ class Member(CompanyOwnedRecord):
     @property
     def is_customer(self) -> bool:
         return self.role is Role.CUSTOMER
+
+    @property
+    def is_deleted(self) -> bool:
+        return not self.email
 
 
 class Invite(CompanyOwnedRecord):

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ridgecap.common.pagination import Page, PageQuery
-from ridgecap.members import invitations, service
+from ridgecap.members import invitations, reassignment, service
 from ridgecap.members.models import Invite, Member
 from ridgecap.members.records import InviteRecord, MemberRecord
-from ridgecap.members.schemas import InviteCreate, MemberUpdate, ProfileUpdate
+from ridgecap.members.schemas import InviteCreate, MemberReassign, MemberUpdate, ProfileUpdate
 from ridgecap.members.visibility import select_visible_invites, select_visible_members
 from ridgecap.transactions.dependencies import AdminWrite, MemberRead, MemberWrite, SalesWrite, StaffRead
 
@@ -28,6 +28,11 @@ async def get_member(context: MemberRead, member_id: UUID) -> MemberRecord:
 @router.patch("/members/{member_id}")
 async def update_member(context: AdminWrite, member_id: UUID, body: MemberUpdate) -> MemberRecord:
     return await context.build_response(MemberRecord, await service.update_member(context, member_id, body))
+
+
+@router.post("/members/{member_id}/reassign", status_code=204)
+async def reassign_work(context: AdminWrite, member_id: UUID, body: MemberReassign) -> None:
+    await reassignment.reassign_work(context, member_id, body)
 
 
 @router.patch("/me")

@@ -1,4 +1,5 @@
 from typing import Literal
+from uuid import UUID
 
 from ridgecap.common.fields import Email, RequiredShortText, ShortText
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
@@ -12,6 +13,14 @@ class MemberFields(RequestModel):
 
 class MemberUpdate(MemberFields):
     expected_values: MemberFields | None = None
+
+
+class MemberReassign(RequestModel):
+    """The colleague who takes each kind of work. An omitted kind stays with the member."""
+
+    lead_assignee_id: UUID | None = None
+    job_supervisor_id: UUID | None = None
+    request_assignee_id: UUID | None = None
 
 
 class ProfileFields(RequestModel):

@@ -18,6 +18,8 @@ async def get_member(context: Context, member_id: UUID) -> Member:
 
 async def update_member(context: WriteContext, member_id: UUID, body: MemberUpdate) -> Member:
     member = await get_member(context, member_id)
+    if member.is_deleted:
+        raise RuleError("member_deleted", f"the account of member {member_id} has been deleted")
     was_customer = member.is_customer
     apply_patch(member, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
     if member.is_customer != was_customer:

@@ -19,4 +19,8 @@ class PushToken(Base):
     token: Mapped[str] = mapped_column(primary_key=True)
     company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"))
     member_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id", ondelete="CASCADE"), index=True)
+    # A phone cannot unregister once its login session has ended, so the row ends with it.
+    login_session_id: Mapped[UUID] = mapped_column(
+        create_foreign_key("login_session.id", ondelete="CASCADE"), index=True
+    )
     platform: Mapped[PushPlatform]

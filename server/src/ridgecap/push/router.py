@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from ridgecap.accounts.access_tokens import Claims
 from ridgecap.push import service
 from ridgecap.push.schemas import PushTokenRegister, PushTokenValue
 from ridgecap.transactions.dependencies import MemberWrite
@@ -8,8 +9,8 @@ router = APIRouter(tags=["push"])
 
 
 @router.put("/push-tokens", status_code=204)
-async def register_push_token(context: MemberWrite, body: PushTokenRegister) -> None:
-    await service.register_push_token(context, body)
+async def register_push_token(context: MemberWrite, claims: Claims, body: PushTokenRegister) -> None:
+    await service.register_push_token(context, body, claims.login_session_id)
 
 
 @router.delete("/push-tokens/{token}", status_code=204)

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
@@ -6,8 +8,13 @@ from ridgecap.push.schemas import PushTokenRegister
 from ridgecap.transactions.context import WriteContext
 
 
-async def register_push_token(context: WriteContext, body: PushTokenRegister) -> None:
-    values = {"company_id": context.company.id, "member_id": context.actor.id, "platform": body.platform}
+async def register_push_token(context: WriteContext, body: PushTokenRegister, login_session_id: UUID) -> None:
+    values = {
+        "company_id": context.company.id,
+        "member_id": context.actor.id,
+        "login_session_id": login_session_id,
+        "platform": body.platform,
+    }
     await context.session.execute(
         insert(PushToken)
         .values(token=body.token, **values)

@@ -3,10 +3,11 @@
 from collections.abc import AsyncIterator, Collection
 from contextlib import asynccontextmanager
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.access_tokens import AccessClaims
+from ridgecap.accounts.models import LoginSession
 from ridgecap.common.errors import ForbiddenError, UnauthorizedError
 from ridgecap.companies.models import Company
 from ridgecap.members.models import Member, Role
@@ -15,7 +16,12 @@ from ridgecap.transactions.context import Context, WriteContext
 from ridgecap.transactions.idempotency import RequestIdentity, check_for_replay, store_response
 from ridgecap.transactions.transaction import open_transaction
 
-ACTOR_QUERY = select(Member, Company).join(Company).where(Member.id == bindparam("member_id"))
+ACTOR_QUERY = (
+    select(Member, Company)
+    .join(Company)
+    .where(Member.id == bindparam("member_id"))
+    .where(exists().where(LoginSession.id == bindparam("login_session_id")))
+)
 # PostgreSQL re-reads only locked rows after a lock wait, so the member is locked too: a write that
 # waited behind the member's deactivation then sees it.
 LOCKING_ACTOR_QUERY = ACTOR_QUERY.with_for_update(of=[Company, Member], key_share=True)
@@ -24,12 +30,13 @@ LOCKING_ACTOR_QUERY = ACTOR_QUERY.with_for_update(of=[Company, Member], key_shar
 async def authorize_actor(
     session: AsyncSession, query: Select[Member, Company], claims: AccessClaims, roles: Collection[Role]
 ) -> tuple[Member, Company]:
-    """Read `active` and `role` from the database, so that a change applies to tokens already issued."""
+    """Read the login session, `active` and `role`, so that a change applies to tokens already issued."""
     if claims.member_id is None:
         raise ForbiddenError("the access token is not bound to a company")
-    row = (await session.execute(query, {"member_id": claims.member_id})).one_or_none()
+    parameters = {"member_id": claims.member_id, "login_session_id": claims.login_session_id}
+    row = (await session.execute(query, parameters)).one_or_none()
     if row is None:
-        raise UnauthorizedError("invalid_token", f"member {claims.member_id} does not exist")
+        raise UnauthorizedError("invalid_token", f"login session {claims.login_session_id} has ended")
     actor, company = row
     if not actor.active:
         raise UnauthorizedError("member_deactivated", f"member {actor.id} has active=false")

@@ -24,6 +24,7 @@ export const createLead: MutationDefinition<{ id: string; fields: LeadFields }> 
       id,
       companyId,
       status: 'new',
+      assigneeId: memberId,
       createdBy: memberId,
       createdAt,
       updatedAt: createdAt,

@@ -4,6 +4,8 @@
 {% block content %}
 <p>Hi {{ invite.name or "there" }},</p>
 <p>{{ introduction }}</p>
+<a href="{{ link }}" style="display: block; margin: 24px 0; padding: 14px 16px; background: #2563EB; border-radius: 12px; color: #FFFFFF; font-weight: 600; text-align: center; text-decoration: none;">Accept your invite</a>
+<p>Not on your phone? Use this code instead.</p>
 {{ render_code(code, "Works once, for the next %d days" | format(lifetime_days)) }}
 <ol style="padding-left: 22px;">
   <li style="padding-bottom: 6px;">Open the Ridgecap app and choose to sign in with an invite code.</li>
