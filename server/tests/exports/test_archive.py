@@ -72,6 +72,8 @@ async def test_items_of_a_superseded_quote_are_exported(create_archive, factory,
         {
             "Quote id": str(quote.id),
             "Id": str(quote.items[0].id),
+            "Section": "",
+            "Kind": "standard",
             "Description": "Base house",
             "Qty": "1.000",
             "Unit": "each",

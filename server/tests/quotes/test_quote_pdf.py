@@ -1,9 +1,11 @@
 import re
 
 import pytest
-from pypdfium2 import PdfDocument
+from pypdfium2 import PdfImage
 
+from tests.files.builders import build_photo, delete_objects, upload_file
 from tests.quotes.builders import build_item, create_draft, send_new_version
+from tests.quotes.pdf_text import download_pdf, download_text, extract_pages
 from tests.support.responses import get_error
 from tests.support.vectors import load_vectors
 
@@ -12,24 +14,17 @@ FOOTER_TOP = 62
 DESCRIPTION_COLUMN_RIGHT = 370
 
 
-async def download_pdf(client, quote):
-    return PdfDocument((await client.get(f"/quotes/{quote['id']}/pdf")).raise_for_status().content)
-
-
-def extract_pages(pdf, **bounds):
-    """Return each page's text within `bounds`, with runs of whitespace collapsed."""
-    return [" ".join(page.get_textpage().get_text_bounded(**bounds).split()) for page in pdf]
-
-
-async def download_text(client, quote):
-    return " ".join(extract_pages(await download_pdf(client, quote)))
-
-
 @pytest.fixture
 async def long_pdf(sales_client, lead):
     items = [build_item(description=f"Item{index:03}") for index in range(150)]
     items[9]["description"] = ("Item009 " + "Supply and install. " * 100)[:2000]
     return await download_pdf(sales_client, await send_new_version(sales_client, lead, items=items))
+
+
+@pytest.fixture
+async def logo(admin_client):
+    path = await upload_file(admin_client, build_photo((300, 100), "PNG"))
+    (await admin_client.patch("/company", json={"logoPath": path})).raise_for_status()
 
 
 async def test_response_is_named_pdf(customer_client, sent_quote):
@@ -42,7 +37,8 @@ async def test_response_is_named_pdf(customer_client, sent_quote):
 async def test_letterhead_shows_company_details(factory, company, sales_client, draft):
     await factory.update_row(
         company,
-        tax_number="51 824 753 556",
+        tax_number="51824753556",
+        licence_number="CDB-U 12345",
         address="8 Mill Road",
         phone="+61391234567",
         email="hi@example.com",
@@ -50,7 +46,57 @@ async def test_letterhead_shows_company_details(factory, company, sales_client, 
 
     text = await download_text(sales_client, draft)
 
-    assert "ABN 51 824 753 556 8 Mill Road (03) 9123 4567 hi@example.com" in text
+    assert "ABN 51 824 753 556 Builder licence CDB-U 12345 8 Mill Road (03) 9123 4567 hi@example.com" in text
+
+
+@pytest.mark.usefixtures("logo")
+async def test_letterhead_shows_logo(customer_client, sent_quote):
+    pdf = await download_pdf(customer_client, sent_quote)
+
+    assert [item.get_px_size() for item in pdf[0].get_objects() if isinstance(item, PdfImage)] == [(300, 100)]
+
+
+@pytest.mark.usefixtures("logo")
+async def test_lost_logo_content_does_not_prevent_rendering(resources, company, sales_client, draft):
+    await delete_objects(resources, company)
+
+    assert "Banksia Homes" in await download_text(sales_client, draft)
+
+
+async def test_section_subtotal_subtracts_its_credit(sales_client, lead):
+    items = [build_item(section="Kitchen"), build_item(section="Kitchen", kind="credit", unitPrice="250")]
+    quote = await create_draft(sales_client, lead, items=items)
+
+    assert "Kitchen 750.00" in await download_text(sales_client, quote)
+
+
+async def test_conditions_are_shown(sales_client, lead):
+    quote = await create_draft(
+        sales_client, lead, inclusions="Blinds\n\nTurf", exclusions="Pool", terms="Net 7"
+    )
+
+    text = await download_text(sales_client, quote)
+
+    assert "Inclusions • Blinds • Turf Exclusions • Pool Terms Net 7" in text
+
+
+async def test_acceptance_names_who_accepted_and_when(customer_client, sent_quote):
+    await customer_client.post(f"/quotes/{sent_quote['id']}/accept")
+
+    assert "by Test Customer on 1 March 2027 at 11:00 AEDT" in await download_text(
+        customer_client, sent_quote
+    )
+
+
+# These counts end the table at positions around the bottom of the first page.
+@pytest.mark.parametrize("item_count", range(18, 28))
+async def test_totals_share_a_page_with_the_last_item(sales_client, lead, item_count):
+    items = [*(build_item() for _ in range(item_count - 1)), build_item(description="Letterbox")]
+    quote = await create_draft(sales_client, lead, items=items)
+
+    pages = extract_pages(await download_pdf(sales_client, quote))
+
+    assert ["Letterbox" in page for page in pages if "Total AUD" in page] == [True]
 
 
 async def test_sent_quote_shows_its_snapshot(factory, company, sales_client, lead, sent_quote):
@@ -106,8 +152,10 @@ async def test_discount_is_shown(sales_client, lead):
     assert "Subtotal 1,000.00 Discount −200.00 Total AUD 800.00" in await download_text(sales_client, quote)
 
 
-async def test_included_tax_is_shown(sales_client, draft):
-    assert "Includes GST (10%) 90.91" in await download_text(sales_client, draft)
+async def test_included_tax_is_computed_from_the_total(sales_client, lead):
+    quote = await create_draft(sales_client, lead, items=[build_item(unitPrice="500") for _ in range(2)])
+
+    assert "Includes GST (10%) 90.91 Total before GST 909.09" in await download_text(sales_client, quote)
 
 
 async def test_zero_tax_rate_shows_no_tax(factory, company, sales_client, draft):

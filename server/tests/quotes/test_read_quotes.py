@@ -41,7 +41,13 @@ async def test_customer_does_not_see_later_draft(sales_client, customer_client, 
 async def test_customer_record_omits_staff_fields(customer_client, sent_quote):
     quote = (await customer_client.get(f"/quotes/{sent_quote['id']}")).json()
 
-    assert sent_quote.keys() - quote.keys() == {"leadId", "customerMemberId", "createdBy", "createdAt"}
+    assert sent_quote.keys() - quote.keys() == {
+        "leadId",
+        "customerMemberId",
+        "paperRecordedBy",
+        "createdBy",
+        "createdAt",
+    }
 
 
 async def test_customer_list_omits_staff_fields(customer_client, sent_quote):

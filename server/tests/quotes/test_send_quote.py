@@ -35,6 +35,7 @@ async def test_snapshot_ignores_later_edits(factory, company, customer, sales_cl
     assert response.json()["snapshot"] == {
         "companyName": "Banksia Homes",
         "taxNumber": None,
+        "licenceNumber": None,
         "taxRate": "10.00",
         "currency": "AUD",
         "customerName": "Test Buyer",

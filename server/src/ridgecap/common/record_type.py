@@ -9,6 +9,8 @@ class RecordType(StrEnum):
     INVITE = "invite"
     LEAD = "lead"
     QUOTE = "quote"
+    PRICE_LIST_ITEM = "priceListItem"
+    HOUSE_TEMPLATE = "houseTemplate"
     STAGE_TEMPLATE = "stageTemplate"
     JOB = "job"
     JOB_STAGE = "jobStage"

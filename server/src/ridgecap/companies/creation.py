@@ -13,6 +13,7 @@ from ridgecap.companies.models import Company
 from ridgecap.companies.schemas import CompanyCreate
 from ridgecap.companies.starter_catalogue import build_starter_catalogue
 from ridgecap.companies.starter_checklists import DEFAULT_HANDOVER_CHECKLIST, build_starter_stages
+from ridgecap.companies.tax_numbers import check_tax_number
 from ridgecap.members.models import Member, Role
 from ridgecap.resources import Resources
 from ridgecap.transactions.transaction import open_transaction
@@ -32,6 +33,7 @@ async def create_company(resources: Resources, claims: AccessClaims, body: Compa
 
 
 def add_company(session: AsyncSession, body: CompanyCreate, now: datetime) -> Company:
+    check_tax_number(body.tax_number, body.country)
     company = Company(
         **body.model_dump(exclude={"use_starter_stages", "use_starter_colours"}),
         tax_rate=AUSTRALIAN_GST_RATE if body.country == "AU" else Decimal("0.00"),

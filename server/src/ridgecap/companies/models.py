@@ -17,6 +17,8 @@ class Company(Record):
 
     name: Mapped[str]
     tax_number: Mapped[str | None]
+    licence_number: Mapped[str | None]
+    logo_path: Mapped[str | None]
     currency: Mapped[str]
     tax_rate: Mapped[Decimal] = mapped_column(Numeric(5, 2))
     country: Mapped[str]
@@ -28,6 +30,11 @@ class Company(Record):
     selection_deadline_days: Mapped[int] = mapped_column(default=30)
     maintenance_period_days: Mapped[int] = mapped_column(default=365)
     handover_checklist: Mapped[list[str]] = mapped_column(default=list)
+    # The initial values of a new quote.
+    quote_inclusions: Mapped[str] = mapped_column(default="")
+    quote_exclusions: Mapped[str] = mapped_column(default="")
+    quote_terms: Mapped[str] = mapped_column(default="")
+    quote_validity_days: Mapped[int | None]
     created_at: Mapped[datetime]
     # The highest `record_change.sequence` issued. Only `write_record_changes` updates it.
     last_sequence: Mapped[int] = mapped_column(BigInteger, default=0)

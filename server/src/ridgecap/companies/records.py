@@ -20,7 +20,13 @@ class PortalCompany(ResponseModel):
 
 class CompanyRecord(PortalCompany):
     tax_number: str | None
+    licence_number: str | None
+    logo_path: str | None
     tax_rate: Decimal
     region: str | None
     handover_checklist: list[str]
+    quote_inclusions: str
+    quote_exclusions: str
+    quote_terms: str
+    quote_validity_days: int | None
     created_at: Timestamp

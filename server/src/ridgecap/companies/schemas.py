@@ -8,7 +8,14 @@ from phonenumbers import SUPPORTED_REGIONS
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from ridgecap.common.fields import DECIMAL_STRING_SCHEMA, Email, RequiredShortText, ShortText
+from ridgecap.common.fields import (
+    DECIMAL_STRING_SCHEMA,
+    Email,
+    FilePath,
+    LongText,
+    RequiredShortText,
+    ShortText,
+)
 from ridgecap.common.money import round_money
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
 
@@ -82,6 +89,8 @@ class CompanyCreate(CreateRequestModel):
 class CompanyFields(RequestModel):
     name: RequiredShortText = UNSET
     tax_number: ShortText | None = None
+    licence_number: ShortText | None = None
+    logo_path: FilePath | None = None
     currency: Currency = UNSET
     tax_rate: TaxRate = UNSET
     country: Country = UNSET
@@ -93,6 +102,10 @@ class CompanyFields(RequestModel):
     selection_deadline_days: DayCount = UNSET
     maintenance_period_days: DayCount = UNSET
     handover_checklist: Annotated[list[RequiredShortText], Field(max_length=100)] = UNSET
+    quote_inclusions: LongText = UNSET
+    quote_exclusions: LongText = UNSET
+    quote_terms: LongText = UNSET
+    quote_validity_days: Annotated[int, Field(ge=1, le=3650)] | None = None
 
 
 class CompanyUpdate(CompanyFields):

@@ -52,7 +52,7 @@ async def write_entries(archive: ZipFile, resources: Resources, export: Export) 
             await write_table(archive, context, table, stream_rows(context, table, photos_by_path))
             await progress.finish_step()
         for render_document, record_id in documents:
-            document = await render_document(context, record_id)
+            document = await render_document(context, resources.object_store, record_id)
             archive.writestr(document.archive_name, document.content)
             await progress.finish_step()
     await write_photos(archive, resources, photos_by_path.values(), progress)

@@ -4,6 +4,8 @@ from collections.abc import Awaitable, Callable
 from dataclasses import asdict, dataclass
 from uuid import UUID
 
+from obstore.store import ObjectStore
+
 from ridgecap.common.record_type import RecordType
 from ridgecap.pdf.rendering import render_pdf
 from ridgecap.quotes.document import build_quote_document
@@ -18,11 +20,11 @@ class RenderedDocument:
     content: bytes
 
 
-DocumentRenderer = Callable[[Context, UUID], Awaitable[RenderedDocument]]
+DocumentRenderer = Callable[[Context, ObjectStore, UUID], Awaitable[RenderedDocument]]
 
 
-async def render_quote(context: Context, quote_id: UUID) -> RenderedDocument:
-    quote = await build_quote_document(context, quote_id)
+async def render_quote(context: Context, object_store: ObjectStore, quote_id: UUID) -> RenderedDocument:
+    quote = await build_quote_document(context, object_store, quote_id)
     content = await render_pdf("quote.typ", asdict(quote))
     return RenderedDocument(f"quotes/{quote.reference}-v{quote.version}.pdf", content)
 

@@ -8,11 +8,15 @@ from ridgecap.files.models import StoredFile
 from ridgecap.transactions.context import WriteContext
 
 
+def parse_file_id(path: str) -> UUID:
+    return UUID(path.removeprefix("/files/"))
+
+
 async def get_own_uploads(context: WriteContext, paths: Collection[str]) -> list[StoredFile]:
     """Raise NotFoundError unless the actor uploaded every path. Call it before attaching them to a record."""
     if not paths:
         return []
-    file_ids = [UUID(path.removeprefix("/files/")) for path in paths]
+    file_ids = [parse_file_id(path) for path in paths]
     query = select(StoredFile).where(StoredFile.id.in_(file_ids), StoredFile.uploader_id == context.actor.id)
     files = list(await context.session.scalars(query))
     missing_paths = set(paths) - {file.path for file in files}

@@ -4,17 +4,21 @@ from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.dialects.postgresql import array
 
 from ridgecap.catalogue.models import ColourOption
-from ridgecap.common.models import CompanyOwnedRecord
+from ridgecap.common.models import Record
+from ridgecap.companies.models import Company
 from ridgecap.files.models import StoredFile
 from ridgecap.handover.models import Defect, Handover
 from ridgecap.maintenance.models import MaintenanceRequest
 from ridgecap.notes.models import Note
+from ridgecap.quotes.models import Quote
 from ridgecap.selections.models import Selection
 
 FILE_PATH = "/files/" + cast(StoredFile.id, Text)
 
 # The join condition between each model and StoredFile. A file that matches none is deleted.
-FILE_REFERENCES: dict[type[CompanyOwnedRecord], ColumnElement[bool]] = {
+FILE_REFERENCES: dict[type[Record], ColumnElement[bool]] = {
+    Company: Company.logo_path == FILE_PATH,
+    Quote: Quote.paper_photo_path == FILE_PATH,
     Note: Note.photo_paths.contains(array([FILE_PATH])),
     Defect: Defect.photo_paths.contains(array([FILE_PATH])),
     MaintenanceRequest: MaintenanceRequest.photo_paths.contains(array([FILE_PATH])),

@@ -1,7 +1,8 @@
 """Display formats for documents. Templates receive text, since Typst reads JSON decimals as floats."""
 
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
+from zoneinfo import ZoneInfo
 
 import phonenumbers
 
@@ -11,7 +12,7 @@ TAX_NAME_BY_COUNTRY = {"AU": "GST", "NZ": "GST", "SG": "GST", "GB": "VAT", "IE":
 
 
 def format_amount(amount: Decimal) -> str:
-    return f"{round_money(amount):,f}"
+    return f"{round_money(amount):,f}".replace("-", "\N{MINUS SIGN}")
 
 
 def format_number(number: Decimal) -> str:
@@ -21,6 +22,12 @@ def format_number(number: Decimal) -> str:
 
 def format_date(value: date) -> str:
     return f"{value.day} {value:%B %Y}"
+
+
+def format_instant(instant: datetime, timezone: str) -> str:
+    """Return "15 March 2027 at 09:00 AEDT"."""
+    local_time = instant.astimezone(ZoneInfo(timezone))
+    return f"{format_date(local_time)} at {local_time:%H:%M %Z}"
 
 
 def format_phone(e164_phone: str, country: str) -> str:

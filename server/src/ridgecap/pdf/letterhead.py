@@ -2,8 +2,15 @@
 
 from dataclasses import dataclass
 
-from ridgecap.companies.models import Company
+from obstore.store import ObjectStore
+from stdnum.au import abn
+
+from ridgecap.files.attachments import parse_file_id
+from ridgecap.files.models import StoredFile
+from ridgecap.files.schemas import ImageSize
+from ridgecap.files.storage import get_image_key, read_object
 from ridgecap.pdf.formatting import format_phone
+from ridgecap.transactions.context import Context
 
 
 @dataclass(frozen=True)
@@ -16,15 +23,44 @@ class LabelledValue:
 class Letterhead:
     company_name: str
     detail_lines: list[str]
+    logo: bytes | None
 
 
-def build_letterhead(company: Company, *, name: str, tax_number: str | None) -> Letterhead:
-    """`name` and `tax_number` are those at the document's issue. Contact details are always current."""
-    tax_number_label = "ABN" if company.country == "AU" else "Tax number"
+async def build_letterhead(
+    context: Context,
+    object_store: ObjectStore,
+    *,
+    name: str,
+    tax_number: str | None,
+    licence_number: str | None,
+) -> Letterhead:
+    """The keyword arguments are those at the document's issue. Contact details and the logo are current."""
+    company = context.company
     lines = [
-        f"{tax_number_label} {tax_number}" if tax_number else None,
+        describe_tax_number(tax_number, company.country) if tax_number else None,
+        f"Builder licence {licence_number}" if licence_number else None,
         company.address,
         format_phone(company.phone, company.country) if company.phone else None,
         company.email,
     ]
-    return Letterhead(company_name=name, detail_lines=[line for line in lines if line])
+    return Letterhead(
+        company_name=name,
+        detail_lines=[line for line in lines if line],
+        logo=await read_logo(context, object_store),
+    )
+
+
+def describe_tax_number(tax_number: str, country: str) -> str:
+    if country == "AU" and abn.is_valid(tax_number):
+        return f"ABN {abn.format(tax_number)}"
+    return f"Tax number {tax_number}"
+
+
+async def read_logo(context: Context, object_store: ObjectStore) -> bytes | None:
+    if context.company.logo_path is None:
+        return None
+    file = await context.session.get_one(StoredFile, parse_file_id(context.company.logo_path))
+    # At the logo's printed size, a thumbnail has over 300 pixels per inch.
+    return await read_object(
+        object_store, get_image_key(file.company_id, file.storage_id, ImageSize.THUMBNAIL)
+    )

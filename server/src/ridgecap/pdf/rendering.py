@@ -17,12 +17,12 @@ PDF_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"application
 
 
 def compile_template(template_name: str, data: Mapping[str, object]) -> bytes:
-    # `data` travels as JSON, so Typst never evaluates users' text as markup.
+    # `data` travels as JSON, so Typst never evaluates users' text as markup. Bytes become arrays.
     return typst.compile(
         TEMPLATE_DIRECTORY / template_name,
         font_paths=[FONT_DIRECTORY],
         ignore_system_fonts=True,
-        sys_inputs={"data": json.dumps(data)},
+        sys_inputs={"data": json.dumps(data, default=list)},
     )
 
 

@@ -1,27 +1,22 @@
 """The content of a quote's PDF. `pdf/templates/quote.typ` lays it out."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
+
+from obstore.store import ObjectStore
 
 from ridgecap.common.money import calculate_included_tax
 from ridgecap.companies.models import Company
 from ridgecap.leads.models import Lead
-from ridgecap.pdf.formatting import format_amount, format_date, format_number, get_tax_name
+from ridgecap.members.models import Member
+from ridgecap.pdf.formatting import format_amount, format_date, format_instant, format_number, get_tax_name
 from ridgecap.pdf.letterhead import LabelledValue, Letterhead, build_letterhead
-from ridgecap.quotes.models import Quote, QuoteItem, QuoteSnapshot, QuoteStatus
+from ridgecap.quotes.line_table import LineTable, build_line_table
+from ridgecap.quotes.models import Quote, QuoteSnapshot, QuoteStatus
 from ridgecap.quotes.service import get_quote
-from ridgecap.quotes.totals import calculate_subtotal
 from ridgecap.quotes.workflow import build_snapshot
 from ridgecap.transactions.context import Context
-
-
-@dataclass(frozen=True)
-class ItemRow:
-    description: str
-    qty: str
-    unit: str
-    unit_price: str
-    amount: str
 
 
 @dataclass(frozen=True)
@@ -34,21 +29,31 @@ class QuoteDocument:
     customer_email: str
     site_address: str | None
     dates: list[LabelledValue]
-    items: list[ItemRow]
+    lines: LineTable
     currency: str
     subtotal: str
     discount: str | None
     total: str
-    included_tax: LabelledValue | None
-    has_rounding_difference: bool
+    tax_rows: list[LabelledValue]
+    inclusions: list[str]
+    exclusions: list[str]
+    terms: list[str]
+    acceptance: str | None
 
 
-async def build_quote_document(context: Context, quote_id: UUID) -> QuoteDocument:
+async def build_quote_document(context: Context, object_store: ObjectStore, quote_id: UUID) -> QuoteDocument:
+    """Staff get the same document as the customer, hidden prices included, because they forward it."""
     quote = await get_quote(context, quote_id)
     company = context.company
     snapshot = await get_snapshot(context, quote)
     return QuoteDocument(
-        letterhead=build_letterhead(company, name=snapshot.company_name, tax_number=snapshot.tax_number),
+        letterhead=await build_letterhead(
+            context,
+            object_store,
+            name=snapshot.company_name,
+            tax_number=snapshot.tax_number,
+            licence_number=snapshot.licence_number,
+        ),
         reference=quote.reference,
         version=quote.version,
         status=quote.status,
@@ -56,13 +61,16 @@ async def build_quote_document(context: Context, quote_id: UUID) -> QuoteDocumen
         customer_email=snapshot.customer_email,
         site_address=snapshot.site_address,
         dates=list_dates(company, quote),
-        items=[build_item_row(item) for item in quote.items],
+        lines=build_line_table(quote.items, has_prices=not quote.hide_line_prices),
         currency=snapshot.currency,
         subtotal=format_amount(quote.subtotal),
-        discount=format_amount(quote.discount) if quote.discount else None,
+        discount=format_amount(-quote.discount) if quote.discount else None,
         total=format_amount(quote.total),
-        included_tax=describe_included_tax(company, quote, snapshot) if snapshot.tax_rate else None,
-        has_rounding_difference=sum(calculate_subtotal([item]) for item in quote.items) != quote.subtotal,
+        tax_rows=list_tax_rows(quote.total, snapshot.tax_rate, company.country),
+        inclusions=split_paragraphs(quote.inclusions),
+        exclusions=split_paragraphs(quote.exclusions),
+        terms=split_paragraphs(quote.terms),
+        acceptance=await describe_acceptance(context, quote),
     )
 
 
@@ -75,27 +83,40 @@ async def get_snapshot(context: Context, quote: Quote) -> QuoteSnapshot:
 
 
 def list_dates(company: Company, quote: Quote) -> list[LabelledValue]:
-    instants = {"Issued": quote.sent_at} if quote.sent_at else {"Drafted": quote.created_at}
+    dates = {
+        "Issued" if quote.sent_at else "Drafted": company.to_business_date(quote.sent_at or quote.created_at)
+    }
     if quote.responded_at:
-        instants["Accepted" if quote.status is QuoteStatus.ACCEPTED else "Declined"] = quote.responded_at
+        label = "Accepted" if quote.status is QuoteStatus.ACCEPTED else "Declined"
+        dates[label] = quote.paper_signed_on or company.to_business_date(quote.responded_at)
+    elif quote.valid_until and quote.status is not QuoteStatus.SUPERSEDED:
+        dates["Valid until"] = quote.valid_until
+    return [LabelledValue(label, format_date(date)) for label, date in dates.items()]
+
+
+def split_paragraphs(text: str) -> list[str]:
+    return [line.strip() for line in text.splitlines() if line.strip()]
+
+
+def list_tax_rows(total: Decimal, tax_rate: Decimal, country: str) -> list[LabelledValue]:
+    if not tax_rate:
+        return []
+    tax = calculate_included_tax(total, tax_rate)
+    tax_name = get_tax_name(country)
     return [
-        LabelledValue(label, format_date(company.to_business_date(instant)))
-        for label, instant in instants.items()
+        LabelledValue(f"Includes {tax_name} ({format_number(tax_rate)}%)", format_amount(tax)),
+        LabelledValue(f"Total before {tax_name}", format_amount(total - tax)),
     ]
 
 
-def build_item_row(item: QuoteItem) -> ItemRow:
-    return ItemRow(
-        description=item.description,
-        qty=format_number(item.qty),
-        unit=item.unit,
-        unit_price=format_amount(item.unit_price),
-        amount=format_amount(item.qty * item.unit_price),
-    )
-
-
-def describe_included_tax(company: Company, quote: Quote, snapshot: QuoteSnapshot) -> LabelledValue:
-    return LabelledValue(
-        f"Includes {get_tax_name(company.country)} ({format_number(snapshot.tax_rate)}%)",
-        format_amount(calculate_included_tax(quote.total, snapshot.tax_rate)),
+async def describe_acceptance(context: Context, quote: Quote) -> str | None:
+    if quote.accepted_by_name is None or quote.responded_at is None:
+        return None
+    responded_at = format_instant(quote.responded_at, context.company.timezone)
+    if quote.paper_signed_on is None:
+        return f"Accepted in the Ridgecap app by {quote.accepted_by_name} on {responded_at}."
+    recorder = await context.session.get_one(Member, quote.paper_recorded_by)
+    return (
+        f"Accepted on paper, signed by {quote.accepted_by_name} on {format_date(quote.paper_signed_on)}. "
+        f"Recorded by {recorder.name} on {responded_at}."
     )

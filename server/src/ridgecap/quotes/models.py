@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -25,11 +25,38 @@ class QuoteStatus(StrEnum):
     SUPERSEDED = "superseded"
 
 
+class LineKind(StrEnum):
+    STANDARD = "standard"
+    PRIME_COST = "prime_cost"
+    PROVISIONAL_SUM = "provisional_sum"
+    # Its price is non-negative, and its amount is subtracted.
+    CREDIT = "credit"
+
+    @property
+    def is_allowance(self) -> bool:
+        """The customer pays any cost above an allowance, so its price is never hidden from them."""
+        return self in (LineKind.PRIME_COST, LineKind.PROVISIONAL_SUM)
+
+
+class UnpricedLineItem(ResponseModel):
+    id: UUID
+    section: str
+    kind: LineKind
+    description: str
+    qty: Decimal
+    unit: str
+
+
+class LineItem(UnpricedLineItem):
+    unit_price: Decimal
+
+
 class QuoteSnapshot(ResponseModel):
     """The parties and tax details at the time of sending. Later edits to their sources do not change it."""
 
     company_name: str
     tax_number: str | None
+    licence_number: str | None = None
     tax_rate: Decimal
     currency: str
     customer_name: str
@@ -52,6 +79,9 @@ class QuoteItem(Base):
     qty: Mapped[Decimal] = mapped_column(Numeric(12, 3))
     unit: Mapped[str]
     unit_price: Mapped[Decimal]
+    # Empty for no section. The lines of a section are contiguous.
+    section: Mapped[str] = mapped_column(default="")
+    kind: Mapped[LineKind] = mapped_column(default=LineKind.STANDARD)
     sort: Mapped[int]
 
 
@@ -77,10 +107,21 @@ class Quote(CompanyOwnedRecord):
     discount: Mapped[Decimal]
     subtotal: Mapped[Decimal]
     total: Mapped[Decimal]
+    inclusions: Mapped[str] = mapped_column(default="")
+    exclusions: Mapped[str] = mapped_column(default="")
+    terms: Mapped[str] = mapped_column(default="")
+    # The last business date on which the quote can be accepted.
+    valid_until: Mapped[date | None]
+    hide_line_prices: Mapped[bool] = mapped_column(default=False)
     snapshot: Mapped[QuoteSnapshot | None] = mapped_column(PydanticJson(QuoteSnapshot))
     sent_at: Mapped[datetime | None]
     responded_at: Mapped[datetime | None]
     decline_reason: Mapped[str | None]
+    accepted_by_name: Mapped[str | None]
+    # The `paper_` columns are set together, when staff record an acceptance that was signed on paper.
+    paper_signed_on: Mapped[date | None]
+    paper_photo_path: Mapped[str | None] = mapped_column(index=True)
+    paper_recorded_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     customer_member_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]

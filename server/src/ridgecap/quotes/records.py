@@ -1,19 +1,21 @@
+from datetime import date
 from decimal import Decimal
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from ridgecap.common.fields import Timestamp
-from ridgecap.common.schemas import RecordModel, ResponseModel
-from ridgecap.quotes.models import QuoteSnapshot, QuoteStatus
+from ridgecap.common.schemas import RecordModel
+from ridgecap.quotes.models import LineItem, QuoteSnapshot, QuoteStatus, UnpricedLineItem
 
 
-class QuoteItemRecord(ResponseModel):
-    id: UUID
-    description: str
-    qty: Decimal
-    unit: str
-    unit_price: Decimal
+class QuoteItemRecord(LineItem):
+    sort: int
+
+
+class PortalQuoteItem(UnpricedLineItem):
+    unit_price: Decimal | None = Field(description="Null with `hideLinePrices`, except on an allowance.")
     sort: int
 
 
@@ -26,19 +28,36 @@ class QuoteHeader(RecordModel):
     discount: Decimal
     subtotal: Decimal
     total: Decimal
+    inclusions: str
+    exclusions: str
+    terms: str
+    valid_until: date | None
+    hide_line_prices: bool
     snapshot: QuoteSnapshot | None
     sent_at: Timestamp | None
     responded_at: Timestamp | None
     decline_reason: str | None
+    accepted_by_name: str | None
+    paper_signed_on: date | None
+    paper_photo_path: str | None
 
 
 class PortalQuote(QuoteHeader):
-    items: list[QuoteItemRecord]
+    items: list[PortalQuoteItem]
+
+    # In the schema, so that it applies to every route that returns a quote to a customer.
+    @model_validator(mode="after")
+    def remove_hidden_prices(self) -> Self:
+        for item in self.items:
+            if self.hide_line_prices and not item.kind.is_allowance:
+                item.unit_price = None
+        return self
 
 
 class QuoteSummary(QuoteHeader):
     lead_id: UUID
     customer_member_id: UUID | None
+    paper_recorded_by: UUID | None
     created_by: UUID
     created_at: Timestamp
 

@@ -8,12 +8,15 @@ from ridgecap.accounts.access_tokens import Claims
 from ridgecap.common.pagination import Page
 from ridgecap.members.models import ALL_ROLES
 from ridgecap.pdf.rendering import PDF_RESPONSES, create_pdf_response, render_pdf
-from ridgecap.quotes import service, workflow
+from ridgecap.quotes import acceptance, service, workflow
 from ridgecap.quotes.document import build_quote_document
 from ridgecap.quotes.records import PortalQuote, QuoteRecord
 from ridgecap.quotes.schemas import (
+    MAX_QUOTE_BODY_BYTES,
     QuoteCreate,
     QuoteDecline,
+    QuoteExtend,
+    QuotePaperAcceptance,
     QuoteQuery,
     QuoteRecipientUpdate,
     QuoteSend,
@@ -22,9 +25,6 @@ from ridgecap.quotes.schemas import (
 from ridgecap.resources import AppResources
 from ridgecap.transactions.authorization import open_read_context
 from ridgecap.transactions.dependencies import CustomerWrite, MemberRead, SalesWrite
-
-# 1,000 descriptions of 2,000 three-byte characters are 6 MB, and a PATCH repeats them in expectedValues.
-MAX_QUOTE_BODY_BYTES = 16 * 1024 * 1024
 
 router = APIRouter(tags=["quotes"])
 
@@ -51,7 +51,7 @@ async def get_quote(context: MemberRead, quote_id: UUID) -> QuoteRecord | Portal
 async def get_quote_pdf(resources: AppResources, claims: Claims, quote_id: UUID) -> Response:
     # A context dependency would hold its database connection during rendering.
     async with open_read_context(resources, claims, ALL_ROLES, is_snapshot=True) as context:
-        document = await build_quote_document(context, quote_id)
+        document = await build_quote_document(context, resources.object_store, quote_id)
     content = await render_pdf("quote.typ", asdict(document))
     return create_pdf_response(content, filename=f"{document.reference}-v{document.version}.pdf")
 
@@ -80,12 +80,27 @@ async def send_quote(context: SalesWrite, quote_id: UUID, body: QuoteSend | None
 
 @router.post("/quotes/{quote_id}/accept")
 async def accept_quote(context: CustomerWrite, quote_id: UUID) -> PortalQuote:
-    return await context.build_response(PortalQuote, await workflow.accept_quote(context, quote_id))
+    return await context.build_response(PortalQuote, await acceptance.accept_quote(context, quote_id))
+
+
+@router.post("/quotes/{quote_id}/accept-on-paper")
+async def accept_quote_on_paper(
+    context: SalesWrite, quote_id: UUID, body: QuotePaperAcceptance
+) -> QuoteRecord:
+    """Record a signed page. `validUntil` is compared with `signedOn`, not with the date of the request."""
+    quote = await acceptance.accept_quote_on_paper(context, quote_id, body)
+    return await context.build_response(QuoteRecord, quote)
+
+
+@router.post("/quotes/{quote_id}/extend")
+async def extend_quote(context: SalesWrite, quote_id: UUID, body: QuoteExtend) -> QuoteRecord:
+    quote = await acceptance.extend_quote(context, quote_id, body.valid_until)
+    return await context.build_response(QuoteRecord, quote)
 
 
 @router.post("/quotes/{quote_id}/decline")
 async def decline_quote(context: CustomerWrite, quote_id: UUID, body: QuoteDecline) -> PortalQuote:
-    quote = await workflow.decline_quote(context, quote_id, body.reason)
+    quote = await acceptance.decline_quote(context, quote_id, body.reason)
     return await context.build_response(PortalQuote, quote)
 
 

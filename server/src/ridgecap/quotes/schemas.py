@@ -4,10 +4,24 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from ridgecap.common.fields import DECIMAL_STRING_SCHEMA, Email, Money, RequiredLongText, ShortText, Text
+from ridgecap.common.fields import (
+    DECIMAL_STRING_SCHEMA,
+    BusinessDate,
+    Email,
+    FilePath,
+    LongText,
+    Money,
+    RequiredLongText,
+    RequiredShortText,
+    ShortText,
+    Text,
+)
 from ridgecap.common.pagination import PageQuery
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
-from ridgecap.quotes.models import QuoteStatus
+from ridgecap.quotes.models import LineKind, QuoteStatus
+
+# 1,000 descriptions of 2,000 three-byte characters are 6 MB, and a PATCH repeats them in expectedValues.
+MAX_QUOTE_BODY_BYTES = 16 * 1024 * 1024
 
 
 def normalize_quantity(quantity: Decimal) -> Decimal:
@@ -21,6 +35,7 @@ Quantity = Annotated[
     AfterValidator(normalize_quantity),
     DECIMAL_STRING_SCHEMA,
 ]
+LineDescription = Annotated[Text, StringConstraints(min_length=1, max_length=2000)]
 
 
 class QuoteQuery(PageQuery):
@@ -29,26 +44,41 @@ class QuoteQuery(PageQuery):
 
 
 class QuoteItemCreate(CreateRequestModel):
-    description: Annotated[Text, StringConstraints(min_length=1, max_length=2000)]
+    description: LineDescription
     qty: Quantity
     unit: ShortText = ""
     unit_price: Money
+    section: ShortText = ""
+    kind: LineKind = LineKind.STANDARD
 
 
 QuoteItems = Annotated[
-    list[QuoteItemCreate], Field(max_length=1000, description="Each item's index becomes its `sort`.")
+    list[QuoteItemCreate],
+    Field(max_length=1000, description="Stored in this order, with each section made contiguous."),
 ]
 
 
 class QuoteCreate(CreateRequestModel):
+    """An omitted `inclusions`, `exclusions`, `terms` or `validUntil` takes the company's default."""
+
     lead_id: UUID
     items: QuoteItems = Field(default_factory=list)
     discount: Money = Decimal("0.00")
+    inclusions: LongText = UNSET
+    exclusions: LongText = UNSET
+    terms: LongText = UNSET
+    valid_until: BusinessDate | None = None
+    hide_line_prices: bool = False
 
 
 class QuoteFields(RequestModel):
     items: QuoteItems = UNSET
     discount: Money = UNSET
+    inclusions: LongText = UNSET
+    exclusions: LongText = UNSET
+    terms: LongText = UNSET
+    valid_until: BusinessDate | None = None
+    hide_line_prices: bool = UNSET
 
 
 class QuoteUpdate(QuoteFields):
@@ -57,6 +87,16 @@ class QuoteUpdate(QuoteFields):
 
 class QuoteSend(RequestModel):
     expected_total: Money | None = Field(default=None, description="The total that the sender saw.")
+
+
+class QuoteExtend(RequestModel):
+    valid_until: BusinessDate
+
+
+class QuotePaperAcceptance(RequestModel):
+    signer_name: RequiredShortText
+    signed_on: BusinessDate
+    photo_path: FilePath
 
 
 class QuoteDecline(RequestModel):

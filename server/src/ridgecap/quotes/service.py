@@ -1,7 +1,7 @@
-"""Reading quotes and editing drafts. `workflow.py` holds the status changes."""
+"""Reading quotes and editing drafts. `workflow.py` and `acceptance.py` hold the status changes."""
 
 from collections.abc import Sequence
-from typing import Any
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import Select
@@ -9,12 +9,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
 from ridgecap.common.errors import RuleError
-from ridgecap.common.money import MAX_AMOUNT
-from ridgecap.common.patching import check_conflicts, get_sent_fields
+from ridgecap.common.patching import check_conflicts
 from ridgecap.leads.service import get_lead, list_lead_quotes
+from ridgecap.quotes.lines import dump_sent_fields, dump_stored_fields, normalize_lines
 from ridgecap.quotes.models import Quote, QuoteCounter, QuoteItem, QuoteStatus
-from ridgecap.quotes.schemas import QuoteCreate, QuoteFields, QuoteItemCreate, QuoteQuery, QuoteUpdate
-from ridgecap.quotes.totals import calculate_subtotal, calculate_total
+from ridgecap.quotes.schemas import QuoteCreate, QuoteItemCreate, QuoteQuery, QuoteUpdate
+from ridgecap.quotes.totals import calculate_subtotal, calculate_total, check_amount_limit
 from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -39,7 +39,9 @@ async def create_quote(context: WriteContext, body: QuoteCreate) -> Quote:
     lead = await get_lead(context, body.lead_id)
     versions = await list_lead_quotes(context, lead)
     check_none_accepted(versions)
+    default_fields = get_default_fields(context)
     quote = Quote(
+        **(default_fields | body.model_dump(include=set(default_fields), exclude_unset=True)),
         id=body.id,
         company_id=context.company.id,
         lead_id=lead.id,
@@ -48,6 +50,7 @@ async def create_quote(context: WriteContext, body: QuoteCreate) -> Quote:
         status=QuoteStatus.DRAFT,
         items=build_items(context, body.items),
         discount=body.discount,
+        hide_line_prices=body.hide_line_prices,
         created_by=context.actor.id,
         created_at=context.now,
     )
@@ -58,21 +61,17 @@ async def create_quote(context: WriteContext, body: QuoteCreate) -> Quote:
 
 async def update_quote(context: WriteContext, quote_id: UUID, body: QuoteUpdate) -> Quote:
     quote = await get_quote(context, quote_id)
-    changes = get_quote_fields(body)
-    current = {
-        "items": [
-            {name: getattr(item, name) for name in QuoteItemCreate.model_fields} for item in quote.items
-        ],
-        "discount": quote.discount,
-    }
-    if all(current[name] == new_value for name, new_value in changes.items()):
+    changes = dump_sent_fields(body)
+    current = dump_stored_fields(quote, changes)
+    if current == changes:
         return quote
     check_is_draft(quote)
-    check_conflicts(current=current, changes=changes, expected=get_quote_fields(body.expected_values))
-    if "items" in changes:
-        await replace_items(context, quote, body.items)
-    if "discount" in changes:
-        quote.discount = body.discount
+    check_conflicts(current=current, changes=changes, expected=dump_sent_fields(body.expected_values))
+    for name, new_value in changes.items():
+        if name == "items":
+            await replace_items(context, quote, body.items)
+        else:
+            setattr(quote, name, new_value)
     update_totals(quote)
     return quote
 
@@ -95,17 +94,21 @@ async def allocate_quote_number(context: WriteContext) -> int:
     return (await context.session.scalars(statement)).one()
 
 
-def get_quote_fields(body: QuoteFields | None) -> dict[str, Any]:
-    """Return the sent fields. Items include their defaults, so that they compare equal to stored items."""
-    fields = get_sent_fields(body)
-    return body.model_dump(include=set(fields)) if body else fields
+def get_default_fields(context: Context) -> dict[str, object]:
+    company = context.company
+    validity_days = company.quote_validity_days
+    return {
+        "inclusions": company.quote_inclusions,
+        "exclusions": company.quote_exclusions,
+        "terms": company.quote_terms,
+        "valid_until": context.today + timedelta(days=validity_days) if validity_days else None,
+    }
 
 
 def build_items(context: WriteContext, items: Sequence[QuoteItemCreate]) -> list[QuoteItem]:
-    check_unique_item_ids(items)
     return [
         QuoteItem(**item.model_dump(), company_id=context.company.id, sort=index)
-        for index, item in enumerate(items)
+        for index, item in enumerate(normalize_lines(items))
     ]
 
 
@@ -117,19 +120,9 @@ async def replace_items(context: WriteContext, quote: Quote, items: Sequence[Quo
 
 
 def update_totals(quote: Quote) -> None:
-    subtotal = calculate_subtotal(quote.items)
-    if subtotal > MAX_AMOUNT:
-        raise RuleError("quote_total_too_large", f"subtotal={subtotal} exceeds {MAX_AMOUNT}", field="items")
-    quote.subtotal = subtotal
-    quote.total = calculate_total(subtotal, quote.discount)
-
-
-def check_unique_item_ids(items: Sequence[QuoteItemCreate]) -> None:
-    seen_ids = set()
-    for index, item in enumerate(items):
-        if item.id in seen_ids:
-            raise RuleError("duplicate_item_id", f"items repeats id={item.id}", field=f"items.{index}.id")
-        seen_ids.add(item.id)
+    check_amount_limit(quote.items)
+    quote.subtotal = calculate_subtotal(quote.items)
+    quote.total = calculate_total(quote.subtotal, quote.discount)
 
 
 def check_is_draft(quote: Quote) -> None:

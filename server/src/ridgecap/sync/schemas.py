@@ -8,12 +8,14 @@ from ridgecap.common.schemas import RequestModel, ResponseModel
 from ridgecap.companies.records import CompanyRecord, PortalCompany
 from ridgecap.events.records import EventRecord
 from ridgecap.handover.records import DefectRecord, HandoverRecord
+from ridgecap.house_templates.records import HouseTemplateRecord
 from ridgecap.jobs.records import JobRecord, PortalJob
 from ridgecap.leads.records import LeadRecord
 from ridgecap.maintenance.records import CommentRecord, MaintenanceRequestRecord
 from ridgecap.members.models import Role
 from ridgecap.members.records import InviteRecord, MemberRecord, PortalMember
 from ridgecap.notes.records import NoteRecord, PortalNote
+from ridgecap.price_list.records import PriceListItemRecord
 from ridgecap.quotes.records import PortalQuote, QuoteRecord
 from ridgecap.selections.records import SelectionRecord
 from ridgecap.stage_templates.records import StageTemplateRecord
@@ -31,6 +33,8 @@ class StaffRecords(ResponseModel):
     invite: list[InviteRecord] = Field(default_factory=list)
     lead: list[LeadRecord] = Field(default_factory=list)
     quote: list[QuoteRecord] = Field(default_factory=list)
+    price_list_item: list[PriceListItemRecord] = Field(default_factory=list)
+    house_template: list[HouseTemplateRecord] = Field(default_factory=list)
     stage_template: list[StageTemplateRecord] = Field(default_factory=list)
     job: list[JobRecord] = Field(default_factory=list)
     job_stage: list[JobStageRecord] = Field(default_factory=list)

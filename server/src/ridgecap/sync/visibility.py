@@ -8,12 +8,14 @@ from ridgecap.common.record_type import RecordType
 from ridgecap.companies.visibility import select_visible_companies
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
+from ridgecap.house_templates.visibility import select_visible_house_templates
 from ridgecap.jobs.visibility import select_visible_jobs
 from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
 from ridgecap.members.models import Member
 from ridgecap.members.visibility import select_visible_invites, select_visible_members
 from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.price_list.visibility import select_visible_price_list_items
 from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.selections.visibility import select_visible_selections
 from ridgecap.stage_templates.visibility import select_visible_stage_templates
@@ -25,6 +27,8 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.INVITE: select_visible_invites,
     RecordType.LEAD: select_visible_leads,
     RecordType.QUOTE: select_visible_quotes,
+    RecordType.PRICE_LIST_ITEM: select_visible_price_list_items,
+    RecordType.HOUSE_TEMPLATE: select_visible_house_templates,
     RecordType.STAGE_TEMPLATE: select_visible_stage_templates,
     RecordType.JOB: select_visible_jobs,
     RecordType.JOB_STAGE: select_visible_stages,

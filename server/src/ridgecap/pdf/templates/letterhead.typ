@@ -18,6 +18,8 @@
 
 #let strong-text(body) = text(weight: "semibold", body)
 
+#let figure-text(body) = text(number-width: "tabular", body)
+
 #let section-label(body) = text(size: 7.5pt, tracking: 0.3pt, strong-text(muted-text(upper(body))))
 
 #let status-pill(label, tone) = box(
@@ -34,6 +36,23 @@
     word.text.clusters().chunks(6).map(chunk => box(chunk.join())).join()
   }
   value
+}
+
+#let amount-row(label, amount) = pad(x: 7pt)[#label #h(1fr) #figure-text(amount)]
+
+#let total-banner(label, amount) = block(fill: colours.primary, radius: 6pt, inset: (y: 11pt), {
+  set text(size: 12pt, weight: "semibold", fill: white)
+  amount-row(label, amount)
+})
+
+// Scales the image to the largest size that fits 160 by 52 points.
+#let logo-image(content) = context {
+  let source = bytes(content)
+  if measure(image(source, height: 52pt)).width > 160pt {
+    image(source, width: 160pt, alt: "Logo")
+  } else {
+    image(source, height: 52pt, alt: "Logo")
+  }
 }
 
 #let page-footer(company, title) = context {
@@ -58,6 +77,8 @@
     features: (calt: 0),
   )
   set par(leading: 0.7em)
+  show heading: set text(size: 12pt, weight: "semibold")
+  show heading: set block(above: 26pt, below: 12pt)
   set page(
     paper: "a4",
     margin: (x: 18mm, top: 20mm, bottom: 24mm),
@@ -70,6 +91,9 @@
     },
   )
 
+  if company.logo != none {
+    block(below: 14pt, logo-image(company.logo))
+  }
   grid(
     columns: (1fr, auto),
     column-gutter: 32pt,

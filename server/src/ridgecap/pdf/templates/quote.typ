@@ -1,4 +1,5 @@
 #import "letterhead.typ": *
+#import "line_table.typ": allowance-table, line-table
 
 // A QuoteDocument of quotes/document.py.
 #let data = json(bytes(sys.inputs.data))
@@ -27,51 +28,72 @@
 
 #v(10pt)
 
-#let figure-text(body) = text(number-width: "tabular", body)
-
-#table(
-  columns: (auto, 1fr, auto, 56pt, auto, auto),
-  align: (left, left, right, left, right, right),
-  inset: (x: 7pt, y: 9pt),
-  stroke: (_, row) => (bottom: if row == 0 { 1pt + colours.foreground } else { 0.5pt + colours.border }),
-  table.header(..("No.", "Description", "Qty", "Unit", "Unit price", "Amount").map(section-label)),
-  ..for (index, item) in data.items.enumerate(start: 1) {
-    (
-      muted-text(figure-text(str(index))),
-      wrappable-text(item.description),
-      figure-text(item.qty),
-      muted-text(wrappable-text(item.unit, max-length: 9)),
-      figure-text(item.unit_price),
-      figure-text(item.amount),
-    )
-  },
-)
-
-#let amount-row(label, amount) = pad(x: 7pt)[#label #h(1fr) #figure-text(amount)]
-
 #let notes = {
   set text(size: 8.5pt, fill: colours.muted-text)
   par[All amounts are in #data.currency.]
-  if data.has_rounding_difference {
-    par[Line amounts are shown to two decimals. The subtotal adds the exact amounts and is rounded once.]
+  if data.lines.allowances != () {
+    par[The total includes the allowances that follow.]
   }
-  if data.status == "sent" {
-    par[To accept or decline this quote, open Quotes in the Ridgecap app.]
+  if data.lines.has_rounding_difference {
+    par[Line amounts are shown to two decimals. Each subtotal adds the exact amounts and is rounded once.]
   }
 }
 
 #let totals = {
   amount-row("Subtotal", data.subtotal)
   if data.discount != none {
-    amount-row("Discount", sym.minus + data.discount)
+    amount-row("Discount", data.discount)
   }
-  block(fill: colours.primary, radius: 6pt, inset: (y: 11pt), {
-    set text(size: 12pt, weight: "semibold", fill: white)
-    amount-row("Total " + data.currency, data.total)
-  })
-  if data.included_tax != none {
-    muted-text(amount-row(data.included_tax.label, data.included_tax.value))
+  total-banner("Total " + data.currency, data.total)
+  for row in data.tax_rows {
+    muted-text(amount-row(row.label, row.value))
   }
 }
 
-#block(breakable: false, above: 18pt, grid(columns: (1fr, 220pt), column-gutter: 40pt, notes, totals))
+#line-table(data.lines, grid(columns: (1fr, 220pt), column-gutter: 40pt, notes, totals))
+
+#if data.lines.allowances != () {
+  heading[Allowances]
+  block(sticky: true, muted-text[
+    A prime cost is an allowance for a product that is still to be chosen. A provisional sum is an estimate
+    for work that cannot be priced exactly yet. If the actual cost differs, the price is adjusted.
+  ])
+  allowance-table(data.lines.allowances)
+}
+
+#let scope-lists = (("Inclusions", data.inclusions), ("Exclusions", data.exclusions)).filter(
+  ((_, entries)) => entries != (),
+)
+
+#for (title, entries) in scope-lists {
+  heading(title)
+  list(marker: text(fill: colours.primary)[•], spacing: 8pt, ..entries.map(wrappable-text))
+}
+
+#if data.terms != () {
+  heading[Terms]
+  for paragraph in data.terms {
+    par(wrappable-text(paragraph))
+  }
+}
+
+#let signature-field(label) = stack(
+  spacing: 6pt,
+  v(30pt),
+  line(length: 100%, stroke: 0.5pt + colours.muted-text),
+  section-label(label),
+)
+
+#if data.acceptance != none {
+  heading[Acceptance]
+  block(width: 100%, fill: tones.success.fill, radius: 8pt, inset: 14pt, breakable: false, {
+    text(fill: tones.success.text, wrappable-text(data.acceptance))
+  })
+} else if data.status == "sent" {
+  heading[Acceptance]
+  block(width: 100%, stroke: 0.75pt + colours.border, radius: 8pt, inset: 14pt, breakable: false, {
+    par(muted-text[To accept, open Quotes in the Ridgecap app, or sign below and return this page.])
+    par[I accept quote #data.reference, version #data.version, for #strong-text[#data.currency #data.total].]
+    grid(columns: (2fr, 2fr, 1fr), column-gutter: 16pt, ..("Name", "Signature", "Date").map(signature-field))
+  })
+}
