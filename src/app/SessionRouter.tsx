@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { authScreens } from '../features/auth';
+import { deletionScreens } from '../features/account';
+import { authScreens, inviteScreens } from '../features/auth';
 import { OnboardingNavigator } from '../features/company';
 import { ErrorBoundary, MemberCrashScreen, useCrashReportMemberId } from '../features/crashReports';
 import { CustomerJobProvider } from '../features/customerJob';
@@ -7,6 +8,7 @@ import { FirstPullGate, SyncStatusFrame } from '../features/syncStatus';
 import { NotificationPressHandler, PushSubscriber } from '../features/updates';
 import { StackNavigator } from '../shared/navigation';
 import { useSessionState } from '../shared/session';
+import { InviteLinkHandler, useInviteLinks } from './inviteLinks';
 import { MEMBER_SCREENS } from './memberScreens';
 import { NavigationRoot } from './NavigationRoot';
 import { WorkspaceProvider } from './WorkspaceProvider';
@@ -17,6 +19,7 @@ const NEW_COMPANY_NAVIGATION_STATE = {
 
 export function SessionRouter(): ReactNode {
   const state = useSessionState();
+  const inviteLinks = useInviteLinks();
   useCrashReportMemberId();
   if (state.status === 'loading') {
     return null;
@@ -25,19 +28,21 @@ export function SessionRouter(): ReactNode {
     return (
       <NavigationRoot key="signedOut">
         <StackNavigator screens={authScreens} />
+        <InviteLinkHandler links={inviteLinks} />
       </NavigationRoot>
     );
   }
-  const { membership } = state.session;
+  const { account, membership } = state.session;
   if (!membership) {
     return (
       <NavigationRoot key="onboarding">
-        <OnboardingNavigator />
+        <OnboardingNavigator extraScreens={{ ...deletionScreens, ...inviteScreens }} />
+        <InviteLinkHandler links={inviteLinks} />
       </NavigationRoot>
     );
   }
   return (
-    <WorkspaceProvider key={membership.memberId} membership={membership}>
+    <WorkspaceProvider key={membership.memberId} accountId={account.id} membership={membership}>
       <PushSubscriber />
       <ErrorBoundary fallback={MemberCrashScreen}>
         <CustomerJobProvider>
@@ -47,6 +52,7 @@ export function SessionRouter(): ReactNode {
                 <StackNavigator screens={MEMBER_SCREENS} />
               </SyncStatusFrame>
               <NotificationPressHandler />
+              <InviteLinkHandler links={inviteLinks} />
             </FirstPullGate>
           </NavigationRoot>
         </CustomerJobProvider>

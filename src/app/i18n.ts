@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { accountStrings } from '../features/account';
 import { authStrings } from '../features/auth';
 import { catalogueStrings } from '../features/catalogue';
 import { colourStrings } from '../features/colours';
@@ -25,6 +26,7 @@ import commonStrings from '../shared/i18n/strings.en.json';
 
 const ENGLISH_STRINGS = {
   common: commonStrings,
+  account: accountStrings,
   auth: authStrings,
   catalogue: catalogueStrings,
   colours: colourStrings,

@@ -1,3 +1,5 @@
+import { accountScreens } from '../features/account';
+import { inviteScreens } from '../features/auth';
 import { catalogueScreens } from '../features/catalogue';
 import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
@@ -18,11 +20,13 @@ import { RoleTabs } from './RoleTabs';
 
 export const MEMBER_SCREENS: ScreenMap = {
   Tabs: RoleTabs,
+  ...accountScreens,
   ...catalogueScreens,
   ...colourScreens,
   ...companyScreens,
   ...dataExportScreens,
   ...handoverScreens,
+  ...inviteScreens,
   ...jobScreens,
   ...leadScreens,
   ...maintenanceScreens,

@@ -1,3 +1,4 @@
+import { accountMutations } from '../features/account';
 import { catalogueMutations } from '../features/catalogue';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
@@ -12,6 +13,7 @@ import { updateMutations } from '../features/updates';
 import type { MutationDefinition } from '../shared/sync';
 
 export const MUTATIONS: MutationDefinition<unknown>[] = [
+  ...accountMutations,
   ...catalogueMutations,
   ...colourMutations,
   ...companyMutations,

@@ -1,5 +1,6 @@
 import type { ScreenMap } from '../../shared/navigation';
 import { InviteStaffScreen } from './screens/InviteStaffScreen';
+import { ReassignWorkScreen } from './screens/ReassignWorkScreen';
 import { StaffScreen } from './screens/StaffScreen';
 
 declare global {
@@ -7,8 +8,13 @@ declare global {
     interface RootParamList {
       Staff: { isOnboarding?: boolean } | undefined;
       InviteStaff: undefined;
+      ReassignWork: { memberId: string };
     }
   }
 }
 
-export const staffScreens: ScreenMap = { Staff: StaffScreen, InviteStaff: InviteStaffScreen };
+export const staffScreens: ScreenMap = {
+  Staff: StaffScreen,
+  InviteStaff: InviteStaffScreen,
+  ReassignWork: ReassignWorkScreen,
+};

@@ -38,7 +38,7 @@ export class HttpClient {
         throw new NetworkError(`${method} ${url} received no response: ${error.message}`);
       });
     if (response.status >= 400) {
-      throw createResponseError(response.status, response.data);
+      throw createResponseError(response.status, response.data, response.headers['retry-after']);
     }
     if (!response.headers[REQUEST_ID_HEADER]) {
       throw new NetworkError(`the response to ${method} ${url} has no ${REQUEST_ID_HEADER} header`);

@@ -15,6 +15,7 @@ export class ApiError extends Error {
   constructor(
     readonly status: number,
     body: ErrorBody,
+    readonly retryAfterSeconds?: number,
   ) {
     super(body.message);
     this.code = body.code;
@@ -26,7 +27,11 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
-export function createResponseError(status: number, body: unknown): ApiError | NetworkError {
+export function createResponseError(
+  status: number,
+  body: unknown,
+  retryAfterHeader?: unknown,
+): ApiError | NetworkError {
   // A proxy may answer 413 or 5xx with its own body.
   if (status === 413) {
     return new ApiError(status, { code: 'too_large', message: 'the request body exceeds the size limit' });
@@ -35,7 +40,7 @@ export function createResponseError(status: number, body: unknown): ApiError | N
     return new ApiError(status, { code: 'server_error', message: `the server answered status=${status}` });
   }
   return isErrorBody(body)
-    ? new ApiError(status, body)
+    ? new ApiError(status, body, Number(retryAfterHeader) || undefined)
     : new NetworkError(`the response with status=${status} is not from the API`);
 }
 

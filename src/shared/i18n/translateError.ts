@@ -12,6 +12,9 @@ export function translateErrorCode(code: string, fallback: string): string {
 }
 
 export function translateError(error: unknown): string {
+  if (error instanceof ApiError && error.code === 'too_many_attempts' && error.retryAfterSeconds) {
+    return t('failures.tooManyAttempts', { count: Math.ceil(error.retryAfterSeconds / 60) });
+  }
   if (error instanceof ApiError) {
     return translateErrorCode(error.code, error.message);
   }

@@ -6,3 +6,4 @@ export {
   type SessionState,
   type SignOutReason,
 } from './SessionManager';
+export type { WorkspaceSummary } from './WorkspaceRegistry';

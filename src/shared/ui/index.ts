@@ -10,6 +10,7 @@ export { ProgressSteps } from './display/ProgressSteps';
 export { PendingPill, StatusPill } from './display/StatusPill';
 export { type AsyncAction, useAction, useErrorToast } from './hooks/useAction';
 export { useContactActions } from './hooks/useContactActions';
+export { useOpenUrl } from './hooks/useOpenUrl';
 export { House, type HousePhase } from './house/House';
 export type { HouseColors, HousePart } from './house/palette';
 export { Icon, IconTile } from './Icon';

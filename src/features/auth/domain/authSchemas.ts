@@ -12,6 +12,7 @@ const MAX_PASSWORD_LENGTH = 200;
 export type SignInValues = Schemas['AccountLogin'];
 export type InviteValues = Schemas['InviteRedeem'];
 export type RegistrationValues = Omit<Schemas['AccountRegister'], 'email'>;
+export type ResetValues = Omit<Schemas['PasswordReset'], 'email'>;
 
 function createCodeSchema(): z.ZodType<string, string> {
   return z
@@ -24,14 +25,18 @@ function createPasswordSchema(): z.ZodString {
   return z.string().max(MAX_PASSWORD_LENGTH, t('validation.tooLong', { limit: MAX_PASSWORD_LENGTH }));
 }
 
-function createNewPasswordSchema(): z.ZodString {
+export function createCurrentPasswordSchema(): z.ZodString {
+  return createPasswordSchema().min(1, t('auth:validation.passwordRequired'));
+}
+
+export function createNewPasswordSchema(): z.ZodString {
   return createPasswordSchema().min(MIN_PASSWORD_LENGTH, t('auth:validation.passwordTooShort'));
 }
 
 export function createSignInSchema(): z.ZodType<SignInValues, SignInValues> {
   return z.object({
     email: createEmailSchema(),
-    password: createPasswordSchema().min(1, t('auth:validation.passwordRequired')),
+    password: createCurrentPasswordSchema(),
   });
 }
 
@@ -49,4 +54,8 @@ export function createRegistrationSchema(): z.ZodType<RegistrationValues, Regist
     name: createRequiredTextSchema(t('auth:validation.nameRequired')),
     password: createNewPasswordSchema(),
   });
+}
+
+export function createResetSchema(): z.ZodType<ResetValues, ResetValues> {
+  return z.object({ code: createCodeSchema(), password: createNewPasswordSchema() });
 }

@@ -27,7 +27,7 @@ export function useSessionForm<Values extends { password: string }>({
   async function startSession(values: Values): Promise<void> {
     try {
       const session = await sessionManager.http.sendRequest(buildSessionRequest(values));
-      await sessionManager.startSession(session, { isNewCompany });
+      await sessionManager.signIn(session, { isNewCompany });
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'invalid_credentials')) {
         throw error;

@@ -11,6 +11,7 @@ interface SignInViewModel {
   /** Why the previous session ended, unless the member ended it. */
   signOutMessage: string | null;
   openInvite(): void;
+  openPasswordReset(): void;
   openRegistration(): void;
 }
 
@@ -30,6 +31,7 @@ export function useSignInScreen(): SignInViewModel {
     form,
     signOutMessage: reason && reason !== 'requested' ? t(`signIn.${reason}`) : null,
     openInvite: () => navigation.navigate('RedeemInvite', { email: form.getValues('email') }),
+    openPasswordReset: () => navigation.navigate('ForgotPassword', { email: form.getValues('email') }),
     openRegistration: () => navigation.navigate('RegistrationEmail', { email: form.getValues('email') }),
   };
 }

@@ -1,18 +1,20 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SubmitButton, TextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Button, DetailHeader, ProgressSteps, Screen } from '../../../shared/ui';
-import { CodeField, NewPasswordField } from '../components/CredentialFields';
+import { DetailHeader, ProgressSteps, Screen } from '../../../shared/ui';
+import { NewPasswordField, ResendableCodeField } from '../components/CredentialFields';
+import { PrivacyLink } from '../components/PrivacyLink';
 import { StepIntroduction } from '../components/StepIntroduction';
-import { useRegistrationScreen } from '../hooks/useRegistrationScreen';
+import { useRegistrationForm } from '../hooks/useRegistrationForm';
+import { useResendCode } from '../hooks/useResendCode';
 
 export function RegistrationScreen({ route }: ScreenProps<'Registration'>): ReactNode {
   const { t } = useTranslation('auth');
   const { email } = route.params;
-  const { form, resendCode } = useRegistrationScreen(email);
+  const form = useRegistrationForm(email);
+  const resendCode = useResendCode('Registration', email);
   return (
     <Screen
       header={<DetailHeader title={t('registration.title')} />}
@@ -21,19 +23,16 @@ export function RegistrationScreen({ route }: ScreenProps<'Registration'>): Reac
       <ProgressSteps steps={['complete', 'in_progress', 'not_started']} />
       <StepIntroduction
         icon={MailCheck}
-        title={t('registration.codeHeading')}
+        title={t('code.heading')}
         message={t('registration.codeMessage', { email })}
       />
-      <View className="-mb-2">
-        <CodeField form={form} name="code" nextName="name" label={t('fields.confirmationCode')} />
-        <Button
-          label={t('registration.resendCode')}
-          variant="link"
-          className="self-start"
-          isBusy={resendCode.isRunning}
-          onPress={resendCode.run}
-        />
-      </View>
+      <ResendableCodeField
+        form={form}
+        name="code"
+        nextName="name"
+        label={t('fields.confirmationCode')}
+        resendCode={resendCode}
+      />
       <TextField
         form={form}
         name="name"
@@ -43,7 +42,13 @@ export function RegistrationScreen({ route }: ScreenProps<'Registration'>): Reac
         autoComplete="name"
         autoCorrect={false}
       />
-      <NewPasswordField form={form} name="password" />
+      <NewPasswordField
+        form={form}
+        name="password"
+        label={t('fields.password')}
+        hint={t('fields.newPasswordHint')}
+      />
+      <PrivacyLink />
     </Screen>
   );
 }

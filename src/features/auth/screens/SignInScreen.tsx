@@ -9,7 +9,7 @@ import { useSignInScreen } from '../hooks/useSignInScreen';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
-  const { form, signOutMessage, openInvite, openRegistration } = useSignInScreen();
+  const { form, signOutMessage, openInvite, openPasswordReset, openRegistration } = useSignInScreen();
   return (
     <HeroScreen>
       <Logo />
@@ -38,8 +38,8 @@ export function SignInScreen(): ReactNode {
         <SubmitButton form={form} label={t('signIn.submit')} />
         <Button label={t('signIn.openInvite')} variant="secondary" onPress={openInvite} />
       </View>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
-        <Text variant="secondary">{t('signIn.builderPrompt')}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Button label={t('signIn.openPasswordReset')} variant="link" onPress={openPasswordReset} />
         <Button label={t('registration.title')} variant="link" onPress={openRegistration} />
       </View>
     </HeroScreen>

@@ -1,27 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSessionManager, useSessionState } from '../../../shared/session';
-import { Button, Text, useAction } from '../../../shared/ui';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useSessionState } from '../../../shared/session';
+import { Button, Text } from '../../../shared/ui';
+import { useSignOut } from '../../syncStatus';
 
-/** Signs out without confirmation: a session with no membership has no local data to lose. */
 export function SignedInAccount(): ReactNode {
-  const { t } = useTranslation(['company', 'syncStatus']);
-  const sessionManager = useSessionManager();
+  const { t } = useTranslation(['company', 'account', 'syncStatus']);
+  const navigation = useAppNavigation();
   const state = useSessionState();
-  const signOut = useAction(() => sessionManager.signOut());
+  const signOut = useSignOut();
   if (state.status !== 'signedIn') {
     return null;
   }
   return (
-    <View className="flex-row items-center gap-3 rounded-xl bg-muted px-3.5 py-1">
-      <View className="flex-1">
-        <Text variant="caption">{t('signedInAs')}</Text>
-        <Text variant="label" numberOfLines={1}>
-          {state.session.account.email}
-        </Text>
+    <View className="rounded-xl bg-muted px-3.5 pt-3">
+      <Text variant="caption">{t('signedInAs')}</Text>
+      <Text variant="label" numberOfLines={1}>
+        {state.session.account.email}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-6">
+        <Button label={t('syncStatus:signOut.action')} variant="link" onPress={signOut.run} />
+        <Button
+          label={t('account:deletion.title')}
+          variant="link"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </View>
-      <Button label={t('syncStatus:signOut.action')} variant="link" onPress={signOut.run} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useAction } from '../../../shared/ui';
 interface CompanyPickerViewModel {
   memberships: Membership[];
   openingCompanyId: string | null;
+  revokedCompanyName: string | undefined;
   selectCompany(companyId: string): void;
   openSetup(): void;
 }
@@ -26,6 +27,7 @@ export function useCompanyPicker(): CompanyPickerViewModel {
   return {
     memberships: state.status === 'signedIn' ? state.session.memberships : [],
     openingCompanyId: selection.isRunning ? selectedCompanyId : null,
+    revokedCompanyName: state.status === 'signedIn' ? state.revokedCompanyName : undefined,
     selectCompany: selection.run,
     openSetup: () => navigation.navigate('CompanySetup', { isFromPicker: true }),
   };

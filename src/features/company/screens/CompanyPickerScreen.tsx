@@ -2,15 +2,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, House, ListGroup, ListRow, Screen, StatusPill, TabHeader } from '../../../shared/ui';
+import {
+  Avatar,
+  Button,
+  House,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  StatusPill,
+  TabHeader,
+} from '../../../shared/ui';
 import { SignedInAccount } from '../components/SignedInAccount';
 import { useCompanyPicker } from '../hooks/useCompanyPicker';
 
 export function CompanyPickerScreen(): ReactNode {
   const { t } = useTranslation(['company', 'common']);
-  const { memberships, openingCompanyId, selectCompany, openSetup } = useCompanyPicker();
+  const { memberships, openingCompanyId, revokedCompanyName, selectCompany, openSetup } = useCompanyPicker();
   return (
     <Screen header={<TabHeader title={t('picker.title')} subtitle={t('picker.subtitle')} />}>
+      {revokedCompanyName ? (
+        <Notice tone="warning" message={t('picker.revoked', { companyName: revokedCompanyName })} />
+      ) : null}
       <ListGroup>
         <House phase="complete" aspectRatio={2.3} />
         {memberships.map(({ companyId, companyName, role }) => (

@@ -1,15 +1,18 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getInitials } from '../../../shared/domain/text';
+import { useAppNavigation } from '../../../shared/navigation';
 import { useCurrentMember } from '../../../shared/sync';
-import { Card, StatusPill, Text } from '../../../shared/ui';
+import { Card, Icon, PendingPill, StatusPill, Text } from '../../../shared/ui';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
-  const { name, email, role } = useCurrentMember();
+  const navigation = useAppNavigation();
+  const { id, name, email, role } = useCurrentMember();
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className="flex-row items-center gap-4" onPress={() => navigation.navigate('Profile')}>
       <View aria-hidden className="size-16 items-center justify-center rounded-full bg-primary">
         <Text variant="heading" color="on-primary" maxFontSizeMultiplier={1.2}>
           {getInitials(name)}
@@ -22,12 +25,12 @@ export function ProfileCard(): ReactNode {
         <Text variant="secondary" numberOfLines={2}>
           {email}
         </Text>
-        {role !== 'customer' && (
-          <View className="items-start pt-1.5">
-            <StatusPill label={t(`roles.${role}`)} tone="info" />
-          </View>
-        )}
+        <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+          <StatusPill label={t(`roles.${role}`)} tone="info" />
+          <PendingPill recordId={id} />
+        </View>
       </View>
+      <Icon icon={ChevronRight} color="muted-foreground" />
     </Card>
   );
 }

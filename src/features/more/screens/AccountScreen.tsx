@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, Screen } from '../../../shared/ui';
+import { AccountSection } from '../../account';
 import { BuilderSection } from '../components/BuilderSection';
 import { DeviceSection } from '../components/DeviceSection';
 import { NotificationsSection } from '../components/NotificationsSection';
@@ -13,6 +14,7 @@ export function AccountScreen(): ReactNode {
       <ProfileCard />
       <BuilderSection />
       <NotificationsSection />
+      <AccountSection />
       <DeviceSection />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '../../../shared/sync';
 import { ListGroup, Screen, TabHeader } from '../../../shared/ui';
+import { AccountSection } from '../../account';
 import { CompanySection } from '../components/CompanySection';
 import { DeviceSection } from '../components/DeviceSection';
 import { NotificationsSection } from '../components/NotificationsSection';
@@ -19,6 +20,7 @@ export function MoreScreen(): ReactNode {
       </ListGroup>
       <CompanySection />
       <NotificationsSection />
+      <AccountSection />
       <DeviceSection />
     </Screen>
   );

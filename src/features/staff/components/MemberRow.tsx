@@ -1,23 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, Avatar, ListRow, OptionSheet, StatusPill } from '../../../shared/ui';
-import type { StaffMember } from '../domain/staffRules';
+import { hasDeletedAccount, type StaffMember } from '../domain/staffRules';
 import { useMemberRow } from '../hooks/useMemberRow';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 
 export function MemberRow({ member }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
-  const { isCurrentMember, isSaving, menu, menuActions, roleSheet, changeRole } = useMemberRow(member);
+  const { isCurrentMember, isSaving, canReassign, menu, menuActions, roleSheet, changeRole } =
+    useMemberRow(member);
   const roleOptions = useRoleOptions();
   const { name } = member;
+  const accountDetail = hasDeletedAccount(member) ? t('member.accountDeleted') : member.email;
+  const workPill = canReassign ? <StatusPill label={t('status.hasWork')} tone="warning" /> : undefined;
   return (
     <>
       <ListRow
         title={isCurrentMember ? t('member.ownName', { name }) : name}
         titleColor={member.active ? 'foreground' : 'muted-foreground'}
-        subtitle={`${t(`common:roles.${member.role}`)}\n${member.email}`}
+        subtitle={`${t(`common:roles.${member.role}`)}\n${accountDetail}`}
         leading={<Avatar name={name} tone={member.active ? 'info' : 'neutral'} />}
-        trailing={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : undefined}
+        trailing={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : workPill}
         onPress={menuActions.length > 0 ? menu.open : undefined}
       />
       {menu.isOpen && <ActionSheet title={name} actions={menuActions} onClose={menu.close} />}

@@ -34,3 +34,8 @@ export function isLastAdmin(member: Member, members: readonly Member[]): boolean
   const activeAdmins = members.filter(({ role, active }) => role === 'admin' && active);
   return activeAdmins.length === 1 && activeAdmins[0]?.id === member.id;
 }
+
+/** A staff member is created with an account, so only its deletion clears `authUid`. */
+export function hasDeletedAccount(member: StaffMember): boolean {
+  return member.authUid === null;
+}

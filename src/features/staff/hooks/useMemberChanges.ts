@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildRequest, type Schemas } from '../../../shared/api';
 import type { Member } from '../../../shared/domain/records';
+import { useAppNavigation } from '../../../shared/navigation';
 import { useWorkspace } from '../../../shared/sync';
 import { useAction, useConfirm, useToast } from '../../../shared/ui';
 import type { StaffRole } from '../domain/staffRules';
@@ -10,11 +11,16 @@ interface MemberChanges {
   changeRole(role: StaffRole): void;
   deactivateMember(): void;
   reactivateMember(): void;
+  openReassignment(): void;
 }
 
 /** Each change asks for confirmation, and needs a connection. */
-export function useMemberChanges(member: Member, isCurrentMember: boolean): MemberChanges {
+export function useMemberChanges(
+  member: Member,
+  { isCurrentMember, hasWork }: { isCurrentMember: boolean; hasWork: boolean },
+): MemberChanges {
   const { t } = useTranslation(['staff', 'common']);
+  const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -24,8 +30,16 @@ export function useMemberChanges(member: Member, isCurrentMember: boolean): Memb
   const update = useAction(async (body: Schemas['MemberUpdate'], successMessage: string) => {
     const path = { member_id: member.id };
     await workspace.sendOnline(buildRequest('patch', '/members/{member_id}', { path, body }));
-    showToast(successMessage);
+    if (body.active === false && hasWork && !isCurrentMember) {
+      openReassignment();
+    } else {
+      showToast(successMessage);
+    }
   });
+
+  function openReassignment(): void {
+    navigation.navigate('ReassignWork', { memberId: member.id });
+  }
 
   async function changeRole(role: StaffRole): Promise<void> {
     if (role === member.role) {
@@ -65,5 +79,5 @@ export function useMemberChanges(member: Member, isCurrentMember: boolean): Memb
     }
   }
 
-  return { isSaving: update.isRunning, changeRole, deactivateMember, reactivateMember };
+  return { isSaving: update.isRunning, changeRole, deactivateMember, reactivateMember, openReassignment };
 }

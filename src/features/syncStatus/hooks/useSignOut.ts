@@ -1,27 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { useSessionManager } from '../../../shared/session';
-import { useQueueEntries } from '../../../shared/sync';
+import { useSessionManager, type WorkspaceSummary } from '../../../shared/session';
 import { type AsyncAction, useAction, useConfirm } from '../../../shared/ui';
 
-/** Confirms first, because signing out deletes the member's local data, unsent work included. */
+/** Confirms first, because signing out deletes every member's local data, unsent work included. */
 export function useSignOut(): AsyncAction {
-  const { t } = useTranslation('syncStatus');
+  const { t } = useTranslation(['syncStatus', 'account']);
   const sessionManager = useSessionManager();
   const confirm = useConfirm();
-  const unsentCount = useQueueEntries().filter(entry => entry.status !== 'sent').length;
+
+  function confirmDeletion(summaries: WorkspaceSummary[]): Promise<boolean> {
+    const unsentSummaries = summaries.filter(summary => summary.unsentCount > 0);
+    if (unsentSummaries.length === 0) {
+      return confirm({
+        title: t('signOut.title'),
+        message: t('signOut.message'),
+        confirmLabel: t('signOut.action'),
+      });
+    }
+    const totalCount = unsentSummaries.reduce((count, summary) => count + summary.unsentCount, 0);
+    const companyLines = unsentSummaries.map(
+      ({ membership, unsentCount }) =>
+        `${membership.companyName}: ${t('account:companies.unsent', { count: unsentCount })}`,
+    );
+    const breakdown = summaries.length > 1 ? `\n\n${companyLines.join('\n')}` : '';
+    return confirm({
+      title: t('signOut.unsentTitle', { count: totalCount }),
+      message: t('signOut.unsentMessage') + breakdown,
+      confirmLabel: t('signOut.unsentConfirm'),
+      isDestructive: true,
+    });
+  }
 
   return useAction(async () => {
-    const isConfirmed = await confirm(
-      unsentCount > 0
-        ? {
-            title: t('signOut.unsentTitle', { count: unsentCount }),
-            message: t('signOut.unsentMessage'),
-            confirmLabel: t('signOut.unsentConfirm'),
-            isDestructive: true,
-          }
-        : { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.action') },
-    );
-    if (isConfirmed) {
+    const summaries = await sessionManager.workspaces.summarizeWorkspaces();
+    if (summaries.length === 0 || (await confirmDeletion(summaries))) {
       await sessionManager.signOut();
     }
   });

@@ -3,9 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Action } from '../buttons/ActionTiles';
-import { useToast } from '../overlays/Toast';
+import { useOpenUrl } from './useOpenUrl';
 
 const MAPS_URL_PREFIX = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
 
@@ -18,11 +18,7 @@ interface Contact {
 /** Call, text, e-mail and map actions, for whichever details are present. */
 export function useContactActions({ phone, email, address }: Contact): Action[] {
   const { t } = useTranslation();
-  const showToast = useToast();
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => showToast(t('contact.noApp'), 'error'));
-  }
+  const openUrl = useOpenUrl();
 
   const actions: Action[] = [];
   if (phone) {

@@ -1,17 +1,20 @@
 import { z } from 'zod';
 import { type AppForm, createEmailSchema, useAppForm } from '../../../shared/forms';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useSendRegistrationCode } from './useSendRegistrationCode';
+import { type CodeRouteName, useSendCode } from './useSendCode';
 
-export function useRegistrationEmailForm(initialEmail: string): AppForm<{ email: string }> {
+export function useCodeRequestForm(
+  nextRouteName: CodeRouteName,
+  initialEmail: string,
+): AppForm<{ email: string }> {
   const navigation = useAppNavigation();
-  const sendCode = useSendRegistrationCode();
+  const sendCode = useSendCode(nextRouteName);
   return useAppForm({
     schema: z.object({ email: createEmailSchema() }),
     defaultValues: { email: initialEmail },
     async onSubmit({ email }) {
       await sendCode(email);
-      navigation.navigate('Registration', { email });
+      navigation.navigate(nextRouteName, { email });
     },
   });
 }
