@@ -6,6 +6,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from dev.server.databases import migrate_database, open_temporary_database
+from dev.server.test_server import minimize_password_cost
 from ridgecap.app import create_app
 from ridgecap.members.models import Role
 from ridgecap.settings import Settings
@@ -17,6 +18,11 @@ from tests.support.factory import Factory
 @pytest.fixture(scope="session")
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashes():
+    minimize_password_cost()
 
 
 @pytest.fixture(scope="session")

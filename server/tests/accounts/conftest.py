@@ -1,15 +1,9 @@
 import pytest
 
-from dev.server.test_server import minimize_password_cost
 from ridgecap.accounts.passwords import hash_password
 from ridgecap.members.models import Role
 from tests.accounts.support import PASSWORD, create_session
 from tests.support.factory import generate_email
-
-
-@pytest.fixture(scope="session", autouse=True)
-def fast_password_hashes():
-    minimize_password_cost()
 
 
 @pytest.fixture

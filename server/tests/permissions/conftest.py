@@ -1,13 +1,7 @@
 import pytest
 
-from dev.server.test_server import minimize_password_cost
 from tests.permissions.scenario import Scenario
 from tests.support.factory import Factory
-
-
-@pytest.fixture(scope="session", autouse=True)
-def fast_password_hashes():
-    minimize_password_cost()
 
 
 @pytest.fixture(scope="session")
