@@ -6,7 +6,7 @@ import { throwStorageError } from '../storage/StorageError';
 import { selectFilesToEvict } from './eviction';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
-const DOWNLOADS_PER_TRIM = 25;
+const CACHE_WRITES_PER_TRIM = 25;
 // A form that is still open may hold a photo that no entry or draft refers to yet.
 const UNSAVED_PHOTO_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const FILE_ID_LENGTH = 36;
@@ -30,7 +30,8 @@ function getFileId(path: string): string {
  */
 export class MemberFiles {
   readonly uploadProgress = new Observable<UploadProgress | null>(null);
-  private downloadCount = 0;
+  readonly evictionCount = new Observable(0);
+  private cacheWriteCount = 0;
   private isDeleted = false;
 
   constructor(
@@ -75,14 +76,15 @@ export class MemberFiles {
     } finally {
       this.uploadProgress.setValue(null);
     }
-    await this.fileStore.moveFile(outboxName, this.getPhotoCacheName(path, 'full'));
+    await this.trimFilesPeriodically();
+    await this.fileStore.moveFile(outboxName, this.getPhotoCacheName(path, 'full')).catch(throwStorageError);
   }
 
   /** For a refused entry: the server deletes unattached uploads, so a retry must send them again. */
   async returnToOutbox(path: string): Promise<void> {
     const cacheName = this.getPhotoCacheName(path, 'full');
     if (await this.fileStore.getUri(cacheName)) {
-      await this.fileStore.moveFile(cacheName, this.getOutboxName(path));
+      await this.fileStore.moveFile(cacheName, this.getOutboxName(path)).catch(throwStorageError);
     }
   }
 
@@ -115,9 +117,11 @@ export class MemberFiles {
     const unsavedFiles = outboxFiles.filter(
       file => file.modifiedAtMs < Date.now() - UNSAVED_PHOTO_LIFETIME_MS && !isUnsent(file),
     );
-    for (const file of [...selectFilesToEvict(cachedFiles, isUnsent), ...unsavedFiles]) {
+    const evictedFiles = selectFilesToEvict(cachedFiles, isUnsent);
+    for (const file of [...evictedFiles, ...unsavedFiles]) {
       await this.fileStore.deletePath(file.name);
     }
+    this.evictionCount.setValue(this.evictionCount.getValue() + evictedFiles.length);
   }
 
   deleteAllFiles(): Promise<void> {
@@ -125,10 +129,14 @@ export class MemberFiles {
     return this.fileStore.deletePath(this.memberId);
   }
 
-  private async downloadFile(url: string, name: string): Promise<string> {
-    if (this.downloadCount++ % DOWNLOADS_PER_TRIM === 0) {
+  private async trimFilesPeriodically(): Promise<void> {
+    if (this.cacheWriteCount++ % CACHE_WRITES_PER_TRIM === 0) {
       await this.trimFiles();
     }
+  }
+
+  private async downloadFile(url: string, name: string): Promise<string> {
+    await this.trimFilesPeriodically();
     await this.api.downloadFile(url, this.fileStore, name);
     if (this.isDeleted) {
       // The download was in flight when the member signed out.

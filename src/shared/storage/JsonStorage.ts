@@ -60,6 +60,8 @@ export class JsonStorage<Value> {
   async deleteValues(keys: readonly string[]): Promise<void> {
     const keySet = new Set(keys);
     const rowKeys = await this.storage.getAllKeys();
-    await this.storage.removeMany(rowKeys.filter(rowKey => keySet.has(rowKey.replace(/#\d+$/, ''))));
+    await this.storage
+      .removeMany(rowKeys.filter(rowKey => keySet.has(rowKey.replace(/#\d+$/, ''))))
+      .catch(throwStorageError);
   }
 }

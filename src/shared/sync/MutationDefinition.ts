@@ -23,6 +23,8 @@ export interface MutationDefinition<Payload> {
   /** Whether the target is a new record, which later entries may refer to. */
   isCreate?: boolean;
   getTargetId(payload: Payload): string;
+  /** Other records whose refused changes must also hold this action back. */
+  getDependencyIds?(payload: Payload): string[];
   /** Files from `MemberFiles` to upload before the request. */
   getFilePaths?(payload: Payload): string[];
   buildRequest(payload: Payload, context: MutationContext): ApiRequest;

@@ -19,6 +19,7 @@ export interface NewQueueEntry {
   /** Stored whole, so that a retry is byte-identical even after an app update. */
   request: ApiRequest;
   targetId: string;
+  dependencyIds: string[];
   isCreate: boolean;
   filePaths: string[];
   description: MutationDescription;
@@ -37,6 +38,7 @@ export interface QueueEntry extends NewQueueEntry {
 function dependsOn(entry: QueueEntry, earlierEntry: QueueEntry): boolean {
   return (
     entry.targetId === earlierEntry.targetId ||
+    entry.dependencyIds.includes(earlierEntry.targetId) ||
     (earlierEntry.isCreate && JSON.stringify(entry.request).includes(earlierEntry.targetId))
   );
 }
@@ -44,7 +46,8 @@ function dependsOn(entry: QueueEntry, earlierEntry: QueueEntry): boolean {
 /** One member's unconfirmed actions, in order. Every change is persisted before it is observable. */
 export class MutationQueue {
   readonly entries = new Observable<readonly QueueEntry[]>([]);
-  private readonly storage: JsonStorage<QueueEntry>;
+  /** Null is a tombstone, which lets one atomic write both add and remove entries. */
+  private readonly storage: JsonStorage<QueueEntry | null>;
   private readonly mutex = new Mutex();
 
   constructor(storage: KeyValueStorage) {
@@ -53,7 +56,8 @@ export class MutationQueue {
 
   async loadEntries(): Promise<void> {
     const entriesByKey = await this.storage.readValues();
-    this.entries.setValue(sortBy([...entriesByKey.values()], entry => entry.sequence));
+    const entries = [...entriesByKey.values()].filter(entry => entry !== null);
+    this.entries.setValue(sortBy(entries, entry => entry.sequence));
   }
 
   listEntries(status: QueueEntry['status']): QueueEntry[] {
@@ -64,8 +68,7 @@ export class MutationQueue {
   addEntry(entry: NewQueueEntry, rejectionId?: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const [refusedEntry, ...dependants] = rejectionId ? this.listRejectedEntries(rejectionId) : [];
-      await this.appendEntries([entry, ...dependants]);
-      await this.deleteEntries(refusedEntry ? [refusedEntry] : []);
+      await this.appendEntries([entry, ...dependants], refusedEntry);
     });
   }
 
@@ -98,6 +101,14 @@ export class MutationQueue {
     return this.mutex.runExclusive(() => this.appendEntries(this.listRejectedEntries(rejectionId)));
   }
 
+  /** Deletes the refused entry alone, and queues its dependants again. */
+  skipRefusedEntry(rejectionId: string): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      const [refusedEntry, ...dependants] = this.listRejectedEntries(rejectionId);
+      return this.appendEntries(dependants, refusedEntry);
+    });
+  }
+
   discardRejection(rejectionId: string): Promise<void> {
     return this.mutex.runExclusive(() => this.deleteEntries(this.listRejectedEntries(rejectionId)));
   }
@@ -110,7 +121,7 @@ export class MutationQueue {
     return this.listEntries('rejected').filter(entry => entry.rejection?.id === rejectionId);
   }
 
-  private appendEntries(newEntries: NewQueueEntry[]): Promise<void> {
+  private appendEntries(newEntries: NewQueueEntry[], replacedEntry?: QueueEntry): Promise<void> {
     const nextSequence = (this.entries.getValue().at(-1)?.sequence ?? 0) + 1;
     return this.saveEntries(
       newEntries.map((entry, index) => ({
@@ -120,12 +131,16 @@ export class MutationQueue {
         status: 'pending',
         rejection: undefined,
       })),
+      replacedEntry ? [replacedEntry] : [],
     );
   }
 
-  private async saveEntries(changedEntries: QueueEntry[]): Promise<void> {
-    await this.storage.writeValues(changedEntries.map(entry => [entry.id, entry]));
-    const entries = [...this.listEntriesExcept(changedEntries), ...changedEntries];
+  private async saveEntries(changedEntries: QueueEntry[], replacedEntries: QueueEntry[] = []): Promise<void> {
+    await this.storage.writeValues([
+      ...changedEntries.map(entry => [entry.id, entry] as const),
+      ...replacedEntries.map(entry => [entry.id, null] as const),
+    ]);
+    const entries = [...this.listEntriesExcept([...changedEntries, ...replacedEntries]), ...changedEntries];
     this.entries.setValue(sortBy(entries, entry => entry.sequence));
   }
 

@@ -46,7 +46,12 @@ export class OfflinePhotos {
     private readonly records: RecordReader,
     private readonly files: MemberFiles,
     private readonly memberId: string,
-  ) {}
+  ) {
+    files.evictionCount.subscribe(() => {
+      this.settledPaths.clear();
+      this.hasSourceChanges = true;
+    });
+  }
 
   trackChanges(changedKeys: readonly RecordKey[]): void {
     this.hasSourceChanges ||= changedKeys.some(key => SOURCE_TYPES.includes(key.recordType));

@@ -38,26 +38,22 @@ export class RecordStore {
   private readonly bucketsByRecord = new Map<RecordType, Map<string, Bucket>>();
   private readonly newestBuckets = new Map<RecordType, Bucket>();
   private readonly unsavedBuckets = new Set<Bucket>();
-  private readonly bucketStorage: JsonStorage<StoredBucket>;
-  private readonly checkpointStorage: JsonStorage<Checkpoint>;
   private readonly mutex = new Mutex();
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly onChange: (changedKeys: RecordKey[]) => void,
-  ) {
-    this.bucketStorage = new JsonStorage(storage);
-    this.checkpointStorage = new JsonStorage(storage);
-  }
+  ) {}
 
   async loadRecords(): Promise<void> {
-    const checkpoint = await this.checkpointStorage.readValue(CHECKPOINT_KEY);
+    const checkpoint = await new JsonStorage<Checkpoint | null>(this.storage).readValue(CHECKPOINT_KEY);
     if (!checkpoint) {
       // Whatever is stored belongs to another storage version or to an interrupted first pull.
       await this.storage.clear();
       return;
     }
-    for (const [storageKey, { type, records }] of await this.bucketStorage.readValues(BUCKET_KEY_PREFIX)) {
+    const storedBuckets = await new JsonStorage<StoredBucket>(this.storage).readValues(BUCKET_KEY_PREFIX);
+    for (const [storageKey, { type, records }] of storedBuckets) {
       const bucket = { storageKey, type, records: new Map(records.map(record => [record.id, record])) };
       records.forEach(record => this.getBucketsById(type).set(record.id, bucket));
       if (!isBucketFull(bucket)) {
@@ -70,6 +66,11 @@ export class RecordStore {
 
   getRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
     return this.getBucketsById(type).get(id)?.records.get(id);
+  }
+
+  /** Whether a failed write has left the records in memory ahead of `checkpoint`. */
+  hasUnsavedChanges(): boolean {
+    return this.unsavedBuckets.size > 0;
   }
 
   listKeys(): RecordKey[] {
@@ -95,26 +96,23 @@ export class RecordStore {
       if (changedKeys.length > 0) {
         this.onChange(changedKeys);
       }
-      await this.saveBuckets();
-      // Persist the checkpoint last: a crash then replays the page instead of skipping it.
       if (checkpoint && JSON.stringify(checkpoint) !== JSON.stringify(this.checkpoint.getValue())) {
-        await this.checkpointStorage.writeValues([[CHECKPOINT_KEY, checkpoint]]);
+        await this.saveChanges(checkpoint);
         this.checkpoint.setValue(checkpoint);
+      } else if (this.hasUnsavedChanges()) {
+        await this.saveChanges(this.checkpoint.getValue());
       }
     });
   }
 
-  private async saveBuckets(): Promise<void> {
-    if (this.unsavedBuckets.size > 0) {
-      const buckets = [...this.unsavedBuckets];
-      await this.bucketStorage.writeValues(
-        buckets.map(({ storageKey, type, records }) => [
-          storageKey,
-          { type, records: [...records.values()] },
-        ]),
-      );
-      this.unsavedBuckets.clear();
+  /** One atomic write: newer records under an older ETag would survive a 304 if the change were undone. */
+  private async saveChanges(checkpoint: Checkpoint | null): Promise<void> {
+    const values = new Map<string, StoredBucket | Checkpoint | null>([[CHECKPOINT_KEY, checkpoint]]);
+    for (const { storageKey, type, records } of this.unsavedBuckets) {
+      values.set(storageKey, { type, records: [...records.values()] });
     }
+    await new JsonStorage(this.storage).writeValues(values);
+    this.unsavedBuckets.clear();
   }
 
   private putRecord(type: RecordType, record: AnyRecord): void {

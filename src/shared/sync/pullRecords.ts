@@ -46,7 +46,8 @@ export async function pullStaffRecords(api: ApiClient, store: RecordStore): Prom
 
 export async function pullPortalRecords(api: ApiClient, store: RecordStore): Promise<void> {
   const checkpoint = store.checkpoint.getValue();
-  const headers = checkpoint?.kind === 'portal' ? { 'If-None-Match': checkpoint.etag } : undefined;
+  const isEtagCurrent = checkpoint?.kind === 'portal' && !store.hasUnsavedChanges();
+  const headers = isEtagCurrent ? { 'If-None-Match': checkpoint.etag } : undefined;
   const response = await api.fetchResponse(buildRequest('get', '/portal', {}), { headers });
   if (response.status !== 304) {
     const etag = String(response.headers.etag);

@@ -5,8 +5,14 @@ import { useRecord, useWorkspace } from '../../../shared/sync';
 import { Button, ErrorState, Screen, Skeleton, TabHeader } from '../../../shared/ui';
 import { useSignOut } from '../hooks/useSignOut';
 
+const FAILURE_MESSAGE_KEYS = {
+  offline: 'firstPull.failed',
+  server: 'common:errors.server_error',
+  storage: 'storageUnreadable',
+} as const;
+
 function FirstPullScreen(): ReactNode {
-  const { t } = useTranslation('syncStatus');
+  const { t } = useTranslation(['syncStatus', 'common']);
   const { engine, membership } = useWorkspace();
   const failure = useObservable(engine.failure);
   const signOut = useSignOut();
@@ -17,7 +23,7 @@ function FirstPullScreen(): ReactNode {
       }
     >
       {failure ? (
-        <ErrorState message={t('firstPull.failed')} onRetry={engine.requestCycle}>
+        <ErrorState message={t(FAILURE_MESSAGE_KEYS[failure])} onRetry={engine.requestCycle}>
           <Button label={t('signOut.action')} variant="secondary" onPress={signOut.run} />
         </ErrorState>
       ) : (

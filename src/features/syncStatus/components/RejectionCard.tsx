@@ -8,6 +8,7 @@ import type { Rejection } from '../hooks/usePendingChangesScreen';
 
 interface RejectionCardProps extends Rejection {
   onRetry(): void;
+  onSkip(): void;
   onDiscard(): void;
 }
 
@@ -21,7 +22,13 @@ function EntryContent({ entry: { description, filePaths } }: { entry: QueueEntry
   );
 }
 
-export function RejectionCard({ entry, dependants, onRetry, onDiscard }: RejectionCardProps): ReactNode {
+export function RejectionCard({
+  entry,
+  dependants,
+  onRetry,
+  onSkip,
+  onDiscard,
+}: RejectionCardProps): ReactNode {
   const { t } = useTranslation(['syncStatus', 'common']);
   return (
     <Card className="gap-3">
@@ -37,6 +44,9 @@ export function RejectionCard({ entry, dependants, onRetry, onDiscard }: Rejecti
         <Button label={t('changes.discard')} variant="secondary" onPress={onDiscard} className="flex-1" />
         <Button label={t('common:actions.retry')} onPress={onRetry} className="flex-1" />
       </View>
+      {dependants.length > 0 && !entry.isCreate && (
+        <Button label={t('changes.skip')} variant="link" onPress={onSkip} />
+      )}
     </Card>
   );
 }

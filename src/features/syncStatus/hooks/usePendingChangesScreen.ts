@@ -18,7 +18,8 @@ interface PendingChangesViewModel {
   blockingEntry: QueueEntry | undefined;
   sendNow: AsyncAction;
   retryEntry: AsyncAction<[QueueEntry]>;
-  discardEntry: AsyncAction<[QueueEntry]>;
+  skipEntry: AsyncAction<[QueueEntry]>;
+  discardRejection: AsyncAction<[Rejection]>;
   setEntryAside: AsyncAction<[QueueEntry]>;
 }
 
@@ -51,10 +52,23 @@ export function usePendingChangesScreen(): PendingChangesViewModel {
     }
   });
 
-  const discardEntry = useAction(async (entry: QueueEntry) => {
+  const skipEntry = useAction(async (entry: QueueEntry) => {
     const isConfirmed = await confirm({
-      title: t('changes.discardTitle'),
-      message: t('changes.discardMessage'),
+      title: t('changes.skipTitle'),
+      message: t('changes.skipMessage', { title: entry.description.title }),
+      confirmLabel: t('changes.skipConfirm'),
+    });
+    if (isConfirmed) {
+      await queue.skipRefusedEntry(entry.id);
+      void engine.requestCycle();
+    }
+  });
+
+  const discardRejection = useAction(async ({ entry, dependants }: Rejection) => {
+    const count = 1 + dependants.length;
+    const isConfirmed = await confirm({
+      title: t('changes.discardTitle', { count }),
+      message: t('changes.discardMessage', { count }),
       confirmLabel: t('changes.discard'),
       isDestructive: true,
     });
@@ -81,7 +95,8 @@ export function usePendingChangesScreen(): PendingChangesViewModel {
     blockingEntry: failure ? pendingEntries[0] : undefined,
     sendNow,
     retryEntry,
-    discardEntry,
+    skipEntry,
+    discardRejection,
     setEntryAside,
   };
 }

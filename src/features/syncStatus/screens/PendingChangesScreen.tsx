@@ -8,8 +8,16 @@ import { usePendingChangesScreen } from '../hooks/usePendingChangesScreen';
 
 export function PendingChangesScreen(): ReactNode {
   const { t } = useTranslation('syncStatus');
-  const { pendingEntries, rejections, blockingEntry, sendNow, retryEntry, discardEntry, setEntryAside } =
-    usePendingChangesScreen();
+  const {
+    pendingEntries,
+    rejections,
+    blockingEntry,
+    sendNow,
+    retryEntry,
+    skipEntry,
+    discardRejection,
+    setEntryAside,
+  } = usePendingChangesScreen();
   return (
     <ListScreen
       header={<DetailHeader title={t('changes.title')} />}
@@ -45,7 +53,8 @@ export function PendingChangesScreen(): ReactNode {
               entry={entry}
               dependants={dependants}
               onRetry={() => retryEntry.run(entry)}
-              onDiscard={() => discardEntry.run(entry)}
+              onSkip={() => skipEntry.run(entry)}
+              onDiscard={() => discardRejection.run({ entry, dependants })}
             />
           ))}
         </Section>
