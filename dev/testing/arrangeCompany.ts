@@ -60,7 +60,7 @@ export async function redeemInvite(server: ServerAddress, email: string): Promis
   return createTestUser(server, await createHttpClient(server).sendRequest(request));
 }
 
-async function addStaffMember(
+export async function addStaffMember(
   server: ServerAddress,
   admin: TestUser,
   role: Schemas['InviteCreate']['role'],

@@ -12,6 +12,7 @@ export class Database {
   readonly records = new RecordTables(key => this.changeLog.push(key));
   readonly accountsByEmail = new Map<string, Account>();
   readonly accountsByAccessToken = new Map<string, Account>();
+  readonly accountsByRefreshToken = new Map<string, Account>();
   readonly codesByEmail = new Map<string, string>();
   readonly emails: { to: string; text: string }[] = [];
   readonly filesById = new Map<string, Blob>();

@@ -37,14 +37,14 @@ const ROUTES: Route[] = [
 ];
 
 /**
- * A stand-in for the API and its mail catcher, with the routes that the acceptance scenarios use.
+ * A stand-in for the API and its mail catcher, with the routes that the app's tests use.
  * It holds one company, trusts request bodies to match their types, and answers every success with 200.
- * It has no events, conflict checks or token expiry.
+ * It has no events, and a token is valid until a test deletes it from `database`.
  */
 export class MemoryApiServer {
   readonly apiUrl = 'http://api.invalid';
   readonly inboxUrl = 'http://inbox.invalid';
-  private readonly database = new Database();
+  readonly database = new Database();
 
   readonly adapter: AxiosAdapter = async config => {
     const { status, body } = this.handleRequest(config);

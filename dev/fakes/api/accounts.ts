@@ -22,7 +22,9 @@ export function createAccount(database: Database, { code, ...fields }: Schemas['
 
 export function startSession(context: RequestContext, account: Account): Schemas['Session'] {
   const accessToken = randomUUID();
+  const refreshToken = randomUUID();
   context.database.accountsByAccessToken.set(accessToken, account);
+  context.database.accountsByRefreshToken.set(refreshToken, account);
   const memberships = context.records.listRecordsBy('member', 'authUid', account.id).map(member => ({
     memberId: member.id,
     companyId: member.companyId,
@@ -34,7 +36,7 @@ export function startSession(context: RequestContext, account: Account): Schemas
     membership: memberships[0] ?? null,
     memberships,
     accessToken,
-    refreshToken: randomUUID(),
+    refreshToken,
   };
 }
 
@@ -49,6 +51,14 @@ export const accountRoutes = [
     const account = context.database.accountsByEmail.get(body.email);
     if (account?.password !== body.password) {
       throw createError(401, 'invalid_credentials', 'no account has this email and password');
+    }
+    return startSession(context, account);
+  }),
+
+  defineRoute('post', '/auth/refresh', (context, { body }) => {
+    const account = context.database.accountsByRefreshToken.get(body.refreshToken);
+    if (!account) {
+      throw createError(401, 'invalid_token', 'refreshToken is not known');
     }
     return startSession(context, account);
   }),

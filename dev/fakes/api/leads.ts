@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createLead } from '../../../src/features/leads/application/leadMutations';
 import { parsePhone } from '../../../src/shared/domain/phones';
 import { defineRoute } from './defineRoute';
-import { checkRule } from './errors';
+import { checkRule, createError } from './errors';
 
 export const leadRoutes = [
   defineRoute('post', '/leads', (context, { body }) => {
@@ -15,5 +15,18 @@ export const leadRoutes = [
     const fields = { name, phone, email, siteAddress, source, notes };
     createLead.applyLocally(context.records, { id, fields }, context.mutationContext);
     return context.getRecord('lead', id);
+  }),
+
+  defineRoute('patch', '/leads/{lead_id}', (context, { path, body: { expectedValues, ...changes } }) => {
+    context.checkPermission('manageSales');
+    const lead = context.getRecord('lead', path.lead_id);
+    for (const name of Object.keys(changes) as (keyof typeof changes)[]) {
+      const expectedValue = expectedValues?.[name];
+      if (expectedValue !== undefined && lead[name] !== expectedValue && lead[name] !== changes[name]) {
+        throw createError(409, 'conflict', `${name} holds neither its expected nor its new value`);
+      }
+    }
+    context.records.updateRecord('lead', lead.id, { ...changes, updatedAt: context.now });
+    return context.getRecord('lead', lead.id);
   }),
 ];
