@@ -26,6 +26,8 @@ export const addLeadEmail: MutationDefinition<QuoteTarget & { email: string }> =
 export const sendQuote: MutationDefinition<QuoteTarget & { expectedTotal: string }> = {
   type: 'quote.send',
   getTargetId: ({ id }) => id,
+  // After a refused correction of the lead's e-mail, the quote would go to the old address.
+  getDependencyIds: ({ leadId }) => [leadId],
   buildRequest: ({ id, expectedTotal }) =>
     buildRequest('post', '/quotes/{quote_id}/send', { path: { quote_id: id }, body: { expectedTotal } }),
   applyLocally(records, { id, leadId }, { companyId, createdAt }) {
