@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { FakePhone, SAMPLE_PNG_BASE64 } from '../../../../dev/fakes/FakePhone';
 import { openWorkspace } from '../../../../dev/testing/openWorkspace';
 import { buildJob, buildNote, buildSession } from '../../../../dev/testing/recordBuilders';
@@ -93,4 +94,31 @@ test('uploads the photos of a refused entry again on retry', async () => {
   await workspace.engine.runCycle();
 
   expect(network.listRequests('POST /files')).toHaveLength(2);
+});
+
+test('keeps the cache within its limit on a phone that only uploads', async () => {
+  const { phone, network, workspace } = await openSupervisorWorkspace();
+  const oldName = `${workspace.membership.memberId}/cache/old-full.jpg`;
+  await phone.fileStore.writeBase64(oldName, SAMPLE_PNG_BASE64);
+  makeFilesOldAndOversized(phone);
+  network.stubResponse('POST /files', { status: 201 });
+
+  await enqueuePhoto(workspace);
+
+  expect(phone.fileStore.files.has(oldName)).toBe(false);
+});
+
+test("downloads an evicted thumbnail of the member's job again", async () => {
+  const job = buildJob();
+  const note = buildNote({ jobId: job.id, photoPaths: ['/files/own'] });
+  const { phone, network, workspace } = await openSupervisorWorkspace({ job: [job], note: [note] });
+  network.stubResponse('GET /files/own', {});
+  await waitFor(() => expect(phone.fileStore.files.size).toBe(1));
+  stubPulls(network, 'supervisor', {});
+  makeFilesOldAndOversized(phone);
+  await workspace.files.trimFiles();
+
+  await workspace.engine.runCycle();
+
+  await waitFor(() => expect(network.listRequests('GET /files/own')).toHaveLength(2));
 });

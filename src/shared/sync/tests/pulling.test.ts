@@ -1,9 +1,10 @@
+import { API_RESPONSE_HEADERS } from '../../../../dev/fakes/FakeNetwork';
 import { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { openWorkspace } from '../../../../dev/testing/openWorkspace';
 import { buildLead, buildNote, buildSession } from '../../../../dev/testing/recordBuilders';
 import { storeSession } from '../../../../dev/testing/storeSession';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
-import type { Lead } from '../../domain/records';
+import type { Lead, Note } from '../../domain/records';
 import type { Workspace } from '../Workspace';
 
 const AMARA = buildLead({ name: 'Amara' });
@@ -27,6 +28,13 @@ function stubPages(phone: FakePhone, leads: Lead[], overrides = {}) {
       },
     };
   });
+}
+
+function stubSharedNotes(phone: FakePhone, portalNote: Note[]) {
+  const headers = { ...API_RESPONSE_HEADERS, etag: `"${portalNote.length}"` };
+  phone.network.stubResponse('GET /portal', request =>
+    request.headers['If-None-Match'] === headers.etag ? { status: 304 } : { body: { portalNote }, headers },
+  );
 }
 
 async function openSyncedWorkspace(leads: Lead[]) {
@@ -82,6 +90,21 @@ test("drops a record that is missing from a customer's new view", async () => {
   stubPulls(phone.network, 'customer', { portalNote: [] });
 
   await workspace.engine.runCycle();
+
+  expect(workspace.records.listRecords('portalNote')).toEqual([]);
+});
+
+test("drops a note that was shared and unshared while a customer's disk was full", async () => {
+  const phone = new FakePhone();
+  stubSharedNotes(phone, []);
+  const workspace = await openWorkspace(phone, await storeSession(phone, buildSession('customer')));
+  await workspace.engine.runCycle();
+  phone.isDiskFull = true;
+  stubSharedNotes(phone, [buildNote()]);
+  await workspace.engine.requestCycle();
+  stubSharedNotes(phone, []);
+
+  await workspace.engine.requestCycle();
 
   expect(workspace.records.listRecords('portalNote')).toEqual([]);
 });

@@ -4,6 +4,8 @@ import { buildLead, buildSession } from '../../../../dev/testing/recordBuilders'
 import { storeSession } from '../../../../dev/testing/storeSession';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
 import { createLead, updateLead } from '../../../features/leads/application/leadMutations';
+import { sendQuote } from '../../../features/quotes/application/sendMutations';
+import { buildRequest, NetworkError } from '../../api';
 import { StorageError } from '../../storage/StorageError';
 import type { Workspace } from '../Workspace';
 
@@ -154,4 +156,68 @@ test('a change that cannot be stored is reported and not shown', async () => {
   await expect(renameLead(workspace, LEAD.id, 'Amara Okafor')).rejects.toBeInstanceOf(StorageError);
 
   expect(workspace.records.getRecord('lead', LEAD.id)?.name).toBe('Amara');
+});
+
+test("a refused change to a lead holds back the send of that lead's quote", async () => {
+  const { network, workspace } = await openSyncedWorkspace();
+  await renameLead(workspace, LEAD.id, 'Amara Okafor');
+  await workspace.enqueueMutation(sendQuote, { id: 'quote', leadId: LEAD.id, expectedTotal: '1000.00' });
+  network.stubRefusal(UPDATE_ROUTE, 409, 'conflict');
+
+  await workspace.engine.requestCycle();
+
+  expect(listStatuses(workspace)).toEqual(['rejected', 'rejected']);
+});
+
+test('does not send an entry that was set aside during its upload', async () => {
+  const { network, workspace } = await openSyncedWorkspace();
+  const { queue, files } = workspace;
+  network.stubResponse('POST /files', async () => {
+    await queue.rejectEntry(queue.listEntries('pending')[0]!.id, { code: 'set_aside', message: '' });
+    return { status: 201 };
+  });
+
+  await renameLead(workspace, LEAD.id, 'Amara Okafor', [await files.importBase64Image(SAMPLE_PNG_BASE64)]);
+  await workspace.engine.requestCycle();
+
+  expect(network.listRequests(UPDATE_ROUTE)).toEqual([]);
+});
+
+test('opens with a stored entry whose local effect throws', async () => {
+  const { phone, sessionManager, workspace } = await openSyncedWorkspace();
+  await renameLead(workspace, LEAD.id, 'Amara Okafor');
+  await workspace.queue.addEntry({
+    ...workspace.queue.listEntries('pending')[0]!,
+    id: 'malformed',
+    payload: null,
+  });
+  await workspace.close();
+
+  const restartedWorkspace = await openWorkspace(phone, sessionManager);
+
+  expect(listStatuses(restartedWorkspace)).toEqual(['pending', 'pending']);
+});
+
+describe('an online action that is repeated after a lost response', () => {
+  function setMemberActive(workspace: Workspace, active: boolean) {
+    return workspace.sendOnline(
+      buildRequest('patch', '/members/{member_id}', { path: { member_id: 'tom' }, body: { active } }),
+    );
+  }
+
+  test.each([
+    { name: 'reuses its idempotency key', laterValues: [false], expectedKeyCount: 1 },
+    { name: 'gets a new key once it has been undone', laterValues: [true, false], expectedKeyCount: 3 },
+  ])('$name', async ({ laterValues, expectedKeyCount }) => {
+    const { network, workspace } = await openSyncedWorkspace();
+    await expect(setMemberActive(workspace, false)).rejects.toBeInstanceOf(NetworkError);
+    network.stubResponse('PATCH /members/tom', {});
+
+    for (const isActive of laterValues) {
+      await setMemberActive(workspace, isActive);
+    }
+
+    const keys = network.listRequests('PATCH /members/tom').map(({ headers }) => headers['Idempotency-Key']);
+    expect(new Set(keys).size).toBe(expectedKeyCount);
+  });
 });
