@@ -1,8 +1,9 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { JobProgress } from '../../../shared/domain/jobs';
 import type { PortalJobStage } from '../../../shared/domain/records';
-import { Card, Text } from '../../../shared/ui';
+import { Text } from '../../../shared/ui';
 import { describeDatesForCustomer } from '../domain/stageText';
 import { CustomerStageNotes } from './CustomerStageNotes';
 import { StageStatePill } from './StagePills';
@@ -17,8 +18,9 @@ export function CustomerStage({
   progress: JobProgress;
 }): ReactNode {
   const isHighlighted = stage === progress.currentStage || stage.state === 'in_progress';
+  // Wrapping this in a Card only while highlighted would remount the notes, and close an open photo.
   const content = (
-    <View className="gap-3">
+    <View className={clsx('gap-3', isHighlighted && 'rounded-2xl border border-primary-soft bg-card p-4')}>
       <View>
         <View className="min-h-6 flex-row items-center gap-2">
           <Text role="heading" variant="bodyStrong" className="flex-1">
@@ -35,7 +37,7 @@ export function CustomerStage({
   return (
     <View className="-mb-3">
       <TimelineItem state={stage.state} isLast={stage === progress.orderedStages.at(-1)}>
-        {isHighlighted ? <Card isHighlighted>{content}</Card> : content}
+        {content}
       </TimelineItem>
     </View>
   );

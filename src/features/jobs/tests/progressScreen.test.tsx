@@ -68,6 +68,17 @@ test("shows a stage's earlier notes on request", async () => {
   expect(await screen.findByText('Day 1')).toBeOnTheScreen();
 });
 
+test('keeps a photo open when its stage is completed', async () => {
+  const note = buildNote({ jobId: JOB.id, stageId: BASE.id, photoPaths: ['/files/slab'] });
+  const { receiveChanges } = await openProgress({ portalNote: [note] });
+  await pressButton('Photo 1 of 1');
+
+  receiveChanges({ portalJobStage: [{ ...BASE, state: 'complete' }, FRAME] });
+  await screen.findByText('50% complete', { includeHiddenElements: true });
+
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});
+
 test("switches to another of the customer's jobs", async () => {
   const olderJob = buildJob({
     number: 1,
