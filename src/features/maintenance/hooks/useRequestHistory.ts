@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { useRecordsBy } from '../../../shared/sync';
 import { useClosedJobRecords } from '../../jobs';
+import { buildRequestHistory, type HistoryEntry } from '../domain/requestHistory';
 
 interface RequestHistoryViewModel {
   entries: HistoryEntry[];
