@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { Coordinates, Services } from '../../src/shared/ports';
+import type { Coordinates, Services, SharedFile } from '../../src/shared/ports';
 import { FakeDatePicker, FakeGradient, FakePdfView } from './fakeComponents';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeNetwork } from './FakeNetwork';
@@ -26,6 +26,7 @@ export class FakePhone {
   readonly services: Services;
   readonly grantedPermissions = { camera: true, location: true };
   readonly permissionRequests: string[] = [];
+  readonly sharedFiles: SharedFile[] = [];
   coordinates: Coordinates | null = { lat: -38.1, lng: 145.34 };
   isDiskFull = false;
   hasOpenedSettings = false;
@@ -51,6 +52,9 @@ export class FakePhone {
       },
       openStorage: name => this.openStorage(name),
       rasterizeSvg: async () => SAMPLE_PNG_BASE64,
+      shareFile: async file => {
+        this.sharedFiles.push(file);
+      },
       appLifecycle: {
         onForeground: listener => addListener(this.foregroundListeners, listener),
         onBackPress: listener => addListener(this.backListeners, listener),

@@ -10,6 +10,7 @@ import { browserFileStore } from './browserFileStore';
 import { browserLocationProvider, browserPermissions } from './browserLocation';
 import { browserNotifier } from './browserNotifier';
 import { browserPhotoPicker } from './browserPhotoPicker';
+import { downloadSharedFile } from './downloadSharedFile';
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -19,6 +20,7 @@ export function createBrowserServices(apiUrl: string): Services {
     openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg: svg => new Promise(resolve => svg.toDataURL(resolve)),
+    shareFile: downloadSharedFile,
     appLifecycle: browserAppLifecycle,
     connectivity: browserConnectivity,
     crashReporter: consoleCrashReporter,

@@ -1,5 +1,6 @@
 // A staff record is also a valid value for its `portal*` type.
 import { randomUUID } from 'node:crypto';
+import type { LineItem } from '../../src/features/lineItems';
 import type { ChecklistItem, RecordOf, RecordType, Role } from '../../src/shared/domain/records';
 import type { Session } from '../../src/shared/session';
 
@@ -32,6 +33,12 @@ export const buildCompany: Builder<'company'> = overrides => ({
   selectionDeadlineDays: 30,
   maintenancePeriodDays: 365,
   handoverChecklist: ['Keys and remotes'],
+  licenceNumber: null,
+  logoPath: null,
+  quoteInclusions: '',
+  quoteExclusions: '',
+  quoteTerms: '',
+  quoteValidityDays: null,
   createdAt: CREATED_AT,
   ...overrides,
 });
@@ -70,28 +77,57 @@ export const buildLead = defineBuilder<'lead'>({
   updatedAt: CREATED_AT,
 });
 
+export function buildLineItem(overrides?: Partial<LineItem>): LineItem {
+  return {
+    id: randomUUID(),
+    section: '',
+    kind: 'standard',
+    description: 'Base house',
+    qty: '1.000',
+    unit: 'each',
+    unitPrice: '1000.00',
+    ...overrides,
+  };
+}
+
+export const buildPriceListItem = defineBuilder<'priceListItem'>({
+  code: null,
+  description: 'Concrete piers',
+  unit: 'm',
+  unitPrice: '118.50',
+  section: 'Site costs',
+  kind: 'standard',
+});
+
+export const buildHouseTemplate = defineBuilder<'houseTemplate'>({
+  name: 'Acacia 24',
+  items: [buildLineItem()],
+  inclusions: '',
+  exclusions: '',
+});
+
 export const buildQuote = defineBuilder<'quote'>({
   leadId: UNRELATED_ID,
   number: 1001,
   version: 1,
   status: 'draft',
-  items: [
-    {
-      id: UNRELATED_ID,
-      description: 'Base house',
-      qty: '1.000',
-      unit: 'each',
-      unitPrice: '1000.00',
-      sort: 0,
-    },
-  ],
+  items: [{ ...buildLineItem({ id: UNRELATED_ID }), sort: 0 }],
   discount: '0.00',
   subtotal: '1000.00',
   total: '1000.00',
+  inclusions: '',
+  exclusions: '',
+  terms: '',
+  validUntil: null,
+  hideLinePrices: false,
   snapshot: null,
   sentAt: null,
   respondedAt: null,
   declineReason: null,
+  acceptedByName: null,
+  paperSignedOn: null,
+  paperPhotoPath: null,
+  paperRecordedBy: null,
   customerMemberId: null,
   createdBy: CURRENT_MEMBER_ID,
   createdAt: CREATED_AT,

@@ -11,12 +11,15 @@ import { crashReportStrings } from '../features/crashReports';
 import { customerJobStrings } from '../features/customerJob';
 import { dataExportStrings } from '../features/dataExport';
 import { handoverStrings } from '../features/handover';
+import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
 import { jobStrings } from '../features/jobs';
 import { leadStrings } from '../features/leads';
+import { lineItemStrings } from '../features/lineItems';
 import { maintenanceStrings } from '../features/maintenance';
 import { moreStrings } from '../features/more';
 import { noteStrings } from '../features/notes';
+import { priceListStrings } from '../features/priceList';
 import { quoteStrings } from '../features/quotes';
 import { staffStrings } from '../features/staff';
 import { stageTemplateStrings } from '../features/stageTemplates';
@@ -35,12 +38,15 @@ const ENGLISH_STRINGS = {
   customerJob: customerJobStrings,
   dataExport: dataExportStrings,
   handover: handoverStrings,
+  houseTemplates: houseTemplateStrings,
   home: homeStrings,
   jobs: jobStrings,
   leads: leadStrings,
+  lineItems: lineItemStrings,
   maintenance: maintenanceStrings,
   more: moreStrings,
   notes: noteStrings,
+  priceList: priceListStrings,
   quotes: quoteStrings,
   staff: staffStrings,
   stageTemplates: stageTemplateStrings,

@@ -5,11 +5,13 @@ import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
 import { handoverScreens } from '../features/handover';
+import { houseTemplateScreens } from '../features/houseTemplates';
 import { jobScreens } from '../features/jobs';
 import { leadScreens } from '../features/leads';
 import { maintenanceScreens } from '../features/maintenance';
 import { moreScreens } from '../features/more';
 import { noteScreens } from '../features/notes';
+import { priceListScreens } from '../features/priceList';
 import { quoteScreens } from '../features/quotes';
 import { staffScreens } from '../features/staff';
 import { stageTemplateScreens } from '../features/stageTemplates';
@@ -26,12 +28,14 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...companyScreens,
   ...dataExportScreens,
   ...handoverScreens,
+  ...houseTemplateScreens,
   ...inviteScreens,
   ...jobScreens,
   ...leadScreens,
   ...maintenanceScreens,
   ...moreScreens,
   ...noteScreens,
+  ...priceListScreens,
   ...quoteScreens,
   ...staffScreens,
   ...stageTemplateScreens,

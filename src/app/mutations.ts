@@ -3,10 +3,12 @@ import { catalogueMutations } from '../features/catalogue';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
 import { handoverMutations } from '../features/handover';
+import { houseTemplateMutations } from '../features/houseTemplates';
 import { jobMutations } from '../features/jobs';
 import { leadMutations } from '../features/leads';
 import { maintenanceMutations } from '../features/maintenance';
 import { noteMutations } from '../features/notes';
+import { priceListMutations } from '../features/priceList';
 import { quoteMutations } from '../features/quotes';
 import { stageTemplateMutations } from '../features/stageTemplates';
 import { updateMutations } from '../features/updates';
@@ -18,10 +20,12 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...colourMutations,
   ...companyMutations,
   ...handoverMutations,
+  ...houseTemplateMutations,
   ...jobMutations,
   ...leadMutations,
   ...maintenanceMutations,
   ...noteMutations,
+  ...priceListMutations,
   ...quoteMutations,
   ...stageTemplateMutations,
   ...updateMutations,

@@ -31,6 +31,12 @@ export const companyRoutes = [
       selectionDeadlineDays: 30,
       maintenancePeriodDays: 365,
       handoverChecklist: ['Keys and remotes handed over'],
+      licenceNumber: null,
+      logoPath: null,
+      quoteInclusions: '',
+      quoteExclusions: '',
+      quoteTerms: '',
+      quoteValidityDays: null,
       createdAt: context.now,
     });
     const admin = getOrCreateMember(context, { ...account, companyId: id, role: 'admin' });

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createQuote, updateQuote } from '../../../src/features/quotes/application/draftMutations';
 import { sendQuote } from '../../../src/features/quotes/application/sendMutations';
-import { type QuoteFields, toQuoteFields } from '../../../src/features/quotes/domain/quoteFields';
+import {
+  buildBlankQuote,
+  type QuoteFields,
+  toQuoteFields,
+} from '../../../src/features/quotes/domain/quoteFields';
 import { findSendError } from '../../../src/features/quotes/domain/quoteRules';
 import { UNASSIGNED_NUMBER } from '../../../src/features/quotes/domain/quoteVersions';
 import type { Schemas } from '../../../src/shared/api';
@@ -14,7 +18,7 @@ import type { RequestContext } from './RequestContext';
 const FIRST_QUOTE_NUMBER = 1001;
 
 function buildItems(items: Schemas['QuoteItemCreate'][]): QuoteFields['items'] {
-  return items.map(item => ({ id: randomUUID(), unit: '', ...item }));
+  return items.map(item => ({ id: randomUUID(), unit: '', section: '', kind: 'standard', ...item }));
 }
 
 function getNextQuoteNumber({ records }: RequestContext): number {
@@ -34,8 +38,13 @@ function checkCanSend({ records }: RequestContext, quote: Quote, expectedTotal: 
 export const quoteRoutes = [
   defineRoute('post', '/quotes', (context, { body }) => {
     context.checkPermission('manageSales');
-    const { id = randomUUID(), leadId, items = [], discount = '0.00' } = body;
-    context.applyMutation(createQuote, { id, leadId, fields: { items: buildItems(items), discount } });
+    const { id = randomUUID(), leadId, items = [], ...otherFields } = body;
+    const fields = {
+      ...buildBlankQuote(context.company, context.today),
+      ...otherFields,
+      items: buildItems(items),
+    };
+    context.applyMutation(createQuote, { id, leadId, fields });
     if (context.getRecord('quote', id).number === UNASSIGNED_NUMBER) {
       context.records.updateRecord('quote', id, { number: getNextQuoteNumber(context) });
     }

@@ -1,7 +1,6 @@
 export { quoteMutations } from './application/quoteMutations';
 export { LeadQuoteButton } from './components/LeadQuoteButton';
 export { LeadQuotesSection } from './components/LeadQuotesSection';
-export { calculateQuoteTotals } from './domain/quoteTotals';
 export { quoteScreens } from './routes';
 export { CustomerQuotesScreen } from './screens/CustomerQuotesScreen';
 export { QuotesScreen } from './screens/QuotesScreen';

@@ -7,7 +7,7 @@ import { QuotePdfScreen } from './screens/QuotePdfScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** `rejectionId` reopens a refused change of recipient. */
+      /** `rejectionId` reopens a refused change of recipient or extension. */
       Quote: { quoteId: string; rejectionId?: string };
       /** Without `quoteId`, saving creates the lead's next version. */
       QuoteEditor: { leadId: string; quoteId?: string; rejectionId?: string };

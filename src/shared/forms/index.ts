@@ -8,6 +8,7 @@ export { ReorderSheet } from './ReorderSheet';
 export { SelectField } from './SelectField';
 export { SubmitButton } from './SubmitButton';
 export { SwitchField } from './SwitchField';
+export { TabbedTextField } from './TabbedTextField';
 export { EmailField, MoneyField, PasswordField, PhoneField, TextField } from './TextField';
 export { TextListField } from './TextListField';
 export { type AppForm, useAppForm } from './useAppForm';

@@ -15,6 +15,7 @@ import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { rasterizeSvg } from './rasterizeSvg';
+import { shareFile } from './shareFile';
 import { tokenStore } from './tokenStore';
 
 /** The entry point adds the omitted services, which must exist before anything renders. */
@@ -26,6 +27,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'crashRepor
     openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg,
+    shareFile,
     appLifecycle,
     connectivity: createConnectivity(apiUrl),
     fileStore,

@@ -15,8 +15,16 @@ function getPath(name: string): string {
   return `${fs.dirs.DocumentDir}/members/${name}`;
 }
 
+export function toFileUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+export function toFilePath(uri: string): string {
+  return decodeURIComponent(uri.replace(FILE_SCHEME, ''));
+}
+
 function getFileUri(name: string): string {
-  return FILE_SCHEME + getPath(name).split('/').map(encodeURIComponent).join('/');
+  return toFileUri(getPath(name));
 }
 
 async function createParentDirectory(path: string): Promise<void> {
@@ -26,7 +34,7 @@ async function createParentDirectory(path: string): Promise<void> {
   }
 }
 
-async function deleteIfPresent(path: string): Promise<void> {
+export async function deleteIfPresent(path: string): Promise<void> {
   if (await fs.exists(path)) {
     await fs.unlink(path);
   }
@@ -67,7 +75,7 @@ export const fileStore: FileStore = {
   copyFromUri(sourceUri, name) {
     return runWithTemporaryPath(name, async temporaryPath => {
       // On iOS, `cp` accepts a path but not a URI.
-      await fs.cp(decodeURIComponent(sourceUri.replace(FILE_SCHEME, '')), temporaryPath);
+      await fs.cp(toFilePath(sourceUri), temporaryPath);
       await replaceFile(temporaryPath, getPath(name));
     });
   },

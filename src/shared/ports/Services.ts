@@ -13,6 +13,7 @@ import type { Notifier } from './Notifier';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PushGateway, PushTransport } from './PushGateway';
+import type { SharedFile } from './SharedFile';
 import type { Socket, SocketHandlers } from './Socket';
 import type { TokenStore } from './TokenStore';
 
@@ -25,6 +26,8 @@ export interface Services {
   openStorage(name: string): KeyValueStorage;
   /** Resolves to a base64 PNG of a mounted drawing. */
   rasterizeSvg(svg: Svg): Promise<string>;
+  /** Opens the system's share sheet. Dismissing it is not an error. */
+  shareFile(file: SharedFile): Promise<void>;
   appLifecycle: AppLifecycle;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

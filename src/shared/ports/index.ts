@@ -10,5 +10,6 @@ export type { Permissions } from './Permissions';
 export type { PhotoPicker, PhotoPickerResult } from './PhotoPicker';
 export type { PushGateway, PushTransport } from './PushGateway';
 export { type Services, ServicesContext, useServices } from './Services';
+export type { SharedFile } from './SharedFile';
 export type { Socket, SocketHandlers } from './Socket';
 export type { TokenStore } from './TokenStore';

@@ -11,6 +11,7 @@ export { PendingPill, StatusPill } from './display/StatusPill';
 export { type AsyncAction, useAction, useErrorToast } from './hooks/useAction';
 export { useContactActions } from './hooks/useContactActions';
 export { useOpenUrl } from './hooks/useOpenUrl';
+export { useIsCompactWindow } from './hooks/useIsCompactWindow';
 export { House, type HousePhase } from './house/House';
 export type { HouseColors, HousePart } from './house/palette';
 export { Icon, IconTile } from './Icon';

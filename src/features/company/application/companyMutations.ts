@@ -4,7 +4,7 @@ import { type MutationDefinition, type Patch, toPatchBody } from '../../../share
 import type { CompanyFields } from '../domain/companyFields';
 
 function describeFields(changes: Partial<CompanyFields>): string {
-  return Object.entries(changes)
+  return Object.entries(changes.logoPath ? { ...changes, logoPath: t('company:changes.newLogo') } : changes)
     .map(([name, value]) =>
       t('company:changes.field', {
         label: t(`company:fields.${name as keyof CompanyFields}`),
@@ -17,6 +17,7 @@ function describeFields(changes: Partial<CompanyFields>): string {
 export const updateCompany: MutationDefinition<{ id: string; patch: Patch<CompanyFields> }> = {
   type: 'company.update',
   getTargetId: ({ id }) => id,
+  getFilePaths: ({ patch }) => (patch.changes.logoPath ? [patch.changes.logoPath] : []),
   buildRequest: ({ patch }) => buildRequest('patch', '/company', { body: toPatchBody(patch) }),
   applyLocally(records, { id, patch }) {
     records.updateRecord('company', id, patch.changes);

@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmailField, PhoneField, SubmitButton, TextField, TextListField } from '../../../shared/forms';
+import {
+  EmailField,
+  PhoneField,
+  PhotoField,
+  SubmitButton,
+  TextField,
+  TextListField,
+} from '../../../shared/forms';
 import type { Company } from '../../../shared/domain/records';
-import { DetailHeader, Screen, Section, Text } from '../../../shared/ui';
+import { DetailHeader, Screen, Section } from '../../../shared/ui';
 import { useCompanySettingsForm } from '../hooks/useCompanySettingsForm';
 import { IdentityFields } from './IdentityFields';
+import { QuoteDefaultsFields } from './QuoteDefaultsFields';
 import { RegionalFields } from './RegionalFields';
 import { toProfileForm } from './toProfileForm';
+import { UnitSuffix } from './UnitSuffix';
 
 interface CompanySettingsFormProps {
   company: Company;
   rejectionId: string | undefined;
-}
-
-function UnitSuffix({ unit }: { unit: string }): ReactNode {
-  return (
-    <Text color="muted-foreground" maxFontSizeMultiplier={1.2} className="pr-3.5">
-      {unit}
-    </Text>
-  );
 }
 
 export function CompanySettingsForm({ company, rejectionId }: CompanySettingsFormProps): ReactNode {
@@ -31,6 +32,22 @@ export function CompanySettingsForm({ company, rejectionId }: CompanySettingsFor
       footer={<SubmitButton form={form} label={t('common:actions.save')} />}
     >
       <IdentityFields form={profileForm} />
+      <TextField
+        form={form}
+        name="licenceNumber"
+        label={t('fields.licenceNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isOptional
+      />
+      <PhotoField
+        form={form}
+        name="logoPath"
+        label={t('fields.logoPath')}
+        hint={t('form.logoHint')}
+        maxCount={1}
+        isOptional
+      />
       <Section title={t('sections.contact')}>
         <PhoneField form={form} name="phone" nextName="email" label={t('fields.phone')} isOptional />
         <EmailField form={form} name="email" nextName="address" label={t('fields.email')} isOptional />
@@ -60,6 +77,9 @@ export function CompanySettingsForm({ company, rejectionId }: CompanySettingsFor
           inputMode="decimal"
           trailing={<UnitSuffix unit="%" />}
         />
+      </Section>
+      <Section title={t('sections.quotes')}>
+        <QuoteDefaultsFields form={form} />
       </Section>
       <Section title={t('sections.jobs')}>
         <TextField

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../shared/domain/phones';
 import type { Company } from '../../../shared/domain/records';
 import { DetailHeader, DetailRow, ListGroup, Notice, Screen, Section, Text } from '../../../shared/ui';
-import type { CompanyFields } from '../domain/companyFields';
+import { type CompanyFields, QUOTE_TEXT_NAMES } from '../domain/companyFields';
 import { formatCountry, formatCurrency, formatRegion, formatTimezone } from '../domain/regionalLabels';
 
 function SettingRow({ name, value }: { name: keyof CompanyFields; value: string | null }): ReactNode {
@@ -20,6 +20,7 @@ export function CompanySettingsSummary({ company }: { company: Company }): React
       <ListGroup>
         <SettingRow name="name" value={company.name} />
         <SettingRow name="taxNumber" value={company.taxNumber} />
+        <SettingRow name="licenceNumber" value={company.licenceNumber} />
       </ListGroup>
       <Section title={t('sections.contact')}>
         <ListGroup>
@@ -35,6 +36,19 @@ export function CompanySettingsSummary({ company }: { company: Company }): React
           <SettingRow name="timezone" value={formatTimezone(company.timezone)} />
           <SettingRow name="currency" value={formatCurrency(company.currency)} />
           <SettingRow name="taxRate" value={t('settings.taxRate', { rate: Number(company.taxRate) })} />
+        </ListGroup>
+      </Section>
+      <Section title={t('sections.quotes')}>
+        <ListGroup>
+          <SettingRow
+            name="quoteValidityDays"
+            value={
+              company.quoteValidityDays ? t('settings.validity', { count: company.quoteValidityDays }) : null
+            }
+          />
+          {QUOTE_TEXT_NAMES.map(name => (
+            <SettingRow key={name} name={name} value={company[name]} />
+          ))}
         </ListGroup>
       </Section>
       <Section title={t('sections.jobs')}>

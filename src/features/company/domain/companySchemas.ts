@@ -10,7 +10,9 @@ import {
   createPhoneSchema,
   createRequiredTextSchema,
   createTextSchema,
+  LONG_TEXT_LIMIT,
 } from '../../../shared/forms/fieldSchemas';
+import { isValidAbn } from './abn';
 import type { CompanyFields, Currency } from './companyFields';
 import type { RegionalSettings } from './regionalSettings';
 
@@ -28,6 +30,9 @@ export interface CompanySetupValues extends CompanyProfileValues {
 }
 
 export interface CompanySettingsValues extends CompanyProfileValues {
+  licenceNumber: string;
+  /** The value of a `PhotoField`: at most one path. */
+  logoPath: string[];
   taxRate: string;
   phone: string;
   email: string;
@@ -35,17 +40,26 @@ export interface CompanySettingsValues extends CompanyProfileValues {
   selectionDeadlineDays: string;
   maintenancePeriodDays: string;
   handoverChecklist: string[];
+  quoteInclusions: string;
+  quoteExclusions: string;
+  quoteTerms: string;
+  quoteValidityDays: string;
 }
 
 function createProfileSchema() {
-  return z.object({
-    name: createRequiredTextSchema(t('company:form.nameRequired')),
-    taxNumber: allowBlank(createTextSchema()),
-    country: z.string(),
-    region: allowBlank(createTextSchema()),
-    timezone: z.string(),
-    currency: z.custom<Currency>(),
-  });
+  return z
+    .object({
+      name: createRequiredTextSchema(t('company:form.nameRequired')),
+      taxNumber: allowBlank(createTextSchema()),
+      country: z.string(),
+      region: allowBlank(createTextSchema()),
+      timezone: z.string(),
+      currency: z.custom<Currency>(),
+    })
+    .refine(({ country, taxNumber }) => country !== 'AU' || !taxNumber || isValidAbn(taxNumber), {
+      path: ['taxNumber'],
+      message: t('company:errors.invalid_abn'),
+    });
 }
 
 export function createSetupSchema(): z.ZodType<Omit<Schemas['CompanyCreate'], 'id'>, CompanySetupValues> {
@@ -54,6 +68,8 @@ export function createSetupSchema(): z.ZodType<Omit<Schemas['CompanyCreate'], 'i
 
 export function createSettingsSchema(phoneCountry: string): z.ZodType<CompanyFields, CompanySettingsValues> {
   return createProfileSchema().extend({
+    licenceNumber: allowBlank(createTextSchema()),
+    logoPath: z.array(z.string()).transform(([path]) => path ?? null),
     // The server stores 2 decimals, and an unedited rate must compare equal to the stored one.
     taxRate: createDecimalSchema(2, '100').transform(rate => roundMoney(rate)),
     phone: allowBlank(createPhoneSchema(phoneCountry)),
@@ -62,5 +78,9 @@ export function createSettingsSchema(phoneCountry: string): z.ZodType<CompanyFie
     selectionDeadlineDays: createIntegerSchema(0, MAX_DAY_COUNT),
     maintenancePeriodDays: createIntegerSchema(0, MAX_DAY_COUNT),
     handoverChecklist: z.array(createTextSchema()),
+    quoteInclusions: createTextSchema(LONG_TEXT_LIMIT),
+    quoteExclusions: createTextSchema(LONG_TEXT_LIMIT),
+    quoteTerms: createTextSchema(LONG_TEXT_LIMIT),
+    quoteValidityDays: allowBlank(createIntegerSchema(1, MAX_DAY_COUNT)),
   });
 }

@@ -21,6 +21,8 @@ function toFormValues(fields: CompanyFields): CompanySettingsValues {
   return {
     name: fields.name,
     taxNumber: fields.taxNumber ?? '',
+    licenceNumber: fields.licenceNumber ?? '',
+    logoPath: fields.logoPath ? [fields.logoPath] : [],
     country: fields.country,
     region: fields.region ?? '',
     timezone: fields.timezone,
@@ -32,6 +34,10 @@ function toFormValues(fields: CompanyFields): CompanySettingsValues {
     selectionDeadlineDays: String(fields.selectionDeadlineDays),
     maintenancePeriodDays: String(fields.maintenancePeriodDays),
     handoverChecklist: fields.handoverChecklist,
+    quoteInclusions: fields.quoteInclusions,
+    quoteExclusions: fields.quoteExclusions,
+    quoteTerms: fields.quoteTerms,
+    quoteValidityDays: String(fields.quoteValidityDays ?? ''),
   };
 }
 

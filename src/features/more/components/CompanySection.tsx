@@ -1,7 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
+import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
 import Settings from 'lucide-react-native/icons/settings';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,8 @@ import { IconTile, ListGroup, ListRow, Section } from '../../../shared/ui';
 
 const LINKS = [
   { routeName: 'Staff', icon: Users },
+  { routeName: 'HouseTemplates', icon: House },
+  { routeName: 'PriceList', icon: Tags },
   { routeName: 'StageTemplates', icon: ListChecks },
   { routeName: 'ColourCatalogue', icon: Palette },
   { routeName: 'CompanySettings', icon: Settings },

@@ -3,7 +3,7 @@ import { buildRequest } from '../../../shared/api';
 import { isZero } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { type MutationDefinition, type Patch, type QueueEntry, toPatchBody } from '../../../shared/sync';
-import { formatRate } from '../domain/lineItems';
+import { describeLines } from '../../lineItems';
 import { type QuoteFields, toQuoteFields, toRecordFields } from '../domain/quoteFields';
 import { predictNextVersion } from '../domain/quoteVersions';
 import { getCustomerName, getEditorRoute, type QuoteTarget } from './quoteTarget';
@@ -11,10 +11,15 @@ import { getCustomerName, getEditorRoute, type QuoteTarget } from './quoteTarget
 type CreatePayload = QuoteTarget & { fields: QuoteFields };
 type UpdatePayload = QuoteTarget & { patch: Patch<QuoteFields> };
 
-function joinTypedText({ items = [], discount = '0' }: Partial<QuoteFields>): string {
-  const itemLines = items.map(item => joinDetails(item.description, formatRate(item, item.unitPrice)));
-  const discountLines = isZero(discount) ? [] : [joinDetails(t('quotes:totals.discount'), discount)];
-  return [...itemLines, ...discountLines].join('\n');
+function joinTypedText({
+  items = [],
+  discount = '0',
+  inclusions,
+  exclusions,
+  terms,
+}: Partial<QuoteFields>): string {
+  const discountLine = isZero(discount) ? null : joinDetails(t('quotes:totals.discount'), discount);
+  return [...describeLines(items), discountLine, inclusions, exclusions, terms].filter(Boolean).join('\n');
 }
 
 export const createQuote: MutationDefinition<CreatePayload> = {
@@ -35,6 +40,10 @@ export const createQuote: MutationDefinition<CreatePayload> = {
       sentAt: null,
       respondedAt: null,
       declineReason: null,
+      acceptedByName: null,
+      paperSignedOn: null,
+      paperPhotoPath: null,
+      paperRecordedBy: null,
       customerMemberId: null,
       createdBy: memberId,
       createdAt,

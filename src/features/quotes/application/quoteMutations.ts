@@ -1,5 +1,5 @@
 import { createQuote, deleteQuote, updateQuote } from './draftMutations';
-import { addLeadEmail, changeRecipient, sendQuote } from './sendMutations';
+import { addLeadEmail, changeRecipient, extendQuote, sendQuote } from './sendMutations';
 
 export const quoteMutations = [
   createQuote,
@@ -8,4 +8,5 @@ export const quoteMutations = [
   addLeadEmail,
   sendQuote,
   changeRecipient,
+  extendQuote,
 ];

@@ -14,3 +14,7 @@ export function getCustomerName(records: RecordReader, { leadId }: QuoteTarget):
 export function getEditorRoute({ id, leadId }: QuoteTarget, rejectionId: string): RouteTarget {
   return { name: 'QuoteEditor', params: { leadId, quoteId: id, rejectionId } };
 }
+
+export function getDetailRoute({ id }: QuoteTarget, rejectionId: string): RouteTarget {
+  return { name: 'Quote', params: { quoteId: id, rejectionId } };
+}

@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { MutationDefinition } from '../../../shared/sync';
 import { findRecipientEmail, findRecipientId } from '../domain/recipient';
-import { getCustomerName, getEditorRoute, type QuoteTarget } from './quoteTarget';
+import { getCustomerName, getDetailRoute, getEditorRoute, type QuoteTarget } from './quoteTarget';
 
 export const addLeadEmail: MutationDefinition<QuoteTarget & { email: string }> = {
   type: 'quote.addLeadEmail',
@@ -42,6 +43,7 @@ export const sendQuote: MutationDefinition<QuoteTarget & { expectedTotal: string
     const snapshot = {
       companyName: company.name,
       taxNumber: company.taxNumber,
+      licenceNumber: company.licenceNumber,
       taxRate: company.taxRate,
       currency: company.currency,
       customerName: lead.name,
@@ -81,5 +83,20 @@ export const changeRecipient: MutationDefinition<QuoteTarget & { email: string }
     title: t('quotes:changes.changeRecipient', { name: getCustomerName(records, payload) }),
     text: payload.email,
   }),
-  getRetryRoute: ({ id }, rejectionId) => ({ name: 'Quote', params: { quoteId: id, rejectionId } }),
+  getRetryRoute: getDetailRoute,
+};
+
+export const extendQuote: MutationDefinition<QuoteTarget & { validUntil: string }> = {
+  type: 'quote.extend',
+  getTargetId: ({ id }) => id,
+  buildRequest: ({ id, validUntil }) =>
+    buildRequest('post', '/quotes/{quote_id}/extend', { path: { quote_id: id }, body: { validUntil } }),
+  applyLocally(records, { id, validUntil }) {
+    records.updateRecord('quote', id, { validUntil });
+  },
+  describeChange: (records, payload) => ({
+    title: t('quotes:changes.extend', { name: getCustomerName(records, payload) }),
+    text: t('quotes:validity.until', { date: formatFullDate(payload.validUntil) }),
+  }),
+  getRetryRoute: getDetailRoute,
 };

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PortalQuote } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
-import { Card, House, StatusPill, Text } from '../../../shared/ui';
+import { useToday } from '../../../shared/sync';
+import { Card, House, StatusPill, Text, useIsCompactWindow } from '../../../shared/ui';
 import { getDisplayStatus } from '../domain/quoteVersions';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
+import { isValidOn } from '../domain/validity';
 import { formatVersionLabel } from './quoteLabels';
 import { QuoteStatusPill } from './QuoteStatusPill';
 
@@ -17,6 +18,7 @@ interface CustomerQuoteCardProps extends PropsWithChildren {
 export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCardProps): ReactNode {
   const { t } = useTranslation('quotes');
   const isCompact = useIsCompactWindow();
+  const today = useToday();
   const isActive = quote.status === 'sent' || quote.status === 'accepted';
   const siteAddress = quote.snapshot?.siteAddress;
   return (
@@ -29,10 +31,10 @@ export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCar
           </Text>
           <Text variant="secondary">{formatVersionLabel(quote)}</Text>
         </View>
-        {quote.status === 'sent' ? (
+        {quote.status === 'sent' && isValidOn(quote, today) ? (
           <StatusPill label={t('customer.toReview')} tone="warning" />
         ) : (
-          <QuoteStatusPill quoteId={quote.id} status={getDisplayStatus(quote)} />
+          <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
         )}
       </View>
       <View className="border-t border-border">{children}</View>

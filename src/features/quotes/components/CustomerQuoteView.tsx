@@ -3,30 +3,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PortalQuote } from '../../../shared/domain/records';
-import { useMoneyFormatter } from '../../../shared/sync';
-import { ActionTiles, Button, ListScreen, Notice, Section, Text } from '../../../shared/ui';
+import { useToday } from '../../../shared/sync';
+import { ActionTiles, Button, ListGroup, Notice, Section, Text } from '../../../shared/ui';
+import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { getDisplayStatus } from '../domain/quoteVersions';
+import { hasExpired } from '../domain/validity';
 import { useCustomerQuote } from '../hooks/useCustomerQuote';
+import { ConditionsRow } from './ConditionsRow';
 import { CustomerQuoteCard } from './CustomerQuoteCard';
 import { DeclineSheet } from './DeclineSheet';
-import { LineItemRow } from './LineItemRow';
+import { ExpiryNotice } from './ExpiryNotice';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PdfRow } from './PdfRow';
+import { formatValidity } from './quoteLabels';
+import { SignedPageRow } from './SignedPageRow';
 import { SubtotalRows } from './SubtotalRows';
-import { TotalBanner } from './TotalBanner';
 
 export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; header: ReactNode }): ReactNode {
   const { t } = useTranslation('quotes');
-  const formatMoney = useMoneyFormatter();
+  const isExpired = hasExpired(quote, useToday());
   const { companyName, contactActions, isOffline, declineSheet, acceptQuote, declineQuote } =
     useCustomerQuote(quote);
   const canRespond = quote.status === 'sent';
   return (
     <>
-      <ListScreen
+      <ReadOnlyLineList
         header={header}
-        sections={[{ key: 'items', title: t('customer.included'), data: quote.items }]}
-        renderItem={item => <LineItemRow item={item} formatMoney={formatMoney} />}
+        items={quote.items}
+        title={t('customer.included')}
         trailingContent={
           <>
             <SubtotalRows subtotal={quote.subtotal} discount={quote.discount} />
@@ -57,6 +61,7 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
                 <Button
                   label={t('customer.accept')}
                   icon={Check}
+                  isDisabled={isExpired}
                   isBusy={acceptQuote.isRunning}
                   onPress={acceptQuote.run}
                   className="shrink grow-[3]"
@@ -67,11 +72,19 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
         }
       >
         <OutcomeNotice quote={quote} status={getDisplayStatus(quote)} audience="customer" />
+        <ExpiryNotice quote={quote} audience="customer" />
         <CustomerQuoteCard quote={quote}>
           <PdfRow quote={quote} />
         </CustomerQuoteCard>
+        <ListGroup>
+          <ConditionsRow
+            quote={quote}
+            subtitle={canRespond && quote.validUntil ? formatValidity(quote.validUntil) : null}
+          />
+          {quote.paperPhotoPath ? <SignedPageRow photoPath={quote.paperPhotoPath} /> : null}
+        </ListGroup>
         {canRespond && quote.version > 1 && <Notice tone="info" message={t('customer.revised')} />}
-      </ListScreen>
+      </ReadOnlyLineList>
       {declineSheet.isOpen && (
         <DeclineSheet companyName={companyName} onDecline={declineQuote} onClose={declineSheet.close} />
       )}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { isZero } from '../../../shared/domain/money';
 import { allowBlank, createMoneySchema, FormSheet, MoneyField, useAppForm } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { BLANK_QUOTE } from '../domain/quoteFields';
+import { NO_DISCOUNT } from '../domain/quoteFields';
 
 interface DiscountSheetProps {
   subtotal: string;
@@ -20,7 +20,7 @@ export function DiscountSheet({ subtotal, discount, onSave, onClose }: DiscountS
     schema: z.object({ discount: allowBlank(createMoneySchema()) }),
     defaultValues: { discount: isZero(discount) ? '' : discount },
     onSubmit: values => {
-      onSave(values.discount ?? BLANK_QUOTE.discount);
+      onSave(values.discount ?? NO_DISCOUNT);
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import type { DisplayStatus } from '../domain/quoteVersions';
 import { STATUS_TONES } from './QuoteStatusPill';
 
 interface OutcomeNoticeProps {
-  quote: Pick<Quote, 'respondedAt' | 'declineReason'>;
+  quote: Pick<Quote, 'respondedAt' | 'declineReason' | 'acceptedByName' | 'paperSignedOn'>;
   status: DisplayStatus;
   audience: 'staff' | 'customer';
 }
@@ -17,6 +17,18 @@ export function OutcomeNotice({ quote, status, audience }: OutcomeNoticeProps): 
   const { t } = useTranslation('quotes');
   const tone = STATUS_TONES[status];
   const date = quote.respondedAt ? formatFullDate(quote.respondedAt) : '';
+  if (quote.paperSignedOn) {
+    return (
+      <Notice
+        tone={tone}
+        title={t('outcome.acceptedOnPaper', { date: formatFullDate(quote.paperSignedOn) })}
+        message={t('outcome.signedBy', {
+          name: quote.acceptedByName,
+          message: t(`outcome.accepted.${audience}`),
+        })}
+      />
+    );
+  }
   switch (status) {
     case 'accepted':
       return (

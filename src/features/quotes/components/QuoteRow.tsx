@@ -33,7 +33,7 @@ export const QuoteRow = memo(function QuoteRow({
           <Text variant="secondaryStrong" isAmount>
             {formatMoney(quote.total)}
           </Text>
-          <QuoteStatusPill quoteId={quote.id} status={status} />
+          <QuoteStatusPill quote={quote} status={status} />
         </View>
       }
       onPress={() => onPress(quote)}

@@ -21,7 +21,11 @@ export function RecipientSheet({ quote, rejectionId, onClose }: RecipientSheetPr
     schema: z.object({ email: createEmailSchema() }),
     defaultValues: { email: rejectedChange?.email ?? '' },
     onSubmit: async ({ email }) => {
-      await mutate(changeRecipient, { id: quote.id, leadId: quote.leadId, email }, { rejectionId });
+      await mutate(
+        changeRecipient,
+        { id: quote.id, leadId: quote.leadId, email },
+        { rejectionId: rejectedChange && rejectionId },
+      );
       onClose();
     },
   });

@@ -1,22 +1,26 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Lead } from '../../../shared/domain/records';
 import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
 import { useRecordsBy } from '../../../shared/sync';
-import { Avatar, ListGroup, ListRow, Notice, Text } from '../../../shared/ui';
+import { Avatar, IconTile, ListGroup, ListRow, Notice, Text } from '../../../shared/ui';
+import { TotalBanner } from '../../lineItems';
+import type { QuoteFields } from '../domain/quoteFields';
 import { useRecipient } from '../hooks/useRecipient';
-import { TotalBanner } from './TotalBanner';
+import { summarizeConditions } from './quoteLabels';
 
 interface SendQuoteSheetProps {
   lead: Lead;
+  fields: QuoteFields;
   total: string;
   onSend(newEmail: string | null): Promise<void>;
   onClose(): void;
 }
 
-export function SendQuoteSheet({ lead, total, onSend, onClose }: SendQuoteSheetProps): ReactNode {
-  const { t } = useTranslation('quotes');
+export function SendQuoteSheet({ lead, fields, total, onSend, onClose }: SendQuoteSheetProps): ReactNode {
+  const { t } = useTranslation(['quotes', 'lineItems']);
   const recipient = useRecipient(lead);
   const sentVersion = useRecordsBy('quote', 'leadId', lead.id).find(({ status }) => status === 'sent');
   const form = useAppForm({
@@ -33,6 +37,11 @@ export function SendQuoteSheet({ lead, total, onSend, onClose }: SendQuoteSheetP
           maxLineCount={0}
           leading={<Avatar name={lead.name} tone="info" />}
         />
+        <ListRow
+          title={t('lineItems:itemCount', { count: fields.items.length })}
+          subtitle={summarizeConditions(fields)}
+          leading={<IconTile icon={FileText} />}
+        />
       </ListGroup>
       {!recipient.email && (
         <EmailField
@@ -43,7 +52,7 @@ export function SendQuoteSheet({ lead, total, onSend, onClose }: SendQuoteSheetP
           autoFocus
         />
       )}
-      <TotalBanner total={total} snapshot={null} />
+      <TotalBanner total={total} />
       {sentVersion && <Notice tone="info" message={t('send.replaces', { version: sentVersion.version })} />}
       <Text variant="secondary">
         {t(recipient.member?.authUid ? 'send.memberMessage' : 'send.inviteMessage')}

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { isZero } from '../../../shared/domain/money';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { Icon, Text } from '../../../shared/ui';
+import { formatSignedMoney } from '../../lineItems';
 
 interface SubtotalRowsProps {
   subtotal: string;
@@ -12,7 +13,7 @@ interface SubtotalRowsProps {
   onEditDiscount?(): void;
 }
 
-function AmountRow({ label, amount }: { label: string; amount: string }): ReactNode {
+export function AmountRow({ label, amount }: { label: string; amount: string }): ReactNode {
   return (
     <View accessible className="min-h-6 flex-row items-center justify-between gap-3">
       <Text variant="secondary">{label}</Text>
@@ -26,7 +27,9 @@ function AmountRow({ label, amount }: { label: string; amount: string }): ReactN
 export function SubtotalRows({ subtotal, discount, onEditDiscount }: SubtotalRowsProps): ReactNode {
   const { t } = useTranslation('quotes');
   const formatMoney = useMoneyFormatter();
-  const subtotalRow = <AmountRow label={t('totals.subtotal')} amount={formatMoney(subtotal)} />;
+  const subtotalRow = (
+    <AmountRow label={t('totals.subtotal')} amount={formatSignedMoney(subtotal, formatMoney)} />
+  );
   const deduction = isZero(discount) ? undefined : t('totals.deduction', { amount: formatMoney(discount) });
 
   if (!onEditDiscount) {

@@ -1,6 +1,11 @@
+import Big from 'big.js';
 import { t } from 'i18next';
+import type { MoneyFormatter } from '../../../shared/domain/money';
 import type { Quote } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { formatSignedMoney } from '../../lineItems';
+import type { QuoteConditions } from '../domain/quoteFields';
 import { formatReference } from '../domain/quoteVersions';
 
 /** "Quote Q-1042" */
@@ -17,4 +22,20 @@ export function formatVersionLabel({ number, version }: Pick<Quote, 'number' | '
 /** "6 Ironbark Court · Version 2" */
 export function formatSiteLabel(siteAddress: string | null, version: number): string {
   return joinDetails(siteAddress && splitAddress(siteAddress).street, t('quotes:version', { version }));
+}
+
+export function formatValidity(validUntil: string | null): string {
+  return validUntil
+    ? t('quotes:validity.until', { date: formatFullDate(validUntil) })
+    : t('quotes:validity.unlimited');
+}
+
+/** "Valid until 8 Feb 2027 · Line prices hidden" */
+export function summarizeConditions({ validUntil, hideLinePrices }: QuoteConditions): string {
+  return joinDetails(formatValidity(validUntil), hideLinePrices && t('quotes:conditions.pricesHidden'));
+}
+
+/** "+$1,200.00" or "−$300.00" */
+export function formatDifference(amount: string, formatMoney: MoneyFormatter): string {
+  return (new Big(amount).gt(0) ? '+' : '') + formatSignedMoney(amount, formatMoney);
 }

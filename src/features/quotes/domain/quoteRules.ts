@@ -1,11 +1,11 @@
+import Big from 'big.js';
 import type { Quote } from '../../../shared/domain/records';
-import { exceedsMaxAmount } from './lineItems';
+import { calculateSubtotal, exceedsMaxAmount } from '../../lineItems';
 import type { QuoteFields } from './quoteFields';
-import { calculateQuoteTotals } from './quoteTotals';
 import { findAcceptedVersion } from './quoteVersions';
 
 type SaveErrorCode = 'quote_already_accepted' | 'quote_total_too_large';
-export type QuoteErrorCode = SaveErrorCode | 'quote_not_latest' | 'quote_empty';
+export type QuoteErrorCode = SaveErrorCode | 'quote_not_latest' | 'quote_empty' | 'quote_subtotal_negative';
 
 export function hasNewerVersion(quote: Quote, versions: readonly Quote[]): boolean {
   return versions.some(({ version }) => version > quote.version);
@@ -16,8 +16,7 @@ export function findSaveError(fields: QuoteFields, versions: readonly Quote[]): 
   if (findAcceptedVersion(versions)) {
     return 'quote_already_accepted';
   }
-  const { subtotal } = calculateQuoteTotals(fields.items, fields.discount);
-  return exceedsMaxAmount(subtotal) ? 'quote_total_too_large' : null;
+  return exceedsMaxAmount(fields.items) ? 'quote_total_too_large' : null;
 }
 
 /** `draft` is undefined if `fields` will be saved as a new version. */
@@ -28,6 +27,9 @@ export function findSendError(
 ): QuoteErrorCode | null {
   if (draft && hasNewerVersion(draft, versions)) {
     return 'quote_not_latest';
+  }
+  if (new Big(calculateSubtotal(fields.items)).lt(0)) {
+    return 'quote_subtotal_negative';
   }
   return fields.items.length === 0 ? 'quote_empty' : findSaveError(fields, versions);
 }

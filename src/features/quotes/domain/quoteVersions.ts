@@ -25,6 +25,10 @@ export function findCurrentVersion(versions: readonly Quote[]): Quote | undefine
   return findAcceptedVersion(versions) ?? sortNewestFirst(versions)[0];
 }
 
+export function findPreviousSentVersion(versions: readonly Quote[], version: number): Quote | undefined {
+  return sortNewestFirst(versions).find(quote => quote.version < version && quote.sentAt);
+}
+
 export function predictNextVersion(versions: readonly Quote[]): Pick<Quote, 'number' | 'version'> {
   const [newest] = sortNewestFirst(versions);
   return { number: newest?.number ?? UNASSIGNED_NUMBER, version: (newest?.version ?? 0) + 1 };

@@ -1,8 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import HousePlus from 'lucide-react-native/icons/house-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Signature from 'lucide-react-native/icons/signature';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,18 +13,24 @@ import type { Quote } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { generateId } from '../../../shared/lib/generateId';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useMutate, usePermission, useRecordsBy } from '../../../shared/sync';
+import { useMutate, usePermission, useRecordsBy, useRejectedPayload, useToday } from '../../../shared/sync';
 import { type Action, type ChipOption, type MenuAction, useAction, useToast } from '../../../shared/ui';
 import { createQuote } from '../application/draftMutations';
-import { toQuoteFields } from '../domain/quoteFields';
+import { extendQuote } from '../application/sendMutations';
+import { renewValidity, toQuoteFields } from '../domain/quoteFields';
 import {
   type DisplayStatus,
   findCurrentVersion,
+  findPreviousSentVersion,
   getDisplayStatus,
   sortNewestFirst,
 } from '../domain/quoteVersions';
+import { hasExpired } from '../domain/validity';
+import { useBlankQuote } from './useBlankQuote';
 import { useQuoteItems } from './useQuoteItems';
 import { useHasStoredEdit } from './useWorkingCopy';
+
+type SheetName = 'recipient' | 'extension' | 'paperAcceptance' | 'template';
 
 interface QuoteDetailViewModel {
   status: DisplayStatus;
@@ -29,8 +38,9 @@ interface QuoteDetailViewModel {
   versionOptions: ChipOption<string>[];
   mainAction: Action | null;
   menuActions: MenuAction[];
-  isRecipientSheetOpen: boolean;
-  closeRecipientSheet(): void;
+  previousVersion: Quote | undefined;
+  openSheetName: SheetName | null;
+  closeSheet(): void;
   showVersion(quoteId: string): void;
 }
 
@@ -45,7 +55,10 @@ export function useQuoteDetail(quote: Quote, rejectionId: string | undefined): Q
   const [job] = useRecordsBy('job', 'leadId', leadId);
   const itemsQuery = useQuoteItems(quote);
   const hasStoredEdit = useHasStoredEdit(leadId);
-  const [isRecipientSheetOpen, setIsRecipientSheetOpen] = useState(rejectionId !== undefined);
+  const today = useToday();
+  const blankQuote = useBlankQuote();
+  const retrySheetName = useRejectedPayload(extendQuote, rejectionId) ? 'extension' : 'recipient';
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(rejectionId ? retrySheetName : null);
   const currentVersion = findCurrentVersion(versions) ?? quote;
   // The editor restores a stored edit, which would hide the duplicate.
   const canDuplicate =
@@ -53,11 +66,16 @@ export function useQuoteDetail(quote: Quote, rejectionId: string | undefined): Q
 
   const duplication = useAction(async () => {
     const id = generateId();
-    await mutate(createQuote, { id, leadId, fields: toQuoteFields(quote) });
+    await mutate(createQuote, { id, leadId, fields: renewValidity(toQuoteFields(quote), blankQuote) });
     navigation.replace('QuoteEditor', { leadId, quoteId: id });
     showToast(t('editor.duplicated'));
   });
   const duplicateAction = { label: t('editor.duplicate'), icon: Copy, onPress: duplication.run };
+  const extendAction = {
+    label: t('validity.extend'),
+    icon: CalendarPlus,
+    onPress: () => setOpenSheetName('extension'),
+  };
 
   function getMainAction(): Action | null {
     if (quote.status === 'accepted' && job) {
@@ -75,22 +93,46 @@ export function useQuoteDetail(quote: Quote, rejectionId: string | undefined): Q
       const onPress = (): void => navigation.replace('QuoteEditor', { leadId, quoteId: currentVersion.id });
       return { label: t('lead.continue'), icon: Pencil, onPress };
     }
+    if (hasExpired(quote, today)) {
+      return extendAction;
+    }
     return canDuplicate ? { ...duplicateAction, label: t('detail.revise') } : null;
   }
 
-  const menuActions: MenuAction[] = canDuplicate ? [duplicateAction] : [];
-  if (canEdit && quote.sentAt) {
-    menuActions.push({
-      label: t('recipient.change'),
-      icon: AtSign,
-      onPress: () => setIsRecipientSheetOpen(true),
-    });
+  function listEditActions(): MenuAction[] {
+    const actions = canDuplicate ? [duplicateAction] : [];
+    if (quote.status === 'sent') {
+      actions.push({
+        label: t('paper.record'),
+        icon: Signature,
+        onPress: () => setOpenSheetName('paperAcceptance'),
+      });
+    }
+    if (quote.status === 'sent' && quote.validUntil) {
+      actions.push(extendAction);
+    }
+    if (quote.sentAt) {
+      actions.push({
+        label: t('recipient.change'),
+        icon: AtSign,
+        onPress: () => setOpenSheetName('recipient'),
+      });
+    }
+    if (quote.items?.length) {
+      actions.push({
+        label: t('template.save'),
+        icon: HousePlus,
+        onPress: () => setOpenSheetName('template'),
+      });
+    }
+    return actions;
   }
-  menuActions.push({
+
+  const openLeadAction = {
     label: t('detail.openLead'),
     icon: User,
     onPress: () => navigation.navigate('LeadDetail', { leadId }, { pop: true }),
-  });
+  };
 
   return {
     status: getDisplayStatus(quote, versions),
@@ -103,9 +145,10 @@ export function useQuoteDetail(quote: Quote, rejectionId: string | undefined): Q
       ),
     })),
     mainAction: getMainAction(),
-    menuActions,
-    isRecipientSheetOpen,
-    closeRecipientSheet: () => setIsRecipientSheetOpen(false),
+    menuActions: [...(canEdit ? listEditActions() : []), openLeadAction],
+    previousVersion: findPreviousSentVersion(versions, quote.version),
+    openSheetName,
+    closeSheet: () => setOpenSheetName(null),
     showVersion: quoteId => navigation.setParams({ quoteId }),
   };
 }

@@ -1,18 +1,22 @@
 import Copy from 'lucide-react-native/icons/copy';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../../shared/domain/records';
+import { translateErrorCode } from '../../../shared/i18n/translateError';
 import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
-import { useMutate, useRecordsBy } from '../../../shared/sync';
+import { useMutate, useRecordsBy, useToday } from '../../../shared/sync';
 import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } from '../../../shared/ui';
 import { deleteQuote } from '../application/draftMutations';
 import { addLeadEmail, sendQuote } from '../application/sendMutations';
 import { findSaveError, findSendError, hasNewerVersion, type QuoteErrorCode } from '../domain/quoteRules';
 import { calculateQuoteTotals, type QuoteTotals } from '../domain/quoteTotals';
-import { findAcceptedVersion, predictNextVersion } from '../domain/quoteVersions';
+import { findAcceptedVersion, findPreviousSentVersion, predictNextVersion } from '../domain/quoteVersions';
+import { isValidOn } from '../domain/validity';
+import { type TemplateActions, useTemplateActions } from './useTemplateActions';
 import { useWorkingCopy, type WorkingCopy } from './useWorkingCopy';
 
 type EditorNotice = 'accepted' | 'detached' | 'notLatest' | 'restored';
@@ -23,6 +27,9 @@ interface QuoteEditorViewModel extends Pick<WorkingCopy, 'fields' | 'isDirty' | 
   totals: QuoteTotals;
   notice: EditorNotice | null;
   menuActions: MenuAction[];
+  previousVersion: Quote | undefined;
+  templates: TemplateActions;
+  conditionsSheet: Disclosure;
   discountSheet: Disclosure;
   sendSheet: Disclosure;
   saveDraft: AsyncAction;
@@ -51,18 +58,21 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
   const mutate = useMutate();
   const confirm = useConfirm();
   const showToast = useToast();
+  const today = useToday();
+  const conditionsSheet = useDisclosure();
   const discountSheet = useDisclosure();
   const sendSheet = useDisclosure();
   const versions = useRecordsBy('quote', 'leadId', leadId);
   const workingCopy = useWorkingCopy(params);
   const { fields, draft, isDirty, editFields } = workingCopy;
+  const templates = useTemplateActions(workingCopy);
   const { number, version } = draft ?? predictNextVersion(versions);
   const totals = useMemo(() => calculateQuoteTotals(fields.items, fields.discount), [fields]);
 
   /** Returns whether there was an error to show. */
   function showRuleError(code: QuoteErrorCode | null): boolean {
     if (code) {
-      showToast(t(`errors.${code}`), 'error');
+      showToast(translateErrorCode(code, t('common:errors.invalid_input')), 'error');
     }
     return code !== null;
   }
@@ -77,6 +87,12 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
   const pdfPreview = useAction(async () => {
     if (!showRuleError(findSaveError(fields, versions))) {
       navigation.navigate('QuotePdf', { quoteId: await workingCopy.saveChanges() });
+    }
+  });
+
+  const lineImport = useAction(async () => {
+    if (!showRuleError(findSaveError(fields, versions))) {
+      navigation.navigate('Import', { kind: 'quoteLines', quoteId: await workingCopy.saveChanges() });
     }
   });
 
@@ -102,8 +118,14 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
   });
 
   function requestSend(): void {
-    if (!showRuleError(findSendError(fields, versions, draft))) {
+    if (showRuleError(findSendError(fields, versions, draft))) {
+      return;
+    }
+    if (isValidOn(fields, today)) {
       sendSheet.open();
+    } else {
+      showToast(t('errors.valid_until_past'), 'error');
+      conditionsSheet.open();
     }
   }
 
@@ -118,6 +140,8 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
 
   const menuActions: MenuAction[] = [
     { label: t(draft && !isDirty ? 'pdf.view' : 'pdf.saveAndView'), icon: FileText, onPress: pdfPreview.run },
+    ...templates.menuActions,
+    { label: t('editor.import'), icon: FileSpreadsheet, onPress: lineImport.run },
   ];
   if (draft) {
     menuActions.push(
@@ -135,6 +159,9 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
     totals,
     notice: findNotice(workingCopy, versions),
     menuActions,
+    previousVersion: findPreviousSentVersion(versions, version),
+    templates,
+    conditionsSheet,
     discountSheet,
     sendSheet,
     saveDraft,

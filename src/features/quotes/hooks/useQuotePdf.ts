@@ -5,8 +5,11 @@ import { buildRequest, NetworkError } from '../../../shared/api';
 import type { PortalQuote, Quote } from '../../../shared/domain/records';
 import { translateError } from '../../../shared/i18n/translateError';
 import { useObservable } from '../../../shared/lib/Observable';
+import { useServices } from '../../../shared/ports';
 import { queryKeys, useCompany, useQueueEntries, useRecord, useWorkspace } from '../../../shared/sync';
+import { type AsyncAction, useAction } from '../../../shared/ui';
 import { calculatePdfFingerprint } from '../domain/pdfFingerprint';
+import { formatReference } from '../domain/quoteVersions';
 
 type PdfState =
   | { status: 'loading' | 'unsent' | 'offline' }
@@ -15,6 +18,7 @@ type PdfState =
 
 interface QuotePdfViewModel {
   state: PdfState;
+  sharePdf: AsyncAction<[uri: string]>;
   retryLoad(): void;
   reportRenderError(): void;
 }
@@ -22,6 +26,7 @@ interface QuotePdfViewModel {
 export function useQuotePdf(quote: Quote | PortalQuote): QuotePdfViewModel {
   const { t } = useTranslation('quotes');
   const { engine, files } = useWorkspace();
+  const { shareFile } = useServices();
   const syncFailure = useObservable(engine.failure);
   const company = useCompany();
   const lead = useRecord('lead', 'leadId' in quote && !quote.snapshot ? quote.leadId : undefined);
@@ -41,6 +46,14 @@ export function useQuotePdf(quote: Quote | PortalQuote): QuotePdfViewModel {
     queryFn: () => files.getDocumentUri(url, fileName),
     enabled: !hasUnsentChanges,
   });
+
+  const sharePdf = useAction((uri: string) =>
+    shareFile({
+      uri,
+      fileName: `${formatReference(quote.number)}-v${quote.version}.pdf`,
+      mimeType: 'application/pdf',
+    }),
+  );
 
   function getState(): PdfState {
     if (hasUnsentChanges) {
@@ -69,5 +82,5 @@ export function useQuotePdf(quote: Quote | PortalQuote): QuotePdfViewModel {
     }
   }
 
-  return { state: getState(), retryLoad, reportRenderError: () => setUnreadableUri(download.data) };
+  return { state: getState(), sharePdf, retryLoad, reportRenderError: () => setUnreadableUri(download.data) };
 }

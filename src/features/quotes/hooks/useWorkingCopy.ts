@@ -6,7 +6,8 @@ import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, type Patch, useMutate, useRecord, useWorkspace } from '../../../shared/sync';
 import { createQuote, mergeRejectedChanges, updateQuote } from '../application/draftMutations';
-import { BLANK_QUOTE, type QuoteFields, toQuoteFields } from '../domain/quoteFields';
+import { type QuoteFields, toQuoteFields } from '../domain/quoteFields';
+import { useBlankQuote } from './useBlankQuote';
 import { useQuoteItems } from './useQuoteItems';
 
 /** The patch keeps its `expectedValues`, so a restored edit still conflicts with changes made since. */
@@ -45,13 +46,13 @@ export function useHasStoredEdit(leadId: string): boolean {
 }
 
 /** Keeps the last known fields when `quote` is deleted or sync drops its items. */
-function useSavedFields(quote: Quote | undefined): QuoteFields {
+function useSavedFields(quote: Quote | undefined, blankQuote: QuoteFields): QuoteFields {
   const [loadedQuote, setLoadedQuote] = useState(quote);
   if (quote?.items && quote !== loadedQuote) {
     setLoadedQuote(quote);
   }
   useQuoteItems(quote);
-  return useMemo(() => (loadedQuote ? toQuoteFields(loadedQuote) : BLANK_QUOTE), [loadedQuote]);
+  return useMemo(() => (loadedQuote ? toQuoteFields(loadedQuote) : blankQuote), [loadedQuote, blankQuote]);
 }
 
 /** The saved quote with the unsaved changes on top. They are stored on each edit, and restored by lead. */
@@ -66,7 +67,7 @@ export function useWorkingCopy(params: RouteParams['QuoteEditor']): WorkingCopy 
   const [quoteId, setQuoteId] = useState((storedEdit ?? params).quoteId);
   const quote = useRecord('quote', quoteId);
   const draft = quote?.status === 'draft' ? quote : undefined;
-  const savedFields = useSavedFields(quote);
+  const savedFields = useSavedFields(quote, useBlankQuote());
   const [patch, setPatch] = useState(() => {
     const rejectedChanges = rejectionId
       ? mergeRejectedChanges(queue.listEntries('rejected'), rejectionId)

@@ -9,7 +9,7 @@ import { CustomerQuoteView } from '../components/CustomerQuoteView';
 
 /** Most customers have one quote, which the tab shows in full. */
 export function CustomerQuotesScreen(): ReactNode {
-  const { t } = useTranslation('quotes');
+  const { t } = useTranslation(['quotes', 'lineItems']);
   const navigation = useAppNavigation();
   const company = useCompany();
   const formatMoney = useMoneyFormatter();
@@ -33,7 +33,7 @@ export function CustomerQuotesScreen(): ReactNode {
         >
           <ListRow
             title={formatMoney(quote.total)}
-            subtitle={t('itemCount', { count: quote.items.length })}
+            subtitle={t('lineItems:itemCount', { count: quote.items.length })}
           />
         </CustomerQuoteCard>
       )}

@@ -1,30 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead, Quote } from '../../../shared/domain/records';
-import { translateError } from '../../../shared/i18n/translateError';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useMoneyFormatter, useRecord } from '../../../shared/sync';
+import { useRecord } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
-  ErrorState,
   FilterChips,
   ListGroup,
-  ListScreen,
   MissingRecordScreen,
   Notice,
   RecordHeading,
-  Skeleton,
 } from '../../../shared/ui';
-import { LineItemRow } from '../components/LineItemRow';
+import { SaveAsTemplateSheet } from '../../houseTemplates';
+import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
+import { ChangesRow } from '../components/ChangesRow';
+import { ConditionsRow } from '../components/ConditionsRow';
+import { ExpiryNotice } from '../components/ExpiryNotice';
+import { ExtendSheet } from '../components/ExtendSheet';
 import { OutcomeNotice } from '../components/OutcomeNotice';
+import { PaperAcceptanceSheet } from '../components/PaperAcceptanceSheet';
 import { PdfRow } from '../components/PdfRow';
-import { formatQuoteTitle, formatSiteLabel } from '../components/quoteLabels';
+import { formatQuoteTitle, formatSiteLabel, summarizeConditions } from '../components/quoteLabels';
 import { QuoteStatusPill } from '../components/QuoteStatusPill';
 import { RecipientRow } from '../components/RecipientRow';
 import { RecipientSheet } from '../components/RecipientSheet';
+import { SignedPageRow } from '../components/SignedPageRow';
 import { SubtotalRows } from '../components/SubtotalRows';
-import { TotalBanner } from '../components/TotalBanner';
+import { UnloadedItemsState } from '../components/UnloadedItemsState';
+import { toQuoteFields } from '../domain/quoteFields';
 import { useQuoteDetail } from '../hooks/useQuoteDetail';
 
 interface QuoteDetailProps {
@@ -35,28 +39,20 @@ interface QuoteDetailProps {
 
 function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode {
   const { t } = useTranslation('quotes');
-  const formatMoney = useMoneyFormatter();
   const detail = useQuoteDetail(quote, rejectionId);
-  const { status, itemsQuery, versionOptions, mainAction } = detail;
-  const unloadedItemsState = itemsQuery.isError ? (
-    <ErrorState message={translateError(itemsQuery.error)} onRetry={itemsQuery.refetch} />
-  ) : (
-    <Skeleton rowCount={3} />
-  );
+  const { status, itemsQuery, versionOptions, mainAction, previousVersion, openSheetName, closeSheet } =
+    detail;
   return (
     <>
-      <ListScreen
+      <ReadOnlyLineList
         header={<DetailHeader title={formatQuoteTitle(quote.number)} menuActions={detail.menuActions} />}
-        sections={[
-          {
-            key: 'items',
-            title: t('itemCount', { count: quote.items?.length ?? 0 }),
-            data: quote.items ?? [],
-          },
-        ]}
-        renderItem={item => <LineItemRow item={item} formatMoney={formatMoney} />}
+        items={quote.items ?? []}
         emptyState={
-          quote.items ? <Notice tone="neutral" message={t('detail.noItems')} /> : unloadedItemsState
+          quote.items ? (
+            <Notice tone="neutral" message={t('detail.noItems')} />
+          ) : (
+            <UnloadedItemsState query={itemsQuery} />
+          )
         }
         trailingContent={quote.items && <SubtotalRows subtotal={quote.subtotal} discount={quote.discount} />}
         footer={
@@ -69,7 +65,7 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
         <RecordHeading
           title={quote.snapshot?.customerName ?? lead.name}
           subtitle={formatSiteLabel((quote.snapshot ?? lead).siteAddress, quote.version)}
-          action={<QuoteStatusPill quoteId={quote.id} status={status} />}
+          action={<QuoteStatusPill quote={quote} status={status} />}
         />
         {versionOptions.length > 1 && (
           <FilterChips
@@ -80,13 +76,28 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
           />
         )}
         <OutcomeNotice quote={quote} status={status} audience="staff" />
+        <ExpiryNotice quote={quote} audience="staff" />
         <ListGroup>
           {quote.sentAt && quote.status !== 'superseded' ? <RecipientRow lead={lead} /> : null}
           <PdfRow quote={quote} />
+          {quote.paperPhotoPath ? (
+            <SignedPageRow photoPath={quote.paperPhotoPath} recordedBy={quote.paperRecordedBy} />
+          ) : null}
+          <ConditionsRow quote={quote} subtitle={quote.respondedAt ? null : summarizeConditions(quote)} />
+          {previousVersion && (
+            <ChangesRow previousVersion={previousVersion} fields={toQuoteFields(quote)} total={quote.total} />
+          )}
         </ListGroup>
-      </ListScreen>
-      {detail.isRecipientSheetOpen && (
-        <RecipientSheet quote={quote} rejectionId={rejectionId} onClose={detail.closeRecipientSheet} />
+      </ReadOnlyLineList>
+      {openSheetName === 'recipient' && (
+        <RecipientSheet quote={quote} rejectionId={rejectionId} onClose={closeSheet} />
+      )}
+      {openSheetName === 'extension' && (
+        <ExtendSheet quote={quote} rejectionId={rejectionId} onClose={closeSheet} />
+      )}
+      {openSheetName === 'paperAcceptance' && <PaperAcceptanceSheet quote={quote} onClose={closeSheet} />}
+      {openSheetName === 'template' && (
+        <SaveAsTemplateSheet source={toQuoteFields(quote)} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +9,24 @@ import { useRecord } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
+  IconTile,
+  ListGroup,
+  ListRow,
   MissingRecordScreen,
   Notice,
   RecordHeading,
   StatusPill,
   Text,
+  useIsCompactWindow,
 } from '../../../shared/ui';
+import { SaveAsTemplateSheet, TemplatePickerSheet, TemplateShortcuts } from '../../houseTemplates';
+import { LineItemList, TotalBanner } from '../../lineItems';
+import { ChangesRow } from '../components/ChangesRow';
+import { ConditionsFormSheet } from '../components/ConditionsFormSheet';
 import { DiscountSheet } from '../components/DiscountSheet';
-import { LineItemList } from '../components/LineItemList';
-import { formatQuoteTitle, formatSiteLabel } from '../components/quoteLabels';
+import { formatQuoteTitle, formatSiteLabel, summarizeConditions } from '../components/quoteLabels';
 import { SendQuoteSheet } from '../components/SendQuoteSheet';
 import { SubtotalRows } from '../components/SubtotalRows';
-import { TotalBanner } from '../components/TotalBanner';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { useQuoteEditor } from '../hooks/useQuoteEditor';
 
 function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteEditor'] }): ReactNode {
@@ -28,7 +34,8 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
   // In a compact window, the full footer would leave too little room for the items.
   const isCompact = useIsCompactWindow();
   const editor = useQuoteEditor(params);
-  const { fields, totals, notice, discountSheet, sendSheet, saveDraft, editFields } = editor;
+  const { fields, totals, notice, previousVersion, templates, saveDraft, editFields } = editor;
+  const { conditionsSheet, discountSheet, sendSheet } = editor;
   const subtotalRows = (
     <SubtotalRows subtotal={totals.subtotal} discount={fields.discount} onEditDiscount={discountSheet.open} />
   );
@@ -47,7 +54,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
         footer={
           <>
             {!isCompact && subtotalRows}
-            <TotalBanner total={totals.total} snapshot={null} />
+            <TotalBanner total={totals.total} />
             <View className="flex-row gap-2.5">
               <Button
                 label={t(isCompact ? 'common:actions.save' : 'editor.save')}
@@ -82,7 +89,31 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
             message={t(`editor.notices.${notice}`, { version: editor.version })}
           />
         )}
+        {fields.items.length === 0 ? (
+          <TemplateShortcuts onSelect={templates.applyTemplate} onShowAll={templates.pickerSheet.open} />
+        ) : (
+          <ListGroup>
+            <ListRow
+              title={t('conditions.title')}
+              subtitle={summarizeConditions(fields)}
+              leading={<IconTile icon={ScrollText} />}
+              onPress={conditionsSheet.open}
+            />
+            {previousVersion && (
+              <ChangesRow previousVersion={previousVersion} fields={fields} total={totals.total} />
+            )}
+          </ListGroup>
+        )}
       </LineItemList>
+      {conditionsSheet.isOpen && (
+        <ConditionsFormSheet conditions={fields} onSave={editFields} onClose={conditionsSheet.close} />
+      )}
+      {templates.pickerSheet.isOpen && (
+        <TemplatePickerSheet onSelect={templates.applyTemplate} onClose={templates.pickerSheet.close} />
+      )}
+      {templates.saveSheet.isOpen && (
+        <SaveAsTemplateSheet source={fields} onClose={templates.saveSheet.close} />
+      )}
       {discountSheet.isOpen && (
         <DiscountSheet
           subtotal={totals.subtotal}
@@ -94,6 +125,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
       {sendSheet.isOpen && (
         <SendQuoteSheet
           lead={lead}
+          fields={fields}
           total={totals.total}
           onSend={editor.confirmSend}
           onClose={sendSheet.close}

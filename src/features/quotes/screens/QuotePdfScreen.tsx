@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -24,12 +25,22 @@ function QuotePdf({ quote }: { quote: Quote | PortalQuote }): ReactNode {
   const { t } = useTranslation(['quotes', 'common']);
   const { PdfView } = useServices();
   const { colors } = useTheme();
-  const { state, retryLoad, reportRenderError } = useQuotePdf(quote);
+  const { state, sharePdf, retryLoad, reportRenderError } = useQuotePdf(quote);
   const header = <DetailHeader title={formatQuoteTitle(quote.number)} />;
 
   if (state.status === 'ready') {
     return (
-      <ScreenFrame header={header}>
+      <ScreenFrame
+        header={header}
+        footer={
+          <Button
+            label={t('pdf.share')}
+            icon={Share}
+            isBusy={sharePdf.isRunning}
+            onPress={() => sharePdf.run(state.uri)}
+          />
+        }
+      >
         <PdfView uri={state.uri} onError={reportRenderError} />
       </ScreenFrame>
     );

@@ -17,6 +17,7 @@ export const SENT_QUOTE: Quote = {
   snapshot: {
     companyName: 'Banksia Homes',
     taxNumber: null,
+    licenceNumber: null,
     taxRate: '10.00',
     currency: 'AUD',
     customerName: LEAD.name,

@@ -143,6 +143,15 @@ describe('PDF', () => {
     expect(await screen.findByRole('document')).toBeOnTheScreen();
   });
 
+  test('shares the PDF under its reference', async () => {
+    const { phone } = await cachePdf(SENT_QUOTE);
+    await pressButton(/View PDF/);
+
+    await pressButton('Share PDF');
+
+    expect(phone.sharedFiles).toMatchObject([{ fileName: 'Q-1001-v1.pdf', mimeType: 'application/pdf' }]);
+  });
+
   test('withholds the downloaded PDF while an edit is queued', async () => {
     await cachePdf(DRAFT);
     await setDiscount('200');

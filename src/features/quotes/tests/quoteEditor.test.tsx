@@ -6,7 +6,8 @@ import {
   pressMenuAction,
   selectOption,
 } from '../../../../dev/testing/interactions';
-import * as lineItems from '../domain/lineItems';
+import { buildLineItem } from '../../../../dev/testing/recordBuilders';
+import * as lineLabels from '../../lineItems/domain/lineLabels';
 import { addItem, DRAFT, LEAD, openCurrentQuote, openQuotesTab, SENT_QUOTE, setDiscount } from './fixtures';
 
 async function openNewQuote() {
@@ -18,11 +19,7 @@ async function openNewQuote() {
 
 function buildItems(itemCount: number) {
   return Array.from({ length: itemCount }, (_, sort) => ({
-    id: `item-${sort}`,
-    description: `Upgrade ${sort}.`,
-    qty: '1.000',
-    unit: 'each',
-    unitPrice: '10.00',
+    ...buildLineItem({ id: `item-${sort}`, description: `Upgrade ${sort}.`, unitPrice: '10.00' }),
     sort,
   }));
 }
@@ -86,7 +83,7 @@ describe('items and totals', () => {
     await openCurrentQuote({ quote: [{ ...DRAFT, items: buildItems(250) }] });
     await screen.findByText('250 items');
     // Each row calls formatRate once per render.
-    const formatRate = jest.spyOn(lineItems, 'formatRate');
+    const formatRate = jest.spyOn(lineLabels, 'formatRate');
 
     await pressButton(/Upgrade 3\./);
     await fillField('Quantity', '7');

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -14,45 +14,29 @@ import {
   useAppForm,
 } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { Button, FilterChips, IconButton, Text } from '../../../shared/ui';
-import {
-  calculateTypedLineTotal,
-  createLineItemSchema,
-  formatQuantity,
-  type LineItemFormValues,
-} from '../domain/lineItems';
+import { Button, IconButton, Text } from '../../../shared/ui';
+import { calculateTypedLineTotal } from '../domain/lineAmounts';
+import { formatQuantity, formatSignedMoney } from '../domain/lineLabels';
+import { createLineItemSchema, type LineItemFormValues } from '../domain/lineSchemas';
 import type { LineItemSheetProps } from '../hooks/useLineItemEditor';
+import { KindField, SectionField, UnitChips } from './LineFields';
 
-const COMMON_UNITS = ['each', 'metre', 'squareMetre', 'cubicMetre', 'hour', 'set'] as const;
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 interface FormProps {
   form: AppForm<LineItemFormValues>;
 }
 
-function UnitChips({ form }: FormProps): ReactNode {
-  const { t } = useTranslation('quotes');
-  const unit = useWatch({ control: form.control, name: 'unit' });
-  return (
-    <FilterChips<string>
-      label={t('item.commonUnits')}
-      options={COMMON_UNITS.map(key => ({ value: t(`units.${key}`), label: t(`units.${key}`) }))}
-      value={unit}
-      onChange={value => form.setValue('unit', value, USER_EDIT)}
-    />
-  );
-}
-
 function LineTotal({ form }: FormProps): ReactNode {
-  const { t } = useTranslation('quotes');
+  const { t } = useTranslation('lineItems');
   const formatMoney = useMoneyFormatter();
-  const [qty, unitPrice] = useWatch({ control: form.control, name: ['qty', 'unitPrice'] });
-  const lineTotal = calculateTypedLineTotal(qty, unitPrice);
+  const [qty, unitPrice, kind] = useWatch({ control: form.control, name: ['qty', 'unitPrice', 'kind'] });
+  const lineTotal = calculateTypedLineTotal({ qty, unitPrice, kind });
   return (
     <FieldFrame label={t('item.lineTotal')}>
       <View className="min-h-[50px] justify-center rounded-xl bg-muted px-3">
         <Text variant="bodyStrong" isAmount numberOfLines={1} adjustsFontSizeToFit className="text-right">
-          {lineTotal ? formatMoney(lineTotal) : t('item.noLineTotal')}
+          {lineTotal ? formatSignedMoney(lineTotal, formatMoney) : t('item.noLineTotal')}
         </Text>
       </View>
     </FieldFrame>
@@ -60,7 +44,7 @@ function LineTotal({ form }: FormProps): ReactNode {
 }
 
 function PositionField({ form, itemCount }: FormProps & { itemCount: number }): ReactNode {
-  const { t } = useTranslation('quotes');
+  const { t } = useTranslation('lineItems');
   const position = Number(useWatch({ control: form.control, name: 'position' })) || 1;
 
   function moveItem(offset: number): void {
@@ -97,22 +81,25 @@ function PositionField({ form, itemCount }: FormProps & { itemCount: number }): 
   );
 }
 
-export function LineItemSheet({
-  item,
-  isNew,
-  index,
-  itemCount,
-  onSave,
-  onRemove,
-  onClose,
-}: LineItemSheetProps): ReactNode {
-  const { t } = useTranslation('quotes');
+export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineItemSheetProps): ReactNode {
+  const { t } = useTranslation('lineItems');
   const { id, ...fields } = item;
+  const sectionItems = items.filter(({ section }) => section === item.section);
+  const index = sectionItems.findIndex(other => other.id === id);
+  const isNew = index < 0;
+  const itemCount = isNew ? sectionItems.length + 1 : sectionItems.length;
   const form = useAppForm({
     schema: createLineItemSchema(itemCount),
-    defaultValues: { ...fields, qty: formatQuantity(item.qty), position: String(index + 1) },
-    onSubmit: ({ position, ...editedFields }) => onSave({ id, ...editedFields }, position - 1),
+    defaultValues: {
+      ...fields,
+      qty: formatQuantity(item.qty),
+      position: String(isNew ? itemCount : index + 1),
+    },
+    onSubmit: ({ position, ...editedFields }) =>
+      onSave({ ...item, ...editedFields }, editedFields.section === item.section ? position - 1 : undefined),
   });
+  const isInSameSection = useWatch({ control: form.control, name: 'section' }) === item.section;
+  const hasPositionError = 'position' in useFormState({ control: form.control }).errors;
   return (
     <FormSheet
       title={t(isNew ? 'item.newTitle' : 'item.editTitle')}
@@ -153,7 +140,7 @@ export function LineItemSheet({
           />
         </View>
       </View>
-      <UnitChips form={form} />
+      <UnitChips form={form} name="unit" />
       <View className="flex-row gap-3">
         <View className="flex-1">
           <MoneyField
@@ -167,7 +154,11 @@ export function LineItemSheet({
           <LineTotal form={form} />
         </View>
       </View>
-      {itemCount > 1 && <PositionField form={form} itemCount={itemCount} />}
+      <KindField form={form} name="kind" />
+      <SectionField form={form} name="section" existingItems={items} />
+      {itemCount > 1 && (isInSameSection || hasPositionError) && (
+        <PositionField form={form} itemCount={itemCount} />
+      )}
       {!isNew && <Button label={t('item.remove')} icon={Trash} variant="link" onPress={onRemove} />}
     </FormSheet>
   );

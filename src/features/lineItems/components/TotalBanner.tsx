@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateIncludedTax, isZero } from '../../../shared/domain/money';
-import type { Quote } from '../../../shared/domain/records';
 import { useCompany, useMoneyFormatter, useRecord } from '../../../shared/sync';
-import { Text } from '../../../shared/ui';
+import { Text, useIsCompactWindow } from '../../../shared/ui';
 import { getTaxKind } from '../domain/taxKind';
-import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 
-/** Without a `snapshot`, the company's current tax rate applies. */
-export function TotalBanner({ total, snapshot }: Pick<Quote, 'total' | 'snapshot'>): ReactNode {
-  const { t } = useTranslation('quotes');
+interface TotalBannerProps {
+  total: string;
+  /** The tax details at the time of sending. Without it, the company's current rate applies. */
+  snapshot?: { taxRate: string } | null;
+}
+
+export function TotalBanner({ total, snapshot }: TotalBannerProps): ReactNode {
+  const { t } = useTranslation('lineItems');
   const formatMoney = useMoneyFormatter();
   const isCompact = useIsCompactWindow();
   const { id: companyId, country } = useCompany();

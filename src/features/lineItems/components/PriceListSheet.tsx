@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PriceListItem } from '../../../shared/domain/records';
+import { useMoneyFormatter } from '../../../shared/sync';
+import { BottomSheet, Button, CheckboxRow, SearchField, Text } from '../../../shared/ui';
+import { formatListPrice, formatSectionName } from '../domain/lineLabels';
+import { groupBySection } from '../domain/sections';
+import type { PriceListSheetProps } from '../hooks/useLineItemEditor';
+import { usePriceListSearch } from '../hooks/usePriceListSearch';
+
+const MAX_RENDERED_ITEM_COUNT = 40;
+
+/** The selection is kept across searches. */
+export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNode {
+  const { t } = useTranslation(['lineItems', 'common']);
+  const formatMoney = useMoneyFormatter();
+  const { itemCount, matches, search } = usePriceListSearch();
+  const [selectedItems, setSelectedItems] = useState<PriceListItem[]>([]);
+
+  function setIsSelected(item: PriceListItem, isSelected: boolean): void {
+    setSelectedItems(items => (isSelected ? [...items, item] : items.filter(({ id }) => id !== item.id)));
+  }
+
+  if (itemCount === 0) {
+    return (
+      <BottomSheet title={t('priceList.title')} onClose={onClose}>
+        <Text color="muted-foreground" className="pb-4">
+          {t('priceList.empty')}
+        </Text>
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={t('priceList.title')}
+      onClose={onClose}
+      isFlush
+      footer={
+        <Button
+          label={t('priceList.add', { count: selectedItems.length })}
+          isDisabled={selectedItems.length === 0}
+          onPress={() => onAdd(selectedItems)}
+        />
+      }
+    >
+      <View className="px-4">
+        <SearchField placeholder={t('priceList.search')} {...search} />
+      </View>
+      {groupBySection(matches.slice(0, MAX_RENDERED_ITEM_COUNT)).map(({ name, lines }) => (
+        <View key={name}>
+          <Text role="heading" variant="section" className="px-4 pt-4">
+            {formatSectionName(name)}
+          </Text>
+          {lines.map(item => (
+            <CheckboxRow
+              key={item.id}
+              label={item.description}
+              detail={formatListPrice(item, formatMoney)}
+              isChecked={selectedItems.some(({ id }) => id === item.id)}
+              onChange={isChecked => setIsSelected(item, isChecked)}
+            />
+          ))}
+        </View>
+      ))}
+      {(matches.length === 0 || matches.length > MAX_RENDERED_ITEM_COUNT) && (
+        <Text variant="secondary" className="p-4 text-center">
+          {t(matches.length === 0 ? 'common:states.noMatches' : 'common:states.searchForMore')}
+        </Text>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { PriceListItem } from '../../../shared/domain/records';
+import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
+import { sortBy } from '../../../shared/lib/collections';
+import { useRecords } from '../../../shared/sync';
+
+interface PriceListSearch {
+  itemCount: number;
+  /** Ordered by section, then by description. */
+  matches: PriceListItem[];
+  search: { value: string; onChange(query: string): void };
+}
+
+export function usePriceListSearch(): PriceListSearch {
+  const items = useRecords('priceListItem');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const searchIndex = useMemo(() => {
+    const entries = items.map(item => ({
+      item,
+      text: normalizeForSearch([item.section, item.description, item.code].join('\n')),
+    }));
+    return sortBy(entries, entry => entry.text);
+  }, [items]);
+
+  const matches = useMemo(() => {
+    const matchesQuery = createSearchMatcher(deferredQuery);
+    return searchIndex.filter(entry => matchesQuery(entry.text)).map(entry => entry.item);
+  }, [searchIndex, deferredQuery]);
+
+  return { itemCount: items.length, matches, search: { value: query, onChange: setQuery } };
+}

@@ -1,0 +1,18 @@
+export { KindField, SectionField, UnitChips } from './components/LineFields';
+export { LineItemList } from './components/LineItemList';
+export { ReadOnlyLineList } from './components/ReadOnlyLineList';
+export { TotalBanner } from './components/TotalBanner';
+export { calculateLineTotal, calculateSubtotal, exceedsMaxAmount } from './domain/lineAmounts';
+export { isAllowance, type LineItem, type LineKind } from './domain/lineItems';
+export {
+  describeLines,
+  formatKind,
+  formatListPrice,
+  formatRate,
+  formatSectionName,
+  formatSignedMoney,
+} from './domain/lineLabels';
+export { createLineFieldsSchema } from './domain/lineSchemas';
+export { groupBySection } from './domain/sections';
+export { usePriceListSearch } from './hooks/usePriceListSearch';
+export { default as lineItemStrings } from './strings.en.json';

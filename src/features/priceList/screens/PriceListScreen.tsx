@@ -1,0 +1,64 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useMoneyFormatter, usePermission } from '../../../shared/sync';
+import {
+  Button,
+  DetailHeader,
+  EmptyState,
+  ListScreen,
+  NoMatchesState,
+  SearchField,
+} from '../../../shared/ui';
+import { formatSectionName, groupBySection, usePriceListSearch } from '../../lineItems';
+import { PriceListRow } from '../components/PriceListRow';
+
+export function PriceListScreen(): ReactNode {
+  const { t } = useTranslation('priceList');
+  const navigation = useAppNavigation();
+  const formatMoney = useMoneyFormatter();
+  const canEdit = usePermission('manageSales');
+  const { itemCount, matches, search } = usePriceListSearch();
+  const sections = useMemo(
+    () =>
+      groupBySection(matches).map(({ name, lines }) => ({
+        key: `section/${name}`,
+        title: formatSectionName(name),
+        data: lines,
+      })),
+    [matches],
+  );
+  const hasItems = itemCount > 0;
+  const importAction = {
+    label: t('import'),
+    icon: FileSpreadsheet,
+    onPress: () => navigation.navigate('Import', { kind: 'priceList' }),
+  };
+  const addButton = (
+    <Button label={t('add')} icon={Plus} onPress={() => navigation.navigate('PriceListItem', {})} />
+  );
+  const noItemsState = (
+    <EmptyState
+      icon={Tags}
+      title={t('emptyTitle')}
+      message={t(canEdit ? 'emptyMessage' : 'emptyReadOnlyMessage')}
+    >
+      {canEdit && addButton}
+      {canEdit && <Button {...importAction} variant="secondary" />}
+    </EmptyState>
+  );
+  return (
+    <ListScreen
+      header={<DetailHeader title={t('title')} menuActions={canEdit && hasItems ? [importAction] : []} />}
+      footer={canEdit && hasItems && addButton}
+      sections={sections}
+      renderItem={item => <PriceListRow item={item} canEdit={canEdit} formatMoney={formatMoney} />}
+      emptyState={hasItems ? <NoMatchesState /> : noItemsState}
+    >
+      {hasItems && <SearchField placeholder={t('search')} {...search} />}
+    </ListScreen>
+  );
+}

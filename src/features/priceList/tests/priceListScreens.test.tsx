@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
+import { buildPriceListItem } from '../../../../dev/testing/recordBuilders';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import type { Role } from '../../../shared/domain/records';
+
+const PIERS = buildPriceListItem({ code: 'S-10' });
+
+async function openPriceList(role: Role = 'sales') {
+  const app = await renderApp({ role, records: { priceListItem: [PIERS] } });
+  await openTab('More');
+  await pressButton(/^Price list/);
+  return app;
+}
+
+async function addPrice(code: string) {
+  await pressButton('Add a price');
+  await fillField('Description', 'Alfresco');
+  await fillField('Unit price', '$1,250.5');
+  await fillField('Code', code);
+  await pressButton('Save');
+}
+
+test('lists a new price without signal', async () => {
+  await openPriceList();
+
+  await addPrice('U-1');
+
+  expect(await screen.findByRole('button', { name: /Alfresco.*\$1,250\.50/ })).toBeOnTheScreen();
+});
+
+test('refuses a code that is in use', async () => {
+  await openPriceList();
+
+  await addPrice('s-10');
+
+  expect(await screen.findByText('Another price already has this code')).toBeOnTheScreen();
+});
+
+test('an edit sends only the changed field', async () => {
+  const { network } = await openPriceList();
+  await pressButton(/Concrete piers/);
+
+  await fillField('Unit price', '125');
+  await pressButton('Save');
+
+  expect(await network.waitForRequestBody(`PATCH /price-list-items/${PIERS.id}`)).toEqual({
+    unitPrice: '125.00',
+    expectedValues: { unitPrice: '118.50' },
+  });
+});
+
+test('deleting an edited price returns to the list', async () => {
+  await openPriceList();
+  await pressButton(/Concrete piers/);
+  await fillField('Unit price', '125');
+
+  await pressMenuAction('Delete price');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('heading', { name: 'Price it once' })).toBeOnTheScreen();
+});
+
+test('a supervisor has no controls that edit', async () => {
+  await openPriceList('supervisor');
+  await screen.findByText('Concrete piers');
+
+  expect(screen.queryByRole('button', { name: /Concrete piers|Add a price/ })).not.toBeOnTheScreen();
+});
