@@ -4,6 +4,7 @@ import pytest
 
 from ridgecap.maintenance.models import RequestStatus
 from ridgecap.members.models import Role
+from tests.mail.support import pop_emails
 from tests.support.responses import get_error
 
 
@@ -61,6 +62,19 @@ async def test_deactivated_colleague_is_refused(admin_client, factory, company, 
     colleague = await factory.create_member(company, Role.ADMIN, active=False)
 
     assert get_error(await reassign_work(admin_client, sales, **{field: colleague})) == (422, expected_code)
+
+
+async def test_new_assignee_is_emailed_about_an_earlier_quote(
+    admin_client, customer_client, resources, factory, company, sales, customer, lead
+):
+    quote = await factory.create_sent_quote(lead, customer)
+    colleague = await factory.create_member(company, Role.SALES)
+    await factory.update_row(sales, active=False)
+    await reassign_work(admin_client, sales, leadAssigneeId=colleague)
+
+    await customer_client.post(f"/quotes/{quote.id}/decline", json={"reason": "Over budget"})
+
+    assert len(await pop_emails(resources, colleague.email)) == 1
 
 
 async def test_refusal_moves_nothing(admin_client, admin, sales, customer, lead):

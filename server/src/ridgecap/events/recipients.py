@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ridgecap.common.models import Record
 from ridgecap.events.models import Event, EventKind
 from ridgecap.jobs.models import Job
+from ridgecap.leads.models import Lead
 from ridgecap.maintenance.models import MaintenanceRequest
 from ridgecap.members.models import Member, Role
 from ridgecap.quotes.models import Quote
@@ -44,15 +45,22 @@ PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
 }
 
 
+async def get_current_seller_id(session: AsyncSession, seller_id: UUID, lead_id: UUID) -> UUID:
+    """The lead's assignee replaces a deactivated seller."""
+    seller = await session.get_one(Member, seller_id)
+    return seller.id if seller.active else (await session.get_one(Lead, lead_id)).assignee_id
+
+
 async def get_party_member_ids(
     session: AsyncSession, event: Event, subject: Record
 ) -> dict[Party, UUID | None]:
     if isinstance(subject, Quote):
-        return {Party.CUSTOMER: subject.customer_member_id, Party.SELLER: subject.created_by}
+        seller_id = await get_current_seller_id(session, subject.created_by, subject.lead_id)
+        return {Party.CUSTOMER: subject.customer_member_id, Party.SELLER: seller_id}
     job = await session.get_one(Job, event.job_id)
     return {
         Party.CUSTOMER: job.customer_member_id,
-        Party.SELLER: job.sold_by,
+        Party.SELLER: await get_current_seller_id(session, job.sold_by, job.lead_id),
         Party.SUPERVISOR: job.supervisor_id,
         Party.ASSIGNEE: subject.assignee_id if isinstance(subject, MaintenanceRequest) else None,
     }

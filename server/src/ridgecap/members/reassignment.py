@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from ridgecap.jobs.models import Job
 from ridgecap.jobs.service import build_closed_condition, check_supervisor
+from ridgecap.jobs.visibility import select_visible_jobs
 from ridgecap.leads.models import Lead
 from ridgecap.leads.service import check_lead_assignee
+from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.maintenance.models import MaintenanceRequest, RequestStatus
 from ridgecap.maintenance.service import get_assignee
+from ridgecap.maintenance.visibility import select_visible_requests
 from ridgecap.members.models import Member
 from ridgecap.members.schemas import MemberReassign
 from ridgecap.members.service import get_member
@@ -29,20 +30,23 @@ async def reassign_work(context: WriteContext, member_id: UUID, body: MemberReas
 
 async def reassign_leads(context: WriteContext, member: Member, assignee_id: UUID) -> None:
     await check_lead_assignee(context, assignee_id)
-    for lead in await context.session.scalars(select(Lead).where(Lead.assignee_id == member.id)):
+    query = select_visible_leads(context.actor).where(Lead.assignee_id == member.id)
+    for lead in await context.session.scalars(query):
         lead.assignee_id = assignee_id
 
 
 async def reassign_jobs(context: WriteContext, member: Member, supervisor_id: UUID) -> None:
     await check_supervisor(context, supervisor_id)
-    query = select(Job).where(Job.supervisor_id == member.id, ~build_closed_condition(context.today))
+    query = select_visible_jobs(context.actor).where(
+        Job.supervisor_id == member.id, ~build_closed_condition(context.today)
+    )
     for job in await context.session.scalars(query):
         job.supervisor_id = supervisor_id
 
 
 async def reassign_requests(context: WriteContext, member: Member, assignee_id: UUID) -> None:
     assignee = await get_assignee(context, assignee_id)
-    query = select(MaintenanceRequest).where(
+    query = select_visible_requests(context.actor).where(
         MaintenanceRequest.assignee_id == member.id,
         MaintenanceRequest.status.not_in([RequestStatus.RESOLVED, RequestStatus.REJECTED]),
     )
