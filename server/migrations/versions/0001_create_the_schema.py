@@ -460,6 +460,10 @@ def upgrade() -> None:
         ),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("follow_up_on", sa.Date(), nullable=True),
+        sa.Column("lost_reason", sa.Text(), nullable=True),
+        sa.Column("history", postgresql.JSONB(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -490,12 +494,12 @@ def upgrade() -> None:
         op.f("ix_lead_company_id_created_at_id"), "lead", ["company_id", "created_at", "id"], unique=False
     )
     op.create_index(
-        "ix_lead_name_trigram",
+        "ix_lead_search_text_trigram",
         "lead",
-        ["name"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"name": "gin_trgm_ops"},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "push_token",
@@ -1235,10 +1239,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_token_login_session_id"), table_name="push_token")
     op.drop_table("push_token")
     op.drop_index(
-        "ix_lead_name_trigram",
+        "ix_lead_search_text_trigram",
         table_name="lead",
         postgresql_using="gin",
-        postgresql_ops={"name": "gin_trgm_ops"},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_lead_company_id_created_at_id"), table_name="lead")
     op.drop_table("lead")

@@ -7,6 +7,7 @@ from ridgecap.files.router import router as files_router
 from ridgecap.handover.router import router as handover_router
 from ridgecap.health.router import router as health_router
 from ridgecap.house_templates.router import router as house_templates_router
+from ridgecap.imports.router import router as imports_router
 from ridgecap.jobs.router import router as jobs_router
 from ridgecap.leads.router import router as leads_router
 from ridgecap.live.router import router as live_router
@@ -32,6 +33,7 @@ ROUTERS = (
     handover_router,
     health_router,
     house_templates_router,
+    imports_router,
     jobs_router,
     leads_router,
     live_router,

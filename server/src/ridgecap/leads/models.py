@@ -1,12 +1,16 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from pydantic import Field
+from sqlalchemy import Index, event
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
+from ridgecap.common.fields import Timestamp
+from ridgecap.common.models import CompanyOwnedRecord, PydanticJson, create_foreign_key
 from ridgecap.common.record_type import RecordType
+from ridgecap.common.schemas import ResponseModel
+from ridgecap.common.text import normalize_for_search
 
 
 class LeadSource(StrEnum):
@@ -24,12 +28,32 @@ class LeadStatus(StrEnum):
     LOST = "lost"
 
 
+class CallOutcome(StrEnum):
+    SPOKE = "spoke"
+    LEFT_MESSAGE = "left_message"
+    NO_ANSWER = "no_answer"
+
+
+class LeadHistoryEntry(ResponseModel):
+    """A call, which has `callOutcome`, or a status change, which has the new `status`."""
+
+    id: UUID = Field(default_factory=uuid4)
+    call_outcome: CallOutcome | None = None
+    status: LeadStatus | None = None
+    note: str
+    actor_id: UUID
+    occurred_at: Timestamp
+
+
 class Lead(CompanyOwnedRecord):
     __tablename__ = "lead"
     __table_args__ = (
         Index(None, "company_id", "created_at", "id"),
         Index(
-            "ix_lead_name_trigram", "name", postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}
+            "ix_lead_search_text_trigram",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
     )
     record_type = RecordType.LEAD
@@ -43,6 +67,23 @@ class Lead(CompanyOwnedRecord):
     notes: Mapped[str]
     # The consultant who looks after the lead.
     assignee_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
+    follow_up_on: Mapped[date | None]
+    lost_reason: Mapped[str | None]
+    # Oldest first.
+    history: Mapped[list[LeadHistoryEntry]] = mapped_column(
+        PydanticJson(list[LeadHistoryEntry]), default=list
+    )
+    search_text: Mapped[str] = mapped_column(deferred=True)
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
+
+
+def build_search_text(name: str, phone: str | None, email: str | None, site_address: str | None) -> str:
+    return normalize_for_search(" ".join(filter(None, [name, phone, email, site_address])))
+
+
+@event.listens_for(Lead, "before_insert")
+@event.listens_for(Lead, "before_update")
+def update_search_text(_mapper: object, _connection: object, lead: Lead) -> None:
+    lead.search_text = build_search_text(lead.name, lead.phone, lead.email, lead.site_address)

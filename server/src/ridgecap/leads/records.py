@@ -1,8 +1,9 @@
+from datetime import date
 from uuid import UUID
 
 from ridgecap.common.fields import Timestamp
 from ridgecap.common.schemas import RecordModel
-from ridgecap.leads.models import LeadSource, LeadStatus
+from ridgecap.leads.models import LeadHistoryEntry, LeadSource, LeadStatus
 
 
 class LeadRecord(RecordModel):
@@ -14,6 +15,9 @@ class LeadRecord(RecordModel):
     status: LeadStatus
     notes: str
     assignee_id: UUID
+    follow_up_on: date | None
+    lost_reason: str | None
+    history: list[LeadHistoryEntry]
     created_by: UUID
     created_at: Timestamp
     updated_at: Timestamp

@@ -1,9 +1,20 @@
+from typing import Annotated
 from uuid import UUID
 
-from ridgecap.common.fields import Email, LongText, RequiredShortText, ShortText
+from pydantic import Field, StringConstraints
+
+from ridgecap.common.fields import (
+    BusinessDate,
+    ClientTimestamp,
+    Email,
+    LongText,
+    RequiredShortText,
+    ShortText,
+    Text,
+)
 from ridgecap.common.pagination import PageQuery
 from ridgecap.common.schemas import UNSET, CreateRequestModel, RequestModel
-from ridgecap.leads.models import LeadSource, LeadStatus
+from ridgecap.leads.models import CallOutcome, LeadSource, LeadStatus
 
 
 class LeadQuery(PageQuery):
@@ -18,6 +29,8 @@ class LeadCreate(CreateRequestModel):
     site_address: ShortText | None = None
     source: LeadSource = LeadSource.OTHER
     notes: LongText = ""
+    assignee_id: UUID | None = Field(default=None, description="Defaults to the caller.")
+    follow_up_on: BusinessDate | None = None
 
 
 class LeadFields(RequestModel):
@@ -29,7 +42,17 @@ class LeadFields(RequestModel):
     status: LeadStatus = UNSET
     notes: LongText = UNSET
     assignee_id: UUID = UNSET
+    follow_up_on: BusinessDate | None = None
+    lost_reason: ShortText | None = Field(default=None, description="Kept only while the status is lost.")
 
 
 class LeadUpdate(LeadFields):
     expected_values: LeadFields | None = None
+    occurred_at: ClientTimestamp | None = Field(default=None, description="When the status was changed.")
+
+
+class LeadCallCreate(CreateRequestModel):
+    outcome: CallOutcome
+    note: Annotated[Text, StringConstraints(max_length=2000)] = ""
+    follow_up_on: BusinessDate | None = Field(default=None, description="If omitted, the date is unchanged.")
+    occurred_at: ClientTimestamp | None = None

@@ -6,13 +6,17 @@ from sqlalchemy import Select, select
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.common.phones import normalize_phone_field
+from ridgecap.leads.history import record_call, record_status_change
 from ridgecap.leads.models import Lead, LeadStatus
-from ridgecap.leads.schemas import LeadCreate, LeadQuery, LeadUpdate
+from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadQuery, LeadUpdate
+from ridgecap.leads.search import build_search_condition
 from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.members.models import Role
 from ridgecap.members.visibility import select_visible_members
 from ridgecap.quotes.models import Quote, QuoteStatus
 from ridgecap.transactions.context import Context, WriteContext
+
+SALES_ROLES = (Role.ADMIN, Role.SALES)
 
 # The changes that staff make by hand. Sending a quote sets QUOTED, and only acceptance sets WON.
 MANUAL_STATUS_TRANSITIONS: dict[LeadStatus, set[LeadStatus]] = {
@@ -29,7 +33,7 @@ def select_leads(context: Context, filters: LeadQuery) -> Select[Lead]:
     if filters.status:
         query = query.where(Lead.status == filters.status)
     if filters.search:
-        query = query.where(Lead.name.icontains(filters.search, autoescape=True))
+        query = query.where(build_search_condition(filters.search))
     return query
 
 
@@ -37,12 +41,15 @@ async def get_lead(context: Context, lead_id: UUID) -> Lead:
     return await context.fetch_by_id(select_visible_leads(context.actor), lead_id)
 
 
-def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
+async def create_lead(context: WriteContext, body: LeadCreate) -> Lead:
+    assignee_id = body.assignee_id or context.actor.id
+    if assignee_id != context.actor.id:
+        await check_lead_assignee(context, assignee_id)
     lead = Lead(
-        **normalize_phone_field(body.model_dump(), context.company.country),
+        **normalize_phone_field(body.model_dump(exclude={"assignee_id"}), context.company.country),
         company_id=context.company.id,
         status=LeadStatus.NEW,
-        assignee_id=context.actor.id,
+        assignee_id=assignee_id,
         created_by=context.actor.id,
         created_at=context.now,
         updated_at=context.now,
@@ -58,16 +65,28 @@ async def update_lead(context: WriteContext, lead_id: UUID, body: LeadUpdate) ->
         await check_lead_assignee(context, body.assignee_id)
     previous_status = lead.status
     country = context.company.country
+    changes = get_sent_fields(body)
+    changes.pop("occurred_at", None)
     apply_patch(
         lead,
-        changes=normalize_phone_field(get_sent_fields(body), country),
+        changes=normalize_phone_field(changes, country),
         expected=normalize_phone_field(get_sent_fields(body.expected_values), country),
     )
     lead.updated_at = context.now
     check_has_contact(lead)
     check_status_transition(previous_status, lead.status)
+    if lead.status is not previous_status:
+        record_status_change(context, lead, body.occurred_at)
     if lead.status is LeadStatus.LOST:
         await supersede_sent_quote(context, lead)
+    else:
+        lead.lost_reason = None
+    return lead
+
+
+async def log_call(context: WriteContext, lead_id: UUID, body: LeadCallCreate) -> Lead:
+    lead = await get_lead(context, lead_id)
+    record_call(context, lead, body)
     return lead
 
 
@@ -95,7 +114,7 @@ async def supersede_sent_quote(context: WriteContext, lead: Lead) -> None:
 
 async def check_lead_assignee(context: Context, member_id: UUID) -> None:
     member = await context.fetch_by_id(select_visible_members(context.actor), member_id)
-    if not member.active or member.role not in (Role.SALES, Role.ADMIN):
+    if not member.active or member.role not in SALES_ROLES:
         message = f"assigneeId={member_id} is not an active sales member or admin"
         raise RuleError("invalid_lead_assignee", message, field="assigneeId")
 

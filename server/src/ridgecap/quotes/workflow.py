@@ -12,6 +12,7 @@ from ridgecap.companies.models import Company
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
 from ridgecap.jobs.models import Job
+from ridgecap.leads.history import set_lead_status
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.service import get_lead, list_lead_quotes
 from ridgecap.members.invitations import get_or_invite_customer, revoke_invites
@@ -43,8 +44,7 @@ async def send_quote(context: WriteContext, quote_id: UUID, expected_total: Deci
     quote.sent_at = context.now
     quote.customer_member_id = recipient.id
     quote.snapshot = build_snapshot(context.company, lead, recipient.email)
-    lead.status = LeadStatus.QUOTED
-    lead.updated_at = context.now
+    set_lead_status(context, lead, LeadStatus.QUOTED)
     await record_quote_event(context, EventKind.QUOTE_SENT, quote)
     return quote
 
