@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 import type { Coordinates, Services, SharedFile } from '../../src/shared/ports';
 import { FakeDatePicker, FakeGradient, FakePdfView } from './fakeComponents';
 import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePushGateway } from './FakePushGateway';
@@ -21,6 +22,7 @@ export class FakePhone {
   readonly storages = new Map<string, MemoryStorage>();
   readonly sockets: FakeSocket[] = [];
   readonly crashReporter = new FakeCrashReporter();
+  readonly documentPicker = new FakeDocumentPicker();
   readonly notifier = new FakeNotifier();
   readonly pushGateway = new FakePushGateway();
   readonly services: Services;
@@ -42,6 +44,7 @@ export class FakePhone {
       httpAdapter: this.network.adapter,
       connectivity: this.network,
       crashReporter: this.crashReporter,
+      documentPicker: this.documentPicker,
       fileStore: this.fileStore,
       notifier: this.notifier,
       createPushGateway: () => this.pushGateway,

@@ -1,17 +1,10 @@
 import type { PhotoPicker, PhotoPickerResult } from '../../src/shared/ports';
+import { chooseFiles } from './chooseFiles';
 
-function chooseFiles(maxCount: number): Promise<PhotoPickerResult> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-      multiple: maxCount > 1,
-    });
-    input.oncancel = () => resolve({ status: 'cancelled' });
-    input.onchange = () =>
-      resolve({ status: 'picked', uris: [...(input.files ?? [])].map(file => URL.createObjectURL(file)) });
-    input.click();
-  });
+async function choosePhotos(maxCount: number): Promise<PhotoPickerResult> {
+  const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
+  const uris = files.map(file => URL.createObjectURL(file));
+  return uris.length > 0 ? { status: 'picked', uris } : { status: 'cancelled' };
 }
 
-export const browserPhotoPicker: PhotoPicker = { takePhoto: () => chooseFiles(1), choosePhotos: chooseFiles };
+export const browserPhotoPicker: PhotoPicker = { takePhoto: () => choosePhotos(1), choosePhotos };

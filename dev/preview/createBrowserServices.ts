@@ -5,6 +5,7 @@ import { openWebSocket } from '../../src/shared/infrastructure/openWebSocket';
 import type { Services } from '../../src/shared/ports';
 import { consoleCrashReporter } from '../fakes/consoleCrashReporter';
 import { BrowserDatePicker, BrowserGradient, BrowserPdfView } from './browserComponents';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserAppLifecycle, browserConnectivity } from './browserEvents';
 import { browserFileStore } from './browserFileStore';
 import { browserLocationProvider, browserPermissions } from './browserLocation';
@@ -24,6 +25,7 @@ export function createBrowserServices(apiUrl: string): Services {
     appLifecycle: browserAppLifecycle,
     connectivity: browserConnectivity,
     crashReporter: consoleCrashReporter,
+    documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
     locationProvider: browserLocationProvider,
     notifier: browserNotifier,

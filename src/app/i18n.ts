@@ -13,6 +13,7 @@ import { dataExportStrings } from '../features/dataExport';
 import { handoverStrings } from '../features/handover';
 import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
+import { importStrings } from '../features/imports';
 import { jobStrings } from '../features/jobs';
 import { leadStrings } from '../features/leads';
 import { lineItemStrings } from '../features/lineItems';
@@ -40,6 +41,7 @@ const ENGLISH_STRINGS = {
   handover: handoverStrings,
   houseTemplates: houseTemplateStrings,
   home: homeStrings,
+  imports: importStrings,
   jobs: jobStrings,
   leads: leadStrings,
   lineItems: lineItemStrings,

@@ -6,6 +6,7 @@ import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
 import { handoverScreens } from '../features/handover';
 import { houseTemplateScreens } from '../features/houseTemplates';
+import { importScreens } from '../features/imports';
 import { jobScreens } from '../features/jobs';
 import { leadScreens } from '../features/leads';
 import { maintenanceScreens } from '../features/maintenance';
@@ -30,6 +31,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...handoverScreens,
   ...houseTemplateScreens,
   ...inviteScreens,
+  ...importScreens,
   ...jobScreens,
   ...leadScreens,
   ...maintenanceScreens,

@@ -12,12 +12,15 @@ export const leadRoutes = [
     const phone = body.phone ? parsePhone(body.phone, country) : null;
     checkRule(phone || !body.phone, 'invalid_phone', `phone is not a valid number for country=${country}`);
     checkRule(phone || email, 'contact_required', 'a lead requires phone or email');
-    const fields = { name, phone, email, siteAddress, source, notes };
+    const assigneeId = body.assigneeId ?? context.mutationContext.memberId;
+    const followUpOn = body.followUpOn ?? null;
+    const fields = { name, phone, email, siteAddress, source, notes, assigneeId, followUpOn };
     createLead.applyLocally(context.records, { id, fields }, context.mutationContext);
     return context.getRecord('lead', id);
   }),
 
-  defineRoute('patch', '/leads/{lead_id}', (context, { path, body: { expectedValues, ...changes } }) => {
+  defineRoute('patch', '/leads/{lead_id}', (context, { path, body }) => {
+    const { expectedValues, occurredAt, ...changes } = body;
     context.checkPermission('manageSales');
     const lead = context.getRecord('lead', path.lead_id);
     for (const name of Object.keys(changes) as (keyof typeof changes)[]) {

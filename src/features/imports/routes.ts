@@ -1,4 +1,6 @@
+import type { ScreenMap } from '../../shared/navigation';
 import type { ImportTarget } from './domain/importTarget';
+import { ImportScreen } from './screens/ImportScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -7,3 +9,5 @@ declare global {
     }
   }
 }
+
+export const importScreens: ScreenMap = { Import: ImportScreen };

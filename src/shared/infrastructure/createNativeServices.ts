@@ -7,6 +7,7 @@ import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './createConnectivity';
 import { createLocationProvider } from './createLocationProvider';
 import { createPushGateway } from './createPushGateway';
+import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { Gradient } from './Gradient';
 import { IosDatePicker } from './IosDatePicker';
@@ -30,6 +31,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'crashRepor
     shareFile,
     appLifecycle,
     connectivity: createConnectivity(apiUrl),
+    documentPicker,
     fileStore,
     locationProvider: createLocationProvider(),
     permissions,

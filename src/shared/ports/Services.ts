@@ -5,6 +5,7 @@ import { useRequiredContext } from '../lib/useRequiredContext';
 import type { AppLifecycle } from './AppLifecycle';
 import type { Connectivity } from './Connectivity';
 import type { CrashReporter } from './CrashReporter';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LocationProvider } from './LocationProvider';
@@ -31,6 +32,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   locationProvider: LocationProvider;
   notifier: Notifier;

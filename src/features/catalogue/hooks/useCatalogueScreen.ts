@@ -12,6 +12,7 @@ interface CatalogueViewModel {
   deadlineSheet: Disclosure;
   reorderSheet: Disclosure;
   addCategory(): void;
+  importOptions(): void;
   saveOrder(ids: string[]): Promise<void>;
 }
 
@@ -25,6 +26,7 @@ export function useCatalogueScreen(): CatalogueViewModel {
     deadlineSheet: useDisclosure(),
     reorderSheet: useDisclosure(),
     addCategory: () => navigation.navigate('ColourCategoryForm', {}),
+    importOptions: () => navigation.navigate('Import', { kind: 'colourOptions' }),
     saveOrder: ids => mutate(reorderCategories, { ids }),
   };
 }

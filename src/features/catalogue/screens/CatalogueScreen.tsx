@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import type { ReactNode } from 'react';
@@ -19,9 +20,17 @@ import { DeadlineSheet } from '../components/DeadlineSheet';
 import { useCatalogueScreen } from '../hooks/useCatalogueScreen';
 
 export function CatalogueScreen(): ReactNode {
-  const { t } = useTranslation('catalogue');
-  const { categories, deadlineDays, canEdit, deadlineSheet, reorderSheet, addCategory, saveOrder } =
-    useCatalogueScreen();
+  const { t } = useTranslation(['catalogue', 'imports']);
+  const {
+    categories,
+    deadlineDays,
+    canEdit,
+    deadlineSheet,
+    reorderSheet,
+    addCategory,
+    importOptions,
+    saveOrder,
+  } = useCatalogueScreen();
   const reorderButton = canEdit && categories.length > 1 && (
     <Button label={t('list.reorder')} variant="link" onPress={reorderSheet.open} />
   );
@@ -55,6 +64,9 @@ export function CatalogueScreen(): ReactNode {
           leading={<IconTile icon={CalendarClock} />}
           onPress={canEdit ? deadlineSheet.open : undefined}
         />
+        {canEdit && (
+          <ListRow title={t('imports:open')} leading={<IconTile icon={FileUp} />} onPress={importOptions} />
+        )}
       </ListGroup>
       {deadlineSheet.isOpen && <DeadlineSheet onClose={deadlineSheet.close} />}
       {reorderSheet.isOpen && (

@@ -1,12 +1,27 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
+import type { Lead } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
-import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
+import {
+  type MutationDefinition,
+  type Patch,
+  type RecordEditor,
+  type RecordReader,
+  toPatchBody,
+} from '../../../shared/sync';
+import { applyCall, applyStatusChange, type CallFields } from '../domain/leadHistory';
 import type { LeadFields } from '../domain/leadSchema';
 import type { LeadStatus } from '../domain/leadStatus';
 
 function getLeadName(records: RecordReader, leadId: string): string {
   return records.getRecord('lead', leadId)?.name ?? '';
+}
+
+function transformLead(records: RecordEditor, leadId: string, transform: (lead: Lead) => Lead): void {
+  const lead = records.getRecord('lead', leadId);
+  if (lead) {
+    records.updateRecord('lead', leadId, transform(lead));
+  }
 }
 
 function joinTypedText({ name, phone, email, siteAddress, notes }: Partial<LeadFields>): string {
@@ -24,7 +39,8 @@ export const createLead: MutationDefinition<{ id: string; fields: LeadFields }> 
       id,
       companyId,
       status: 'new',
-      assigneeId: memberId,
+      lostReason: null,
+      history: [],
       createdBy: memberId,
       createdAt,
       updatedAt: createdAt,
@@ -56,26 +72,47 @@ export const setLeadStatus: MutationDefinition<{
   id: string;
   status: LeadStatus;
   expectedStatus: LeadStatus;
+  lostReason?: string;
 }> = {
   type: 'lead.setStatus',
   getTargetId: ({ id }) => id,
-  buildRequest: ({ id, status, expectedStatus }) =>
+  buildRequest: ({ id, status, expectedStatus, lostReason }, { createdAt }) =>
     buildRequest('patch', '/leads/{lead_id}', {
       path: { lead_id: id },
-      body: { status, expectedValues: { status: expectedStatus } },
+      body: { status, lostReason, occurredAt: createdAt, expectedValues: { status: expectedStatus } },
     }),
-  applyLocally(records, { id, status }, { createdAt }) {
-    records.updateRecord('lead', id, { status, updatedAt: createdAt });
+  applyLocally(records, { id, status, lostReason }, { memberId, createdAt }) {
+    const origin = { actorId: memberId, occurredAt: createdAt };
+    transformLead(records, id, lead => applyStatusChange(lead, status, origin, lostReason));
     const sentQuote = records.listRecordsBy('quote', 'leadId', id).find(quote => quote.status === 'sent');
     if (status === 'lost' && sentQuote) {
       records.updateRecord('quote', sentQuote.id, { status: 'superseded' });
     }
   },
-  describeChange: (records, { id, status }) => ({
+  describeChange: (records, { id, status, lostReason }) => ({
+    text: lostReason,
     title: t('leads:changes.setStatus', {
       name: getLeadName(records, id),
       status: t(`leads:status.${status}`),
     }),
+  }),
+};
+
+export const logCall: MutationDefinition<{ id: string; leadId: string; fields: CallFields }> = {
+  type: 'lead.logCall',
+  getTargetId: ({ leadId }) => leadId,
+  buildRequest: ({ id, leadId, fields }, { createdAt }) =>
+    buildRequest('post', '/leads/{lead_id}/calls', {
+      path: { lead_id: leadId },
+      body: { id, ...fields, occurredAt: createdAt },
+    }),
+  applyLocally(records, { id, leadId, fields }, { memberId, createdAt }) {
+    const origin = { actorId: memberId, occurredAt: createdAt };
+    transformLead(records, leadId, lead => applyCall(lead, id, fields, origin));
+  },
+  describeChange: (records, { leadId, fields }) => ({
+    title: t('leads:call.title', { name: getLeadName(records, leadId) }),
+    text: fields.note,
   }),
 };
 
@@ -92,4 +129,4 @@ export const deleteLead: MutationDefinition<{ id: string }> = {
   }),
 };
 
-export const leadMutations = [createLead, updateLead, setLeadStatus, deleteLead];
+export const leadMutations = [createLead, updateLead, setLeadStatus, logCall, deleteLead];

@@ -1,20 +1,27 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
-import { splitAddress } from '../../../shared/domain/text';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { Avatar, ListRow } from '../../../shared/ui';
 import { LeadStatusPill } from './LeadStatusPill';
 
-export const LeadRow = memo(function LeadRow({ lead }: { lead: Lead }): ReactNode {
+interface LeadRowProps {
+  lead: Lead;
+  isDue: boolean;
+  today: string;
+}
+
+export const LeadRow = memo(function LeadRow({ lead, isDue, today }: LeadRowProps): ReactNode {
   const { t } = useTranslation('leads');
   const navigation = useAppNavigation();
+  const street = lead.siteAddress ? splitAddress(lead.siteAddress).street : t('noAddress');
   return (
     <ListRow
       title={lead.name}
-      subtitle={lead.siteAddress ? splitAddress(lead.siteAddress).street : t('noAddress')}
+      subtitle={joinDetails(isDue && lead.followUpOn !== today && t('followUp.overdue'), street)}
       maxLineCount={1}
-      leading={<Avatar name={lead.name} tone={lead.status === 'new' ? 'info' : 'neutral'} />}
+      leading={<Avatar name={lead.name} tone={isDue ? 'info' : 'neutral'} />}
       trailing={<LeadStatusPill lead={lead} />}
       onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
     />

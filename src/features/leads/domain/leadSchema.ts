@@ -12,8 +12,11 @@ import {
 
 export const LEAD_SOURCES = ['display_home', 'web', 'referral', 'other'] as const;
 
-export type LeadFields = Pick<Lead, 'name' | 'phone' | 'email' | 'siteAddress' | 'source' | 'notes'>;
-export type LeadFormValues = { [Name in keyof LeadFields]: NonNullable<LeadFields[Name]> };
+export type LeadFields = Pick<
+  Lead,
+  'name' | 'phone' | 'email' | 'siteAddress' | 'source' | 'notes' | 'assigneeId' | 'followUpOn'
+>;
+export type LeadFormValues = LeadFields & Record<'phone' | 'email' | 'siteAddress', string>;
 
 export function createLeadSchema(country: string): z.ZodType<LeadFields, LeadFormValues> {
   return z
@@ -24,6 +27,8 @@ export function createLeadSchema(country: string): z.ZodType<LeadFields, LeadFor
       siteAddress: allowBlank(createTextSchema()),
       source: z.enum(LEAD_SOURCES),
       notes: createTextSchema(LONG_TEXT_LIMIT),
+      assigneeId: z.string(),
+      followUpOn: z.string().nullable(),
     })
     .refine(lead => lead.phone || lead.email, { path: ['phone'], error: t('leads:errors.contact_required') });
 }

@@ -12,3 +12,7 @@ export const MANUAL_STATUS_TRANSITIONS: Record<LeadStatus, LeadStatus[]> = {
   lost: ['new', 'contacted'],
   won: [],
 };
+
+export function isClosedStatus(status: LeadStatus): boolean {
+  return status === 'won' || status === 'lost';
+}

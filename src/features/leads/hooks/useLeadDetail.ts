@@ -3,9 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
+import { generateId } from '../../../shared/lib/generateId';
 import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useMemberName, useMutate, usePermission, useRecordsBy } from '../../../shared/sync';
+import { useMutate, usePermission, useRecordsBy } from '../../../shared/sync';
 import {
   type Action,
   type MenuAction,
@@ -15,18 +16,23 @@ import {
   useContactActions,
   useToast,
 } from '../../../shared/ui';
-import { deleteLead, setLeadStatus } from '../application/leadMutations';
+import { deleteLead, logCall, setLeadStatus } from '../application/leadMutations';
+import type { CallFields } from '../domain/leadHistory';
 import { type LeadStatus, MANUAL_STATUS_TRANSITIONS } from '../domain/leadStatus';
 
 interface LeadDetailViewModel {
-  authorName: string | undefined;
   jobId: string | undefined;
   canEdit: boolean;
   contactActions: Action[];
   menuActions: MenuAction[];
+  hasSentQuote: boolean;
   statusSheet: Disclosure;
+  lostSheet: Disclosure;
+  callSheet: Disclosure;
   statusOptions: SelectOption<LeadStatus>[];
   changeStatus(status: LeadStatus): void;
+  markLost(lostReason: string): Promise<void>;
+  saveCall(fields: CallFields): Promise<void>;
   editLead(): void;
 }
 
@@ -37,10 +43,11 @@ export function useLeadDetail(lead: Lead): LeadDetailViewModel {
   const confirm = useConfirm();
   const showToast = useToast();
   const statusSheet = useDisclosure();
+  const lostSheet = useDisclosure();
+  const callSheet = useDisclosure();
   const canEdit = usePermission('manageSales');
   const quotes = useRecordsBy('quote', 'leadId', lead.id);
   const [job] = useRecordsBy('job', 'leadId', lead.id);
-  const authorName = useMemberName(lead.createdBy);
   const contactActions = useContactActions({
     phone: lead.phone,
     email: lead.email,
@@ -52,17 +59,33 @@ export function useLeadDetail(lead: Lead): LeadDetailViewModel {
   }));
 
   const statusChange = useAction(async (status: LeadStatus) => {
-    const isWithdrawingQuote = status === 'lost' && quotes.some(quote => quote.status === 'sent');
-    const warning = {
-      title: t('detail.loseTitle', { name: lead.name }),
-      message: t('detail.loseMessage'),
-      confirmLabel: t('detail.loseConfirm'),
-      isDestructive: true,
-    };
-    if (!isWithdrawingQuote || (await confirm(warning))) {
+    if (status === 'lost') {
+      lostSheet.open();
+    } else {
       await mutate(setLeadStatus, { id: lead.id, status, expectedStatus: lead.status });
     }
   });
+
+  async function markLost(lostReason: string): Promise<void> {
+    await mutate(setLeadStatus, { id: lead.id, status: 'lost', expectedStatus: lead.status, lostReason });
+    lostSheet.close();
+  }
+
+  async function saveCall(fields: CallFields): Promise<void> {
+    await mutate(logCall, { id: generateId(), leadId: lead.id, fields });
+    callSheet.close();
+  }
+
+  /** The sheet opens behind the dialler, so that it is ready when the call ends. */
+  function addCallLogging(action: Action): Action {
+    function dialAndOpenSheet(): void {
+      action.onPress();
+      callSheet.open();
+    }
+    return canEdit && action.label === t('common:contact.call')
+      ? { ...action, onPress: dialAndOpenSheet }
+      : action;
+  }
 
   const deletion = useAction(async () => {
     if (quotes.some(quote => quote.status === 'accepted')) {
@@ -94,14 +117,18 @@ export function useLeadDetail(lead: Lead): LeadDetailViewModel {
   ];
 
   return {
-    authorName,
     jobId: job?.id,
     canEdit,
-    contactActions,
+    contactActions: contactActions.map(addCallLogging),
     menuActions: canEdit ? menuActions : [],
+    hasSentQuote: quotes.some(quote => quote.status === 'sent'),
     statusSheet,
+    lostSheet,
+    callSheet,
     statusOptions,
     changeStatus: statusChange.run,
+    markLost,
+    saveCall,
     editLead,
   };
 }

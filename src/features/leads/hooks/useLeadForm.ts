@@ -3,11 +3,28 @@ import { formatPhone } from '../../../shared/domain/phones';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
 import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
-import { buildPatch, useCompany, useMutate, useRecord, useRejectedPayload } from '../../../shared/sync';
+import {
+  buildPatch,
+  useCompany,
+  useCurrentMember,
+  useMutate,
+  useRecord,
+  useRejectedPayload,
+  useToday,
+} from '../../../shared/sync';
+import type { SelectOption } from '../../../shared/ui';
 import { createLead, updateLead } from '../application/leadMutations';
 import { createLeadSchema, type LeadFields, type LeadFormValues } from '../domain/leadSchema';
+import { useConsultantOptions } from './useConsultantOptions';
 
-const BLANK_LEAD: LeadFields = {
+interface LeadFormViewModel {
+  form: AppForm<LeadFormValues>;
+  /** The id that the lead has, or will have once it is saved. */
+  id: string;
+  consultantOptions: SelectOption<string>[];
+}
+
+const BLANK_LEAD: Omit<LeadFields, 'assigneeId' | 'followUpOn'> = {
   name: '',
   phone: null,
   email: null,
@@ -16,7 +33,16 @@ const BLANK_LEAD: LeadFields = {
   notes: '',
 };
 
-function toFormValues({ name, phone, email, siteAddress, source, notes }: LeadFields): LeadFormValues {
+function toFormValues({
+  name,
+  phone,
+  email,
+  siteAddress,
+  source,
+  notes,
+  assigneeId,
+  followUpOn,
+}: LeadFields): LeadFormValues {
   return {
     name,
     phone: phone ? formatPhone(phone) : '',
@@ -24,21 +50,24 @@ function toFormValues({ name, phone, email, siteAddress, source, notes }: LeadFi
     siteAddress: siteAddress ?? '',
     source,
     notes,
+    assigneeId,
+    followUpOn,
   };
 }
 
-export function useLeadForm({ leadId, rejectionId }: RouteParams['LeadForm']): AppForm<LeadFormValues> {
+export function useLeadForm({ leadId, rejectionId }: RouteParams['LeadForm']): LeadFormViewModel {
   const navigation = useAppNavigation();
   const mutate = useMutate();
   const { country } = useCompany();
+  const newLead = { ...BLANK_LEAD, assigneeId: useCurrentMember().id, followUpOn: useToday() };
   // Conflicts are judged against the values that the form opened with.
-  const [originalFields] = useState<LeadFields>(useRecord('lead', leadId) ?? BLANK_LEAD);
+  const [originalFields] = useState<LeadFields>(useRecord('lead', leadId) ?? newLead);
   const rejectedCreate = useRejectedPayload(createLead, rejectionId);
   const rejectedUpdate = useRejectedPayload(updateLead, rejectionId);
+  const [id] = useState(() => leadId ?? rejectedCreate?.id ?? generateId());
 
   async function saveLead(fields: LeadFields): Promise<void> {
     if (!leadId) {
-      const id = rejectedCreate?.id ?? generateId();
       await mutate(createLead, { id, fields }, { rejectionId });
       navigation.replace('LeadDetail', { leadId: id });
       return;
@@ -60,5 +89,5 @@ export function useLeadForm({ leadId, rejectionId }: RouteParams['LeadForm']): A
     onSubmit: saveLead,
   });
   useUnsavedChangesGuard(form, leadId || rejectionId ? undefined : 'newLead');
-  return form;
+  return { form, id, consultantOptions: useConsultantOptions() };
 }

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
 import { countBy, sortBy } from '../../../shared/lib/collections';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useCompany, usePermission, useRecords } from '../../../shared/sync';
+import { useCompany, useCurrentMember, usePermission, useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
+import { isFollowUpDueFor } from '../domain/followUps';
 import { LEAD_STATUSES, type LeadStatus } from '../domain/leadStatus';
 import { searchLeads } from '../domain/searchLeads';
 
-type LeadFilter = LeadStatus | 'all';
+type LeadFilter = LeadStatus | 'all' | 'mine';
 
 interface LeadsViewModel {
   subtitle: string;
+  today: string;
+  dueLeads: ReadonlySet<Lead>;
   hasLeads: boolean;
   canAddLead: boolean;
   sections: ListSection<Lead>[];
@@ -21,12 +24,15 @@ interface LeadsViewModel {
   setQuery(query: string): void;
   setFilter(filter: LeadFilter): void;
   addLead(): void;
+  importLeads(): void;
 }
 
 export function useLeadsScreen(): LeadsViewModel {
   const { t } = useTranslation(['leads', 'common']);
   const navigation = useAppNavigation();
   const company = useCompany();
+  const member = useCurrentMember();
+  const today = useToday();
   const canAddLead = usePermission('manageSales');
   const leads = useRecords('lead');
   const [query, setQuery] = useState('');
@@ -34,22 +40,36 @@ export function useLeadsScreen(): LeadsViewModel {
   const deferredQuery = useDeferredValue(query);
 
   const sortedLeads = useMemo(() => sortBy(leads, lead => lead.updatedAt, 'descending'), [leads]);
-  const newLeadCount = useMemo(() => leads.filter(lead => lead.status === 'new').length, [leads]);
+  const dueLeads = useMemo(
+    () => new Set(leads.filter(lead => isFollowUpDueFor(member, lead, today))),
+    [leads, member, today],
+  );
   const matches = useMemo(() => searchLeads(sortedLeads, deferredQuery), [sortedLeads, deferredQuery]);
   const matchCounts = useMemo(() => countBy(matches, lead => lead.status), [matches]);
 
   const sections = useMemo(() => {
-    if (filter !== 'all') {
-      return [{ key: filter, data: matches.filter(lead => lead.status === filter) }];
-    }
+    const visibleLeads = matches.filter(lead =>
+      filter === 'mine' ? lead.assigneeId === member.id : filter === 'all' || lead.status === filter,
+    );
+    const visibleDueLeads = visibleLeads.filter(lead => dueLeads.has(lead));
     return [
-      { key: 'toContact', title: t('list.toContact'), data: matches.filter(lead => lead.status === 'new') },
-      { key: 'recent', title: t('list.recent'), data: matches.filter(lead => lead.status !== 'new') },
+      {
+        key: 'due',
+        title: t('list.followUpToday'),
+        data: sortBy(visibleDueLeads, lead => lead.followUpOn ?? ''),
+      },
+      { key: 'recent', title: t('list.recent'), data: visibleLeads.filter(lead => !dueLeads.has(lead)) },
     ];
-  }, [filter, matches, t]);
+  }, [dueLeads, filter, matches, member.id, t]);
+  const ownCount = useMemo(
+    () => matches.filter(lead => lead.assigneeId === member.id).length,
+    [matches, member.id],
+  );
 
   return {
-    subtitle: newLeadCount > 0 ? t('list.newCount', { count: newLeadCount }) : company.name,
+    subtitle: dueLeads.size > 0 ? t('list.dueCount', { count: dueLeads.size }) : company.name,
+    today,
+    dueLeads,
     hasLeads: leads.length > 0,
     canAddLead,
     sections,
@@ -62,9 +82,11 @@ export function useLeadsScreen(): LeadsViewModel {
         label: t(`status.${status}`),
         count: matchCounts[status] ?? 0,
       })),
+      ...(canAddLead ? [{ value: 'mine' as const, label: t('list.mine'), count: ownCount }] : []),
     ],
     setQuery,
     setFilter,
     addLead: () => navigation.navigate('LeadForm', {}),
+    importLeads: () => navigation.navigate('Import', { kind: 'leads' }),
   };
 }

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../shared/domain/phones';
 import type { Lead } from '../../../shared/domain/records';
-import { joinDetails } from '../../../shared/domain/text';
-import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import {
@@ -13,27 +11,37 @@ import {
   DetailRow,
   ListGroup,
   MissingRecordScreen,
+  Notice,
   OptionSheet,
   RecordHeading,
   Screen,
   Section,
 } from '../../../shared/ui';
 import { LeadQuotesSection } from '../../quotes';
+import { DuplicateNotice } from '../components/DuplicateNotice';
+import { FollowUpCard } from '../components/FollowUpCard';
+import { HistorySection } from '../components/HistorySection';
 import { LeadMainAction } from '../components/LeadMainAction';
 import { LeadStatusPill } from '../components/LeadStatusPill';
+import { LogCallSheet } from '../components/LogCallSheet';
+import { LostReasonSheet } from '../components/LostReasonSheet';
 import { useLeadDetail } from '../hooks/useLeadDetail';
 
 function LeadDetail({ lead }: { lead: Lead }): ReactNode {
   const { t } = useTranslation(['leads', 'common']);
   const {
-    authorName,
     jobId,
     canEdit,
     contactActions,
     menuActions,
+    hasSentQuote,
     statusSheet,
+    lostSheet,
+    callSheet,
     statusOptions,
     changeStatus,
+    markLost,
+    saveCall,
     editLead,
   } = useLeadDetail(lead);
   return (
@@ -48,7 +56,13 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
         action={<LeadStatusPill lead={lead} />}
       />
       <ActionTiles actions={contactActions} />
+      {lead.lostReason ? (
+        <Notice tone="neutral" title={t('lost.reasonTitle')} message={lead.lostReason} />
+      ) : null}
+      <DuplicateNotice leadId={lead.id} phone={lead.phone} email={lead.email} />
+      <FollowUpCard lead={lead} canEdit={canEdit} />
       <LeadQuotesSection leadId={lead.id} />
+      <HistorySection lead={lead} onLogCall={canEdit ? callSheet.open : undefined} />
       <Section
         title={t('detail.details')}
         action={canEdit && <Button label={t('common:actions.edit')} variant="link" onPress={editLead} />}
@@ -58,10 +72,6 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
           {lead.email && <DetailRow label={t('fields.email')} value={lead.email} />}
           {lead.notes && <DetailRow label={t('fields.notes')} value={lead.notes} />}
           <DetailRow label={t('fields.source')} value={t(`source.${lead.source}`)} />
-          <DetailRow
-            label={t('detail.added')}
-            value={joinDetails(formatFullDate(lead.createdAt), authorName)}
-          />
         </ListGroup>
       </Section>
       {statusSheet.isOpen && (
@@ -72,6 +82,15 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
           onClose={statusSheet.close}
         />
       )}
+      {lostSheet.isOpen && (
+        <LostReasonSheet
+          name={lead.name}
+          hasSentQuote={hasSentQuote}
+          onSave={markLost}
+          onClose={lostSheet.close}
+        />
+      )}
+      {callSheet.isOpen && <LogCallSheet lead={lead} onSave={saveCall} onClose={callSheet.close} />}
     </Screen>
   );
 }

@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, EmailField, PhoneField, SubmitButton, TextField } from '../../../shared/forms';
+import {
+  ChipsField,
+  EmailField,
+  PhoneField,
+  SelectField,
+  SubmitButton,
+  TextField,
+} from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
 import { DetailHeader, Screen } from '../../../shared/ui';
+import { FollowUpField } from '../components/FollowUpField';
+import { FormDuplicateNotice } from '../components/FormDuplicateNotice';
 import { LEAD_SOURCES } from '../domain/leadSchema';
 import { useLeadForm } from '../hooks/useLeadForm';
 
 export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
   const { t } = useTranslation(['leads', 'common']);
-  const form = useLeadForm(route.params);
+  const { form, id, consultantOptions } = useLeadForm(route.params);
   const isNew = !route.params.leadId;
   return (
     <Screen
@@ -32,6 +41,7 @@ export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
         hint={isNew ? t('form.contactHint') : undefined}
       />
       <EmailField form={form} name="email" nextName="siteAddress" label={t('fields.email')} />
+      <FormDuplicateNotice form={form} leadId={id} />
       <TextField
         form={form}
         name="siteAddress"
@@ -47,6 +57,15 @@ export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
         label={t('fields.source')}
         options={LEAD_SOURCES.map(source => ({ value: source, label: t(`source.${source}`) }))}
       />
+      <FollowUpField form={form} name="followUpOn" label={t('fields.followUpOn')} />
+      {consultantOptions.length > 1 && (
+        <SelectField
+          form={form}
+          name="assigneeId"
+          label={t('fields.assigneeId')}
+          options={consultantOptions}
+        />
+      )}
       <TextField
         form={form}
         name="notes"

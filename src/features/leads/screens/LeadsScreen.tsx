@@ -1,6 +1,8 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -16,9 +18,11 @@ import { LeadRow } from '../components/LeadRow';
 import { useLeadsScreen } from '../hooks/useLeadsScreen';
 
 export function LeadsScreen(): ReactNode {
-  const { t } = useTranslation('leads');
+  const { t } = useTranslation(['leads', 'imports']);
   const {
     subtitle,
+    today,
+    dueLeads,
     hasLeads,
     canAddLead,
     sections,
@@ -28,13 +32,21 @@ export function LeadsScreen(): ReactNode {
     setQuery,
     setFilter,
     addLead,
+    importLeads,
   } = useLeadsScreen();
   const header = (
     <TabHeader
       title={t('list.title')}
       subtitle={subtitle}
       action={
-        canAddLead && <IconButton icon={Plus} variant="primary" label={t('list.add')} onPress={addLead} />
+        canAddLead && (
+          <View className="flex-row gap-2">
+            {hasLeads && (
+              <IconButton icon={FileUp} variant="muted" label={t('imports:open')} onPress={importLeads} />
+            )}
+            <IconButton icon={Plus} variant="primary" label={t('list.add')} onPress={addLead} />
+          </View>
+        )
       }
     />
   );
@@ -48,6 +60,7 @@ export function LeadsScreen(): ReactNode {
           message={t(canAddLead ? 'list.emptyMessage' : 'list.emptyReadOnlyMessage')}
         >
           {canAddLead && <Button label={t('list.addFirst')} icon={Plus} onPress={addLead} />}
+          {canAddLead && <Button label={t('imports:open')} variant="secondary" onPress={importLeads} />}
         </EmptyState>
       </Screen>
     );
@@ -56,7 +69,7 @@ export function LeadsScreen(): ReactNode {
     <ListScreen
       header={header}
       sections={sections}
-      renderItem={lead => <LeadRow lead={lead} />}
+      renderItem={lead => <LeadRow lead={lead} isDue={dueLeads.has(lead)} today={today} />}
       emptyState={<NoMatchesState />}
     >
       <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />

@@ -6,6 +6,10 @@ const LEADS = [
   buildLead({ name: "Sofia O'Brien", phone: '+61498765432', siteAddress: null }),
 ];
 
+test('folds letters that have no decomposition', () => {
+  expect(searchLeads([buildLead({ name: 'Łukasz Yılmaz' })], 'lukasz yilmaz')).toHaveLength(1);
+});
+
 test.each([
   ['name without accents', 'nguyen', ['Tuấn Nguyễn']],
   ['words in any order', 'nguyen tuan', ['Tuấn Nguyễn']],

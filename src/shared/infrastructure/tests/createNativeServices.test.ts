@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/geolocation', () => ({ setRNConfiguration: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => ({ fs: {} }));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-pdf', () => jest.fn());

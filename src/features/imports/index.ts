@@ -1,0 +1,2 @@
+export { importScreens } from './routes';
+export { default as importStrings } from './strings.en.json';

@@ -1,0 +1,35 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { documentPicker } from '../documentPicker';
+
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error: object) => 'code' in error,
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
+
+const DOCUMENT = { uri: 'content://downloads/1', name: 'leads.csv', size: 120, type: null };
+
+test('uploads the local copy, with a type even if the provider gives none', async () => {
+  (pick as jest.Mock).mockResolvedValue([DOCUMENT]);
+  (keepLocalCopy as jest.Mock).mockResolvedValue([{ status: 'success', localUri: 'file:///cache/document' }]);
+
+  expect(await documentPicker.pickDocument()).toEqual({
+    name: 'leads.csv',
+    sizeBytes: 120,
+    uploadPart: { uri: 'file:///cache/document', name: 'document', type: 'application/octet-stream' },
+  });
+});
+
+test('resolves to null when the user cancels', async () => {
+  (pick as jest.Mock).mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+  expect(await documentPicker.pickDocument()).toBeNull();
+});
+
+test('rejects when the file cannot be copied', async () => {
+  (pick as jest.Mock).mockResolvedValue([DOCUMENT]);
+  (keepLocalCopy as jest.Mock).mockResolvedValue([{ status: 'error', copyError: 'disk is full' }]);
+
+  await expect(documentPicker.pickDocument()).rejects.toThrow('disk is full');
+});
