@@ -6,6 +6,8 @@ from dev.server.seed.accounts import (
 )
 from dev.server.seed.catalogue import simulate_catalogue
 from dev.server.seed.context import SeedContext
+from dev.server.seed.photos.logo import render_logo
+from dev.server.seed.pricing import create_house_templates, create_price_list
 from dev.server.seed.specs import DEMO_DATA, StaffSpec
 from dev.server.seed.timeline import Process
 
@@ -19,7 +21,10 @@ async def simulate_company(context: SeedContext) -> Process:
     yield timeline.to_time(founder.day, 9)
     account = await register_account(context, email=founder.email, name=founder.name)
     admin = create_session_client(context, await account.send("POST", "/companies", DEMO_DATA.company))
-    await admin.send("PATCH", "/company", DEMO_DATA.company_settings)
+    logo_path = await admin.upload_image(render_logo())
+    await admin.send("PATCH", "/company", {**DEMO_DATA.company_settings, "logoPath": logo_path})
+    await create_price_list(admin)
+    await create_house_templates(admin)
     context.staff[founder.key] = admin
 
     timeline.add_process(simulate_catalogue(context))

@@ -1,9 +1,11 @@
-from random import Random
+from datetime import date
 
 from dev.server.seed.accounts import redeem_invite, simulate_reading_updates
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext
 from dev.server.seed.jobs import simulate_job
-from dev.server.seed.specs import DEMO_DATA, LeadSpec, QuoteSpec
+from dev.server.seed.photos.signature import render_signature
+from dev.server.seed.pricing import build_quote_lines
+from dev.server.seed.specs import LeadSpec, QuoteSpec
 from dev.server.seed.timeline import Process
 
 FIRST_UNREAD_DAY = -13
@@ -19,7 +21,7 @@ async def simulate_lead(context: SeedContext, spec: LeadSpec) -> Process:
 
     for quote_spec in spec.quotes:
         yield timeline.to_time(quote_spec.day, 11)
-        body = {"leadId": lead["id"], "items": build_items(spec, quote_spec), "discount": quote_spec.discount}
+        body = {"leadId": lead["id"], **build_quote_fields(context, spec, quote_spec)}
         quote = await consultant.send("POST", "/quotes", body)
         if quote_spec.outcome == "draft":
             continue
@@ -31,6 +33,8 @@ async def simulate_lead(context: SeedContext, spec: LeadSpec) -> Process:
         customer = await get_or_create_customer(context, lead["email"])
         if quote_spec.outcome == "accepted":
             await customer.send("POST", f"/quotes/{quote['id']}/accept")
+        elif quote_spec.outcome == "accepted_on_paper":
+            await accept_on_paper(consultant, quote["id"], spec.name, timeline.to_date(quote_spec.day + 1))
         elif quote_spec.outcome == "declined":
             await customer.send(
                 "POST", f"/quotes/{quote['id']}/decline", {"reason": quote_spec.decline_reason}
@@ -51,12 +55,17 @@ async def get_or_create_customer(context: SeedContext, email: str) -> ApiClient:
     return context.customers[email]
 
 
-def build_items(lead: LeadSpec, quote: QuoteSpec) -> list[JsonObject]:
-    prices = DEMO_DATA.prices
-    # Seeded by the lead, so that its versions differ only by the extras added or removed.
-    ranked_extras = Random(lead.address).sample(prices.extras, len(prices.extras))
-    extras = sorted(ranked_extras[: quote.extra_count], key=prices.extras.index)
-    return [
-        {"description": item.description, "qty": item.qty, "unit": item.unit, "unitPrice": item.unit_price}
-        for item in [prices.designs[quote.design], *prices.site_costs, *extras]
-    ]
+def build_quote_fields(context: SeedContext, lead: LeadSpec, spec: QuoteSpec) -> JsonObject:
+    fields = {
+        "items": build_quote_lines(lead, spec),
+        **spec.model_dump(include={"discount", "hide_line_prices"}),
+    }
+    if spec.valid_until_day is not None:
+        fields["validUntil"] = context.timeline.to_date(spec.valid_until_day)
+    return fields
+
+
+async def accept_on_paper(consultant: ApiClient, quote_id: str, signer_name: str, signed_on: date) -> None:
+    photo_path = await consultant.upload_image(render_signature(signer_name))
+    body = {"signerName": signer_name, "signedOn": signed_on, "photoPath": photo_path}
+    await consultant.send("POST", f"/quotes/{quote_id}/accept-on-paper", body)

@@ -9,6 +9,7 @@ from pydantic import BaseModel, ConfigDict
 from ridgecap.leads.models import LeadSource, LeadStatus
 from ridgecap.maintenance.models import RequestPriority, RequestStatus
 from ridgecap.members.models import Role
+from ridgecap.quotes.models import LineKind
 
 
 class Spec(BaseModel):
@@ -42,12 +43,21 @@ class PriceItem(NamedTuple):
     qty: str
     unit: str
     unit_price: str
+    kind: LineKind = LineKind.STANDARD
 
 
 class PricesSpec(Spec):
     designs: dict[str, PriceItem]
-    site_costs: list[PriceItem]
-    extras: list[PriceItem]
+    # Both are keyed by section.
+    standard: dict[str, list[PriceItem]]
+    extras: dict[str, list[PriceItem]]
+
+
+class HouseTemplateSpec(Spec):
+    name: str
+    design: str
+    extras: list[str]
+    inclusions: str = ""
 
 
 class NoteSpec(Spec):
@@ -130,8 +140,11 @@ class QuoteSpec(Spec):
     design: str
     extra_count: int
     discount: str = "0"
+    hide_line_prices: bool = False
+    # None takes the company's default.
+    valid_until_day: int | None = None
     # "sent" leaves the customer's invite unused; "opened" redeems it without a response.
-    outcome: Literal["draft", "sent", "opened", "accepted", "declined"]
+    outcome: Literal["draft", "sent", "opened", "accepted", "accepted_on_paper", "declined"]
     decline_reason: str | None = None
 
 
@@ -163,6 +176,8 @@ class DemoData(Spec):
     # Scheme name, then category name, to option name.
     colour_schemes: dict[str, dict[str, str]]
     prices: PricesSpec
+    house_templates: list[HouseTemplateSpec]
+    specification: dict[str, list[str]]
     stages: dict[str, StageSpec]
     leads: list[LeadSpec]
     converted_leads: list[LeadSpec]

@@ -96,11 +96,18 @@ async def test_records_cover_every_value(client, path, field, expected):
     assert {record[field] for record in records} == expected
 
 
-async def test_quotes_have_10_to_30_items(client):
+async def test_quotes_have_12_to_32_items(client):
     quotes = await list_as(client, "sales@example.com", "/quotes")
 
     item_counts = [len(quote["items"]) for quote in quotes]
-    assert (min(item_counts), max(item_counts)) == (10, 30)
+    assert (min(item_counts), max(item_counts)) == (12, 32)
+
+
+async def test_house_templates_are_whole_houses(client):
+    templates = await list_as(client, "sales@example.com", "/house-templates")
+
+    item_counts = {template["name"]: len(template["items"]) for template in templates}
+    assert item_counts == {"Acacia 24": 150, "Hakea 21": 144, "Waratah 32": 156}
 
 
 async def test_main_customer_is_at_lock_up(client):
