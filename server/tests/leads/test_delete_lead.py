@@ -1,4 +1,7 @@
 from ridgecap.quotes.models import QuoteStatus
+from tests.accounts.support import redeem_invite
+from tests.mail.support import pop_code
+from tests.quotes.builders import send_new_version
 from tests.support.responses import get_error
 
 
@@ -25,3 +28,24 @@ async def test_lead_with_accepted_quote_cannot_be_deleted(factory, sales_client,
     response = await sales_client.delete(f"/leads/{lead.id}")
 
     assert get_error(response) == (422, "lead_has_accepted_quote")
+
+
+async def test_deleting_lead_revokes_its_customers_invite(resources, sales_client, anonymous_client, lead):
+    await send_new_version(sales_client, lead)
+    code = await pop_code(resources, lead.email)
+
+    await sales_client.delete(f"/leads/{lead.id}")
+
+    assert get_error(await redeem_invite(anonymous_client, lead.email, code)) == (422, "invalid_code")
+
+
+async def test_invite_is_kept_for_the_quote_of_another_lead(
+    resources, factory, sales, sales_client, anonymous_client, lead
+):
+    await send_new_version(sales_client, lead)
+    code = await pop_code(resources, lead.email)
+    await send_new_version(sales_client, await factory.create_lead(sales, email=lead.email))
+
+    (await sales_client.delete(f"/leads/{lead.id}")).raise_for_status()
+
+    assert (await redeem_invite(anonymous_client, lead.email, code)).status_code == 200

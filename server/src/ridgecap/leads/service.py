@@ -11,6 +11,7 @@ from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadQuery, LeadUpdate
 from ridgecap.leads.search import build_search_condition
 from ridgecap.leads.visibility import select_visible_leads
+from ridgecap.members.invitations import revoke_invite_without_quote
 from ridgecap.members.models import Role
 from ridgecap.members.visibility import select_visible_members
 from ridgecap.quotes.models import Quote, QuoteStatus
@@ -98,6 +99,8 @@ async def delete_lead(context: WriteContext, lead_id: UUID) -> None:
     for quote in quotes:
         await context.session.delete(quote)
     await context.session.delete(lead)
+    for customer_id in {quote.customer_member_id for quote in quotes if quote.customer_member_id}:
+        await revoke_invite_without_quote(context, customer_id)
 
 
 async def list_lead_quotes(context: Context, lead: Lead) -> Sequence[Quote]:

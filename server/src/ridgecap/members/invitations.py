@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.codes import generate_code, hash_code
@@ -13,6 +13,7 @@ from ridgecap.members.invite_email import enqueue_invite_email
 from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
 from ridgecap.members.schemas import InviteCreate
 from ridgecap.members.visibility import select_visible_invites
+from ridgecap.quotes.models import Quote
 from ridgecap.transactions.context import Context, WriteContext
 
 INVITE_LIFETIME = timedelta(days=7)
@@ -73,6 +74,13 @@ async def revoke_invites(context: WriteContext, email: str) -> None:
         await context.session.delete(invite)
         # SQLAlchemy flushes inserts before deletes, so a replacement would violate uq_invite_unused.
         await context.session.flush()
+
+
+async def revoke_invite_without_quote(context: WriteContext, customer_id: UUID) -> None:
+    """Call it after taking a quote from a customer. They keep their invite while they have another."""
+    if not await context.session.scalar(select(exists().where(Quote.customer_member_id == customer_id))):
+        customer = await context.session.get_one(Member, customer_id)
+        await revoke_invites(context, customer.email)
 
 
 async def delete_invite(context: WriteContext, invite_id: UUID) -> None:

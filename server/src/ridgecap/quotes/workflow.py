@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from ridgecap.common.errors import RuleError
 from ridgecap.companies.models import Company
@@ -15,7 +15,7 @@ from ridgecap.jobs.models import Job
 from ridgecap.leads.history import set_lead_status
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.service import get_lead, list_lead_quotes
-from ridgecap.members.invitations import get_or_invite_customer, revoke_invites
+from ridgecap.members.invitations import get_or_invite_customer, revoke_invite_without_quote
 from ridgecap.members.models import Member
 from ridgecap.quotes.models import Quote, QuoteSnapshot, QuoteStatus
 from ridgecap.quotes.service import check_is_draft, check_none_accepted, get_quote
@@ -66,9 +66,7 @@ async def change_recipient(context: WriteContext, quote_id: UUID, email: str) ->
         await readdress_quote(context, version, recipient)
     if job := await context.session.scalar(select(Job).where(Job.lead_id == lead.id)):
         job.customer_member_id = recipient.id
-    has_other_quote = exists().where(Quote.customer_member_id == previous_recipient.id)
-    if not await context.session.scalar(select(has_other_quote)):
-        await revoke_invites(context, previous_recipient.email)
+    await revoke_invite_without_quote(context, previous_recipient.id)
     return quote
 
 
