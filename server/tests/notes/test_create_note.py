@@ -52,6 +52,18 @@ async def test_note_is_dated_when_it_occurred(supervisor_client, job):
     assert response.json()["createdAt"] == "2027-02-26T04:00:00.000000Z"
 
 
+async def test_future_note_is_capped_at_server_time(supervisor_client, job):
+    response = await create_note(supervisor_client, job, occurredAt="2027-03-05T04:00:00Z")
+
+    assert response.json()["createdAt"] == "2027-03-01T00:00:00.000000Z"
+
+
+async def test_offset_beyond_the_postgresql_range_is_stored_in_utc(supervisor_client, job):
+    response = await create_note(supervisor_client, job, occurredAt="2027-02-26T23:59:00+23:59")
+
+    assert response.json()["createdAt"] == "2027-02-26T00:00:00.000000Z"
+
+
 async def test_note_requires_text_or_photo(supervisor_client, job):
     response = await create_note(supervisor_client, job, text=" ")
 

@@ -27,6 +27,12 @@ async def test_friday_completion_synced_on_monday_is_dated_friday(supervisor_cli
     assert (response.json()["actualStart"], response.json()["actualEnd"]) == ("2027-02-22", "2027-02-26")
 
 
+async def test_future_completion_is_capped_at_server_time(supervisor_client, ticked_stage):
+    response = await complete_stage(supervisor_client, ticked_stage, occurredAt="2027-03-05T08:00:00+11:00")
+
+    assert response.json()["actualEnd"] == "2027-03-01"
+
+
 async def test_stage_without_checklist_starts_and_ends_on_completion(factory, supervisor_client, job):
     stage = await factory.create_stage(job, checklist=[])
 
