@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import uuid4
 
 import pytest
@@ -35,6 +36,14 @@ async def test_new_category_is_added_to_job_that_never_submitted(admin_client, j
 
 async def test_new_category_is_not_added_to_job_that_submitted(factory, admin_client, job):
     await factory.update_row(job, colours_submitted_at=factory.now)
+
+    await admin_client.post("/colour-categories", json={"name": "Bricks"})
+
+    assert (await admin_client.get("/selections")).json()["items"] == []
+
+
+async def test_new_category_is_not_added_to_job_after_handover(factory, admin_client, job):
+    await factory.update_row(job, handover_date=date(2027, 2, 20))
 
     await admin_client.post("/colour-categories", json={"name": "Bricks"})
 

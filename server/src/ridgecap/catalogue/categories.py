@@ -58,9 +58,9 @@ async def delete_category(context: WriteContext, category_id: UUID) -> None:
 
 
 async def add_to_unsubmitted_jobs(context: WriteContext, category: ColourCategory) -> None:
-    job_ids = await context.session.scalars(
-        select_visible_job_ids(context.actor).where(Job.colours_submitted_at.is_(None))
-    )
+    # A job that had no category at conversion reaches handover without ever submitting.
+    is_awaiting_colours = Job.colours_submitted_at.is_(None) & Job.handover_date.is_(None)
+    job_ids = await context.session.scalars(select_visible_job_ids(context.actor).where(is_awaiting_colours))
     context.session.add_all(
         Selection(
             company_id=category.company_id,
