@@ -13,6 +13,7 @@ jest.mock('react-native-blob-util', () => ({ fs: {} }));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-pdf', () => jest.fn());
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({}));
 // Node has no XMLHttpRequest, without which `getAdapter('xhr')` throws.
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 
