@@ -34,6 +34,8 @@ export { useConfirm } from './overlays/ConfirmDialog';
 export { OptionSheet, type SelectOption } from './overlays/OptionSheet';
 export { OverlayProviders } from './overlays/OverlayProviders';
 export { useToast } from './overlays/Toast';
+export { PdfScreen } from './pdf/PdfScreen';
+export type { PdfSource } from './pdf/usePdfDocument';
 export { Photo } from './photos/Photo';
 export { PhotoGrid } from './photos/PhotoGrid';
 export { PhotoViewer } from './photos/PhotoViewer';
