@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from obstore.store import ObjectStore
 from stdnum.au import abn
 
+from ridgecap.companies.models import Company
 from ridgecap.files.attachments import parse_file_id
 from ridgecap.files.models import StoredFile
 from ridgecap.files.schemas import ImageSize
@@ -35,7 +36,14 @@ async def build_letterhead(
     licence_number: str | None,
 ) -> Letterhead:
     """The keyword arguments are those at the document's issue. Contact details and the logo are current."""
-    company = context.company
+    return Letterhead(
+        company_name=name,
+        detail_lines=list_detail_lines(context.company, tax_number, licence_number),
+        logo=await read_logo(context, object_store),
+    )
+
+
+def list_detail_lines(company: Company, tax_number: str | None, licence_number: str | None) -> list[str]:
     lines = [
         describe_tax_number(tax_number, company.country) if tax_number else None,
         f"Builder licence {licence_number}" if licence_number else None,
@@ -43,11 +51,7 @@ async def build_letterhead(
         format_phone(company.phone, company.country) if company.phone else None,
         company.email,
     ]
-    return Letterhead(
-        company_name=name,
-        detail_lines=[line for line in lines if line],
-        logo=await read_logo(context, object_store),
-    )
+    return [line for line in lines if line]
 
 
 def describe_tax_number(tax_number: str, country: str) -> str:

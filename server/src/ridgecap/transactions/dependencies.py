@@ -35,6 +35,7 @@ def allow_write(roles: Collection[Role]) -> params.Depends:
 
 MemberRead = Annotated[Context, allow_read(ALL_ROLES)]
 StaffRead = Annotated[Context, allow_read(STAFF_ROLES)]
+MemberSnapshot = Annotated[Context, allow_read(ALL_ROLES, is_snapshot=True)]
 StaffSnapshot = Annotated[Context, allow_read(STAFF_ROLES, is_snapshot=True)]
 CustomerSnapshot = Annotated[Context, allow_read([Role.CUSTOMER], is_snapshot=True)]
 
