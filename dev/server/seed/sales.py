@@ -1,6 +1,7 @@
-from datetime import date
+from datetime import date, timedelta
 
 from dev.server.seed.accounts import redeem_invite, simulate_reading_updates
+from dev.server.seed.calls import simulate_calls
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext
 from dev.server.seed.jobs import simulate_job
 from dev.server.seed.photos.signature import render_signature
@@ -17,7 +18,10 @@ async def simulate_lead(context: SeedContext, spec: LeadSpec) -> Process:
     yield timeline.to_time(spec.day, 9)
     consultant = context.staff[spec.consultant]
     fields = spec.model_dump(include={"name", "phone", "email", "source", "notes"})
+    if spec.follow_up_in_days is not None:
+        fields["followUpOn"] = timeline.today + timedelta(days=spec.follow_up_in_days)
     lead = await consultant.send("POST", "/leads", {**fields, "siteAddress": spec.address})
+    timeline.add_process(simulate_calls(context, spec.calls, lead["id"], consultant))
 
     for quote_spec in spec.quotes:
         yield timeline.to_time(quote_spec.day, 11)
@@ -42,7 +46,7 @@ async def simulate_lead(context: SeedContext, spec: LeadSpec) -> Process:
 
     if spec.status_change:
         yield timeline.to_time(spec.status_change.day, 14)
-        await consultant.send("PATCH", f"/leads/{lead['id']}", {"status": spec.status_change.status})
+        await consultant.send("PATCH", f"/leads/{lead['id']}", spec.status_change.model_dump(exclude={"day"}))
     if spec.job:
         timeline.add_process(simulate_job(context, spec.job, lead, consultant))
 

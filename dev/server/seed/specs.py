@@ -6,7 +6,7 @@ from typing import Any, Literal, NamedTuple
 
 from pydantic import BaseModel, ConfigDict
 
-from ridgecap.leads.models import LeadSource, LeadStatus
+from ridgecap.leads.models import CallOutcome, LeadSource, LeadStatus
 from ridgecap.maintenance.models import RequestPriority, RequestStatus
 from ridgecap.members.models import Role
 from ridgecap.quotes.models import LineKind
@@ -151,6 +151,13 @@ class QuoteSpec(Spec):
 class StatusChangeSpec(Spec):
     day: int
     status: LeadStatus
+    lost_reason: str | None = None
+
+
+class CallSpec(Spec):
+    day: int
+    outcome: CallOutcome
+    note: str = ""
 
 
 class LeadSpec(Spec):
@@ -163,6 +170,9 @@ class LeadSpec(Spec):
     notes: str = ""
     consultant: str = "sales"
     quotes: list[QuoteSpec] = []
+    calls: list[CallSpec] = []
+    # Calendar days from today, so that a follow-up can fall on a weekend.
+    follow_up_in_days: int | None = None
     status_change: StatusChangeSpec | None = None
     job: JobSpec | None = None
 
