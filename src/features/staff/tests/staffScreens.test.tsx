@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, selectOption } from '../../../../dev/testing/interactions';
-import { buildInvite, buildMember } from '../../../../dev/testing/recordBuilders';
+import { buildInvite, buildLead, buildMember } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
 import type { RecordSet, Role } from '../../../shared/domain/records';
@@ -158,6 +158,30 @@ describe('members', () => {
     await pressButton('Reactivate');
 
     expect(await network.waitForRequestBody(UPDATE_ROUTE)).toEqual({ active: true });
+  });
+
+  test("reassigns a deactivated member's leads to the chosen colleague", async () => {
+    const colleague = buildMember({ name: 'Marco Bellini' });
+    const network = await openStaff({
+      member: [{ ...AMARA, active: false }, colleague],
+      lead: [buildLead({ assigneeId: AMARA.id })],
+    });
+
+    await pressMemberAction(/Has work/, 'Reassign work');
+    await pressButton(/^Give leads to/);
+    await selectOption('Marco Bellini');
+    await pressButton('Reassign');
+
+    expect(await network.waitForRequestBody(`POST /members/${AMARA.id}/reassign`)).toMatchObject({
+      leadAssigneeId: colleague.id,
+    });
+  });
+
+  test('offers no reactivation of a deleted account', async () => {
+    await openStaff({ member: [{ ...AMARA, active: false, authUid: null, email: '' }] });
+
+    await screen.findByText(/Deleted their account/);
+    expect(screen.queryByRole('button', { name: /Deleted their account/ })).not.toBeOnTheScreen();
   });
 
   test('blocks deactivating the last admin', async () => {
