@@ -64,6 +64,8 @@ export class MemberFiles {
     const body = new FormData();
     body.append('id', getFileId(path));
     body.append('file', (await this.fileStore.createUploadPart(outboxName)) as Blob);
+    // On a weak signal the first progress event can take many seconds.
+    this.uploadProgress.setValue({ path, fraction: 0 });
     try {
       await this.api.fetchResponse(
         { method: 'post', url: '/files', body },

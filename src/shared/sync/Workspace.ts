@@ -147,7 +147,8 @@ export class Workspace {
 
   private async pullRecords(): Promise<void> {
     const pull = this.membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
-    await pull(this.api, this.store);
+    // A long pull must not show the previous cycle's failure until its last page.
+    await pull(this.api, this.store, () => this.engine.failure.setValue(null));
     void this.offlinePhotos.downloadThumbnails();
   }
 

@@ -37,11 +37,17 @@ async function pullNextPage(api: ApiClient, store: RecordStore): Promise<SyncPag
   return firstPage;
 }
 
-export async function pullStaffRecords(api: ApiClient, store: RecordStore): Promise<void> {
-  let page: SyncPage;
-  do {
+/** Calls `onProgress` after each page but the last. */
+export async function pullStaffRecords(
+  api: ApiClient,
+  store: RecordStore,
+  onProgress: () => void,
+): Promise<void> {
+  let page = await pullNextPage(api, store);
+  while (page.cursor < page.latestCursor) {
+    onProgress();
     page = await pullNextPage(api, store);
-  } while (page.cursor < page.latestCursor);
+  }
 }
 
 export async function pullPortalRecords(api: ApiClient, store: RecordStore): Promise<void> {

@@ -39,12 +39,17 @@ export function useSyncBanner(): SyncBannerViewModel | null {
   const pendingCount = entries.filter(entry => entry.status === 'pending').length;
   const rejectedCount = entries.filter(entry => entry.status === 'rejected').length;
   const isSendingSlowly = useIsTrueForDuration(pendingCount > 0, SENDING_BANNER_DELAY_MS);
+  const percent =
+    checkpoint?.kind === 'staff' && checkpoint.cursor < checkpoint.latestCursor
+      ? Math.floor((100 * checkpoint.cursor) / checkpoint.latestCursor)
+      : 100;
 
   if (failure === 'storage') {
     return { message: t('banner.storage'), tone: 'danger', icon: CircleAlert, pendingCount };
   }
   if (failure) {
-    return { message: t(`banner.${failure}`), tone: 'warning', icon: CloudOff, pendingCount };
+    const message = percent < 100 ? t('banner.loadingPaused', { percent }) : t(`banner.${failure}`);
+    return { message, tone: 'warning', icon: CloudOff, pendingCount };
   }
   if (rejectedCount > 0) {
     return {
@@ -57,8 +62,7 @@ export function useSyncBanner(): SyncBannerViewModel | null {
   if (isSendingSlowly) {
     return { message: t('banner.sending'), tone: 'info', icon: CloudUpload, pendingCount };
   }
-  if (checkpoint?.kind === 'staff' && checkpoint.cursor < checkpoint.latestCursor) {
-    const percent = Math.floor((100 * checkpoint.cursor) / checkpoint.latestCursor);
+  if (percent < 100) {
     return { message: t('banner.loading', { percent }), tone: 'info', icon: CloudDownload, pendingCount };
   }
   return null;

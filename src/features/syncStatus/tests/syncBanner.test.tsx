@@ -66,6 +66,27 @@ describe('the first load', () => {
     expect(await screen.findByRole('tab', { name: 'Leads' })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['is on its way', () => new Promise<never>(() => {}), 'Loading your records… 25%'],
+    ['fails', () => ({ status: 503 }), /^Loading paused at 25%/],
+  ])(
+    'after a failure, shows its progress when the next page %s',
+    async (_name, getNextPage, expectedText) => {
+      const phone = await createSignedInPhone();
+      launchApp(phone);
+      await screen.findByText(/^Ridgecap needs a connection the first time/);
+      const records = { company: [buildCompany()], member: [buildMember({ id: CURRENT_MEMBER_ID })] };
+      const body = { epoch: 'first', role: 'sales', cursor: 1, latestCursor: 4, records, deleted: [] };
+      phone.network.stubResponse('GET /sync', ({ query }) =>
+        query.get('cursor') === '0' ? { body } : getNextPage(),
+      );
+
+      phone.moveToForeground();
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   test('reports a server error as such', async () => {
     const phone = await createSignedInPhone();
     phone.network.stubResponse('GET /sync', { status: 503 });

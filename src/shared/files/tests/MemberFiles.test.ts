@@ -122,3 +122,16 @@ test("downloads an evicted thumbnail of the member's job again", async () => {
 
   await waitFor(() => expect(network.listRequests('GET /files/own')).toHaveLength(2));
 });
+
+test('reports an upload before its first progress event', async () => {
+  const { network, workspace } = await openSupervisorWorkspace();
+  let fraction: number | undefined;
+  network.stubResponse('POST /files', () => {
+    fraction = workspace.files.uploadProgress.getValue()?.fraction;
+    return { status: 201 };
+  });
+
+  await enqueuePhoto(workspace);
+
+  expect(fraction).toBe(0);
+});
