@@ -13,6 +13,9 @@ test('company settings for an admin', async ({ openApp }) => {
   await app.pressButton('Save');
   await captureScreen(app, 'company-settings-error');
 
+  await app.getField('Standard inclusions').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'company-settings-quotes');
+
   await app.getByRole('button', 'Add item').scrollIntoViewIfNeeded();
   await captureScreen(app, 'company-settings-checklist');
 });

@@ -28,6 +28,29 @@ test('quote list and editor', async ({ openApp }) => {
   await captureScreen(app, 'quotes-editor-item');
 
   await app.pressButton('Close');
+  await app.pressButton(/^Inclusions and terms/);
+  await captureScreen(app, 'quotes-editor-conditions');
+
+  await app.pressButton('Close');
+  await app.pressButton(/^What changed/);
+  await captureScreen(app, 'quotes-editor-changes');
+
+  await app.pressButton('Close');
+  await app.selectOption(/^Site costs/);
+  await app.getByRole('button', 'Add a section').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'quotes-editor-section');
+
+  await app.pressButton('Price list');
+  await app.fillField('Search the price list', 'kitchen');
+  await app.getByRole('checkbox', /Waterfall/).click();
+  await captureScreen(app, 'quotes-editor-price-list');
+
+  await app.pressButton('Close');
+  await app.pressButton('Options for Site costs');
+  await app.pressButton('Reorder sections');
+  await captureScreen(app, 'quotes-editor-reorder');
+
+  await app.pressButton('Close');
   await app.pressButton('Edit discount');
   await captureScreen(app, 'quotes-editor-discount');
 
@@ -68,11 +91,34 @@ test('new quote without signal', async ({ openApp }) => {
   await captureScreen(app, 'quotes-new-pdf-unsent');
 });
 
+test('quote from a house template', async ({ openApp }) => {
+  const app = await openQuotesTab(await openApp(), 'sales');
+  await app.pressButton('New quote');
+  await app.selectOption('Amara Okafor');
+  await captureScreen(app, 'quotes-template-choice');
+
+  await app.setOffline(true);
+  await app.pressButton(/Acacia 24/);
+  await app.selectOption(/^Kitchen/);
+  await captureScreen(app, 'quotes-template-applied');
+
+  await app.pressButton(/induction cooktop/);
+  await captureScreen(app, 'quotes-template-allowance');
+});
+
 test('read-only quotes', async ({ openApp }) => {
   const app = await openQuotesTab(await openApp(), 'sales');
   await openQuote(app, 'Björn');
   await captureScreen(app, 'quotes-view-sent');
 
+  await app.pressButton('Extend the quote');
+  await captureScreen(app, 'quotes-view-extend');
+
+  await app.pressButton('Close');
+  await app.pressMenuAction('Record acceptance on paper');
+  await captureScreen(app, 'quotes-view-paper');
+
+  await app.pressButton('Close');
   await app.pressMenuAction('Change recipient');
   await captureScreen(app, 'quotes-view-recipient');
 
@@ -98,6 +144,10 @@ test('read-only quotes', async ({ openApp }) => {
 test("a customer's open quote", async ({ openApp }) => {
   const app = await openQuotesTab(await openApp(), 'mei.lin@example.com');
   await captureScreen(app, 'quotes-customer-open');
+
+  await app.pressButton(/^Inclusions and terms/);
+  await captureScreen(app, 'quotes-customer-conditions');
+  await app.pressButton('Close');
 
   await app.pressButton(/View PDF/);
   await app.page.getByTitle('PDF').waitFor();

@@ -70,6 +70,21 @@ async def test_section_subtotal_subtracts_its_credit(sales_client, lead):
     assert "Kitchen 750.00" in await download_text(sales_client, quote)
 
 
+async def test_free_line_is_shown_as_included(sales_client, lead):
+    quote = await create_draft(sales_client, lead, items=[build_item(unitPrice="0")])
+
+    assert "Base house 1 each Included" in await download_text(sales_client, quote)
+
+
+async def test_totals_share_a_page_with_the_end_of_a_tall_last_item(sales_client, lead):
+    item = build_item(section="Outside", description="Supply\n" * 36 + "Letterbox")
+    quote = await create_draft(sales_client, lead, items=[item])
+
+    pages = extract_pages(await download_pdf(sales_client, quote))
+
+    assert ["Letterbox" in page for page in pages if "Total AUD" in page] == [True]
+
+
 async def test_conditions_are_shown(sales_client, lead):
     quote = await create_draft(
         sales_client, lead, inclusions="Blinds\n\nTurf", exclusions="Pool", terms="Net 7"

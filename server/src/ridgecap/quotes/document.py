@@ -117,6 +117,6 @@ async def describe_acceptance(context: Context, quote: Quote) -> str | None:
         return f"Accepted in the Ridgecap app by {quote.accepted_by_name} on {responded_at}."
     recorder = await context.session.get_one(Member, quote.paper_recorded_by)
     return (
-        f"Accepted on paper, signed by {quote.accepted_by_name} on {format_date(quote.paper_signed_on)}. "
+        f"Accepted on paper, signed by {quote.accepted_by_name} on {format_date(quote.paper_signed_on)}.\n"
         f"Recorded by {recorder.name} on {responded_at}."
     )

@@ -4,7 +4,7 @@ from tests.permissions.table import ACCOUNTS, READ_COMPANY, WRITE_SETTINGS
 ENTRIES = [
     Entry("POST /companies", ACCOUNTS, json={"name": "Wattle Homes", "currency": "AUD", "timezone": "UTC"}),
     Entry("GET /company", READ_COMPANY),
-    Entry("PATCH /company", WRITE_SETTINGS, json={"name": "Wattle Homes"}),
+    Entry("PATCH /company", WRITE_SETTINGS, json={"name": "Wattle Homes", "logoPath": "{upload.path}"}),
 ]
 
 

@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 from uuid import uuid4
 
@@ -14,6 +15,12 @@ ENTRIES = [
     Entry("DELETE /quotes/{draft_quote.id}", WRITE_SALES),
     Entry("POST /quotes/{draft_quote.id}/send", WRITE_SALES),
     Entry("POST /quotes/{sent_quote.id}/accept", RESPOND_TO_QUOTES),
+    Entry(
+        "POST /quotes/{sent_quote.id}/accept-on-paper",
+        WRITE_SALES,
+        json={"signerName": "Test Buyer", "signedOn": "2027-03-01", "photoPath": "{upload.path}"},
+    ),
+    Entry("POST /quotes/{sent_quote.id}/extend", WRITE_SALES, json={"validUntil": "2027-04-30"}),
     Entry("POST /quotes/{sent_quote.id}/decline", RESPOND_TO_QUOTES, json={"reason": "Over budget"}),
     Entry("POST /quotes/{sent_quote.id}/recipient", WRITE_SALES, json={"email": "recipient@example.com"}),
 ]
@@ -37,7 +44,7 @@ async def create_superseded_quote(factory, lead, customer):
 
 
 async def create_sent_quote(factory, lead, customer):
-    return await factory.create_sent_quote(lead, customer, version=2)
+    return await factory.create_sent_quote(lead, customer, version=2, valid_until=date(2027, 3, 31))
 
 
 async def create_draft_quote(factory, lead):

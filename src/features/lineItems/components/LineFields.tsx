@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, type FieldProps, TextField } from '../../../shared/forms';
+import { ChipsField, type FieldProps, TextField } from '../../../shared/forms';
 import { FilterChips } from '../../../shared/ui';
 import type { LineKind } from '../domain/lineItems';
 import { listSectionNames } from '../domain/sections';
@@ -51,16 +51,14 @@ export function SectionField<Values extends FieldValues>({
 
 export function KindField<Values extends FieldValues>({ form, name }: LineFieldProps<Values>): ReactNode {
   const { t } = useTranslation('lineItems');
-  const { field } = useController({ control: form.control, name });
-  const kind: LineKind = field.value;
+  const kind: LineKind = useWatch({ control: form.control, name });
   return (
-    <FieldFrame label={t('item.kind')} hint={kind === 'standard' ? undefined : t(`kinds.${kind}.hint`)}>
-      <FilterChips
-        label={t('item.kind')}
-        options={LINE_KINDS.map(value => ({ value, label: t(`kinds.${value}.label`) }))}
-        value={kind}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
+    <ChipsField
+      form={form}
+      name={name}
+      label={t('item.kind')}
+      hint={kind === 'standard' ? undefined : t(`kinds.${kind}.hint`)}
+      options={LINE_KINDS.map(value => ({ value, label: t(`kinds.${value}.label`) }))}
+    />
   );
 }

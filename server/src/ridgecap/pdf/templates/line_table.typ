@@ -18,12 +18,18 @@
   }
 }
 
+#let price-cells(row) = if row.kind == "standard" and row.unit_price == "0.00" {
+  ([], muted-text[Included])
+} else {
+  (figure-text(row.unit_price), figure-text(row.amount))
+}
+
 #let row-cells(row, description, has-prices) = (
   muted-text(figure-text(str(row.number))),
   description,
   figure-text(row.qty),
   muted-text(wrappable-text(row.unit, max-length: 9)),
-  ..if has-prices { (figure-text(row.unit_price), figure-text(row.amount)) },
+  ..if has-prices { price-cells(row) },
 )
 
 // An unbreakable row span, in a column of no width, keeps `summary` on the same page as the last row.
