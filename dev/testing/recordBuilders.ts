@@ -39,6 +39,7 @@ export const buildCompany: Builder<'company'> = overrides => ({
   quoteExclusions: '',
   quoteTerms: '',
   quoteValidityDays: null,
+  allowanceMarginPercent: '20.00',
   createdAt: CREATED_AT,
   ...overrides,
 });
@@ -206,6 +207,25 @@ export const buildSelection = defineBuilder<'selection'>({
   lockedOption: null,
   lockedAt: null,
   unlockReason: null,
+});
+
+export const buildVariation = defineBuilder<'variation'>({
+  jobId: UNRELATED_ID,
+  number: 1,
+  reason: 'Extra power points',
+  status: 'draft',
+  source: 'manual',
+  allowanceItemId: null,
+  items: [buildLineItem({ description: 'Double power point', qty: '8.000', unitPrice: '80.00' })],
+  total: '640.00',
+  extraWorkingDays: 0,
+  sentAt: null,
+  respondedAt: null,
+  declineReason: null,
+  signerName: null,
+  signaturePath: null,
+  priceAfterApproval: null,
+  createdAt: CREATED_AT,
 });
 
 export const buildHandover = defineBuilder<'handover'>({

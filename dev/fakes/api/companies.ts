@@ -37,6 +37,7 @@ export const companyRoutes = [
       quoteExclusions: '',
       quoteTerms: '',
       quoteValidityDays: null,
+      allowanceMarginPercent: '20.00',
       createdAt: context.now,
     });
     const admin = getOrCreateMember(context, { ...account, companyId: id, role: 'admin' });

@@ -49,6 +49,7 @@ def upgrade() -> None:
         sa.Column("quote_exclusions", sa.Text(), nullable=False),
         sa.Column("quote_terms", sa.Text(), nullable=False),
         sa.Column("quote_validity_days", sa.Integer(), nullable=True),
+        sa.Column("allowance_margin_percent", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
         sa.Column("sync_epoch", sa.Uuid(), nullable=False),
@@ -290,6 +291,8 @@ def upgrade() -> None:
                 "colourCategory",
                 "colourOption",
                 "selection",
+                "variation",
+                "allowanceCost",
                 "handover",
                 "defect",
                 "maintenanceRequest",
@@ -804,6 +807,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("quote_id", "id", name=op.f("pk_quote_item")),
     )
     op.create_table(
+        "allowance_cost",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("actual_cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("recorded_by", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "actual_cost >= 0 AND actual_cost <> 'NaN'",
+            name=op.f("ck_allowance_cost_actual_cost_non_negative"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_allowance_cost_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"],
+            ["job.id"],
+            name=op.f("fk_allowance_cost_job_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by"],
+            ["member.id"],
+            name=op.f("fk_allowance_cost_recorded_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_allowance_cost")),
+        sa.UniqueConstraint("job_id", "item_id", name=op.f("uq_allowance_cost_job_id_item_id")),
+    )
+    op.create_index(op.f("ix_allowance_cost_job_id"), "allowance_cost", ["job_id"], unique=False)
+    op.create_table(
         "event",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -822,6 +863,9 @@ def upgrade() -> None:
                 "colours_overdue",
                 "colours_submitted",
                 "colours_unlocked",
+                "variation_sent",
+                "variation_approved",
+                "variation_declined",
                 "handover_ready",
                 "handover_signed",
                 "request_raised",
@@ -859,6 +903,8 @@ def upgrade() -> None:
                 "colourCategory",
                 "colourOption",
                 "selection",
+                "variation",
+                "allowanceCost",
                 "handover",
                 "defect",
                 "maintenanceRequest",
@@ -1075,6 +1121,58 @@ def upgrade() -> None:
     op.create_index(op.f("ix_selection_job_id"), "selection", ["job_id"], unique=False)
     op.create_index(op.f("ix_selection_option_id"), "selection", ["option_id"], unique=False)
     op.create_table(
+        "variation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "approved",
+                "declined",
+                "withdrawn",
+                name="variationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("manual", "colours", "allowance", name="variationsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("allowance_item_id", sa.Uuid(), nullable=True),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("extra_working_days", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("signer_name", sa.Text(), nullable=True),
+        sa.Column("signature_path", sa.Text(), nullable=True),
+        sa.Column("price_after_approval", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_variation_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_variation_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_variation")),
+        sa.UniqueConstraint("job_id", "number", name=op.f("uq_variation_job_id_number")),
+    )
+    op.create_index(op.f("ix_variation_job_id"), "variation", ["job_id"], unique=False)
+    op.create_index(op.f("ix_variation_signature_path"), "variation", ["signature_path"], unique=False)
+    op.create_table(
         "comment",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1202,6 +1300,9 @@ def downgrade() -> None:
     op.drop_table("defect")
     op.drop_index(op.f("ix_comment_request_id"), table_name="comment")
     op.drop_table("comment")
+    op.drop_index(op.f("ix_variation_signature_path"), table_name="variation")
+    op.drop_index(op.f("ix_variation_job_id"), table_name="variation")
+    op.drop_table("variation")
     op.drop_index(op.f("ix_selection_option_id"), table_name="selection")
     op.drop_index(op.f("ix_selection_job_id"), table_name="selection")
     op.drop_table("selection")
@@ -1220,6 +1321,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_job_id"), table_name="event")
     op.drop_index(op.f("ix_event_company_id_created_at"), table_name="event")
     op.drop_table("event")
+    op.drop_index(op.f("ix_allowance_cost_job_id"), table_name="allowance_cost")
+    op.drop_table("allowance_cost")
     op.drop_table("quote_item")
     op.drop_index(op.f("ix_job_customer_member_id"), table_name="job")
     op.drop_table("job")

@@ -22,6 +22,7 @@ from ridgecap.selections.router import router as selections_router
 from ridgecap.stage_templates.router import router as stage_templates_router
 from ridgecap.stages.router import router as stages_router
 from ridgecap.sync.router import router as sync_router
+from ridgecap.variations.router import router as variations_router
 
 ROUTERS = (
     accounts_router,
@@ -48,4 +49,5 @@ ROUTERS = (
     stage_templates_router,
     stages_router,
     sync_router,
+    variations_router,
 )

@@ -14,6 +14,7 @@ export interface RecordKey {
   recordId: string;
 }
 
+export type AllowanceCost = RecordOf<'allowanceCost'>;
 export type ChecklistItem = Schemas['ChecklistItem'];
 export type ColourCategory = RecordOf<'colourCategory'>;
 export type ColourOption = RecordOf<'colourOption'>;
@@ -41,3 +42,4 @@ export type Quote = RecordOf<'quote'>;
 export type Role = Schemas['Role'];
 export type Selection = RecordOf<'selection'>;
 export type StageTemplate = RecordOf<'stageTemplate'>;
+export type Variation = RecordOf<'variation'>;

@@ -18,6 +18,8 @@ class RecordType(StrEnum):
     COLOUR_CATEGORY = "colourCategory"
     COLOUR_OPTION = "colourOption"
     SELECTION = "selection"
+    VARIATION = "variation"
+    ALLOWANCE_COST = "allowanceCost"
     HANDOVER = "handover"
     DEFECT = "defect"
     MAINTENANCE_REQUEST = "maintenanceRequest"

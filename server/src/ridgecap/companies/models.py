@@ -35,6 +35,8 @@ class Company(Record):
     quote_exclusions: Mapped[str] = mapped_column(default="")
     quote_terms: Mapped[str] = mapped_column(default="")
     quote_validity_days: Mapped[int | None]
+    # Charged on the amount by which an allowance's actual cost exceeds it.
+    allowance_margin_percent: Mapped[Decimal] = mapped_column(Numeric(5, 2), default=Decimal("20.00"))
     created_at: Mapped[datetime]
     # The highest `record_change.sequence` issued. Only `write_record_changes` updates it.
     last_sequence: Mapped[int] = mapped_column(BigInteger, default=0)

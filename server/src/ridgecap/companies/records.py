@@ -29,4 +29,5 @@ class CompanyRecord(PortalCompany):
     quote_exclusions: str
     quote_terms: str
     quote_validity_days: int | None
+    allowance_margin_percent: Decimal
     created_at: Timestamp

@@ -69,7 +69,7 @@ def validate_country(country: str) -> str:
 
 Country = Annotated[ShortText, AfterValidator(validate_country)]
 Timezone = Annotated[ShortText, AfterValidator(validate_timezone)]
-TaxRate = Annotated[
+Percentage = Annotated[
     Decimal, Field(ge=0, le=100, decimal_places=2), AfterValidator(round_money), DECIMAL_STRING_SCHEMA
 ]
 DayCount = Annotated[int, Field(ge=0, le=3650)]
@@ -92,7 +92,7 @@ class CompanyFields(RequestModel):
     licence_number: ShortText | None = None
     logo_path: FilePath | None = None
     currency: Currency = UNSET
-    tax_rate: TaxRate = UNSET
+    tax_rate: Percentage = UNSET
     country: Country = UNSET
     region: ShortText | None = None
     timezone: Timezone = UNSET
@@ -106,6 +106,7 @@ class CompanyFields(RequestModel):
     quote_exclusions: LongText = UNSET
     quote_terms: LongText = UNSET
     quote_validity_days: Annotated[int, Field(ge=1, le=3650)] | None = None
+    allowance_margin_percent: Percentage = UNSET
 
 
 class CompanyUpdate(CompanyFields):

@@ -13,6 +13,7 @@ from ridgecap.maintenance.models import Comment, MaintenanceRequest, RequestPrio
 from ridgecap.members.models import Member
 from ridgecap.pdf.formatting import format_amount, format_date
 from ridgecap.quotes.models import Quote, QuoteSnapshot
+from ridgecap.variations.models import Variation
 
 
 @dataclass(frozen=True)
@@ -41,6 +42,8 @@ async def build_email_content(
     job = await session.get_one(Job, event.job_id)
     if isinstance(subject, MaintenanceRequest):
         return await build_request_content(session, event, subject, job)
+    if isinstance(subject, Variation):
+        return build_variation_content(company, event, subject, job)
     return EmailContent(build_job_wording(company, event, job), {"Address": job.address})
 
 
@@ -75,6 +78,41 @@ def build_quote_wording(event: Event, snapshot: QuoteSnapshot) -> Wording:
                 next_step="follow up or send a new version",
             )
     raise ValueError(f"kind={event.kind} has no e-mail wording for a quote")
+
+
+def build_variation_content(company: Company, event: Event, variation: Variation, job: Job) -> EmailContent:
+    details = {
+        "Address": job.address,
+        "Price change": f"{company.currency} {format_amount(variation.total)}",
+        "Extra working days": str(variation.extra_working_days) if variation.extra_working_days else None,
+    }
+    return EmailContent(build_variation_wording(company, event, job), details)
+
+
+def build_variation_wording(company: Company, event: Event, job: Job) -> Wording:
+    match event.kind:
+        case EventKind.VARIATION_SENT:
+            return Wording(
+                heading=f"Variation {event.subject_name} needs your approval",
+                message=f"{company.name} has sent you a change to your contract:",
+                quotation=event.details.reason,
+                next_step="read it, then sign or decline",
+            )
+        case EventKind.VARIATION_APPROVED:
+            return Wording(
+                heading=f"Variation {event.subject_name} for {job.address} is approved",
+                message="The customer has signed this change to the contract:",
+                quotation=event.details.reason,
+                next_step="see the signed copy",
+            )
+        case EventKind.VARIATION_DECLINED:
+            return Wording(
+                heading=f"Variation {event.subject_name} for {job.address} was declined",
+                message="The customer gave this reason:",
+                quotation=event.details.reason,
+                next_step="follow up or draft a new one",
+            )
+    raise ValueError(f"kind={event.kind} has no e-mail wording for a variation")
 
 
 def build_job_wording(company: Company, event: Event, job: Job) -> Wording:

@@ -2,15 +2,19 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import asdict, dataclass
+from typing import Any
 from uuid import UUID
 
 from obstore.store import ObjectStore
+from sqlalchemy import Select
 
-from ridgecap.common.record_type import RecordType
+from ridgecap.members.models import Member
 from ridgecap.pdf.rendering import render_pdf
 from ridgecap.quotes.document import build_quote_document
-from ridgecap.sync.visibility import VISIBILITY_QUERIES
+from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.transactions.context import Context
+from ridgecap.variations.document import build_variation_document
+from ridgecap.variations.visibility import select_approved_variations
 
 
 @dataclass(frozen=True)
@@ -29,15 +33,25 @@ async def render_quote(context: Context, object_store: ObjectStore, quote_id: UU
     return RenderedDocument(f"quotes/{quote.reference}-v{quote.version}.pdf", content)
 
 
-DOCUMENT_RENDERERS: list[tuple[RecordType, DocumentRenderer]] = [
-    (RecordType.QUOTE, render_quote),
+async def render_variation(
+    context: Context, object_store: ObjectStore, variation_id: UUID
+) -> RenderedDocument:
+    variation = await build_variation_document(context, object_store, variation_id)
+    content = await render_pdf("variation.typ", asdict(variation))
+    return RenderedDocument(f"variations/{variation.filename}", content)
+
+
+# Each query selects the records that have a PDF.
+DOCUMENT_RENDERERS: list[tuple[Callable[[Member], Select[Any]], DocumentRenderer]] = [
+    (select_visible_quotes, render_quote),
+    (select_approved_variations, render_variation),
 ]
 
 
 async def list_documents(context: Context) -> list[tuple[DocumentRenderer, UUID]]:
     documents: list[tuple[DocumentRenderer, UUID]] = []
-    for record_type, renderer in DOCUMENT_RENDERERS:
-        query = VISIBILITY_QUERIES[record_type](context.actor)
+    for select_records, renderer in DOCUMENT_RENDERERS:
+        query = select_records(context.actor)
         record_ids = await context.session.scalars(query.with_only_columns(query.selected_columns.id))
         documents.extend((renderer, record_id) for record_id in record_ids)
     return documents

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from ridgecap.common.errors import NotFoundError
+from ridgecap.common.errors import NotFoundError, RuleError
 from ridgecap.files.models import StoredFile
 from ridgecap.transactions.context import WriteContext
 
@@ -25,3 +25,10 @@ async def get_own_uploads(context: WriteContext, paths: Collection[str]) -> list
     for file in files:
         file.unreferenced_since = None
     return files
+
+
+async def check_signature(context: WriteContext, signature_path: str) -> None:
+    [signature] = await get_own_uploads(context, [signature_path])
+    if signature.is_blank:
+        message = f"signaturePath={signature_path} is a blank image"
+        raise RuleError("signature_blank", message, field="signaturePath")

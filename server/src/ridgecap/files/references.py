@@ -12,6 +12,7 @@ from ridgecap.maintenance.models import MaintenanceRequest
 from ridgecap.notes.models import Note
 from ridgecap.quotes.models import Quote
 from ridgecap.selections.models import Selection
+from ridgecap.variations.models import Variation
 
 FILE_PATH = "/files/" + cast(StoredFile.id, Text)
 
@@ -23,6 +24,7 @@ FILE_REFERENCES: dict[type[Record], ColumnElement[bool]] = {
     Defect: Defect.photo_paths.contains(array([FILE_PATH])),
     MaintenanceRequest: MaintenanceRequest.photo_paths.contains(array([FILE_PATH])),
     Handover: Handover.signature_path == FILE_PATH,
+    Variation: Variation.signature_path == FILE_PATH,
     ColourOption: ColourOption.image_path == FILE_PATH,
     Selection: func.jsonb_extract_path_text(Selection.locked_option, "image_path") == FILE_PATH,
 }

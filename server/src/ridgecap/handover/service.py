@@ -8,7 +8,7 @@ from ridgecap.checklists.service import apply_item_update, check_checklist_compl
 from ridgecap.common.errors import RuleError
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
-from ridgecap.files.attachments import get_own_uploads
+from ridgecap.files.attachments import check_signature
 from ridgecap.handover.defects import convert_open_defects
 from ridgecap.handover.models import Handover
 from ridgecap.handover.schemas import HandoverSign
@@ -70,10 +70,3 @@ def check_ready_to_sign(job: Job, handover: Handover) -> None:
     if job.status is not JobStatus.HANDOVER:
         raise RuleError("job_not_at_handover", f"job {job.id} has status={job.status}, expected handover")
     check_checklist_complete(handover.checklist)
-
-
-async def check_signature(context: WriteContext, signature_path: str) -> None:
-    [signature] = await get_own_uploads(context, [signature_path])
-    if signature.is_blank:
-        message = f"signaturePath={signature_path} is a blank image"
-        raise RuleError("signature_blank", message, field="signaturePath")

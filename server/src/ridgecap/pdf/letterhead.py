@@ -63,8 +63,10 @@ def describe_tax_number(tax_number: str, country: str) -> str:
 async def read_logo(context: Context, object_store: ObjectStore) -> bytes | None:
     if context.company.logo_path is None:
         return None
-    file = await context.session.get_one(StoredFile, parse_file_id(context.company.logo_path))
     # At the logo's printed size, a thumbnail has over 300 pixels per inch.
-    return await read_object(
-        object_store, get_image_key(file.company_id, file.storage_id, ImageSize.THUMBNAIL)
-    )
+    return await read_image(context, object_store, context.company.logo_path, ImageSize.THUMBNAIL)
+
+
+async def read_image(context: Context, object_store: ObjectStore, path: str, size: ImageSize) -> bytes | None:
+    file = await context.session.get_one(StoredFile, parse_file_id(path))
+    return await read_object(object_store, get_image_key(file.company_id, file.storage_id, size))

@@ -15,6 +15,7 @@ from ridgecap.selections.models import OptionSnapshot, Selection, SelectionStatu
 from ridgecap.selections.schemas import SelectionSubmit
 from ridgecap.selections.service import select_selections
 from ridgecap.transactions.context import WriteContext
+from ridgecap.variations.colour_upgrades import draft_colour_variation
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,7 @@ async def submit_selections(context: WriteContext, body: SelectionSubmit) -> Sub
 
     if open_selections:
         job.colours_submitted_at = context.now
+        await draft_colour_variation(context, job.id)
         await record_event(
             context, EventKind.COLOURS_SUBMITTED, subject=job, subject_name=job.address, job_id=job.id
         )

@@ -21,6 +21,7 @@ from ridgecap.selections.visibility import select_visible_selections
 from ridgecap.stages.visibility import select_visible_stages
 from ridgecap.sync.schemas import PortalRecords
 from ridgecap.transactions.context import Context
+from ridgecap.variations.visibility import select_visible_variations
 
 
 def select_referenced_staff(customer: Member) -> Select[Member]:
@@ -46,6 +47,7 @@ async def build_portal_records(context: Context) -> PortalRecords:
         "colour_category": select_visible_categories(customer),
         "colour_option": select_visible_options(customer),
         "selection": select_visible_selections(customer),
+        "variation": select_visible_variations(customer),
         "handover": select_visible_handovers(customer),
         "defect": select_visible_defects(customer),
         "maintenance_request": select_visible_requests(customer),

@@ -20,6 +20,7 @@ from ridgecap.quotes.records import PortalQuote, QuoteRecord
 from ridgecap.selections.records import SelectionRecord
 from ridgecap.stage_templates.records import StageTemplateRecord
 from ridgecap.stages.records import JobStageRecord, PortalJobStage
+from ridgecap.variations.records import AllowanceCostRecord, VariationRecord
 
 
 class SyncQuery(RequestModel):
@@ -42,6 +43,8 @@ class StaffRecords(ResponseModel):
     colour_category: list[ColourCategoryRecord] = Field(default_factory=list)
     colour_option: list[ColourOptionRecord] = Field(default_factory=list)
     selection: list[SelectionRecord] = Field(default_factory=list)
+    variation: list[VariationRecord] = Field(default_factory=list)
+    allowance_cost: list[AllowanceCostRecord] = Field(default_factory=list)
     handover: list[HandoverRecord] = Field(default_factory=list)
     defect: list[DefectRecord] = Field(default_factory=list)
     maintenance_request: list[MaintenanceRequestRecord] = Field(default_factory=list)
@@ -74,6 +77,7 @@ class PortalRecords(ResponseModel):
     colour_category: list[ColourCategoryRecord]
     colour_option: list[ColourOptionRecord]
     selection: list[SelectionRecord]
+    variation: list[VariationRecord]
     handover: list[HandoverRecord]
     defect: list[DefectRecord]
     maintenance_request: list[MaintenanceRequestRecord]

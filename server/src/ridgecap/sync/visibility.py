@@ -20,6 +20,7 @@ from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.selections.visibility import select_visible_selections
 from ridgecap.stage_templates.visibility import select_visible_stage_templates
 from ridgecap.stages.visibility import select_visible_stages
+from ridgecap.variations.visibility import select_visible_allowance_costs, select_visible_variations
 
 VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.COMPANY: select_visible_companies,
@@ -36,6 +37,8 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.COLOUR_CATEGORY: select_visible_categories,
     RecordType.COLOUR_OPTION: select_visible_options,
     RecordType.SELECTION: select_visible_selections,
+    RecordType.VARIATION: select_visible_variations,
+    RecordType.ALLOWANCE_COST: select_visible_allowance_costs,
     RecordType.HANDOVER: select_visible_handovers,
     RecordType.DEFECT: select_visible_defects,
     RecordType.MAINTENANCE_REQUEST: select_visible_requests,

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Hammer from 'lucide-react-native/icons/hammer';
@@ -32,6 +33,9 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   colours_overdue: { icon: Palette, tone: 'danger' },
   colours_submitted: { icon: Palette, tone: 'success' },
   colours_unlocked: { icon: Palette, tone: 'warning' },
+  variation_sent: { icon: FilePenLine, tone: 'warning' },
+  variation_approved: { icon: FileCheck, tone: 'success' },
+  variation_declined: { icon: FileX, tone: 'danger' },
   handover_ready: { icon: KeyRound, tone: 'warning' },
   handover_signed: { icon: KeyRound, tone: 'success' },
   request_raised: { icon: Wrench, tone: 'warning' },

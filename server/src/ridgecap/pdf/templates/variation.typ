@@ -1,0 +1,62 @@
+#import "letterhead.typ": *
+#import "line_table.typ": line-table
+
+// A VariationDocument of variations/document.py.
+#let data = json(bytes(sys.inputs.data))
+
+#show: letterhead.with(
+  company: data.letterhead,
+  title: "Variation",
+  reference: "No. " + str(data.number) + " · Job " + str(data.job_number),
+  badge: status-pill("Approved", tones.success),
+)
+
+#summary-panel(
+  ("Customer", strong-text(wrappable-text(data.customer_name))),
+  ("Site", wrappable-text(data.site_address)),
+  ("Contract", [Quote #data.quote_reference]),
+)
+
+= Reason for the change
+#for paragraph in data.reason {
+  par(wrappable-text(paragraph))
+}
+
+#v(10pt)
+
+#let notes = text(size: 8.5pt, fill: colours.muted-text, {
+  par[All amounts are in #data.currency.]
+  if data.lines.has_rounding_difference {
+    par[The total adds the exact line amounts and is rounded once.]
+  }
+})
+
+#let totals = {
+  total-banner("Total " + data.currency, data.total)
+  data.tax_rows.map(row => muted-text(amount-row(row.label, row.value))).join()
+}
+
+#line-table(data.lines, grid(columns: (1fr, 220pt), column-gutter: 40pt, notes, totals))
+
+#block(breakable: false, above: 26pt, {
+  heading[Effect on the contract]
+  summary-panel(
+    ("Price before", figure-text[#data.currency #data.price_before]),
+    ("Price after", strong-text(figure-text[#data.currency #data.price_after])),
+    ("Extra working days", if data.extra_working_days == 0 [None] else [#data.extra_working_days]),
+  )
+
+  heading[Approval]
+  block(width: 100%, stroke: 0.75pt + colours.border, radius: 8pt, inset: 14pt, grid(
+    columns: (1fr, 190pt),
+    column-gutter: 24pt,
+    align: horizon,
+    [
+      Approved and signed by #strong-text(wrappable-text(data.signer_name)) \
+      #muted-text[in the Ridgecap app on #data.signed_at.]
+    ],
+    if data.signature != none {
+      image(bytes(data.signature), width: 100%, height: 76pt, fit: "contain", alt: "Signature")
+    },
+  ))
+})
