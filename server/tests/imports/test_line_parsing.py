@@ -49,6 +49,7 @@ def test_price_is_read(text, expected_price):
         ("10%", "invalid_number"),
         ("$5k", "invalid_number"),
         ("100-200", "invalid_number"),
+        ("90¹", "invalid_number"),
         ("NaN", "invalid_number"),
         ("1.25E+03", "scientific_notation"),
         ("€90", "other_currency"),

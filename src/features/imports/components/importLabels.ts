@@ -14,7 +14,7 @@ export function formatColumnName(column: ImportColumn, columnIndex: number): str
 
 function formatLineKind(value: string | undefined): string | undefined {
   const kind = LINE_KINDS.find(lineKind => lineKind === value);
-  return kind && t(`imports:lineKinds.${kind}`);
+  return kind && t(`lineItems:kinds.${kind}.label`);
 }
 
 /** Shows the values as they were read, so that a misreading is visible before the import. */

@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecordsBy } from '../../../shared/sync';
-import { Button, Notice } from '../../../shared/ui';
+import { IconTile, ListGroup, ListRow } from '../../../shared/ui';
 
 interface DuplicateNoticeProps {
   leadId: string;
@@ -23,14 +22,14 @@ export function DuplicateNotice({ leadId, phone, email }: DuplicateNoticeProps):
     return null;
   }
   return (
-    <Notice tone="warning" icon={Users} message={t(phoneMatch ? 'duplicate.phone' : 'duplicate.email')}>
-      <Button
-        label={t('duplicate.open', { name: duplicate.name })}
-        variant="link"
-        trailingIcon={ChevronRight}
-        className="-mb-2 self-start"
+    <ListGroup>
+      <ListRow
+        title={t('duplicate.title')}
+        titleColor="on-warning"
+        subtitle={t(phoneMatch ? 'duplicate.phone' : 'duplicate.email', { name: duplicate.name })}
+        leading={<IconTile icon={Users} tone="warning" />}
         onPress={() => navigation.push('LeadDetail', { leadId: duplicate.id })}
       />
-    </Notice>
+    </ListGroup>
   );
 }

@@ -76,7 +76,7 @@ test.each([
   await pressButton('Add lead');
 
   await fillField(label, text);
-  await pressButton('Open Amara Okafor');
+  await pressButton(/Amara Okafor has the same/);
 
   expect(await screen.findByRole('heading', { name: 'Amara Okafor' })).toBeOnTheScreen();
 });

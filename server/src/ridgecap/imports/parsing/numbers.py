@@ -1,7 +1,6 @@
 """Reading prices and quantities, whichever decimal separator a file uses."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from decimal import ROUND_HALF_UP, Decimal
 
@@ -21,7 +20,7 @@ DIGIT_PATTERNS = {
 NUMBER_PARTS = re.compile(
     r"(?P<prefix>\D{0,12}?)(?P<digits>[.,]?\d([\d., ']{0,40}\d)?\.?)(?P<suffix>\D{0,12})"
 )
-EQUIVALENT_CHARACTERS = str.maketrans("\u2212\u2013\u2019", "--'")
+EQUIVALENT_CHARACTERS = str.maketrans("\u2212\u2013\u2019\u202f\u2009\uff0e", "--'  .")
 SCIENTIFIC_NOTATION = re.compile(r"-?\d([.,]\d+)?E[-+]?\d+", re.IGNORECASE)
 NEGATIVE_AFFIX = re.compile(r"\((.*)\)|(.*?)(?:-|\(\)|CR$)(.*)")
 # Excel's accounting format shows zero as "$ -".
@@ -40,7 +39,7 @@ def parse_digits(digits: str) -> dict[str, Decimal]:
 
 
 def split_number(text: str) -> re.Match[str] | None:
-    return NUMBER_PARTS.fullmatch(unicodedata.normalize("NFKC", text).translate(EQUIVALENT_CHARACTERS))
+    return NUMBER_PARTS.fullmatch(text.translate(EQUIVALENT_CHARACTERS))
 
 
 def find_decimal_separators(rows: Iterable[Row]) -> set[str]:
