@@ -77,10 +77,31 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("text_body", sa.Text(), nullable=False),
         sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attachment", postgresql.JSONB(), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_email")),
+    )
+    op.create_table(
+        "billing_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("deposit_percent", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("stage_shares", postgresql.JSONB(), nullable=False),
+        sa.Column("payment_terms_days", sa.Integer(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_billing_settings_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billing_settings")),
     )
     op.create_table(
         "colour_category",
@@ -293,6 +314,10 @@ def upgrade() -> None:
                 "selection",
                 "variation",
                 "allowanceCost",
+                "billingSettings",
+                "claimSchedule",
+                "claim",
+                "payment",
                 "handover",
                 "defect",
                 "maintenanceRequest",
@@ -845,6 +870,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_allowance_cost_job_id"), "allowance_cost", ["job_id"], unique=False)
     op.create_table(
+        "claim_schedule",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_price", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("instalments", postgresql.JSONB(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_claim_schedule_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"],
+            ["job.id"],
+            name=op.f("fk_claim_schedule_job_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claim_schedule")),
+    )
+    op.create_index(op.f("ix_claim_schedule_job_id"), "claim_schedule", ["job_id"], unique=False)
+    op.create_table(
         "event",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -866,6 +915,11 @@ def upgrade() -> None:
                 "variation_sent",
                 "variation_approved",
                 "variation_declined",
+                "claim_issued",
+                "claim_voided",
+                "payment_recorded",
+                "payment_corrected",
+                "payment_deleted",
                 "handover_ready",
                 "handover_signed",
                 "request_raised",
@@ -905,6 +959,10 @@ def upgrade() -> None:
                 "selection",
                 "variation",
                 "allowanceCost",
+                "billingSettings",
+                "claimSchedule",
+                "claim",
+                "payment",
                 "handover",
                 "defect",
                 "maintenanceRequest",
@@ -1173,6 +1231,70 @@ def upgrade() -> None:
     op.create_index(op.f("ix_variation_job_id"), "variation", ["job_id"], unique=False)
     op.create_index(op.f("ix_variation_signature_path"), "variation", ["signature_path"], unique=False)
     op.create_table(
+        "claim",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("deposit", "stage", "adjustment", name="claimkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "issued", "void", name="claimstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Integer(), nullable=True),
+        sa.Column("invoice", postgresql.JSONB(), nullable=True),
+        sa.Column("variations", postgresql.JSONB(), nullable=False),
+        sa.Column("voided_on", sa.Date(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("reissue_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("(status = 'draft') = (invoice IS NULL)", name=op.f("ck_claim_invoiced_at_issue")),
+        sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_claim_numbered_at_issue")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_claim_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_claim_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["reissue_id"],
+            ["claim.id"],
+            name=op.f("fk_claim_reissue_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"],
+            ["job_stage.id"],
+            name=op.f("fk_claim_stage_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claim")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_claim_company_id_number")),
+    )
+    op.create_index(op.f("ix_claim_job_id"), "claim", ["job_id"], unique=False)
+    op.create_index(
+        "uq_claim_deposit",
+        "claim",
+        ["job_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'deposit' AND status <> 'void'"),
+    )
+    op.create_index(
+        "uq_claim_stage", "claim", ["stage_id"], unique=True, postgresql_where=sa.text("status <> 'void'")
+    )
+    op.create_table(
         "comment",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1289,9 +1411,86 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_note_photo_paths"), "note", ["photo_paths"], unique=False, postgresql_using="gin"
     )
+    op.create_table(
+        "billed_variation",
+        sa.Column("variation_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("claim_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["claim_id"],
+            ["claim.id"],
+            name=op.f("fk_billed_variation_claim_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_billed_variation_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variation_id"],
+            ["variation.id"],
+            name=op.f("fk_billed_variation_variation_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("variation_id", name=op.f("pk_billed_variation")),
+    )
+    op.create_index(op.f("ix_billed_variation_claim_id"), "billed_variation", ["claim_id"], unique=False)
+    op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("claim_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("is_refund", sa.Boolean(), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("amount >= 0 AND amount <> 'NaN'", name=op.f("ck_payment_amount_non_negative")),
+        sa.ForeignKeyConstraint(
+            ["claim_id"],
+            ["claim.id"],
+            name=op.f("fk_payment_claim_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_payment_company_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["member.id"],
+            name=op.f("fk_payment_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["job.id"], name=op.f("fk_payment_job_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment")),
+    )
+    op.create_index(op.f("ix_payment_claim_id"), "payment", ["claim_id"], unique=False)
+    op.create_index(op.f("ix_payment_company_id"), "payment", ["company_id"], unique=False)
+    op.create_index(op.f("ix_payment_job_id"), "payment", ["job_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_payment_job_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_company_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_claim_id"), table_name="payment")
+    op.drop_table("payment")
+    op.drop_index(op.f("ix_billed_variation_claim_id"), table_name="billed_variation")
+    op.drop_table("billed_variation")
     op.drop_index(op.f("ix_note_photo_paths"), table_name="note", postgresql_using="gin")
     op.drop_index(op.f("ix_note_job_id"), table_name="note")
     op.drop_table("note")
@@ -1300,6 +1499,14 @@ def downgrade() -> None:
     op.drop_table("defect")
     op.drop_index(op.f("ix_comment_request_id"), table_name="comment")
     op.drop_table("comment")
+    op.drop_index("uq_claim_stage", table_name="claim", postgresql_where=sa.text("status <> 'void'"))
+    op.drop_index(
+        "uq_claim_deposit",
+        table_name="claim",
+        postgresql_where=sa.text("kind = 'deposit' AND status <> 'void'"),
+    )
+    op.drop_index(op.f("ix_claim_job_id"), table_name="claim")
+    op.drop_table("claim")
     op.drop_index(op.f("ix_variation_signature_path"), table_name="variation")
     op.drop_index(op.f("ix_variation_job_id"), table_name="variation")
     op.drop_table("variation")
@@ -1321,6 +1528,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_event_job_id"), table_name="event")
     op.drop_index(op.f("ix_event_company_id_created_at"), table_name="event")
     op.drop_table("event")
+    op.drop_index(op.f("ix_claim_schedule_job_id"), table_name="claim_schedule")
+    op.drop_table("claim_schedule")
     op.drop_index(op.f("ix_allowance_cost_job_id"), table_name="allowance_cost")
     op.drop_table("allowance_cost")
     op.drop_table("quote_item")
@@ -1378,6 +1587,7 @@ def downgrade() -> None:
     op.drop_table("house_template")
     op.drop_index(op.f("ix_colour_category_company_id"), table_name="colour_category")
     op.drop_table("colour_category")
+    op.drop_table("billing_settings")
     op.drop_table("outbox_email")
     op.drop_table("email_code")
     op.drop_table("company")

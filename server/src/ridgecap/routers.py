@@ -1,5 +1,6 @@
 from ridgecap.accounts.router import router as accounts_router
 from ridgecap.catalogue.router import router as catalogue_router
+from ridgecap.claims.router import router as claims_router
 from ridgecap.companies.router import router as companies_router
 from ridgecap.events.router import router as events_router
 from ridgecap.exports.router import router as exports_router
@@ -15,6 +16,7 @@ from ridgecap.maintenance.router import router as maintenance_router
 from ridgecap.members.router import router as members_router
 from ridgecap.notes.router import router as notes_router
 from ridgecap.pages.router import router as pages_router
+from ridgecap.payments.router import router as payments_router
 from ridgecap.price_list.router import router as price_list_router
 from ridgecap.push.router import router as push_router
 from ridgecap.quotes.router import router as quotes_router
@@ -27,6 +29,7 @@ from ridgecap.variations.router import router as variations_router
 ROUTERS = (
     accounts_router,
     catalogue_router,
+    claims_router,
     companies_router,
     events_router,
     exports_router,
@@ -42,6 +45,7 @@ ROUTERS = (
     members_router,
     notes_router,
     pages_router,
+    payments_router,
     price_list_router,
     push_router,
     quotes_router,

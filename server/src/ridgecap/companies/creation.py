@@ -9,6 +9,7 @@ from ridgecap.accounts.identity import find_active_member_id
 from ridgecap.accounts.login_sessions import issue_tokens, lock_login_session
 from ridgecap.accounts.models import Account
 from ridgecap.accounts.schemas import Session
+from ridgecap.claims.billing_settings import build_billing_settings
 from ridgecap.companies.models import Company
 from ridgecap.companies.schemas import CompanyCreate
 from ridgecap.companies.starter_catalogue import build_starter_catalogue
@@ -41,8 +42,8 @@ def add_company(session: AsyncSession, body: CompanyCreate, now: datetime) -> Co
         created_at=now,
     )
     session.add(company)
-    if body.use_starter_stages:
-        session.add_all(build_starter_stages(company))
+    starter_stages = build_starter_stages(company) if body.use_starter_stages else []
+    session.add_all([*starter_stages, build_billing_settings(company.id, starter_stages)])
     if body.use_starter_colours:
         session.add_all(build_starter_catalogue(company))
     return company

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from ridgecap.companies.models import Company
 from ridgecap.stage_templates.models import StageTemplate
 
@@ -68,6 +70,6 @@ STARTER_STAGES = {
 
 def build_starter_stages(company: Company) -> list[StageTemplate]:
     return [
-        StageTemplate(company_id=company.id, name=name, order=order, checklist=list(checklist))
+        StageTemplate(id=uuid4(), company_id=company.id, name=name, order=order, checklist=list(checklist))
         for order, (name, checklist) in enumerate(STARTER_STAGES.items())
     ]

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -28,6 +29,11 @@ class EventKind(StrEnum):
     VARIATION_SENT = "variation_sent"
     VARIATION_APPROVED = "variation_approved"
     VARIATION_DECLINED = "variation_declined"
+    CLAIM_ISSUED = "claim_issued"
+    CLAIM_VOIDED = "claim_voided"
+    PAYMENT_RECORDED = "payment_recorded"
+    PAYMENT_CORRECTED = "payment_corrected"
+    PAYMENT_DELETED = "payment_deleted"
     HANDOVER_READY = "handover_ready"
     HANDOVER_SIGNED = "handover_signed"
     REQUEST_RAISED = "request_raised"
@@ -49,6 +55,7 @@ class EventDetails(ResponseModel):
     assignee_name: str | None = None
     request_status: RequestStatus | None = None
     due_date: date | None = None
+    amount: Decimal | None = None
 
 
 class Event(CompanyOwnedRecord):

@@ -8,6 +8,8 @@ from uuid import UUID
 from obstore.store import ObjectStore
 from sqlalchemy import Select
 
+from ridgecap.claims.document import build_invoice_document
+from ridgecap.claims.visibility import select_invoiced_claims
 from ridgecap.members.models import Member
 from ridgecap.pdf.rendering import render_pdf
 from ridgecap.quotes.document import build_quote_document
@@ -41,10 +43,17 @@ async def render_variation(
     return RenderedDocument(f"variations/{variation.filename}", content)
 
 
+async def render_invoice(context: Context, object_store: ObjectStore, claim_id: UUID) -> RenderedDocument:
+    invoice = await build_invoice_document(context, object_store, claim_id)
+    content = await render_pdf("invoice.typ", asdict(invoice))
+    return RenderedDocument(f"invoices/{invoice.reference}.pdf", content)
+
+
 # Each query selects the records that have a PDF.
 DOCUMENT_RENDERERS: list[tuple[Callable[[Member], Select[Any]], DocumentRenderer]] = [
     (select_visible_quotes, render_quote),
     (select_approved_variations, render_variation),
+    (select_invoiced_claims, render_invoice),
 ]
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 
 from ridgecap.catalogue.visibility import select_visible_categories
 from ridgecap.checklists.service import build_checklist
+from ridgecap.claims.schedules import create_claim_schedule
 from ridgecap.common.errors import RuleError
 from ridgecap.events.models import EventKind
 from ridgecap.events.recording import record_event
@@ -53,6 +54,7 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
     context.session.add_all(build_stages(job, templates))
     context.session.add(build_handover(job, context.company.handover_checklist))
     await open_selections(context, job)
+    await create_claim_schedule(context, job, quote.total)
     await record_event(context, EventKind.JOB_CREATED, subject=job, subject_name=job.address, job_id=job.id)
     return job
 

@@ -3,7 +3,15 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ridgecap.common.models import Base
+from ridgecap.common.models import Base, PydanticJson
+from ridgecap.common.schemas import ResponseModel
+
+
+class InvoiceAttachment(ResponseModel):
+    """A claim's PDF. It is rendered at delivery, outside the company lock, as member `reader_id` sees it."""
+
+    claim_id: UUID
+    reader_id: UUID
 
 
 class OutboxEmail(Base):
@@ -16,6 +24,7 @@ class OutboxEmail(Base):
     subject: Mapped[str]
     text_body: Mapped[str]
     html_body: Mapped[str]
+    attachment: Mapped[InvoiceAttachment | None] = mapped_column(PydanticJson(InvoiceAttachment))
     failure_count: Mapped[int] = mapped_column(default=0)
     # None until a delivery attempt has failed.
     retry_at: Mapped[datetime | None]

@@ -6,7 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.task_queue import enqueue_task
-from ridgecap.mail.models import OutboxEmail
+from ridgecap.mail.models import InvoiceAttachment, OutboxEmail
 
 DELIVER_EMAIL_TASK = "mail.deliver_email"
 
@@ -27,6 +27,7 @@ def enqueue_email(
     template_name: str,
     variables: Mapping[str, object],
     now: datetime,
+    attachment: InvoiceAttachment | None = None,
 ) -> None:
     """Render `template_name`.txt and .html. The e-mail is delivered only if `session` commits."""
     # A line break would end the Subject header.
@@ -37,6 +38,7 @@ def enqueue_email(
         subject=subject,
         text_body=TEMPLATES.get_template(f"{template_name}.txt").render(variables),
         html_body=TEMPLATES.get_template(f"{template_name}.html").render(variables, subject=subject),
+        attachment=attachment,
         created_at=now,
     )
     session.add(email)

@@ -1,6 +1,11 @@
+from io import BytesIO
+from pathlib import PurePosixPath
+
+from fastapi import UploadFile
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
 from pydantic import NameEmail, SecretStr
 
+from ridgecap.exports.documents import RenderedDocument
 from ridgecap.mail.models import OutboxEmail
 from ridgecap.settings import Settings
 
@@ -24,9 +29,9 @@ def create_mail_client(settings: Settings) -> FastMail:
     )
 
 
-async def send_email(settings: Settings, email: OutboxEmail) -> None:
+def build_message(email: OutboxEmail) -> MessageSchema:
     # Mail clients show the last alternative, so the HTML must be `alternative_body`.
-    message = MessageSchema(
+    return MessageSchema(
         recipients=[NameEmail("", email.recipient)],
         subject=email.subject,
         subtype=MessageType.plain,
@@ -34,4 +39,20 @@ async def send_email(settings: Settings, email: OutboxEmail) -> None:
         multipart_subtype=MultipartSubtypeEnum.alternative,
         alternative_body=email.html_body,
     )
+
+
+def build_message_with_pdf(email: OutboxEmail, pdf: RenderedDocument) -> MessageSchema:
+    file = UploadFile(BytesIO(pdf.content), filename=PurePosixPath(pdf.archive_name).name)
+    # Given `alternative_body`, fastapi-mail sends attachments as multipart/related resources of the body.
+    return MessageSchema(
+        recipients=[NameEmail("", email.recipient)],
+        subject=email.subject,
+        subtype=MessageType.html,
+        body=email.html_body,
+        attachments=[{"file": file, "mime_type": "application", "mime_subtype": "pdf"}],
+    )
+
+
+async def send_email(settings: Settings, email: OutboxEmail, pdf: RenderedDocument | None) -> None:
+    message = build_message_with_pdf(email, pdf) if pdf else build_message(email)
     await create_mail_client(settings).send_message(message)

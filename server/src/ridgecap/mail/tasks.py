@@ -6,7 +6,9 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.task_queue import enqueue_task
-from ridgecap.mail.models import OutboxEmail
+from ridgecap.exports.documents import RenderedDocument, render_invoice
+from ridgecap.exports.member_context import load_member_context
+from ridgecap.mail.models import InvoiceAttachment, OutboxEmail
 from ridgecap.mail.outbox import DELIVER_EMAIL_TASK
 from ridgecap.mail.smtp import send_email
 from ridgecap.resources import Resources
@@ -31,12 +33,20 @@ async def deliver_email(resources: Resources, email_id: UUID) -> None:
         if email is None:
             return
         try:
-            await send_email(resources.settings, email)
+            pdf = await render_attachment(resources, session, email.attachment) if email.attachment else None
+            await send_email(resources.settings, email, pdf)
         except Exception as error:
             logger.warning("email_delivery_failed", email_id=str(email_id), error=repr(error))
             await record_failure(session, email, resources.clock())
         else:
             await session.delete(email)
+
+
+async def render_attachment(
+    resources: Resources, session: AsyncSession, attachment: InvoiceAttachment
+) -> RenderedDocument:
+    context = await load_member_context(resources, session, attachment.reader_id)
+    return await render_invoice(context, resources.object_store, attachment.claim_id)
 
 
 async def record_failure(session: AsyncSession, email: OutboxEmail, now: datetime) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import Select
 
 from ridgecap.checklists.schemas import ChecklistItemUpdate
 from ridgecap.checklists.service import apply_item_update, check_checklist_complete
+from ridgecap.claims.schedules import refresh_draft_claims
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.events.models import EventDetails, EventKind
@@ -73,6 +74,7 @@ async def complete_stage(context: WriteContext, stage_id: UUID, occurred_at: dat
     update_actual_start(stage, stage.actual_end)
     job = await get_job(context, stage.job_id)
     await transition_stage(context, job, stage, StageState.COMPLETE, occurred_at=occurred_at)
+    await refresh_draft_claims(context, job.id)
     if job.status is JobStatus.HANDOVER:
         await record_event(
             context,

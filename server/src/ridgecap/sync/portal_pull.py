@@ -5,6 +5,7 @@ from sqlalchemy import CompoundSelect, Select, select, union
 from sqlalchemy.orm import selectinload
 
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
+from ridgecap.claims.visibility import select_visible_claims, select_visible_schedules
 from ridgecap.events.models import Event
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
@@ -15,6 +16,7 @@ from ridgecap.maintenance.visibility import select_visible_comments, select_visi
 from ridgecap.members.models import STAFF_ROLES, Member
 from ridgecap.notes.models import Note
 from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.quotes.models import Quote
 from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.selections.visibility import select_visible_selections
@@ -48,6 +50,9 @@ async def build_portal_records(context: Context) -> PortalRecords:
         "colour_option": select_visible_options(customer),
         "selection": select_visible_selections(customer),
         "variation": select_visible_variations(customer),
+        "claim_schedule": select_visible_schedules(customer),
+        "claim": select_visible_claims(customer),
+        "payment": select_visible_payments(customer),
         "handover": select_visible_handovers(customer),
         "defect": select_visible_defects(customer),
         "maintenance_request": select_visible_requests(customer),

@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ridgecap.catalogue.records import ColourCategoryRecord, ColourOptionRecord
+from ridgecap.claims.records import BillingSettingsRecord, ClaimRecord, ClaimScheduleRecord
 from ridgecap.common.record_type import RecordType
 from ridgecap.common.schemas import RequestModel, ResponseModel
 from ridgecap.companies.records import CompanyRecord, PortalCompany
@@ -15,6 +16,7 @@ from ridgecap.maintenance.records import CommentRecord, MaintenanceRequestRecord
 from ridgecap.members.models import Role
 from ridgecap.members.records import InviteRecord, MemberRecord, PortalMember
 from ridgecap.notes.records import NoteRecord, PortalNote
+from ridgecap.payments.records import PaymentRecord
 from ridgecap.price_list.records import PriceListItemRecord
 from ridgecap.quotes.records import PortalQuote, QuoteRecord
 from ridgecap.selections.records import SelectionRecord
@@ -45,6 +47,10 @@ class StaffRecords(ResponseModel):
     selection: list[SelectionRecord] = Field(default_factory=list)
     variation: list[VariationRecord] = Field(default_factory=list)
     allowance_cost: list[AllowanceCostRecord] = Field(default_factory=list)
+    billing_settings: list[BillingSettingsRecord] = Field(default_factory=list)
+    claim_schedule: list[ClaimScheduleRecord] = Field(default_factory=list)
+    claim: list[ClaimRecord] = Field(default_factory=list)
+    payment: list[PaymentRecord] = Field(default_factory=list)
     handover: list[HandoverRecord] = Field(default_factory=list)
     defect: list[DefectRecord] = Field(default_factory=list)
     maintenance_request: list[MaintenanceRequestRecord] = Field(default_factory=list)
@@ -78,6 +84,9 @@ class PortalRecords(ResponseModel):
     colour_option: list[ColourOptionRecord]
     selection: list[SelectionRecord]
     variation: list[VariationRecord]
+    claim_schedule: list[ClaimScheduleRecord]
+    claim: list[ClaimRecord]
+    payment: list[PaymentRecord]
     handover: list[HandoverRecord]
     defect: list[DefectRecord]
     maintenance_request: list[MaintenanceRequestRecord]

@@ -4,6 +4,11 @@ from typing import Any
 from sqlalchemy import Select
 
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
+from ridgecap.claims.visibility import (
+    select_visible_billing_settings,
+    select_visible_claims,
+    select_visible_schedules,
+)
 from ridgecap.common.record_type import RecordType
 from ridgecap.companies.visibility import select_visible_companies
 from ridgecap.events.visibility import select_visible_events
@@ -15,6 +20,7 @@ from ridgecap.maintenance.visibility import select_visible_comments, select_visi
 from ridgecap.members.models import Member
 from ridgecap.members.visibility import select_visible_invites, select_visible_members
 from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.price_list.visibility import select_visible_price_list_items
 from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.selections.visibility import select_visible_selections
@@ -39,6 +45,10 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.SELECTION: select_visible_selections,
     RecordType.VARIATION: select_visible_variations,
     RecordType.ALLOWANCE_COST: select_visible_allowance_costs,
+    RecordType.BILLING_SETTINGS: select_visible_billing_settings,
+    RecordType.CLAIM_SCHEDULE: select_visible_schedules,
+    RecordType.CLAIM: select_visible_claims,
+    RecordType.PAYMENT: select_visible_payments,
     RecordType.HANDOVER: select_visible_handovers,
     RecordType.DEFECT: select_visible_defects,
     RecordType.MAINTENANCE_REQUEST: select_visible_requests,

@@ -1,0 +1,87 @@
+"""The accountant's CSV. A void is a reversing row on its own date, so it never alters an earlier period."""
+
+import csv
+from collections.abc import Iterator
+from datetime import date
+from decimal import Decimal
+from io import StringIO
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from ridgecap.claims.models import Claim
+from ridgecap.claims.schemas import AccountingQuery
+from ridgecap.claims.visibility import select_invoiced_claims
+from ridgecap.exports.cells import format_cell
+from ridgecap.payments.models import Payment
+from ridgecap.payments.visibility import select_visible_payments
+from ridgecap.transactions.context import Context
+
+
+class AccountingRow(NamedTuple):
+    """The field names are the column headers."""
+
+    transaction_date: date
+    type: str
+    invoice_number: str
+    customer: str
+    site: str
+    claim: str
+    currency: str
+    due_date: date | None = None
+    net: Decimal | None = None
+    tax: Decimal | None = None
+    total: Decimal | None = None
+    received: Decimal | None = None
+    note: str | None = None
+
+
+def build_base_row(claim: Claim, transaction_date: date, row_type: str) -> AccountingRow:
+    invoice = claim.get_invoice()
+    return AccountingRow(
+        transaction_date=transaction_date,
+        type=row_type,
+        invoice_number=invoice.reference,
+        customer=invoice.buyer_name,
+        site=invoice.site_address,
+        claim=claim.name,
+        currency=invoice.currency,
+    )
+
+
+def iterate_claim_rows(claim: Claim) -> Iterator[AccountingRow]:
+    invoice = claim.get_invoice()
+    net = invoice.amount - invoice.tax
+    row = build_base_row(claim, invoice.issued_on, "Credit note" if invoice.amount < 0 else "Invoice")
+    yield row._replace(due_date=invoice.due_on, net=net, tax=invoice.tax, total=invoice.amount)
+    if claim.voided_on:
+        row = build_base_row(claim, claim.voided_on, "Void")
+        yield row._replace(net=-net, tax=-invoice.tax, total=-invoice.amount, note=claim.void_reason)
+
+
+def build_payment_row(payment: Payment, claim: Claim) -> AccountingRow:
+    row = build_base_row(claim, payment.paid_on, "Refund" if payment.is_refund else "Payment")
+    return row._replace(received=payment.signed_amount, note=payment.reference)
+
+
+async def list_accounting_rows(context: Context, period: AccountingQuery) -> list[AccountingRow]:
+    claims = await context.session.scalars(select_invoiced_claims(context.actor).order_by(Claim.number))
+    claims_by_id = {claim.id: claim for claim in claims}
+    payments = await context.session.scalars(
+        select_visible_payments(context.actor).order_by(Payment.created_at)
+    )
+    rows = [row for claim in claims_by_id.values() for row in iterate_claim_rows(claim)]
+    rows += [build_payment_row(payment, claims_by_id[payment.claim_id]) for payment in payments]
+    rows.sort(key=lambda row: row.transaction_date)
+    start_date, end_date = period.start_date or date.min, period.end_date or date.max
+    return [row for row in rows if start_date <= row.transaction_date <= end_date]
+
+
+async def build_accounting_csv(context: Context, period: AccountingQuery) -> bytes:
+    timezone = ZoneInfo(context.company.timezone)
+    stream = StringIO(newline="")
+    writer = csv.writer(stream)
+    writer.writerow(name.replace("_", " ").capitalize() for name in AccountingRow._fields)
+    for row in await list_accounting_rows(context, period):
+        writer.writerow(format_cell(value, timezone) for value in row)
+    # Excel reads a CSV file as UTF-8 only if it starts with a byte-order mark.
+    return stream.getvalue().encode("utf-8-sig")

@@ -1,0 +1,45 @@
+import csv
+from io import StringIO
+
+
+async def fetch_rows(client, *columns, **params):
+    response = (await client.get("/accounting.csv", params=params)).raise_for_status()
+    rows = csv.DictReader(StringIO(response.content.decode("utf-8-sig"), newline=""))
+    return [tuple(row[column] for column in columns) for row in rows]
+
+
+async def test_csv_lists_invoices_payments_and_refunds(job, deposit, admin_client):
+    await job.record_payment(deposit, "130.00", paidOn="2027-02-27")
+    await job.record_payment(deposit, "30.00", isRefund=True)
+
+    rows = await fetch_rows(admin_client, "Type", "Invoice number", "Net", "Tax", "Total", "Received")
+
+    assert rows == [
+        ("Payment", "INV-0001", "", "", "", "130.00"),
+        ("Invoice", "INV-0001", "90.91", "9.09", "100.00", ""),
+        ("Refund", "INV-0001", "", "", "", "-30.00"),
+    ]
+
+
+async def test_void_reverses_the_invoice_on_its_own_date(job, deposit, clock, admin_client):
+    clock.advance_time(days=3)
+    await job.void_claim(deposit)
+
+    rows = await fetch_rows(admin_client, "Transaction date", "Type", "Total")
+
+    assert rows == [("2027-03-01", "Invoice", "100.00"), ("2027-03-04", "Void", "-100.00")]
+
+
+async def test_period_includes_both_of_its_dates(job, deposit, admin_client):
+    for day in (24, 25, 26, 27):
+        await job.record_payment(deposit, "1.00", paidOn=f"2027-02-{day}")
+
+    rows = await fetch_rows(admin_client, "Transaction date", startDate="2027-02-25", endDate="2027-02-26")
+
+    assert rows == [("2027-02-25",), ("2027-02-26",)]
+
+
+async def test_formula_stays_text(job, deposit, admin_client):
+    await job.record_payment(deposit, "1.00", reference="=1+1")
+
+    assert ("'=1+1",) in await fetch_rows(admin_client, "Note")
