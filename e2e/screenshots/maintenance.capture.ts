@@ -7,7 +7,7 @@ test('staff maintenance', async ({ openApp }) => {
   await app.openTab('Maintenance');
   await captureScreen(app, 'maintenance-list');
 
-  await app.fillField('Search request, address or name', 'zebra');
+  await app.fillField('Request, address or name', 'zebra');
   await captureScreen(app, 'maintenance-no-matches');
 
   await app.pressButton('Clear search');

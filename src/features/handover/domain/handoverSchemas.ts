@@ -6,23 +6,14 @@ import {
   createTextSchema,
   LONG_TEXT_LIMIT,
 } from '../../../shared/forms/fieldSchemas';
-import { isSignature, type Stroke } from '../../../shared/ui/signature';
 
 export type DefectFields = Pick<Defect, 'description' | 'area'>;
 export type DefectFormValues = DefectFields & Pick<Defect, 'photoPaths'>;
-export type SigningFormValues = { signerName: string; strokes: Stroke[] };
 
 export function createDefectSchema(): z.ZodType<DefectFormValues, DefectFormValues> {
   return z.object({
     description: createRequiredTextSchema(t('handover:defectForm.descriptionRequired'), LONG_TEXT_LIMIT),
     area: createTextSchema(),
     photoPaths: z.array(z.string()),
-  });
-}
-
-export function createSigningSchema(): z.ZodType<SigningFormValues, SigningFormValues> {
-  return z.object({
-    signerName: createRequiredTextSchema(t('handover:signature.nameRequired')),
-    strokes: z.custom<Stroke[]>().refine(isSignature, t('handover:errors.signature_blank')),
   });
 }

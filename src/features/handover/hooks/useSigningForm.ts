@@ -1,11 +1,10 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
-import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
+import { type AppForm, createSigningSchema, type SigningFormValues, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
 import { useWorkspace } from '../../../shared/sync';
 import { useToast } from '../../../shared/ui';
 import { type SignatureUpload, useSignatureUpload } from '../../../shared/ui/signature';
-import { createSigningSchema, type SigningFormValues } from '../domain/handoverSchemas';
 import type { HandoverViewModel } from './useHandover';
 
 interface SigningViewModel extends Pick<SignatureUpload, 'svgRef'> {

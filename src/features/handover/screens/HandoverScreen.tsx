@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../../../shared/forms';
+import { SignatureSection, SubmitButton } from '../../../shared/forms';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -17,7 +17,6 @@ import {
 import { DefectsSection } from '../components/DefectsSection';
 import { HandoverHeading } from '../components/HandoverHeading';
 import { RemainingStagesCard } from '../components/RemainingStagesCard';
-import { SignatureSection } from '../components/SignatureSection';
 import { SignedSummary } from '../components/SignedSummary';
 import { type HandoverViewModel, useHandover } from '../hooks/useHandover';
 import { useSigningForm } from '../hooks/useSigningForm';

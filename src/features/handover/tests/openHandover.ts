@@ -15,7 +15,7 @@ export const JOB = buildJob({ status: 'handover', customerMemberId: CUSTOMER.id 
 export const COMPLETE_STAGE = buildJobStage({ jobId: JOB.id, state: 'complete' });
 export const KEYS_ITEM = buildChecklistItem({ text: 'Keys and remotes' });
 export const UNTICKED_HANDOVER = buildHandover({ jobId: JOB.id, checklist: [KEYS_ITEM] });
-const TICKED_HANDOVER = { ...UNTICKED_HANDOVER, checklist: [{ ...KEYS_ITEM, done: true }] };
+export const TICKED_HANDOVER = { ...UNTICKED_HANDOVER, checklist: [{ ...KEYS_ITEM, done: true }] };
 
 export const SIGNED_RECORDS: RecordSet = {
   job: [{ ...JOB, status: 'maintenance', handoverDate: '2027-03-15', maintenanceEndsOn: '2098-03-14' }],

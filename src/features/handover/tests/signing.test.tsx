@@ -3,12 +3,14 @@ import type { FakeNetwork } from '../../../../dev/fakes/FakeNetwork';
 import { drawSignature } from '../../../../dev/testing/drawSignature';
 import { fillField, pressButton, toggleCheckbox } from '../../../../dev/testing/interactions';
 import { buildJobStage } from '../../../../dev/testing/recordBuilders';
+import { stubPulls } from '../../../../dev/testing/stubPulls';
 import {
   COMPLETE_STAGE,
   JOB,
   KEYS_ITEM,
   openHandover,
   SIGNED_RECORDS,
+  TICKED_HANDOVER,
   UNTICKED_HANDOVER,
 } from './openHandover';
 
@@ -92,19 +94,18 @@ describe('confirming', () => {
     const { network } = await openHandover({ handover: [UNTICKED_HANDOVER] });
     await toggleCheckbox('Keys and remotes');
     await drawSignature();
-    const answeredRoutes: string[] = [];
-    stubSuccess(network, 'POST /files');
-    for (const route of [SIGN_ROUTE, TICK_ROUTE]) {
-      network.stubResponse(route, () => {
-        answeredRoutes.push(route);
-        return { body: {} };
-      });
-    }
+    stubSuccess(network, 'POST /files', SIGN_ROUTE);
+    network.stubResponse(TICK_ROUTE, () => {
+      stubPulls(network, 'supervisor', { handover: [TICKED_HANDOVER] });
+      return { body: TICKED_HANDOVER };
+    });
+    const earlierRequestCount = network.requests.length;
 
     await pressButton('Confirm handover');
 
-    await screen.findByText('Handover confirmed');
-    expect(answeredRoutes).toEqual([TICK_ROUTE, SIGN_ROUTE]);
+    await network.waitForRequestBody(SIGN_ROUTE);
+    const routes = network.requests.slice(earlierRequestCount).map(request => request.route);
+    expect(routes.filter(route => route.includes('/handover'))).toEqual([TICK_ROUTE, SIGN_ROUTE]);
   });
 
   test('says that it needs a connection', async () => {

@@ -1,5 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, openTab, pressButton, selectOption } from '../../../../dev/testing/interactions';
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  openTab,
+  pickDate,
+  pressButton,
+  selectOption,
+} from '../../../../dev/testing/interactions';
 import {
   buildEvent,
   buildJob,
@@ -114,8 +120,7 @@ describe('status', () => {
 
     await pressButton('Status, Open');
     await selectOption('Scheduled');
-    await pressButton(/Visit date/);
-    fireEvent.changeText(await screen.findByLabelText('Date picker'), '2097-03-01');
+    await pickDate(/Visit date/, '2097-03-01');
     await pressButton('Save');
 
     expect(
