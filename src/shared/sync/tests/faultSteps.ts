@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { MemoryApiServer } from '../../../../dev/fakes/api/MemoryApiServer';
 import { SAMPLE_PNG_BASE64 } from '../../../../dev/fakes/FakePhone';
 import { type FaultyPhone, NETWORK_OUTCOMES } from '../../../../dev/testing/FaultyPhone';
+import { buildLead } from '../../../../dev/testing/recordBuilders';
 import { setStageChecklistItem } from '../../../features/jobs/application/stageMutations';
 import { createLead, updateLead } from '../../../features/leads/application/leadMutations';
 import { createNote } from '../../../features/notes/application/noteMutations';
@@ -70,19 +71,10 @@ function defineStep<Value>(
 const NO_VALUE = fc.constant(null);
 
 const MEMBER_STEPS = [
-  defineStep('createLead', 1, NO_VALUE, context =>
-    saveAction(context, createLead, {
-      id: generateId(),
-      fields: {
-        name: context.now,
-        phone: '+61412345678',
-        email: null,
-        siteAddress: null,
-        source: 'web',
-        notes: '',
-      },
-    }),
-  ),
+  defineStep('createLead', 1, NO_VALUE, context => {
+    const lead = buildLead({ name: context.now });
+    return saveAction(context, createLead, { id: lead.id, fields: lead });
+  }),
 
   defineStep(
     'editLead',
