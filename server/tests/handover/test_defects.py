@@ -84,3 +84,22 @@ async def test_other_customer_cannot_read_defect(other_customer_client, defect_u
     response = await other_customer_client.get(defect_url)
 
     assert response.status_code == 404
+
+
+async def test_photo_can_be_added_beside_a_colleagues(
+    factory, admin, supervisor, admin_client, create_defect
+):
+    paths = [(await factory.create_file(member)).path for member in (supervisor, admin)]
+    defect = (await create_defect(photoPaths=paths[:1])).json()
+
+    response = await admin_client.patch(f"/defects/{defect['id']}", json={"photoPaths": paths})
+
+    assert response.json()["photoPaths"] == paths
+
+
+async def test_edit_cannot_attach_upload_of_another_member(factory, admin, supervisor_client, defect_url):
+    photo = await factory.create_file(admin)
+
+    response = await supervisor_client.patch(defect_url, json={"photoPaths": [photo.path]})
+
+    assert response.status_code == 404

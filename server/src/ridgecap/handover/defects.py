@@ -51,14 +51,16 @@ async def create_defect(context: WriteContext, body: DefectCreate) -> Defect:
 
 
 async def update_defect(context: WriteContext, defect_id: UUID, body: DefectUpdate) -> Defect:
-    """Signing freezes the text that the customer saw. `fixed` stays writable: a tick can sync late."""
+    """Signing freezes what the customer saw. `fixed` stays writable: a tick can sync late."""
     defect = await get_defect(context, defect_id)
     job = await get_job(context, defect.job_id)
     previous_text = (defect.description, defect.area)
+    previous_photo_paths = defect.photo_paths
     was_fixed = defect.fixed
     apply_patch(defect, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
-    if (defect.description, defect.area) != previous_text:
+    if (defect.description, defect.area) != previous_text or defect.photo_paths != previous_photo_paths:
         check_handover_unsigned(job)
+    await get_own_uploads(context, set(defect.photo_paths) - set(previous_photo_paths))
     if job.handover_date and defect.fixed != was_fixed:
         if defect.request_id:
             await update_linked_request(context, defect.request_id, is_fixed=defect.fixed)

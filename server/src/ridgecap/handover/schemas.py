@@ -23,6 +23,7 @@ class DefectCreate(CreateRequestModel):
 class DefectFields(RequestModel):
     description: RequiredLongText = UNSET
     area: ShortText = UNSET
+    photo_paths: RequestPhotoPaths = UNSET
     fixed: bool = UNSET
 
 

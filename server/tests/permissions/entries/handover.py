@@ -21,7 +21,7 @@ ENTRIES = [
         WRITE_JOBS,
         json={"jobId": "{job.id}", "description": "Chipped tile", "photoPaths": ["{upload.path}"]},
     ),
-    Entry("PATCH /defects/{defect.id}", WRITE_JOBS, json={"fixed": True}),
+    Entry("PATCH /defects/{defect.id}", WRITE_JOBS, json={"photoPaths": ["{upload.path}"]}),
     Entry("DELETE /defects/{defect.id}", WRITE_JOBS),
 ]
 

@@ -3,9 +3,13 @@ import { buildRequest } from '../../../shared/api';
 import { setChecklistItem } from '../../../shared/domain/checklists';
 import { joinDetails } from '../../../shared/domain/text';
 import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
-import type { DefectFields, DefectFormValues } from '../domain/handoverSchemas';
+import type { DefectFormValues } from '../domain/handoverSchemas';
 
-function describeDefect(records: RecordReader, defectId: string, changes?: Partial<DefectFields>): string {
+function describeDefect(
+  records: RecordReader,
+  defectId: string,
+  changes?: Partial<DefectFormValues>,
+): string {
   const { description, area } = { ...records.getRecord('defect', defectId), ...changes };
   return joinDetails(description, area);
 }
@@ -56,23 +60,26 @@ export const createDefect: MutationDefinition<{ id: string; jobId: string; field
   getRetryRoute: ({ jobId }, rejectionId) => ({ name: 'DefectForm', params: { jobId, rejectionId } }),
 };
 
-export const updateDefect: MutationDefinition<{ id: string; jobId: string; patch: Patch<DefectFields> }> = {
-  type: 'defect.update',
-  getTargetId: ({ id }) => id,
-  buildRequest: ({ id, patch }) =>
-    buildRequest('patch', '/defects/{defect_id}', { path: { defect_id: id }, body: toPatchBody(patch) }),
-  applyLocally(records, { id, patch }) {
-    records.updateRecord('defect', id, patch.changes);
-  },
-  describeChange: (records, { id, patch }) => ({
-    title: t('handover:changes.updateDefect'),
-    text: describeDefect(records, id, patch.changes),
-  }),
-  getRetryRoute: ({ id, jobId }, rejectionId) => ({
-    name: 'DefectForm',
-    params: { jobId, defectId: id, rejectionId },
-  }),
-};
+export const updateDefect: MutationDefinition<{ id: string; jobId: string; patch: Patch<DefectFormValues> }> =
+  {
+    type: 'defect.update',
+    getTargetId: ({ id }) => id,
+    getFilePaths: ({ patch }) =>
+      patch.changes.photoPaths?.filter(path => !patch.expectedValues.photoPaths?.includes(path)) ?? [],
+    buildRequest: ({ id, patch }) =>
+      buildRequest('patch', '/defects/{defect_id}', { path: { defect_id: id }, body: toPatchBody(patch) }),
+    applyLocally(records, { id, patch }) {
+      records.updateRecord('defect', id, patch.changes);
+    },
+    describeChange: (records, { id, patch }) => ({
+      title: t('handover:changes.updateDefect'),
+      text: describeDefect(records, id, patch.changes),
+    }),
+    getRetryRoute: ({ id, jobId }, rejectionId) => ({
+      name: 'DefectForm',
+      params: { jobId, defectId: id, rejectionId },
+    }),
+  };
 
 export const setDefectFixed: MutationDefinition<{ id: string; isFixed: boolean }> = {
   type: 'defect.setFixed',

@@ -7,8 +7,7 @@ import {
   LONG_TEXT_LIMIT,
 } from '../../../shared/forms/fieldSchemas';
 
-export type DefectFields = Pick<Defect, 'description' | 'area'>;
-export type DefectFormValues = DefectFields & Pick<Defect, 'photoPaths'>;
+export type DefectFormValues = Pick<Defect, 'description' | 'area' | 'photoPaths'>;
 
 export function createDefectSchema(): z.ZodType<DefectFormValues, DefectFormValues> {
   return z.object({

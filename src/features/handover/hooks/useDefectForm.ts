@@ -21,7 +21,7 @@ export function useDefectForm({
   const rejectedUpdate = useRejectedPayload(updateDefect, rejectionId);
 
   async function saveDefect(fields: DefectFormValues): Promise<void> {
-    const patch = buildPatch({ description, area }, { description: fields.description, area: fields.area });
+    const patch = buildPatch({ description, area, photoPaths }, fields);
     if (!defectId) {
       await mutate(createDefect, { id: rejectedCreate?.id ?? generateId(), jobId, fields }, { rejectionId });
     } else if (patch) {

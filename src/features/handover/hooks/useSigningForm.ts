@@ -1,7 +1,13 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
-import { type AppForm, createSigningSchema, type SigningFormValues, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
+import {
+  type AppForm,
+  createSigningSchema,
+  type SigningFormValues,
+  useAppForm,
+  useUnsavedChangesGuard,
+} from '../../../shared/forms';
 import { useWorkspace } from '../../../shared/sync';
 import { useToast } from '../../../shared/ui';
 import { type SignatureUpload, useSignatureUpload } from '../../../shared/ui/signature';

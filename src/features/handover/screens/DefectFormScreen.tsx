@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, PhotoField, SubmitButton, TextField } from '../../../shared/forms';
+import { PhotoField, SubmitButton, TextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { DetailHeader, PhotoGrid, Screen } from '../../../shared/ui';
+import { DetailHeader, Screen } from '../../../shared/ui';
 import { AreaField, MAX_REQUEST_PHOTO_COUNT } from '../../maintenance';
 import { useDefectForm } from '../hooks/useDefectForm';
 
@@ -10,7 +10,6 @@ export function DefectFormScreen({ route }: ScreenProps<'DefectForm'>): ReactNod
   const { t } = useTranslation(['handover', 'common']);
   const form = useDefectForm(route.params);
   const isNew = !route.params.defectId;
-  const savedPhotoPaths = isNew ? [] : form.getValues('photoPaths');
   return (
     <Screen
       header={<DetailHeader title={t(isNew ? 'defectForm.newTitle' : 'defectForm.editTitle')} />}
@@ -26,20 +25,13 @@ export function DefectFormScreen({ route }: ScreenProps<'DefectForm'>): ReactNod
         multiline
       />
       <AreaField form={form} name="area" label={t('defectForm.area')} />
-      {isNew && (
-        <PhotoField
-          form={form}
-          name="photoPaths"
-          label={t('defectForm.photos')}
-          maxCount={MAX_REQUEST_PHOTO_COUNT}
-          isOptional
-        />
-      )}
-      {savedPhotoPaths.length > 0 && (
-        <FieldFrame label={t('defectForm.photos')} hint={t('defectForm.savedPhotosHint')}>
-          <PhotoGrid paths={savedPhotoPaths} />
-        </FieldFrame>
-      )}
+      <PhotoField
+        form={form}
+        name="photoPaths"
+        label={t('defectForm.photos')}
+        maxCount={MAX_REQUEST_PHOTO_COUNT}
+        isOptional
+      />
     </Screen>
   );
 }
