@@ -49,3 +49,13 @@ async def test_invite_is_kept_for_the_quote_of_another_lead(
     (await sales_client.delete(f"/leads/{lead.id}")).raise_for_status()
 
     assert (await redeem_invite(anonymous_client, lead.email, code)).status_code == 200
+
+
+async def test_recipient_who_never_joined_can_be_invited_as_staff(factory, admin_client, lead):
+    quote = await factory.create_quote(lead)
+    await admin_client.post(f"/quotes/{quote.id}/send")
+    await admin_client.delete(f"/leads/{lead.id}")
+
+    response = await admin_client.post("/invites", json={"email": lead.email, "role": "sales"})
+
+    assert response.status_code == 201

@@ -81,6 +81,9 @@ async def revoke_invite_without_quote(context: WriteContext, customer_id: UUID) 
     if not await context.session.scalar(select(exists().where(Quote.customer_member_id == customer_id))):
         customer = await context.session.get_one(Member, customer_id)
         await revoke_invites(context, customer.email)
+        # A customer who never joined would otherwise stop that e-mail from being invited as staff.
+        if customer.active and customer.auth_uid is None:
+            await context.session.delete(customer)
 
 
 async def delete_invite(context: WriteContext, invite_id: UUID) -> None:
