@@ -26,6 +26,7 @@ import { staffStrings } from '../features/staff';
 import { stageTemplateStrings } from '../features/stageTemplates';
 import { syncStatusStrings } from '../features/syncStatus';
 import { updateStrings } from '../features/updates';
+import { variationStrings } from '../features/variations';
 import commonStrings from '../shared/i18n/strings.en.json';
 
 const ENGLISH_STRINGS = {
@@ -54,6 +55,7 @@ const ENGLISH_STRINGS = {
   stageTemplates: stageTemplateStrings,
   syncStatus: syncStatusStrings,
   updates: updateStrings,
+  variations: variationStrings,
 };
 
 declare module 'i18next' {

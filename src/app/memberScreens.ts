@@ -18,6 +18,7 @@ import { staffScreens } from '../features/staff';
 import { stageTemplateScreens } from '../features/stageTemplates';
 import { syncStatusScreens } from '../features/syncStatus';
 import { updateScreens } from '../features/updates';
+import { variationScreens } from '../features/variations';
 import type { ScreenMap } from '../shared/navigation';
 import { RoleTabs } from './RoleTabs';
 
@@ -43,4 +44,5 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...stageTemplateScreens,
   ...syncStatusScreens,
   ...updateScreens,
+  ...variationScreens,
 };

@@ -12,6 +12,7 @@ import { priceListMutations } from '../features/priceList';
 import { quoteMutations } from '../features/quotes';
 import { stageTemplateMutations } from '../features/stageTemplates';
 import { updateMutations } from '../features/updates';
+import { variationMutations } from '../features/variations';
 import type { MutationDefinition } from '../shared/sync';
 
 export const MUTATIONS: MutationDefinition<unknown>[] = [
@@ -29,4 +30,5 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...quoteMutations,
   ...stageTemplateMutations,
   ...updateMutations,
+  ...variationMutations,
 ];

@@ -6,6 +6,8 @@ export { FormSheet } from './FormSheet';
 export { PhotoField } from './PhotoField';
 export { ReorderSheet } from './ReorderSheet';
 export { SelectField } from './SelectField';
+export { SignatureSection } from './SignatureSection';
+export { createSigningSchema, type SigningFormValues } from './signingSchema';
 export { SubmitButton } from './SubmitButton';
 export { SwitchField } from './SwitchField';
 export { TabbedTextField } from './TabbedTextField';

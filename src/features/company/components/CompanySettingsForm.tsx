@@ -97,6 +97,14 @@ export function CompanySettingsForm({ company, rejectionId }: CompanySettingsFor
           inputMode="numeric"
           trailing={<UnitSuffix unit={t('form.maintenanceUnit')} />}
         />
+        <TextField
+          form={form}
+          name="allowanceMarginPercent"
+          label={t('fields.allowanceMarginPercent')}
+          hint={t('form.allowanceMarginHint')}
+          inputMode="decimal"
+          trailing={<UnitSuffix unit="%" />}
+        />
         <TextListField
           form={form}
           name="handoverChecklist"

@@ -61,6 +61,10 @@ export function CompanySettingsSummary({ company }: { company: Company }): React
             name="maintenancePeriodDays"
             value={t('settings.maintenancePeriod', { count: company.maintenancePeriodDays })}
           />
+          <SettingRow
+            name="allowanceMarginPercent"
+            value={t('settings.allowanceMargin', { rate: Number(company.allowanceMarginPercent) })}
+          />
         </ListGroup>
       </Section>
       <Section title={t('fields.handoverChecklist')}>

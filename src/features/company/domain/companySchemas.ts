@@ -39,6 +39,7 @@ export interface CompanySettingsValues extends CompanyProfileValues {
   address: string;
   selectionDeadlineDays: string;
   maintenancePeriodDays: string;
+  allowanceMarginPercent: string;
   handoverChecklist: string[];
   quoteInclusions: string;
   quoteExclusions: string;
@@ -67,11 +68,13 @@ export function createSetupSchema(): z.ZodType<Omit<Schemas['CompanyCreate'], 'i
 }
 
 export function createSettingsSchema(phoneCountry: string): z.ZodType<CompanyFields, CompanySettingsValues> {
+  // The server stores 2 decimals, and an unedited rate must compare equal to the stored one.
+  const percentageSchema = createDecimalSchema(2, '100').transform(rate => roundMoney(rate));
   return createProfileSchema().extend({
     licenceNumber: allowBlank(createTextSchema()),
     logoPath: z.array(z.string()).transform(([path]) => path ?? null),
-    // The server stores 2 decimals, and an unedited rate must compare equal to the stored one.
-    taxRate: createDecimalSchema(2, '100').transform(rate => roundMoney(rate)),
+    taxRate: percentageSchema,
+    allowanceMarginPercent: percentageSchema,
     phone: allowBlank(createPhoneSchema(phoneCountry)),
     email: allowBlank(createEmailSchema()),
     address: allowBlank(createTextSchema()),

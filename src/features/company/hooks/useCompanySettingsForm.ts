@@ -28,6 +28,7 @@ function toFormValues(fields: CompanyFields): CompanySettingsValues {
     timezone: fields.timezone,
     currency: fields.currency,
     taxRate: String(Number(fields.taxRate)),
+    allowanceMarginPercent: String(Number(fields.allowanceMarginPercent)),
     phone: fields.phone ? formatPhone(fields.phone) : '',
     email: fields.email ?? '',
     address: fields.address ?? '',

@@ -8,7 +8,7 @@ import { useRecordsBy, useToday } from '../../../shared/sync';
 import { Card, InfoTile, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { summarizeJob } from '../domain/summarizeJob';
-import { useJobTasks, useQuoteTasks } from '../hooks/customerTaskHooks';
+import { useJobTasks, useQuoteTasks, useVariationTasks } from '../hooks/customerTaskHooks';
 import { NeedsYouSection } from './NeedsYouSection';
 
 export function JobOverview({ job }: { job: PortalJob }): ReactNode {
@@ -16,7 +16,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
   const stages = useRecordsBy('portalJobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
   const { subtitle, facts } = summarizeJob(job, progress, useToday());
-  const tasks = [...useQuoteTasks(), ...useJobTasks(job)];
+  const tasks = [...useQuoteTasks(), ...useVariationTasks(job), ...useJobTasks(job)];
   return (
     <>
       <Card isFlush onPress={() => openRoute({ name: 'Tabs', params: { screen: 'Progress' } })}>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Palette from 'lucide-react-native/icons/palette';
@@ -9,6 +10,7 @@ import { formatShortDate } from '../../../shared/i18n/formatDates';
 import type { RouteTarget } from '../../../shared/navigation';
 import { useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
 import { useSelectionSummary } from '../../colours';
+import { formatPriceChange } from '../../variations';
 
 /** Something that is waiting on the customer. */
 export interface CustomerTask {
@@ -30,6 +32,21 @@ export function useQuoteTasks(): CustomerTask[] {
     icon: FileText,
     route: { name: 'CustomerQuote', params: { quoteId: quote.id } },
   }));
+}
+
+export function useVariationTasks(job: PortalJob): CustomerTask[] {
+  const { t } = useTranslation('home');
+  const formatMoney = useMoneyFormatter();
+  return useRecordsBy('variation', 'jobId', job.id)
+    .filter(({ status }) => status === 'sent')
+    .sort((left, right) => left.number - right.number)
+    .map(({ id, number, reason, total }) => ({
+      key: id,
+      title: t('needsYou.variation', { number }),
+      subtitle: joinDetails(reason, formatPriceChange(total, formatMoney)),
+      icon: FilePenLine,
+      route: { name: 'Variation', params: { variationId: id } },
+    }));
 }
 
 export function useJobTasks(job: PortalJob): CustomerTask[] {

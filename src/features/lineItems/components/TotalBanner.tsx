@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { calculateIncludedTax, isZero } from '../../../shared/domain/money';
 import { useCompany, useMoneyFormatter, useRecord } from '../../../shared/sync';
 import { Text, useIsCompactWindow } from '../../../shared/ui';
+import { formatSignedMoney } from '../domain/lineLabels';
 import { getTaxKind } from '../domain/taxKind';
 
 interface TotalBannerProps {
@@ -22,7 +23,7 @@ export function TotalBanner({ total, snapshot }: TotalBannerProps): ReactNode {
   const includedTax = !isZero(taxRate) && (
     <Text variant="caption" color="on-primary" maxFontSizeMultiplier={1.3}>
       {t(`totals.includes.${getTaxKind(country)}`, {
-        amount: formatMoney(calculateIncludedTax(total, taxRate)),
+        amount: formatSignedMoney(calculateIncludedTax(total, taxRate), formatMoney),
       })}
     </Text>
   );
@@ -36,7 +37,7 @@ export function TotalBanner({ total, snapshot }: TotalBannerProps): ReactNode {
           {!isCompact && includedTax}
         </View>
         <Text variant="heading" color="on-primary" isAmount maxFontSizeMultiplier={1.2}>
-          {formatMoney(total)}
+          {formatSignedMoney(total, formatMoney)}
         </Text>
       </View>
       {isCompact && <View className="items-end">{includedTax}</View>}

@@ -12,6 +12,9 @@ export function getEventRoute(
   if (subjectType === 'maintenanceRequest') {
     return { name: 'RequestDetail', params: { requestId: subjectId } };
   }
+  if (subjectType === 'variation') {
+    return { name: 'Variation', params: { variationId: subjectId } };
+  }
   if (!jobId) {
     return { name: 'Updates', params: undefined };
   }

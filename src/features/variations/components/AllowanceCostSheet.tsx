@@ -1,0 +1,78 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isZero, roundMoney } from '../../../shared/domain/money';
+import { FormSheet, MoneyField } from '../../../shared/forms';
+import { useMoneyFormatter } from '../../../shared/sync';
+import { Card, Notice } from '../../../shared/ui';
+import type { Adjustment } from '../domain/allowances';
+import { formatPriceChange } from '../domain/variationLabels';
+import { type AllowanceCostOptions, useAllowanceCostForm } from '../hooks/useAllowanceCostForm';
+import { FigureRow } from './FigureRow';
+
+interface AdjustmentRowsProps extends Adjustment {
+  approvedTotal: string;
+  marginPercent: string;
+}
+
+function AdjustmentRows({
+  difference,
+  margin,
+  total,
+  approvedTotal,
+  marginPercent,
+}: AdjustmentRowsProps): ReactNode {
+  const { t } = useTranslation('variations');
+  const formatMoney = useMoneyFormatter();
+  const terms = [
+    { label: t(new Big(difference).gt(0) ? 'allowances.excess' : 'allowances.saving'), amount: difference },
+    { label: t('allowances.margin', { margin: Number(marginPercent) }), amount: margin },
+    { label: t('allowances.alreadyApproved'), amount: roundMoney(new Big(approvedTotal).neg()) },
+  ].filter(({ amount }) => !isZero(amount));
+  return (
+    <>
+      {terms.map(({ label, amount }) => (
+        <FigureRow key={label} label={label} value={formatPriceChange(amount, formatMoney)} />
+      ))}
+      <FigureRow
+        label={t('allowances.adjustment')}
+        value={isZero(total) ? t('allowances.noAdjustment') : formatPriceChange(total, formatMoney)}
+        isResult
+      />
+    </>
+  );
+}
+
+export function AllowanceCostSheet(props: AllowanceCostOptions): ReactNode {
+  const { allowance, marginPercent, onClose } = props;
+  const { t } = useTranslation('variations');
+  const formatMoney = useMoneyFormatter();
+  const { form, adjustment, replacedVariation } = useAllowanceCostForm(props);
+  return (
+    <FormSheet title={allowance.description} form={form} submitLabel={t('allowances.save')} onClose={onClose}>
+      <MoneyField
+        form={form}
+        name="actualCost"
+        label={t('allowances.actualCost')}
+        hint={t('allowances.actualCostHint')}
+        autoFocus
+      />
+      <Card className="gap-2.5">
+        <FigureRow label={t('allowances.allowance')} value={formatMoney(allowance.amount)} />
+        {adjustment && (
+          <AdjustmentRows
+            {...adjustment}
+            approvedTotal={allowance.approvedTotal}
+            marginPercent={marginPercent}
+          />
+        )}
+      </Card>
+      {replacedVariation && (
+        <Notice
+          tone="warning"
+          message={t('allowances.replacesPending', { number: replacedVariation.number })}
+        />
+      )}
+    </FormSheet>
+  );
+}

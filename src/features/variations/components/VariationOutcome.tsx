@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Variation } from '../../../shared/domain/records';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { Notice } from '../../../shared/ui';
+
+/** Renders nothing for a variation that is still pending. */
+export function VariationOutcome({ variation }: { variation: Variation }): ReactNode {
+  const { t } = useTranslation('variations');
+  const { status, respondedAt, signerName, declineReason } = variation;
+  if (status === 'withdrawn') {
+    return <Notice tone="neutral" message={t('detail.withdrawn')} />;
+  }
+  if (!respondedAt) {
+    return null;
+  }
+  const date = formatFullDate(respondedAt);
+  return declineReason ? (
+    <Notice tone="danger" title={t('detail.declinedOn', { date })} message={declineReason} />
+  ) : (
+    <Notice
+      tone="success"
+      title={t('detail.approvedOn', { date })}
+      message={t('detail.signedBy', { name: signerName })}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import Big from 'big.js';
+import type { MoneyFormatter } from '../../../shared/domain/money';
+import { formatSignedMoney } from '../../lineItems';
+
+/** "+$640.00", "−$400.00" or "$0.00". */
+export function formatPriceChange(amount: string, formatMoney: MoneyFormatter): string {
+  return `${new Big(amount).gt(0) ? '+' : ''}${formatSignedMoney(amount, formatMoney)}`;
+}
