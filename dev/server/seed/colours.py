@@ -4,6 +4,7 @@ from uuid import UUID
 from dev.server.seed.context import SeedContext, SeededJob
 from dev.server.seed.specs import DEMO_DATA, ColoursSpec
 from dev.server.seed.timeline import Process
+from dev.server.seed.variations import simulate_colour_approval
 from ridgecap.selections.schemas import SelectionUpdate
 from ridgecap.selections.service import update_selection
 
@@ -23,6 +24,7 @@ async def simulate_colours(context: SeedContext, job: SeededJob, spec: ColoursSp
     if len(options) == len(selections):
         total = sum(Decimal(option["upgradePrice"]) for option in options.values())
         await job.customer.send("POST", "/selections/submit", {"jobId": job.id, "expectedTotal": str(total)})
+        context.timeline.add_process(simulate_colour_approval(context, job, spec.day))
 
     if spec.unlock:
         yield context.timeline.to_time(spec.unlock.day, 9)

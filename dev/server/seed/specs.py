@@ -10,6 +10,7 @@ from ridgecap.leads.models import CallOutcome, LeadSource, LeadStatus
 from ridgecap.maintenance.models import RequestPriority, RequestStatus
 from ridgecap.members.models import Role
 from ridgecap.quotes.models import LineKind
+from ridgecap.variations.models import VariationStatus
 
 
 class Spec(BaseModel):
@@ -86,6 +87,24 @@ class ColoursSpec(Spec):
     day: int
     scheme: str
     unlock: UnlockSpec | None = None
+
+
+class OutcomeSpec(Spec):
+    day: int
+    status: VariationStatus
+    decline_reason: str | None = None
+
+
+class VariationSpec(OutcomeSpec):
+    reason: str
+    items: list[PriceItem]
+    extra_working_days: int = 0
+
+
+class AllowanceCostSpec(OutcomeSpec):
+    # The description of a line of the accepted quote.
+    allowance: str
+    actual_cost: str
 
 
 class DefectSpec(Spec):
@@ -191,6 +210,8 @@ class DemoData(Spec):
     stages: dict[str, StageSpec]
     leads: list[LeadSpec]
     converted_leads: list[LeadSpec]
+    # Keyed by customer name.
+    variations: dict[str, list[VariationSpec | AllowanceCostSpec]]
 
 
 def load_demo_data() -> DemoData:
