@@ -19,7 +19,11 @@ QUALIFIERS = re.compile(
     r"\(.*?\)|\[.*?\]|\d+$|\b(customer|client|buyer|lead|prospect|contact|primary|your)('?s)?\b"
     r"|\b(number|no|aud|nzd|gst|vat|tax|inc|incl|including|inclusive|ex|exc|excl|excluding|exclusive|plus)\b"
 )
-EXCLUDES_TAX = re.compile(r"(\b(ex|exc|excl|excluding|plus|before)|\+)\W*(gst|vat|tax)|(gst|vat|tax)\W*ex")
+EXCLUDES_TAX = re.compile(
+    r"(\b(ex|exc|excl\w*|plus|before|without|not includ\w+)|\+)\W*(of )?(gst|vat|tax)"
+    r"|(gst|vat|tax)\W*(ex|exc|excl|excluded|exclusive|extra|not included)\b"
+)
+INCLUDES_TAX = re.compile(r"(?<!not )\binc\w*\W*(of )?(gst|vat|tax)")
 DATA_PATTERN = re.compile(r"\S+@\S+|[\W\d]*\d\W*")
 
 Mapping = list[ImportField | None]
@@ -50,7 +54,8 @@ def normalize_header(header: str) -> str:
 
 
 def excludes_tax(header: str) -> bool:
-    return EXCLUDES_TAX.search(normalize_header(header)) is not None
+    text = normalize_header(header)
+    return bool(EXCLUDES_TAX.search(text)) and not INCLUDES_TAX.search(text)
 
 
 def list_headers(row: SheetRow) -> list[str]:

@@ -5,12 +5,11 @@ from typing import Any
 from ridgecap.common.errors import RuleError
 from ridgecap.companies.models import Company
 from ridgecap.imports.definition import ImportDefinition, ParseSettings, RecordValues
-from ridgecap.imports.headers import excludes_tax
 from ridgecap.imports.kinds.colour_options import COLOUR_OPTIONS
 from ridgecap.imports.kinds.leads import LEADS
 from ridgecap.imports.kinds.price_list import PRICE_LIST
 from ridgecap.imports.kinds.quote_lines import QUOTE_LINES
-from ridgecap.imports.parsing.numbers import PRICE_FIELDS
+from ridgecap.imports.parsing.tax import has_prices_without_tax
 from ridgecap.imports.rows import Row, build_rows
 from ridgecap.imports.schemas import (
     ImportField,
@@ -64,11 +63,6 @@ def parse_file(content: bytes, options: ImportOptions, company: Company) -> Pars
             data_rows, ParseSettings(company.country, company.currency, added_tax_rate)
         )
     return ParsedFile(options, definition, table, should_add_tax, missing_fields, rows, items)
-
-
-def has_prices_without_tax(table: Table) -> bool:
-    headers = (column.header for field in PRICE_FIELDS for column in table.columns if column.field is field)
-    return excludes_tax(next(headers, ""))
 
 
 async def plan_import(context: Context, file: ParsedFile) -> list[RecordValues]:

@@ -1,8 +1,11 @@
 """Importing leads. A row never changes a stored lead."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID, uuid4
+
+from anyio import to_thread
 
 from ridgecap.common.text import normalize_for_search
 from ridgecap.imports.bulk import upsert_records
@@ -84,9 +87,19 @@ async def plan_leads(
     context: Context, _options: ImportOptions, leads: list[ParsedLead]
 ) -> list[RecordValues]:
     consultant_ids = await load_consultant_ids(context)
-    index = ContactIndex()
     query = select_visible_leads(context.actor).with_only_columns(Lead.name, Lead.phone, Lead.email)
-    for name, phone, email in await context.session.execute(query):
+    stored_contacts = (await context.session.execute(query)).all()
+    return await to_thread.run_sync(match_leads, context, leads, stored_contacts, consultant_ids)
+
+
+def match_leads(
+    context: Context,
+    leads: list[ParsedLead],
+    stored_contacts: Sequence[tuple[str, str | None, str | None]],
+    consultant_ids: dict[str, UUID],
+) -> list[RecordValues]:
+    index = ContactIndex()
+    for name, phone, email in stored_contacts:
         index.add_lead(KnownLead(name, None), phone, email)
 
     records = []

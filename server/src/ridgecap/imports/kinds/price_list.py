@@ -1,7 +1,11 @@
 """Importing the price list. An item is identified by its code, or else by description, unit and section."""
 
+from collections.abc import Sequence
 from functools import partial
 from uuid import UUID, uuid4
+
+from anyio import to_thread
+from sqlalchemy import RowMapping
 
 from ridgecap.common.text import normalize_for_search
 from ridgecap.imports.bulk import upsert_records
@@ -59,9 +63,16 @@ class ItemIndex:
 async def plan_items(
     context: Context, _options: ImportOptions, parsed_lines: list[ParsedLine]
 ) -> list[RecordValues]:
-    index = ItemIndex()
     query = select_visible_price_list_items(context.actor).with_only_columns(*PriceListItem.__table__.columns)
-    for stored_item in (await context.session.execute(query)).mappings():
+    stored_items = (await context.session.execute(query)).mappings().all()
+    return await to_thread.run_sync(match_items, context, parsed_lines, stored_items)
+
+
+def match_items(
+    context: Context, parsed_lines: list[ParsedLine], stored_items: Sequence[RowMapping]
+) -> list[RecordValues]:
+    index = ItemIndex()
+    for stored_item in stored_items:
         index.add_item(dict(stored_item))
 
     first_rows: dict[UUID, Row] = {}

@@ -1,5 +1,6 @@
 """Reading priced lines, for the price list and for a quote."""
 
+import re
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -8,6 +9,7 @@ from ridgecap.imports.definition import ParseSettings
 from ridgecap.imports.headers import FieldDefinition, match_keyword
 from ridgecap.imports.parsing.numbers import NumberReader, check_magnitude, round_number
 from ridgecap.imports.parsing.outline import Outline
+from ridgecap.imports.parsing.priced_headings import find_subtotal_row_numbers
 from ridgecap.imports.reading.sheet import format_cell
 from ridgecap.imports.rows import Row, RowError, parse_each_row, require_text
 from ridgecap.imports.schemas import ImportField, RowReason
@@ -27,7 +29,8 @@ SECTION_FIELD = FieldDefinition(
 )
 KIND_FIELD = FieldDefinition(ImportField.KIND, "kind linetype itemtype type")
 UNIT_PRICE_ALIASES = (
-    "unitprice sellprice saleprice sell priceeach priceperunit unitrate rate price unitcost cost"
+    "unitprice sellprice sellingprice saleprice salesprice clientprice customerprice sell "
+    "priceeach priceperunit unitrate rate price unitcost cost"
 )
 
 # A unit or a section can name the kind too. As a unit, "pc" means piece.
@@ -37,6 +40,9 @@ KIND_KEYWORDS = {
     LineKind.CREDIT: "credit credits cr deduction deductions",
 }
 KIND_COLUMN_KEYWORDS = {LineKind.STANDARD: "standard std normal fixed item", LineKind.PRIME_COST: "pc"}
+# The parts of a heading such as "4.0 Prime cost allowances (supply only)" that do not name its kind.
+SECTION_QUALIFIERS = re.compile(r"^[A-Z][.)] |\d|\(.*\)|\ballowances?\b", re.IGNORECASE)
+CREDIT_DESCRIPTION = re.compile(r"less[: ](?!than\b)|deduct\b|credit( for\b| ?[-:\u2013])", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,15 +62,23 @@ class ParsedLine:
 def parse_lines(rows: list[Row], settings: ParseSettings, *, has_quantities: bool) -> list[ParsedLine]:
     outline = Outline(rows, ImportField.SECTION)
     numbers = NumberReader(rows, settings)
-    return parse_each_row(rows, lambda row: parse_line(row, outline, numbers, has_quantities=has_quantities))
+    subtotal_row_numbers = find_subtotal_row_numbers(rows, numbers) if has_quantities else set()
+
+    def parse_row(row: Row) -> ParsedLine | None:
+        if outline.skip_if_not_item(row):
+            return None
+        if row.number in subtotal_row_numbers:
+            # A single match can be a lump sum that equals the rows below it by coincidence.
+            if len(subtotal_row_numbers) > 1:
+                outline.start_group(row, row.read_text(ImportField.DESCRIPTION))
+                return None
+            row.add_message(RowReason.POSSIBLE_TOTAL)
+        return parse_line(row, outline.read_group(row), numbers, has_quantities=has_quantities)
+
+    return parse_each_row(rows, parse_row)
 
 
-def parse_line(
-    row: Row, outline: Outline, numbers: NumberReader, *, has_quantities: bool
-) -> ParsedLine | None:
-    if outline.skip_if_not_item(row):
-        return None
-    section = outline.read_group(row)
+def parse_line(row: Row, section: str, numbers: NumberReader, *, has_quantities: bool) -> ParsedLine:
     description = row.read_text(ImportField.DESCRIPTION, MAX_DESCRIPTION_LENGTH)
     require_text(description, ImportField.DESCRIPTION)
     qty, price = None, numbers.read_number(row, ImportField.UNIT_PRICE)
@@ -80,7 +94,7 @@ def parse_line(
         unit=row.read_optional_text(ImportField.UNIT),
         unit_price=numbers.to_stored_price(row, ImportField.UNIT_PRICE, abs(price)),
         section=section,
-        kind=read_kind(row, section, is_negative=price < 0),
+        kind=read_kind(row, section, description, is_negative=price < 0),
     )
     row.report_values(
         {
@@ -118,13 +132,16 @@ def read_quantity_and_price(
     return rounded_qty, -abs(price) if price and is_negative else price
 
 
-def read_kind(row: Row, section: str, *, is_negative: bool) -> LineKind | None:
+def read_kind(row: Row, section: str, description: str, *, is_negative: bool) -> LineKind | None:
     text = format_cell(row.read_cell(ImportField.KIND))
     kind = match_keyword(text, KIND_COLUMN_KEYWORDS) or match_keyword(text, KIND_KEYWORDS)
     if text and kind is None:
         row.add_message(RowReason.UNKNOWN_KIND, ImportField.KIND, text)
     unit = format_cell(row.read_cell(ImportField.UNIT))
-    kind = kind or match_keyword(unit, KIND_KEYWORDS) or match_keyword(section, KIND_KEYWORDS)
+    if kind is None and CREDIT_DESCRIPTION.match(description):
+        kind = LineKind.CREDIT
+    section_kind = match_keyword(SECTION_QUALIFIERS.sub("", section), KIND_KEYWORDS)
+    kind = kind or match_keyword(unit, KIND_KEYWORDS) or section_kind
     if is_negative and kind is not LineKind.CREDIT:
         row.add_message(RowReason.NEGATIVE_AS_CREDIT)
         return LineKind.CREDIT

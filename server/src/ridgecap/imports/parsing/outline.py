@@ -15,6 +15,8 @@ FILLER_WORD = re.compile(
     "sub|grand|net|gross|section|page|contract|quote|tender|price|costs?|amount|value|sum|of|for|all|plus"
     r"|items?|rows?|records?|leads?|(in|ex)(c|cl|clu\w+)?"
 )
+RUNNING_TOTAL = re.compile("(total |balance |amount )?(carried|brought) (forward|fwd|to summary)")
+CONTRACT_TOTAL = re.compile("(contract|tender|quoted?) (price|sum|value|amount)")
 OUTLINE_NUMBER = re.compile(r"(\d{1,2}(\.0+)?|[A-Z])\.?")
 # A row with one of these is an item, whatever its label says.
 ITEM_FIELDS = {ImportField.UNIT, ImportField.HEX, ImportField.EMAIL}
@@ -42,7 +44,13 @@ def skip_if_total(row: Row, group_name: str = "") -> bool:
         word in group_words or any(pattern.fullmatch(word) for pattern in (TOTAL_WORD, TAX_WORD, FILLER_WORD))
         for word in words
     )
-    if any(map(TOTAL_WORD.fullmatch, words)):
+    if RUNNING_TOTAL.fullmatch(" ".join(words)):
+        row.mark_skipped(RowReason.TOTAL)
+        return True
+    if CONTRACT_TOTAL.fullmatch(" ".join(words)):
+        # It can also be the base price, to which the other lines add.
+        row.add_message(RowReason.POSSIBLE_TOTAL)
+    elif any(map(TOTAL_WORD.fullmatch, words)):
         if is_label_only or "subtotal" in "".join(words):
             row.mark_skipped(RowReason.TOTAL)
             return True
@@ -51,6 +59,12 @@ def skip_if_total(row: Row, group_name: str = "") -> bool:
         row.mark_skipped(RowReason.TAX)
         return True
     return False
+
+
+def is_section_total(total_row: Row) -> bool:
+    """A section continues past a page total, a running total and a tax row."""
+    words = list_label_words(total_row)
+    return any(map(TOTAL_WORD.fullmatch, words)) and {"page", "carried", "brought"}.isdisjoint(words)
 
 
 def find_heading(row: Row) -> str | None:
@@ -70,6 +84,7 @@ class Outline:
         self.group_field = group_field
         self.heading = ""
         self.previous_group = ""
+        self.has_group_ended = False
         names = [cell.value for row in rows for cell in row.cells.get(group_field, [])]
         self.has_group_column = bool(names)
         # With merged cells, or a name on each group's first row only, no name is repeated.
@@ -77,16 +92,24 @@ class Outline:
 
     def skip_if_not_item(self, row: Row) -> bool:
         if skip_if_total(row, self.previous_group):
+            self.has_group_ended |= is_section_total(row)
             return True
         if heading := find_heading(row):
-            self.heading = self.previous_group = heading
-            row.mark_skipped(RowReason.HEADING)
+            self.start_group(row, heading)
             return True
         if not row.cells:
             row.mark_skipped(RowReason.NO_MAPPED_CELLS)
         return not row.cells
 
+    def start_group(self, heading_row: Row, heading: str) -> None:
+        self.heading = self.previous_group = heading
+        self.has_group_ended = False
+        heading_row.mark_skipped(RowReason.HEADING)
+
     def read_group(self, row: Row) -> str:
+        if self.has_group_ended:
+            self.heading = self.previous_group = ""
+            self.has_group_ended = False
         inherited_group = self.previous_group if self.should_fill_down else self.heading
         self.previous_group = row.read_text(self.group_field) or inherited_group
         return self.previous_group
