@@ -276,7 +276,14 @@ export const buildEvent = defineBuilder<'event'>({
   subjectType: 'jobStage',
   subjectId: UNRELATED_ID,
   subjectName: 'Base',
-  details: { reason: null, photoCount: null, assigneeName: null, requestStatus: null, dueDate: null },
+  details: {
+    reason: null,
+    photoCount: null,
+    assigneeName: null,
+    requestStatus: null,
+    amount: null,
+    dueDate: null,
+  },
   occurredAt: CREATED_AT,
   createdAt: CREATED_AT,
 });

@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { accountStrings } from '../features/account';
 import { authStrings } from '../features/auth';
 import { catalogueStrings } from '../features/catalogue';
+import { claimStrings } from '../features/claims';
 import { colourStrings } from '../features/colours';
 import { companyStrings } from '../features/company';
 import { crashReportStrings } from '../features/crashReports';
@@ -34,6 +35,7 @@ const ENGLISH_STRINGS = {
   account: accountStrings,
   auth: authStrings,
   catalogue: catalogueStrings,
+  claims: claimStrings,
   colours: colourStrings,
   company: companyStrings,
   crashReports: crashReportStrings,

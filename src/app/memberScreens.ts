@@ -1,6 +1,7 @@
 import { accountScreens } from '../features/account';
 import { inviteScreens } from '../features/auth';
 import { catalogueScreens } from '../features/catalogue';
+import { claimScreens } from '../features/claims';
 import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
@@ -26,6 +27,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   Tabs: RoleTabs,
   ...accountScreens,
   ...catalogueScreens,
+  ...claimScreens,
   ...colourScreens,
   ...companyScreens,
   ...dataExportScreens,

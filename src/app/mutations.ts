@@ -1,5 +1,6 @@
 import { accountMutations } from '../features/account';
 import { catalogueMutations } from '../features/catalogue';
+import { billingMutations, paymentMutations } from '../features/claims';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
 import { handoverMutations } from '../features/handover';
@@ -17,6 +18,7 @@ import type { MutationDefinition } from '../shared/sync';
 
 export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...accountMutations,
+  ...billingMutations,
   ...catalogueMutations,
   ...colourMutations,
   ...companyMutations,
@@ -26,6 +28,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...leadMutations,
   ...maintenanceMutations,
   ...noteMutations,
+  ...paymentMutations,
   ...priceListMutations,
   ...quoteMutations,
   ...stageTemplateMutations,

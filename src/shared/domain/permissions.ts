@@ -4,6 +4,8 @@ import type { Role } from './records';
 const ROLES_BY_PERMISSION = {
   /** Company settings, staff, the stage template and the colour catalogue. */
   manageCompany: ['admin'],
+  /** Claim schedules, claims, payments and payment details. */
+  manageClaims: ['admin'],
   /** Leads, quotes and conversion. */
   manageSales: ['admin', 'sales'],
   /** Job details, stages and handover. */

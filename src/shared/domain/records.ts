@@ -15,7 +15,10 @@ export interface RecordKey {
 }
 
 export type AllowanceCost = RecordOf<'allowanceCost'>;
+export type BillingSettings = RecordOf<'billingSettings'>;
 export type ChecklistItem = Schemas['ChecklistItem'];
+export type Claim = RecordOf<'claim'>;
+export type ClaimSchedule = RecordOf<'claimSchedule'>;
 export type ColourCategory = RecordOf<'colourCategory'>;
 export type ColourOption = RecordOf<'colourOption'>;
 export type Comment = RecordOf<'comment'>;
@@ -31,6 +34,7 @@ export type Lead = RecordOf<'lead'>;
 export type MaintenanceRequest = RecordOf<'maintenanceRequest'>;
 export type Member = RecordOf<'member'>;
 export type Note = RecordOf<'note'>;
+export type Payment = RecordOf<'payment'>;
 export type PortalCompany = RecordOf<'portalCompany'>;
 export type PortalJob = RecordOf<'portalJob'>;
 export type PortalJobStage = RecordOf<'portalJobStage'>;

@@ -14,6 +14,7 @@ import {
   Screen,
   Text,
 } from '../../../shared/ui';
+import { UnpaidBalanceNotice } from '../../claims';
 import { DefectsSection } from '../components/DefectsSection';
 import { HandoverHeading } from '../components/HandoverHeading';
 import { RemainingStagesCard } from '../components/RemainingStagesCard';
@@ -42,6 +43,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
   return (
     <Screen header={<DetailHeader title={t('title')} />} footer={footer} isRefreshable>
       <HandoverHeading viewModel={viewModel} />
+      <UnpaidBalanceNotice jobId={handover.jobId} />
       {isCustomer && <Notice tone="info" message={t('customerIntro')} />}
       <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
       {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
@@ -69,6 +71,7 @@ function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): Reac
     >
       <HandoverHeading viewModel={viewModel} />
       <SignedSummary viewModel={viewModel} />
+      {jobStatus === 'handover' && <UnpaidBalanceNotice jobId={handover.jobId} />}
       {!isSigned && jobStatus !== 'handover' && <RemainingStagesCard viewModel={viewModel} />}
       {!isSigned && !canEdit && !isCustomer && <Notice tone="neutral" message={t('readOnly')} />}
       <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />

@@ -6,9 +6,10 @@ import { splitAddress } from '../../../shared/domain/text';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useRecordsBy, useToday } from '../../../shared/sync';
 import { Card, InfoTile, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
+import { MoneyCard } from '../../claims';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { summarizeJob } from '../domain/summarizeJob';
-import { useJobTasks, useQuoteTasks, useVariationTasks } from '../hooks/customerTaskHooks';
+import { useClaimTasks, useJobTasks, useQuoteTasks, useVariationTasks } from '../hooks/customerTaskHooks';
 import { NeedsYouSection } from './NeedsYouSection';
 
 export function JobOverview({ job }: { job: PortalJob }): ReactNode {
@@ -16,7 +17,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
   const stages = useRecordsBy('portalJobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
   const { subtitle, facts } = summarizeJob(job, progress, useToday());
-  const tasks = [...useQuoteTasks(), ...useVariationTasks(job), ...useJobTasks(job)];
+  const tasks = [...useQuoteTasks(), ...useClaimTasks(job), ...useVariationTasks(job), ...useJobTasks(job)];
   return (
     <>
       <Card isFlush onPress={() => openRoute({ name: 'Tabs', params: { screen: 'Progress' } })}>
@@ -44,6 +45,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
         </View>
       </Card>
       <NeedsYouSection tasks={tasks} />
+      <MoneyCard jobId={job.id} />
     </>
   );
 }

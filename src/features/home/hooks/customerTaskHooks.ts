@@ -3,12 +3,14 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Palette from 'lucide-react-native/icons/palette';
+import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
 import type { RouteTarget } from '../../../shared/navigation';
 import { useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
+import { describeClaimState, isUnpaid, useJobAccount } from '../../claims';
 import { useSelectionSummary } from '../../colours';
 import { formatPriceChange } from '../../variations';
 
@@ -47,6 +49,20 @@ export function useVariationTasks(job: PortalJob): CustomerTask[] {
       icon: FilePenLine,
       route: { name: 'Variation', params: { variationId: id } },
     }));
+}
+
+export function useClaimTasks(job: PortalJob): CustomerTask[] {
+  const { t } = useTranslation('home');
+  const formatMoney = useMoneyFormatter();
+  const unpaidClaims = useJobAccount(job.id)?.invoicedClaims.filter(isUnpaid) ?? [];
+  return unpaidClaims.reverse().map(claim => ({
+    key: claim.id,
+    title: t('needsYou.claim', { amount: formatMoney(claim.balance) }),
+    subtitle: joinDetails(claim.name, describeClaimState(claim)),
+    icon: Receipt,
+    isOverdue: claim.state === 'overdue',
+    route: { name: 'Claim', params: { jobId: job.id, claimId: claim.id } },
+  }));
 }
 
 export function useJobTasks(job: PortalJob): CustomerTask[] {

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { calculateJobProgress, type JobProgress } from '../../../shared/domain/jobs';
@@ -53,6 +54,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
     callAction,
     tileActions: [
       { label: t('detail.colours'), icon: Palette, onPress: () => navigate('JobSelections', { jobId }) },
+      { label: t('detail.money'), icon: Receipt, onPress: () => navigate('JobMoney', { jobId }) },
       { label: t('detail.handover'), icon: KeyRound, onPress: () => navigate('Handover', { jobId }) },
       { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },
       { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },

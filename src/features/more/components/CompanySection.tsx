@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
 import Settings from 'lucide-react-native/icons/settings';
@@ -17,6 +18,7 @@ const LINKS = [
   { routeName: 'PriceList', icon: Tags },
   { routeName: 'StageTemplates', icon: ListChecks },
   { routeName: 'ColourCatalogue', icon: Palette },
+  { routeName: 'BillingSettings', icon: Landmark },
   { routeName: 'CompanySettings', icon: Settings },
 ] as const;
 const ADMIN_LINKS = [...LINKS, { routeName: 'DataExport', icon: Download }] as const;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompany } from '../../../shared/sync';
 import { ListGroup, Screen, TabHeader } from '../../../shared/ui';
 import { AccountSection } from '../../account';
+import { ReceivablesRow } from '../../claims';
 import { CompanySection } from '../components/CompanySection';
 import { DeviceSection } from '../components/DeviceSection';
 import { NotificationsSection } from '../components/NotificationsSection';
@@ -17,6 +18,7 @@ export function MoreScreen(): ReactNode {
       <ProfileCard />
       <ListGroup>
         <UpdatesRow />
+        <ReceivablesRow />
       </ListGroup>
       <CompanySection />
       <NotificationsSection />

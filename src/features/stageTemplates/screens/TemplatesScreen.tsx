@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReorderSheet } from '../../../shared/forms';
 import { Button, DetailHeader, EmptyState, ListScreen, Notice } from '../../../shared/ui';
+import { CompanyScheduleRow } from '../../claims';
 import { TemplateCard } from '../components/TemplateCard';
 import { useTemplatesScreen } from '../hooks/useTemplatesScreen';
 
@@ -46,6 +47,7 @@ export function TemplatesScreen(): ReactNode {
       {activeCount > 0 && (
         <Notice tone="neutral" message={t(canEdit ? 'list.explanation' : 'list.readOnly')} />
       )}
+      {activeCount > 0 && <CompanyScheduleRow />}
       {activeCount === 0 && archivedCount > 0 && <Notice tone="warning" message={t('list.allArchived')} />}
       {reorderSheet.isOpen && (
         <ReorderSheet

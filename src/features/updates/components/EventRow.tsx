@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -10,6 +11,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Palette from 'lucide-react-native/icons/palette';
+import Receipt from 'lucide-react-native/icons/receipt';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -36,6 +38,11 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   variation_sent: { icon: FilePenLine, tone: 'warning' },
   variation_approved: { icon: FileCheck, tone: 'success' },
   variation_declined: { icon: FileX, tone: 'danger' },
+  claim_issued: { icon: Receipt, tone: 'warning' },
+  claim_voided: { icon: Receipt, tone: 'neutral' },
+  payment_recorded: { icon: Banknote, tone: 'success' },
+  payment_corrected: { icon: Banknote, tone: 'info' },
+  payment_deleted: { icon: Banknote, tone: 'warning' },
   handover_ready: { icon: KeyRound, tone: 'warning' },
   handover_signed: { icon: KeyRound, tone: 'success' },
   request_raised: { icon: Wrench, tone: 'warning' },

@@ -14,6 +14,9 @@ export function formatEventTitle({ kind, subjectName, details }: EventRecord, is
   if (kind === 'note_shared') {
     return t('updates:events.note_shared', { count: details.photoCount ?? 0 });
   }
+  if ((kind === 'claim_issued' || kind === 'payment_recorded') && details.amount?.startsWith('-')) {
+    return t(`updates:creditEvents.${kind}`);
+  }
   const title = t(`updates:events.${kind}`, values);
   return isStaff ? t(`updates:events.${kind}_staff`, { ...values, defaultValue: '{{title}}', title }) : title;
 }

@@ -18,6 +18,9 @@ export function getEventRoute(
   if (!jobId) {
     return { name: 'Updates', params: undefined };
   }
+  if (subjectType === 'claim') {
+    return { name: 'Claim', params: { jobId, claimId: subjectId } };
+  }
   if (kind.startsWith('handover_')) {
     return { name: 'Handover', params: { jobId } };
   }

@@ -1,0 +1,15 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Text } from '../../../shared/ui';
+import { useAmountFormatter } from '../hooks/useAmountFormatter';
+
+export function AmountText({
+  amount,
+  ...textProps
+}: { amount: string } & ComponentProps<typeof Text>): ReactNode {
+  const formatAmount = useAmountFormatter();
+  return (
+    <Text variant="bodyStrong" isAmount maxFontSizeMultiplier={1.4} {...textProps}>
+      {formatAmount(amount)}
+    </Text>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sumMoney } from '../../../shared/domain/money';
+import type { Payment } from '../../../shared/domain/records';
+import { ListGroup, ListRow } from '../../../shared/ui';
+import { TotalBanner } from '../../lineItems';
+import { listClaimLines } from '../domain/claimLabels';
+import type { ClaimView } from '../domain/claimViews';
+import { getSignedAmount } from '../domain/jobAccount';
+import { isPositive, subtractMoney } from '../domain/ledger';
+import { useAmountFormatter } from '../hooks/useAmountFormatter';
+import { FigureRow } from './AmountBar';
+import { AmountText } from './AmountText';
+
+interface ClaimLinesProps {
+  claim: ClaimView;
+  contractPrice: string;
+  /** The claim's own payments. */
+  payments: Payment[];
+}
+
+export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps): ReactNode {
+  const { t } = useTranslation('claims');
+  const formatAmount = useAmountFormatter();
+  const settledAmount = subtractMoney(claim.amount, claim.balance);
+  const paidAmount = sumMoney(payments.map(getSignedAmount));
+  const appliedCredit = subtractMoney(settledAmount, paidAmount);
+  const hasSettlement = claim.invoice !== null && claim.state !== 'void' && isPositive(settledAmount);
+  return (
+    <>
+      <ListGroup>
+        {listClaimLines(claim, contractPrice, formatAmount).map(({ title, description, amount }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={description}
+            trailing={<AmountText amount={amount} />}
+          />
+        ))}
+      </ListGroup>
+      <TotalBanner total={claim.amount} snapshot={claim.invoice} />
+      {hasSettlement && (
+        <View className="px-4">
+          <FigureRow label={t('claim.received')} amount={paidAmount} />
+          {isPositive(appliedCredit) && <FigureRow label={t('claim.appliedCredit')} amount={appliedCredit} />}
+          <FigureRow label={t('claim.balance')} amount={claim.balance} isTotal />
+        </View>
+      )}
+    </>
+  );
+}

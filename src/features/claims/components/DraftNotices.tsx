@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isZero } from '../../../shared/domain/money';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useCompany, usePermission, useRecord } from '../../../shared/sync';
+import { Button, Notice } from '../../../shared/ui';
+import type { ClaimView } from '../domain/claimViews';
+
+/** What an admin should know before issuing. None of it blocks the issue. */
+export function DraftNotices({ claim }: { claim: ClaimView }): ReactNode {
+  const { t } = useTranslation('claims');
+  const { navigate } = useAppNavigation();
+  const companyId = useCompany().id;
+  const company = useRecord('company', companyId);
+  const settings = useRecord('billingSettings', companyId);
+  const stage = useRecord('jobStage', claim.stageId);
+  const canEdit = usePermission('manageClaims');
+  if (!canEdit) {
+    return <Notice tone="neutral" message={t('issue.readOnly')} />;
+  }
+  return (
+    <>
+      {stage && stage.state !== 'complete' && (
+        <Notice tone="warning" message={t('issue.stageReopened', { name: stage.name })} />
+      )}
+      {company && !company.taxNumber && !isZero(company.taxRate) && (
+        <Notice tone="warning" message={t(company.country === 'AU' ? 'issue.noAbn' : 'issue.noTaxNumber')}>
+          <Button
+            label={t('issue.openCompanySettings')}
+            variant="secondary"
+            className="mt-2"
+            onPress={() => navigate('CompanySettings')}
+          />
+        </Notice>
+      )}
+      {settings && !settings.accountNumber && !settings.paymentInstructions && (
+        <Notice tone="warning" message={t('issue.noBankDetails')}>
+          <Button
+            label={t('issue.addBankDetails')}
+            variant="secondary"
+            className="mt-2"
+            onPress={() => navigate('BillingSettings')}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { joinDetails } from '../../../shared/domain/text';
+import { Icon, ListGroup, ListRow } from '../../../shared/ui';
+import { describeClaimState } from '../domain/claimLabels';
+import { isUnpaid } from '../domain/claimViews';
+import type { JobAccount } from '../domain/jobAccount';
+import { isNegative, negateMoney } from '../domain/ledger';
+import { AmountBar, FigureRow } from './AmountBar';
+import { BalanceBanner } from './BalanceBanner';
+import { listPriceSegments } from './priceSegments';
+
+function OwingBanner({ account: { totals, invoicedClaims } }: { account: JobAccount }): ReactNode {
+  const { t } = useTranslation('claims');
+  const oldestClaim = invoicedClaims.filter(isUnpaid).at(-1);
+  if (isNegative(totals.owing)) {
+    return (
+      <BalanceBanner
+        label={t('money.inCredit')}
+        amount={negateMoney(totals.owing)}
+        caption={t('money.inCreditHint')}
+      />
+    );
+  }
+  return (
+    <BalanceBanner
+      label={t('money.owingNow')}
+      amount={totals.owing}
+      caption={
+        oldestClaim ? joinDetails(oldestClaim.name, describeClaimState(oldestClaim)) : t('money.nothingDue')
+      }
+      warning={oldestClaim?.state === 'overdue' ? t('states.overdue') : undefined}
+    />
+  );
+}
+
+interface MoneySummaryProps {
+  account: JobAccount;
+  onOpenVariations(): void;
+}
+
+export function MoneySummary({ account, onOpenVariations }: MoneySummaryProps): ReactNode {
+  const { t } = useTranslation('claims');
+  const { totals } = account;
+  const segments = listPriceSegments(totals);
+  // A job that is billed elsewhere has a price, but no known payments.
+  const isBilledHere = account.schedule.instalments.length > 0 || account.invoicedClaims.length > 0;
+  return (
+    <>
+      {isBilledHere && <OwingBanner account={account} />}
+      <ListGroup>
+        <View className="px-4 py-3">
+          <FigureRow label={t('money.contractPrice')} amount={totals.contractPrice} />
+          <FigureRow label={t('money.variationTotal')} amount={totals.variationTotal} />
+          <FigureRow label={t('money.currentPrice')} amount={totals.currentPrice} isTotal />
+        </View>
+        {isBilledHere && (
+          <View className="gap-2 px-4 py-3">
+            <FigureRow label={t('money.billed')} amount={totals.billed} isTotal />
+            <AmountBar segments={segments} />
+            <View>
+              {segments.map(segment => (
+                <FigureRow key={segment.label} {...segment} />
+              ))}
+            </View>
+          </View>
+        )}
+        <ListRow
+          title={t('money.variations')}
+          leading={<Icon icon={FilePenLine} color="link" />}
+          onPress={onOpenVariations}
+        />
+      </ListGroup>
+    </>
+  );
+}

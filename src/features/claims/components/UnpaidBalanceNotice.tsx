@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../shared/domain/text';
+import { useAppNavigation } from '../../../shared/navigation';
+import { IconTile, ListGroup, ListRow } from '../../../shared/ui';
+import { isPositive, subtractMoney } from '../domain/ledger';
+import { useAmountFormatter } from '../hooks/useAmountFormatter';
+import { useJobAccount } from '../hooks/useJobAccount';
+
+/** Warns before a handover. The unbilled part counts too, since the last claim may still be a draft. */
+export function UnpaidBalanceNotice({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation('claims');
+  const navigation = useAppNavigation();
+  const formatAmount = useAmountFormatter();
+  const account = useJobAccount(jobId);
+  if (!account || account.schedule.instalments.length === 0) {
+    return null;
+  }
+  const { currentPrice, paid, owing, unbilled } = account.totals;
+  const unpaidAmount = subtractMoney(currentPrice, paid);
+  if (!isPositive(unpaidAmount)) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('handover.unpaid', { amount: formatAmount(unpaidAmount) })}
+        subtitle={joinDetails(
+          isPositive(owing) && t('handover.owing', { amount: formatAmount(owing) }),
+          isPositive(unbilled) && t('handover.unbilled', { amount: formatAmount(unbilled) }),
+        )}
+        maxLineCount={0}
+        leading={<IconTile icon={CircleAlert} tone="warning" />}
+        onPress={() => navigation.navigate('JobMoney', { jobId })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Schemas } from '../../../shared/api';
+import { countDaysBetween } from '../../../shared/domain/dates';
+import { isZero } from '../../../shared/domain/money';
+import type { Claim } from '../../../shared/domain/records';
+import { type ClaimAmounts, isNegative, ZERO } from './ledger';
+
+export type Invoice = Schemas['Invoice'];
+export type ClaimVariation = Schemas['ClaimVariation'];
+export type ClaimState = 'draft' | 'due' | 'overdue' | 'paid' | 'nothingToPay' | 'creditNote' | 'void';
+
+/** A claim with its figures: those of its invoice, or for a draft those that issuing it now would fix. */
+export interface ClaimView
+  extends Omit<ClaimAmounts, 'variationIds'>, Pick<Claim, 'id' | 'jobId' | 'stageId' | 'kind' | 'name'> {
+  state: ClaimState;
+  invoice: Invoice | null;
+  percent: string | null;
+  variations: readonly ClaimVariation[];
+  balance: string;
+  /** Days since the due date. Zero or negative until the claim is overdue. */
+  ageDays: number;
+}
+
+type DraftFields = Pick<ClaimView, 'id' | 'jobId' | 'stageId' | 'kind' | 'name' | 'percent'>;
+
+export function buildDraftView(
+  fields: DraftFields,
+  { variationIds, ...amounts }: ClaimAmounts,
+  approvedVariations: readonly ClaimVariation[],
+): ClaimView {
+  const variations = approvedVariations.filter(({ id }) => variationIds.includes(id));
+  return { ...fields, ...amounts, variations, state: 'draft', invoice: null, balance: ZERO, ageDays: 0 };
+}
+
+function deriveIssuedState(amount: string, balance: string, ageDays: number): ClaimState {
+  if (isNegative(amount)) {
+    return 'creditNote';
+  }
+  if (isZero(balance)) {
+    return isZero(amount) ? 'nothingToPay' : 'paid';
+  }
+  return ageDays > 0 ? 'overdue' : 'due';
+}
+
+export function buildInvoicedView(
+  claim: Claim & { invoice: Invoice },
+  balance: string,
+  today: string,
+): ClaimView {
+  const { percent, contractAmount, broughtForward, carriedForward, amount, dueOn } = claim.invoice;
+  const ageDays = countDaysBetween(dueOn, today);
+  const state = claim.status === 'void' ? 'void' : deriveIssuedState(amount, balance, ageDays);
+  return {
+    ...claim,
+    percent,
+    contractAmount,
+    broughtForward,
+    carriedForward,
+    amount,
+    balance,
+    ageDays,
+    state,
+  };
+}
+
+export function isUnpaid({ state }: ClaimView): boolean {
+  return state === 'due' || state === 'overdue';
+}

@@ -1,0 +1,131 @@
+import { t } from 'i18next';
+import { isZero, sumMoney } from '../../../shared/domain/money';
+import type { Claim, ClaimSchedule, Payment } from '../../../shared/domain/records';
+import { sortBy } from '../../../shared/lib/collections';
+import {
+  buildDraftView,
+  buildInvoicedView,
+  type ClaimVariation,
+  type ClaimView,
+  type Invoice,
+} from './claimViews';
+import {
+  calculateAdjustment,
+  calculateBalances,
+  calculateProgressClaim,
+  calculateRemainder,
+  calculateTotals,
+  isNegative,
+  type Ledger,
+  type LedgerTotals,
+  negateMoney,
+  ZERO,
+} from './ledger';
+
+export interface JobMoneyRecords {
+  schedule: ClaimSchedule;
+  claims: readonly Claim[];
+  payments: readonly Payment[];
+  variations: readonly (ClaimVariation & { status: string })[];
+}
+
+export interface JobAccount {
+  schedule: ClaimSchedule;
+  totals: LedgerTotals;
+  /** In schedule order, then the adjustment if one is due. An adjustment has no record until it is issued. */
+  drafts: ClaimView[];
+  /** Issued and void claims, newest first. */
+  invoicedClaims: ClaimView[];
+  /** The instalments with neither a draft nor an issued claim. */
+  upcomingInstalments: ClaimSchedule['instalments'];
+  /** Newest first. */
+  payments: Payment[];
+  isScheduleLocked: boolean;
+  /** While the customer is in credit, the claim that a refund is recorded on. */
+  refundClaimId: string | undefined;
+}
+
+type InvoicedClaim = Claim & { invoice: Invoice };
+
+export function getSignedAmount({ amount, isRefund }: Payment): string {
+  return isRefund ? negateMoney(amount) : amount;
+}
+
+export function sumBalances(claims: readonly ClaimView[]): string {
+  return sumMoney(claims.map(claim => claim.balance));
+}
+
+function buildLedger(
+  { schedule, payments }: JobMoneyRecords,
+  invoicedClaims: InvoicedClaim[],
+  approvedVariations: ClaimVariation[],
+): Ledger {
+  return {
+    contractPrice: schedule.contractPrice,
+    variationTotals: new Map(approvedVariations.map(({ id, total }) => [id, total])),
+    claims: invoicedClaims.map(({ id, status, invoice, variations }) => ({
+      id,
+      isVoid: status === 'void',
+      contractAmount: invoice.contractAmount,
+      variationIds: variations.map(variation => variation.id),
+      amount: invoice.amount,
+    })),
+    payments: payments.map(payment => ({ claimId: payment.claimId, amount: getSignedAmount(payment) })),
+  };
+}
+
+function findInstalmentClaim({ claims }: JobMoneyRecords, stageId: string | null): Claim | undefined {
+  return claims.find(
+    claim => claim.stageId === stageId && claim.kind !== 'adjustment' && claim.status !== 'void',
+  );
+}
+
+function listDrafts(records: JobMoneyRecords, ledger: Ledger, variations: ClaimVariation[]): ClaimView[] {
+  return records.schedule.instalments.flatMap(({ stageId, percent, amount }) => {
+    const claim = findInstalmentClaim(records, stageId);
+    return claim?.status === 'draft'
+      ? [buildDraftView({ ...claim, percent }, calculateProgressClaim(ledger, amount), variations)]
+      : [];
+  });
+}
+
+function listAdjustmentDrafts(jobId: string, ledger: Ledger, variations: ClaimVariation[]): ClaimView[] {
+  const amounts = calculateAdjustment(ledger);
+  const name = t('claims:claim.adjustmentName');
+  const fields = { id: jobId, jobId, stageId: null, kind: 'adjustment', name, percent: null } as const;
+  return isZero(amounts.amount) ? [] : [buildDraftView(fields, amounts, variations)];
+}
+
+export function buildJobAccount(records: JobMoneyRecords, today: string): JobAccount {
+  const { schedule } = records;
+  const variations = sortBy(
+    records.variations.filter(variation => variation.status === 'approved'),
+    variation => variation.number,
+  );
+  const invoicedClaims = sortBy(
+    records.claims.filter((claim): claim is InvoicedClaim => claim.invoice !== null),
+    claim => claim.number ?? 0,
+  );
+  const ledger = buildLedger(records, invoicedClaims, variations);
+  const totals = calculateTotals(ledger);
+  const balances = calculateBalances(ledger);
+  const issuedCount = schedule.instalments.filter(
+    ({ stageId }) => findInstalmentClaim(records, stageId)?.status === 'issued',
+  ).length;
+  const isFullyIssued = issuedCount > 0 && issuedCount === schedule.instalments.length;
+  const creditedClaim = ledger.claims.find(claim => isNegative(calculateRemainder(ledger, claim)));
+  return {
+    schedule,
+    totals,
+    drafts: isFullyIssued
+      ? listAdjustmentDrafts(schedule.jobId, ledger, variations)
+      : listDrafts(records, ledger, variations),
+    invoicedClaims: invoicedClaims
+      .map(claim => buildInvoicedView(claim, balances[claim.id] ?? ZERO, today))
+      .reverse(),
+    upcomingInstalments: schedule.instalments.filter(({ stageId }) => !findInstalmentClaim(records, stageId)),
+    payments: sortBy(records.payments, payment => payment.paidOn + payment.createdAt, 'descending'),
+    isScheduleLocked: issuedCount > 0,
+    refundClaimId: isNegative(totals.owing) ? creditedClaim?.id : undefined,
+  };
+}

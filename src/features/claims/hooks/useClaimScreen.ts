@@ -1,0 +1,87 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { buildRequest } from '../../../shared/api';
+import { addDays } from '../../../shared/domain/dates';
+import type { Payment } from '../../../shared/domain/records';
+import { joinDetails } from '../../../shared/domain/text';
+import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useCompany, usePermission, useRecord, useToday, useWorkspace } from '../../../shared/sync';
+import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } from '../../../shared/ui';
+import type { ClaimView } from '../domain/claimViews';
+import type { JobAccount } from '../domain/jobAccount';
+import { isNegative, isPositive } from '../domain/ledger';
+import { useAmountFormatter } from './useAmountFormatter';
+import { useJobParties } from './useJobParties';
+
+interface ClaimViewModel {
+  subtitle: string;
+  issuedOn: string;
+  /** For a draft, the due date if it is issued today. Undefined if nothing is payable. */
+  dueOn: string | undefined;
+  payments: Payment[];
+  canEdit: boolean;
+  issueLabel: string;
+  issueClaim: AsyncAction;
+  menuActions: MenuAction[];
+  voidSheet: Disclosure;
+  openPdf(): void;
+  recordPayment(): void;
+}
+
+export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimViewModel {
+  const { t } = useTranslation('claims');
+  const { navigate } = useAppNavigation();
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const formatAmount = useAmountFormatter();
+  const today = useToday();
+  const canEdit = usePermission('manageClaims');
+  const settings = useRecord('billingSettings', useCompany().id);
+  const { street, customerName } = useJobParties(claim.jobId);
+  const voidSheet = useDisclosure();
+  const { id: claimId, jobId, amount: expectedAmount, invoice } = claim;
+  const issueLabel = t(isNegative(claim.amount) ? 'issue.creditNote' : 'issue.claim');
+  const draftDueOn = settings && addDays(today, settings.paymentTermsDays);
+  const canVoid = canEdit && invoice !== null && claim.state !== 'void';
+
+  const issueClaim = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('issue.title', { amount: formatAmount(expectedAmount) }),
+      message: t('issue.message', { name: customerName }),
+      confirmLabel: t('issue.confirm'),
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    const issuedClaim = await workspace.sendOnline(
+      claim.kind === 'adjustment'
+        ? buildRequest('post', '/jobs/{job_id}/adjustments', {
+            path: { job_id: jobId },
+            body: { id: claimId, expectedAmount },
+          })
+        : buildRequest('post', '/claims/{claim_id}/issue', {
+            path: { claim_id: claimId },
+            body: { expectedAmount },
+          }),
+    );
+    showToast(t('issue.done', { reference: issuedClaim.invoice?.reference }));
+  });
+
+  return {
+    subtitle: joinDetails(street, customerName),
+    issuedOn: invoice?.issuedOn ?? today,
+    dueOn: isPositive(claim.amount) && claim.state !== 'void' ? (invoice?.dueOn ?? draftDueOn) : undefined,
+    payments: account.payments.filter(payment => payment.claimId === claimId),
+    canEdit,
+    issueLabel,
+    issueClaim,
+    menuActions: canVoid
+      ? [{ label: t('void.action'), icon: Ban, isDestructive: true, onPress: voidSheet.open }]
+      : [],
+    voidSheet,
+    openPdf: () => navigate('ClaimPdf', { claimId }),
+    recordPayment: () => navigate('PaymentForm', { jobId, claimId }),
+  };
+}

@@ -1,0 +1,11 @@
+export { billingMutations } from './application/billingMutations';
+export { paymentMutations } from './application/paymentMutations';
+export { CompanyScheduleRow } from './components/CompanyScheduleRow';
+export { MoneyCard } from './components/MoneyCard';
+export { ReceivablesRow } from './components/ReceivablesRow';
+export { UnpaidBalanceNotice } from './components/UnpaidBalanceNotice';
+export { describeClaimState } from './domain/claimLabels';
+export { isUnpaid } from './domain/claimViews';
+export { useJobAccount } from './hooks/useJobAccount';
+export { claimScreens } from './routes';
+export { default as claimStrings } from './strings.en.json';

@@ -1,0 +1,103 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import FileText from 'lucide-react-native/icons/file-text';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
+import type { ScreenProps } from '../../../shared/navigation';
+import {
+  Button,
+  DetailHeader,
+  DetailRow,
+  IconTile,
+  InfoTile,
+  ListGroup,
+  ListRow,
+  MissingRecordScreen,
+  RecordHeading,
+  Screen,
+  StatusPill,
+} from '../../../shared/ui';
+import { BankDetailsSection } from '../components/BankDetailsSection';
+import { CLAIM_TONES } from '../components/ClaimCard';
+import { ClaimLines } from '../components/ClaimLines';
+import { DraftNotices } from '../components/DraftNotices';
+import { PaymentsSection } from '../components/PaymentsSection';
+import { VoidNotice } from '../components/VoidNotice';
+import { VoidSheet } from '../components/VoidSheet';
+import { type ClaimView, isUnpaid } from '../domain/claimViews';
+import type { JobAccount } from '../domain/jobAccount';
+import { useClaimScreen } from '../hooks/useClaimScreen';
+import { useJobAccount } from '../hooks/useJobAccount';
+
+function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView }): ReactNode {
+  const { t } = useTranslation('claims');
+  const viewModel = useClaimScreen(account, claim);
+  const { dueOn, payments, canEdit, issueClaim, voidSheet } = viewModel;
+  const { invoice, state } = claim;
+  const footer = invoice ? (
+    isUnpaid(claim) && (
+      <Button label={t('payment.record')} icon={Banknote} onPress={viewModel.recordPayment} />
+    )
+  ) : (
+    <Button label={viewModel.issueLabel} icon={Send} isBusy={issueClaim.isRunning} onPress={issueClaim.run} />
+  );
+  return (
+    <Screen
+      header={
+        <DetailHeader title={invoice?.reference ?? t('claim.title')} menuActions={viewModel.menuActions} />
+      }
+      footer={canEdit && footer}
+      isRefreshable
+    >
+      <RecordHeading
+        title={claim.name}
+        subtitle={viewModel.subtitle}
+        action={<StatusPill label={t(`states.${state}`)} tone={CLAIM_TONES[state]} />}
+      />
+      <VoidNotice account={account} claimId={claim.id} />
+      <View className="flex-row gap-3">
+        <InfoTile
+          label={t(invoice ? 'claim.issued' : 'claim.ifIssued')}
+          value={formatFullDate(viewModel.issuedOn)}
+        />
+        {dueOn ? <InfoTile label={t('claim.dueDate')} value={formatFullDate(dueOn)} /> : null}
+      </View>
+      <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
+      {invoice ? (
+        <ListGroup>
+          <ListRow
+            title={t('claim.viewPdf')}
+            subtitle={t('claim.billedTo', { name: invoice.buyerName })}
+            leading={<IconTile icon={FileText} />}
+            onPress={viewModel.openPdf}
+          />
+        </ListGroup>
+      ) : (
+        <DraftNotices claim={claim} />
+      )}
+      <PaymentsSection payments={payments} />
+      {invoice && isUnpaid(claim) && (
+        <BankDetailsSection details={invoice.bankDetails}>
+          <DetailRow label={t('bank.reference')} value={invoice.reference} />
+        </BankDetailsSection>
+      )}
+      {voidSheet.isOpen && <VoidSheet claim={claim} onClose={voidSheet.close} />}
+    </Screen>
+  );
+}
+
+export function ClaimScreen({ route }: ScreenProps<'Claim'>): ReactNode {
+  const { t } = useTranslation('claims');
+  const { jobId, claimId, isNewAdjustment } = route.params;
+  const account = useJobAccount(jobId);
+  const claim =
+    account?.invoicedClaims.find(({ id }) => id === claimId) ??
+    account?.drafts.find(({ id, kind }) => (isNewAdjustment ? kind === 'adjustment' : id === claimId));
+  return account && claim ? (
+    <ClaimDetail key={claimId} account={account} claim={{ ...claim, id: claimId }} />
+  ) : (
+    <MissingRecordScreen title={t('claim.title')} />
+  );
+}
