@@ -3,9 +3,18 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { useDisclosure } from '../lib/useDisclosure';
-import { ActionSheet, Icon, PhotoGrid, type PhotoSource, Text, useAction, usePickPhotos } from '../ui';
+import {
+  ActionSheet,
+  Icon,
+  PhotoGrid,
+  type PhotoSource,
+  Text,
+  useAction,
+  usePickPhotos,
+  useTheme,
+} from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface PhotoFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -20,24 +29,36 @@ export function PhotoField<Values extends FieldValues>({
   ...labelProps
 }: PhotoFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { field, fieldState } = useController({ control: form.control, name });
   const pickPhotos = usePickPhotos();
   const sourceSheet = useDisclosure();
   const paths: string[] = field.value;
 
   const addPhotos = useAction(async (source: PhotoSource) => {
-    const newPaths = await pickPhotos(source, maxCount - paths.length);
-    field.onChange([...form.getValues(name), ...newPaths]);
+    // The native picker closes before it has resized the photos, which can take many seconds.
+    form.setIsFieldLoading(true);
+    try {
+      const newPaths = await pickPhotos(source, maxCount - paths.length);
+      field.onChange([...form.getValues(name), ...newPaths]);
+    } finally {
+      form.setIsFieldLoading(false);
+    }
   });
 
   const addButton = (
     <Pressable
       role="button"
       aria-busy={addPhotos.isRunning}
+      disabled={addPhotos.isRunning}
       onPress={sourceSheet.open}
       className="aspect-[6/5] w-full items-center justify-center gap-1 rounded-xl border border-dashed border-outline bg-card active:bg-muted"
     >
-      <Icon icon={Camera} color="link" size={22} />
+      {addPhotos.isRunning ? (
+        <ActivityIndicator aria-hidden color={colors.link} />
+      ) : (
+        <Icon icon={Camera} color="link" size={22} />
+      )}
       <Text variant="captionStrong" color="link" maxFontSizeMultiplier={1.3}>
         {t('photos.add')}
       </Text>

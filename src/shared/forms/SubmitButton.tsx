@@ -23,7 +23,7 @@ export function SubmitButton<Values extends FieldValues>({
   return (
     <>
       {failureMessage ? <Notice tone="danger" message={failureMessage} /> : null}
-      <Button {...buttonProps} isBusy={isSubmitting} onPress={form.submit} />
+      <Button {...buttonProps} isBusy={isSubmitting} isDisabled={form.isFieldLoading} onPress={form.submit} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { type RefObject, useRef } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -27,6 +27,9 @@ export interface AppForm<Values extends FieldValues> extends Pick<
   submit(): void;
   /** Unlike form state, it changes synchronously. */
   isSubmittingRef: RefObject<boolean>;
+  /** True while a field's value is still loading. Submitting then would omit that value, so it is disabled. */
+  isFieldLoading: boolean;
+  setIsFieldLoading(isLoading: boolean): void;
 }
 
 /** Validates, submits once at a time, and shows a failure at its field or else at `SubmitButton`. */
@@ -45,6 +48,7 @@ export function useAppForm<Values extends FieldValues, Output>({
   });
   const { crashReporter } = useServices();
   const isSubmittingRef = useRef(false);
+  const [isFieldLoading, setIsFieldLoading] = useState(false);
 
   function showFailure(error: unknown): void {
     reportUnexpectedError(crashReporter, error);
@@ -64,7 +68,7 @@ export function useAppForm<Values extends FieldValues, Output>({
   }
 
   async function submit(): Promise<void> {
-    if (isSubmittingRef.current) {
+    if (isSubmittingRef.current || isFieldLoading) {
       return;
     }
     isSubmittingRef.current = true;
@@ -72,5 +76,17 @@ export function useAppForm<Values extends FieldValues, Output>({
     isSubmittingRef.current = false;
   }
 
-  return { control, getValues, reset, setError, setFocus, setValue, subscribe, submit, isSubmittingRef };
+  return {
+    control,
+    getValues,
+    reset,
+    setError,
+    setFocus,
+    setValue,
+    subscribe,
+    submit,
+    isSubmittingRef,
+    isFieldLoading,
+    setIsFieldLoading,
+  };
 }

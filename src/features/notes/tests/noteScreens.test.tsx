@@ -78,6 +78,29 @@ describe('new note', () => {
     await waitFor(() => expect(screen.queryByText('Write a note or add a photo')).not.toBeOnTheScreen());
   });
 
+  test('cannot be saved while picked photos are loading', async () => {
+    const { phone } = await openJob();
+    phone.services.photoPicker.choosePhotos = () => new Promise(() => {});
+    await writeNote('Slab is down');
+
+    await pressButton('Add photo');
+    await pressButton(/^Choose from/);
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('can be saved after the photo picker fails', async () => {
+    const { phone, network } = await openJob();
+    phone.services.photoPicker.choosePhotos = () => Promise.reject(new Error('the picker failed'));
+    await writeNote('Slab is down');
+    await pressButton('Add photo');
+    await pressButton(/^Choose from/);
+
+    await pressButton('Save');
+
+    expect(await network.waitForRequestBody('POST /notes')).toMatchObject({ text: 'Slab is down' });
+  });
+
   test('restores a photo after a restart', async () => {
     const { phone } = await openJob();
     await pressButton('Add note');
