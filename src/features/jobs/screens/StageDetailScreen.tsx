@@ -60,5 +60,6 @@ export function StageDetailScreen({ route }: ScreenProps<'StageDetail'>): ReactN
   if (!stage || !job) {
     return <MissingRecordScreen title={t('stage.title')} />;
   }
-  return <StageDetail job={job} stage={stage} rejectionId={route.params.rejectionId} />;
+  // A notification can change the params of this screen, and an open sheet must not move to another stage.
+  return <StageDetail key={stage.id} job={job} stage={stage} rejectionId={route.params.rejectionId} />;
 }

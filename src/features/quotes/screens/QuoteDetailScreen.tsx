@@ -110,5 +110,6 @@ export function QuoteDetailScreen({ route }: ScreenProps<'Quote'>): ReactNode {
   if (!quote || !lead) {
     return <MissingRecordScreen title={t('title')} />;
   }
-  return <QuoteDetail quote={quote} lead={lead} rejectionId={route.params.rejectionId} />;
+  // A notification can change the params of this screen, and an open sheet must not move to another lead.
+  return <QuoteDetail key={lead.id} quote={quote} lead={lead} rejectionId={route.params.rejectionId} />;
 }

@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../../dev/testing/interactions';
-import { buildEvent, buildJob, buildMaintenanceRequest } from '../../../../dev/testing/recordBuilders';
+import { pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
+import {
+  buildEvent,
+  buildJob,
+  buildJobStage,
+  buildLead,
+  buildMaintenanceRequest,
+  buildQuote,
+} from '../../../../dev/testing/recordBuilders';
 import { launchApp, renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { NetworkError } from '../../../shared/api';
 
@@ -105,4 +112,49 @@ test('opens the feed if the pressed event is not on the phone', async () => {
   phone.notifier.pressNotification('unknown-event');
 
   expect(await screen.findByRole('heading', { name: 'New' })).toBeOnTheScreen();
+});
+
+test("closes a stage's sheet when a notification opens another stage", async () => {
+  const stages = ['Base', 'Frame'].map(name => buildJobStage({ jobId: JOB.id, name, state: 'complete' }));
+  const events = stages.map(stage =>
+    buildEvent({
+      id: stage.name,
+      kind: 'stage_completed',
+      jobId: JOB.id,
+      subjectType: 'jobStage',
+      subjectId: stage.id,
+    }),
+  );
+  const { phone } = await renderApp({
+    role: 'supervisor',
+    records: { job: [JOB], jobStage: stages, event: events },
+  });
+  phone.notifier.pressNotification('Base');
+  await pressButton('Reopen stage');
+
+  phone.notifier.pressNotification('Frame');
+
+  expect(await screen.findByRole('heading', { name: 'Frame' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen();
+});
+
+test("closes a quote's sheet when a notification opens another lead's quote", async () => {
+  const leads = ['First Buyer', 'Second Buyer'].map(name => buildLead({ id: name, name }));
+  const quotes = leads.map(lead =>
+    buildQuote({ leadId: lead.id, status: 'sent', sentAt: '2027-01-04T00:00:00Z', snapshot: null }),
+  );
+  const events = quotes.map(quote =>
+    buildEvent({ id: quote.leadId, kind: 'quote_sent', subjectType: 'quote', subjectId: quote.id }),
+  );
+  const { phone } = await renderApp({
+    role: 'sales',
+    records: { lead: leads, quote: quotes, event: events },
+  });
+  phone.notifier.pressNotification('First Buyer');
+  await pressMenuAction('Change recipient');
+
+  phone.notifier.pressNotification('Second Buyer');
+
+  expect(await screen.findByRole('heading', { name: 'Second Buyer' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('New e-mail')).not.toBeOnTheScreen();
 });
