@@ -1,7 +1,10 @@
 import clsx from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
+
+/** The height kept visible under a focused input, for its error message. */
+export const FOCUSED_FIELD_MARGIN = 44;
 
 export interface InputProps extends TextInputProps {
   inputRef?: Ref<TextInput>;
@@ -10,11 +13,19 @@ export interface InputProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
+/** iOS's decimal pad has one separator, the region's, and `parseDecimal` accepts only a point. */
+function getKeypadProps(inputMode: TextInputProps['inputMode']): TextInputProps {
+  return inputMode === 'decimal' && Platform.OS === 'ios' && !(0.5).toLocaleString().includes('.')
+    ? { keyboardType: 'numbers-and-punctuation' }
+    : { inputMode };
+}
+
 export function Input({
   inputRef,
   hasError,
   leading,
   trailing,
+  inputMode,
   onFocus,
   onBlur,
   className,
@@ -37,6 +48,7 @@ export function Input({
         placeholderTextColor={colors['muted-foreground']}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        {...getKeypadProps(inputMode)}
         {...props}
         onFocus={event => {
           setIsFocused(true);

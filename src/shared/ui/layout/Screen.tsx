@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FOCUSED_FIELD_MARGIN } from '../inputs/Input';
 import { ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
-
-// Leaves room for the error message under the focused field.
-const FOCUSED_FIELD_MARGIN = 44;
 
 interface ScreenProps extends ScreenFrameProps {
   /** Adds pull to refresh. */

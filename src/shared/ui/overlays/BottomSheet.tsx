@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Text } from '../Text';
 import { Backdrop } from './Backdrop';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 const TOP_MARGIN = 24;
 
@@ -52,9 +53,9 @@ export function BottomSheet({ title, onClose, footer, isFlush, children }: Botto
               </Text>
               <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
             </View>
-            <ScrollView className="grow-0" keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <SheetScrollView>
               <View className={clsx('pb-3', isFlush ? 'px-1' : 'gap-3 px-5 pt-1')}>{children}</View>
-            </ScrollView>
+            </SheetScrollView>
             {footer ? <View className="gap-3 px-5 py-3">{footer}</View> : null}
             <KeyboardSpacer minHeight={insets.bottom} />
           </View>

@@ -28,14 +28,19 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { appLifecycle } = useServices();
   const [layerStore] = useState(() => new Observable<OverlayLayers>(new Map()));
   const layers = [...useObservable(layerStore)];
-  const closeTopLayer = layers.at(-1)?.[1].onClose;
+  const hasLayers = layers.length > 0;
 
-  useEffect(() => closeTopLayer && appLifecycle.onBackPress(closeTopLayer), [appLifecycle, closeTopLayer]);
+  // The newest listener gets the press, so subscribing on each render would put a sheet ahead of its dialog.
+  useEffect(() => {
+    if (hasLayers) {
+      return appLifecycle.onBackPress(() => [...layerStore.getValue().values()].at(-1)?.onClose());
+    }
+  }, [appLifecycle, layerStore, hasLayers]);
 
   return (
     <OverlayContext value={layerStore}>
       <View className="flex-1 overflow-hidden">
-        <View className="flex-1" aria-hidden={layers.length > 0} collapsable={false}>
+        <View className="flex-1" aria-hidden={hasLayers} collapsable={false}>
           {children}
         </View>
         {layers.map(([id, layer], index) => (
