@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -14,6 +15,8 @@ interface CheckboxRowProps {
 }
 
 export function CheckboxRow({ label, detail, isChecked, onChange }: CheckboxRowProps): ReactNode {
+  const isCompact = useIsCompactWindow();
+  const detailText = detail ? <Text variant="secondary">{detail}</Text> : null;
   return (
     <Pressable
       role="checkbox"
@@ -33,8 +36,11 @@ export function CheckboxRow({ label, detail, isChecked, onChange }: CheckboxRowP
       >
         {isChecked && <Icon icon={Check} color="on-primary" size={16} strokeWidth={2.5} />}
       </View>
-      <Text className="flex-1">{label}</Text>
-      {detail ? <Text variant="secondary">{detail}</Text> : null}
+      <View className="flex-1">
+        <Text>{label}</Text>
+        {isCompact && detailText}
+      </View>
+      {!isCompact && detailText}
     </Pressable>
   );
 }

@@ -19,8 +19,8 @@ const KINDS = {
   success: { icon: CircleCheck, durationMs: 2_500 },
   error: { icon: CircleAlert, durationMs: 6_000 },
 };
-// Clears a detail header, so that the back button stays visible.
-const TOP_OFFSET = 58;
+// Clears the offline banner and a detail header below it, so that the back button stays visible.
+const TOP_OFFSET = 102;
 
 type ToastKind = keyof typeof KINDS;
 type ShowToast = (message: string, kind?: ToastKind) => void;

@@ -1,7 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, Image, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  Image,
+  type LayoutRectangle,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUri } from '../../files/usePhotoUri';
 import { IconButton } from '../buttons/IconButton';
@@ -40,6 +48,7 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
   const position = { number: index + 1, total: paths.length };
   return (
     <Overlay onClose={onClose}>
+      <StatusBar barStyle="light-content" />
       <View
         role="dialog"
         aria-modal

@@ -44,5 +44,10 @@ export function EmptyState({ title, message, housePhase, icon, children }: Empty
 
 export function NoMatchesState(): ReactNode {
   const { t } = useTranslation();
-  return <EmptyState icon={SearchX} title={t('states.noMatches')} message={t('states.noMatchesHint')} />;
+  // The wrapper does not grow: centred in the list, the text would be behind the search keyboard.
+  return (
+    <View>
+      <EmptyState icon={SearchX} title={t('states.noMatches')} message={t('states.noMatchesHint')} />
+    </View>
+  );
 }
