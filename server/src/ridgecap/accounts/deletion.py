@@ -1,6 +1,6 @@
 """Deleting an account. Its members stay, without personal details, because company records refer to them."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.credentials import lock_account
@@ -39,23 +39,36 @@ async def delete_account(resources: Resources, account: Account) -> None:
 
 
 async def leave_company(session: AsyncSession, member: Member) -> None:
-    role_query = select(Member.role).where(
-        Member.company_id == member.company_id, Member.active, Member.id != member.id
-    )
-    remaining_roles = set(await session.scalars(role_query.distinct()))
-    if remaining_roles and Role.ADMIN not in remaining_roles and member.role is Role.ADMIN:
-        message = f"member {member.id} is the last admin of a company that has other active members"
-        raise RuleError("successor_admin_required", message)
-
     invite_query = select(Invite).where(Invite.company_id == member.company_id)
-    # A company that nobody is left in loses every invite, so that nobody joins it without an admin.
-    if remaining_roles:
+    # A company that loses its last admin loses every invite, so that nobody joins it.
+    if await is_last_admin(session, member):
+        await close_company(session, member)
+    else:
         invite_query = invite_query.where(Invite.email == member.email)
     for invite in await session.scalars(invite_query):
         await session.delete(invite)
     # Stored responses can quote the member's details.
     await session.execute(delete(IdempotentRequest).where(IdempotentRequest.member_id == member.id))
     anonymize_member(member)
+
+
+def select_other_active_members(member: Member) -> Select[Member]:
+    return select(Member).where(Member.company_id == member.company_id, Member.active, Member.id != member.id)
+
+
+async def is_last_admin(session: AsyncSession, member: Member) -> bool:
+    other_admins = select_other_active_members(member).where(Member.role == Role.ADMIN)
+    return member.role is Role.ADMIN and not await session.scalar(select(other_admins.exists()))
+
+
+async def close_company(session: AsyncSession, last_admin: Member) -> None:
+    """Deactivate the customers: none can become an admin, and nobody would read their requests."""
+    other_members = (await session.scalars(select_other_active_members(last_admin))).all()
+    if not all(member.is_customer for member in other_members):
+        message = f"member {last_admin.id} is the last admin of a company that has other active staff"
+        raise RuleError("successor_admin_required", message)
+    for customer in other_members:
+        customer.active = False
 
 
 def anonymize_member(member: Member) -> None:

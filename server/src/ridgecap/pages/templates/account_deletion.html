@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% set error_messages = {
   "invalid_credentials": "That e-mail and password don't match.",
-  "successor_admin_required": "You're the only admin of a company that still has staff or customers. In the app, make someone else an admin first.",
+  "successor_admin_required": "You're the only admin of a company that still has staff. In the app, make someone else an admin first.",
   "too_many_attempts": "Too many tries. Wait 15 minutes, then try again.",
 } %}
 {% block heading %}Delete your account{% endblock %}
@@ -20,6 +20,10 @@
     <li>Contract records: enquiries, quotes, colour choices and signed handovers, with the names and contact details on them.</li>
     <li>Notes, photos, maintenance requests and comments you added.</li>
   </ul>
+</section>
+<section class="card">
+  <h2>If you're a company's only admin</h2>
+  <p>If it has other staff, make one of them an admin first. If it's only you, export its data first: your customers lose access, and nobody can open it afterwards.</p>
 </section>
 <form class="card" id="confirm" method="post" action="account-deletion#confirm">
   <h2>Confirm it's you</h2>

@@ -39,7 +39,7 @@
     <li>Your sign-in and profile stay until you <a href="account-deletion">delete your account</a>. Your password is stored only as a one-way hash.</li>
     <li>Contract records belong to the builder, and stay after an account is deleted.</li>
     <li>A photo is erased 90 days after the last record that uses it is removed.</li>
-    <li>Deleted details can stay in server backups until those are replaced.</li>
+    <li>Deleted details can stay for about a week in an export that the builder made, for 90 days in the server's record of recent changes, and in server backups until those are replaced.</li>
   </ul>
 </section>
 <section class="card">
