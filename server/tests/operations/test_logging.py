@@ -1,10 +1,14 @@
+from unittest.mock import patch
+
 import pytest
+from aiosmtplib import SMTPDataError
 from sqlalchemy import text
 
 from ridgecap.app import create_app
+from ridgecap.mail.tasks import deliver_email
 from ridgecap.request_id import REQUEST_ID_HEADER
 from ridgecap.resources import AppResources
-from tests.mail.support import pop_code
+from tests.mail.support import find_outbox_email, pop_code
 from tests.operations.support import open_client
 from tests.support.factory import generate_email
 
@@ -54,6 +58,18 @@ async def test_registration_logs_no_password_code_or_token(log_output, resources
     secrets = [PASSWORD, code, session["accessToken"], session["refreshToken"]]
     assert log_output.getvalue().count("request_finished") == 4
     assert [secret for secret in secrets if secret in log_output.getvalue()] == []
+
+
+async def test_smtp_refusal_is_logged_without_the_reply(log_output, resources, anonymous_client):
+    email = generate_email()
+    await anonymous_client.post("/auth/register/code", json={"email": email})
+    refusal = SMTPDataError(554, "message blocked for containing private-value")
+
+    with patch("ridgecap.mail.tasks.send_email", side_effect=refusal):
+        await deliver_email(resources, (await find_outbox_email(resources, email)).id)
+
+    assert log_output.find_entry("email_delivery_failed")["reason"] == "SMTPDataError"
+    assert "private-value" not in log_output.getvalue()
 
 
 async def test_validation_error_does_not_echo_the_password(anonymous_client):

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
+from fastapi_mail.errors import ConnectionErrors
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,7 +37,9 @@ async def deliver_email(resources: Resources, email_id: UUID) -> None:
             pdf = await render_attachment(resources, session, email.attachment) if email.attachment else None
             await send_email(resources.settings, email, pdf)
         except Exception as error:
-            logger.warning("email_delivery_failed", email_id=str(email_id), error=repr(error))
+            # Once connected, an SMTP server's refusal can quote the recipient or a link with its code.
+            reason = str(error) if isinstance(error, ConnectionErrors) else type(error).__name__
+            logger.warning("email_delivery_failed", email_id=str(email_id), reason=reason)
             await record_failure(session, email, resources.clock())
         else:
             await session.delete(email)
