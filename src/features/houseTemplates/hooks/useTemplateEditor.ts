@@ -47,17 +47,19 @@ export function useTemplateEditor({
   const template = useRecord('houseTemplate', templateId);
   // Conflicts are judged against the values that the form opened with.
   const [originalTemplate] = useState(template);
-  const rejectedFields = useRejectedPayload(createHouseTemplate, rejectionId)?.fields;
+  const rejectedCreate = useRejectedPayload(createHouseTemplate, rejectionId);
   const rejectedChanges = useRejectedPayload(updateHouseTemplate, rejectionId)?.patch.changes;
+  // The entries queued behind a refused one refer to its id.
+  const [targetId] = useState(() => templateId ?? rejectedCreate?.id ?? generateId());
 
   const form = useAppForm({
     schema: createTemplateSchema(),
-    defaultValues: toTemplateFields({ ...originalTemplate, ...rejectedFields, ...rejectedChanges }),
+    defaultValues: toTemplateFields({ ...originalTemplate, ...rejectedCreate?.fields, ...rejectedChanges }),
     async onSubmit(fields) {
       const patch = originalTemplate && buildPatch(originalTemplate, fields);
       // A template that was deleted elsewhere is created again, so that the edits are not lost.
       if (!template) {
-        await mutate(createHouseTemplate, { id: generateId(), fields }, { rejectionId });
+        await mutate(createHouseTemplate, { id: targetId, fields }, { rejectionId });
       } else if (patch) {
         await mutate(updateHouseTemplate, { id: template.id, patch }, { rejectionId });
       }

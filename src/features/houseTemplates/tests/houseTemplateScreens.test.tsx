@@ -64,6 +64,26 @@ test('removing a line sends only the items', async () => {
   });
 });
 
+test('retrying a refused template keeps the edit queued behind it', async () => {
+  const { network, phone } = await openTemplates();
+  await pressButton('New template');
+  await fillField('Template name', 'Hakea 21');
+  await pressButton('Save template');
+  await pressButton(/Hakea 21/);
+  await fillField('Template name', 'Hakea 23');
+  await pressButton('Save template');
+  network.stubRefusal('POST /house-templates', 422, 'invalid_input');
+  phone.moveToForeground();
+  await pressButton(/not sent/);
+  network.setConnected(false);
+
+  await pressButton('Try again');
+  await pressButton('Save template');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Hakea 23/ })).toBeOnTheScreen();
+});
+
 test('leaving with an edited line asks first', async () => {
   await openTemplates();
   await pressButton(/Acacia 24/);

@@ -47,14 +47,16 @@ export function usePriceListItemForm({
   const item = useRecord('priceListItem', itemId);
   // Conflicts are judged against the values that the form opened with.
   const [originalItem] = useState(item);
-  const rejectedFields = useRejectedPayload(createPriceListItem, rejectionId)?.fields;
+  const rejectedCreate = useRejectedPayload(createPriceListItem, rejectionId);
   const rejectedChanges = useRejectedPayload(updatePriceListItem, rejectionId)?.patch.changes;
+  // The entries queued behind a refused one refer to its id.
+  const [targetId] = useState(() => itemId ?? rejectedCreate?.id ?? generateId());
 
   async function saveItem(fields: PriceListFields): Promise<void> {
     const patch = originalItem && buildPatch(originalItem, fields);
     // An item that was deleted elsewhere is created again, so that the typed values are not lost.
     if (!item) {
-      await mutate(createPriceListItem, { id: generateId(), fields }, { rejectionId });
+      await mutate(createPriceListItem, { id: targetId, fields }, { rejectionId });
     } else if (patch) {
       await mutate(updatePriceListItem, { id: item.id, patch }, { rejectionId });
     }
@@ -66,7 +68,7 @@ export function usePriceListItemForm({
     defaultValues: toFormValues({
       unit: t('lineItems:units.each'),
       ...originalItem,
-      ...rejectedFields,
+      ...rejectedCreate?.fields,
       ...rejectedChanges,
     }),
     onSubmit: saveItem,

@@ -50,6 +50,25 @@ test('an edit sends only the changed field', async () => {
   });
 });
 
+test('retrying a refused price keeps the edit queued behind it', async () => {
+  const { network, phone } = await openPriceList();
+  await addPrice('U-1');
+  await pressButton(/Alfresco/);
+  await fillField('Unit price', '1400');
+  await pressButton('Save');
+  network.stubRefusal('POST /price-list-items', 422, 'price_list_code_in_use');
+  phone.moveToForeground();
+  await pressButton(/not sent/);
+  network.setConnected(false);
+
+  await pressButton('Try again');
+  await fillField('Code', 'U-2');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Alfresco/ })).toHaveTextContent(/\$1,400\.00/);
+});
+
 test('deleting an edited price returns to the list', async () => {
   await openPriceList();
   await pressButton(/Concrete piers/);
