@@ -23,6 +23,7 @@ async def simulate_company(context: SeedContext) -> Process:
     admin = create_session_client(context, await account.send("POST", "/companies", DEMO_DATA.company))
     logo_path = await admin.upload_image(render_logo())
     await admin.send("PATCH", "/company", {**DEMO_DATA.company_settings, "logoPath": logo_path})
+    await admin.send("PATCH", "/billing-settings", DEMO_DATA.billing_settings)
     await create_price_list(admin)
     await create_house_templates(admin)
     context.staff[founder.key] = admin

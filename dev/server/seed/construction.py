@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from dev.server.seed.claims import simulate_claim
 from dev.server.seed.context import JsonObject, SeedContext, SeededJob
 from dev.server.seed.specs import DEMO_DATA, NoteSpec
 from dev.server.seed.timeline import Process
@@ -66,6 +67,7 @@ async def simulate_stage(context: SeedContext, job: SeededJob, stage: JsonObject
     if len(ticks) == len(stage["checklist"]):
         yield timeline.to_time(days[-1], 16)
         await job.supervisor.send("POST", f"/stages/{stage['id']}/complete")
+        timeline.add_process(simulate_claim(context, job, stage["name"], days[-1]))
 
 
 async def simulate_note(

@@ -1,3 +1,4 @@
+from dev.server.seed.claims import simulate_claim
 from dev.server.seed.colours import simulate_colours
 from dev.server.seed.construction import simulate_construction
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob
@@ -23,6 +24,7 @@ async def simulate_job(
     record = await consultant.send("POST", f"/leads/{lead['id']}/convert", body)
     job = SeededJob(record["id"], spec, lead["name"], context.customers[lead["email"]], supervisor)
 
+    timeline.add_process(simulate_claim(context, job, "Deposit", spec.contract_day))
     timeline.add_process(simulate_construction(context, job))
     if spec.colours:
         timeline.add_process(simulate_colours(context, job, spec.colours))

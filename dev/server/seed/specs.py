@@ -149,6 +149,8 @@ class JobSpec(Spec):
     # Work planned for this day or later is not done, so a negative value makes the job late.
     stop_day: int = 0
     colours: ColoursSpec | None = None
+    # By claim name. Any other claim is paid in full.
+    claims: dict[str, Literal["draft", "unpaid", "part_paid", "reissued"]] = {}
     notes: list[NoteSpec] = []
     handover: HandoverSpec | None = None
     requests: list[RequestSpec] = []
@@ -199,6 +201,7 @@ class LeadSpec(Spec):
 class DemoData(Spec):
     company: dict[str, Any]
     company_settings: dict[str, Any]
+    billing_settings: dict[str, Any]
     staff: list[StaffSpec]
     option_photos: list[OptionPhotoSpec]
     discontinued_option: DiscontinuedOptionSpec
