@@ -5,7 +5,6 @@ import {
   fetchStaffRecords,
   generateEmail,
   TEST_PASSWORD,
-  type TestUser,
 } from '../dev/testing/arrangeCompany';
 import { createLead } from '../dev/testing/arrangeJob';
 import { createCompanyWithJob } from '../dev/testing/createCompanyWithJob';
@@ -18,7 +17,6 @@ const DRAIN_TIMEOUT_MS = 120_000;
 
 const test = base.extend<{
   apiProcess: ApiProcess;
-  signInAs(user: TestUser, apiUrl?: string): Promise<AppPage>;
 }>({
   apiProcess: async ({ server }, provide) => {
     const apiProcess = new ApiProcess(server);
@@ -26,13 +24,6 @@ const test = base.extend<{
     await provide(apiProcess);
     await apiProcess.killProcess();
   },
-
-  signInAs: ({ openApp }, provide) =>
-    provide(async (user, apiUrl) => {
-      const app = await openApp(apiUrl);
-      await app.signIn(user.email, TEST_PASSWORD);
-      return app;
-    }),
 });
 
 async function openStage(app: AppPage): Promise<void> {

@@ -1,4 +1,5 @@
 import { type BrowserContext, test as base, expect } from '@playwright/test';
+import { TEST_PASSWORD, type TestUser } from '../../dev/testing/arrangeCompany';
 import { startTestServer, type TestServer } from '../../dev/testing/startTestServer';
 import { AppPage } from './AppPage';
 
@@ -10,6 +11,7 @@ export interface ServerOptions {
 interface TestFixtures {
   /** Opens the app in a browser context of its own, as on another person's phone. */
   openApp(apiUrl?: string): Promise<AppPage>;
+  signInAs(user: TestUser, apiUrl?: string): Promise<AppPage>;
 }
 
 export const test = base.extend<TestFixtures, ServerOptions & { server: TestServer }>({
@@ -60,6 +62,13 @@ export const test = base.extend<TestFixtures, ServerOptions & { server: TestServ
     await Promise.all(contexts.map(context => context.close()));
     expect(errors, 'browser console errors').toEqual([]);
   },
+
+  signInAs: ({ openApp }, provide) =>
+    provide(async (user, apiUrl) => {
+      const app = await openApp(apiUrl);
+      await app.signIn(user.email, TEST_PASSWORD);
+      return app;
+    }),
 });
 
 export { expect };
