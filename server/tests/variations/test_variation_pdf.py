@@ -44,4 +44,4 @@ async def test_export_has_pdfs_of_approved_variations_only(resources, admin_clie
     archive = await export_company(resources, admin_client)
 
     names = [name for name in archive.namelist() if name.startswith("variations/")]
-    assert names == [f"variations/job-{job.number}-variation-1.pdf"]
+    assert names == [f"variations/J-{job.number:04}-variation-1.pdf"]

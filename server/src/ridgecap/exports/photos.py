@@ -8,6 +8,7 @@ from ridgecap.files.references import FILE_REFERENCES
 from ridgecap.files.schemas import ImageSize
 from ridgecap.files.storage import get_image_key
 from ridgecap.jobs.models import Job, JobOwnedRecord
+from ridgecap.pdf.formatting import format_job_number
 from ridgecap.transactions.context import Context
 
 
@@ -33,7 +34,7 @@ async def index_photos(context: Context) -> dict[str, Photo]:
             .where(StoredFile.company_id == company.id)
         )
         async for file, job_number in await context.session.stream(query.execution_options(yield_per=1000)):
-            directory = f"J-{job_number:04}" if job_number else model.__tablename__
+            directory = format_job_number(job_number) if job_number else model.__tablename__
             upload_date = company.to_business_date(file.created_at)
             extension = mimetypes.guess_extension(file.content_type)
             photo = Photo(

@@ -20,6 +20,10 @@ def format_number(number: Decimal) -> str:
     return f"{number.normalize():,f}"
 
 
+def format_job_number(number: int) -> str:
+    return f"J-{number:04}"
+
+
 def format_date(value: date) -> str:
     return f"{value.day} {value:%B %Y}"
 

@@ -8,7 +8,7 @@ from obstore.store import ObjectStore
 from ridgecap.common.errors import RuleError
 from ridgecap.files.schemas import ImageSize
 from ridgecap.jobs.service import get_job
-from ridgecap.pdf.formatting import format_amount, format_instant
+from ridgecap.pdf.formatting import format_amount, format_instant, format_job_number
 from ridgecap.pdf.letterhead import LabelledValue, Letterhead, build_letterhead, read_image
 from ridgecap.quotes.document import get_snapshot, list_tax_rows, split_paragraphs
 from ridgecap.quotes.line_table import LineTable, build_line_table
@@ -21,8 +21,7 @@ from ridgecap.variations.service import get_variation
 class VariationDocument:
     letterhead: Letterhead
     filename: str
-    number: int
-    job_number: int
+    reference: str
     quote_reference: str
     customer_name: str
     site_address: str
@@ -58,9 +57,8 @@ async def build_variation_document(
             tax_number=contract.tax_number,
             licence_number=contract.licence_number,
         ),
-        filename=f"job-{job.number}-variation-{variation.number}.pdf",
-        number=variation.number,
-        job_number=job.number,
+        filename=f"{format_job_number(job.number)}-variation-{variation.number}.pdf",
+        reference=f"No. {variation.number} · Job {format_job_number(job.number)}",
         quote_reference=quote.reference,
         customer_name=contract.customer_name,
         site_address=job.address,

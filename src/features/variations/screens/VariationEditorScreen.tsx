@@ -53,6 +53,7 @@ function VariationEditor({ params, variation, onWithdrawn }: VariationEditorProp
         form={form}
         name="extraWorkingDays"
         label={t('editor.extraDays')}
+        placeholder="0"
         inputMode="numeric"
         isOptional
       />

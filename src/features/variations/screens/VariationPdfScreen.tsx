@@ -4,13 +4,11 @@ import { buildRequest } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import { MissingRecordScreen, PdfScreen } from '../../../shared/ui';
-import { useContract } from '../hooks/contractHooks';
 
 export function VariationPdfScreen({ route }: ScreenProps<'VariationPdf'>): ReactNode {
   const { t } = useTranslation('variations');
   const variation = useRecord('variation', route.params.variationId);
-  const contract = useContract(variation?.jobId);
-  if (!variation || !contract) {
+  if (!variation) {
     return <MissingRecordScreen title={t('title')} />;
   }
   const { id, number } = variation;
@@ -18,7 +16,7 @@ export function VariationPdfScreen({ route }: ScreenProps<'VariationPdf'>): Reac
     url: buildRequest('get', '/variations/{variation_id}/pdf', { path: { variation_id: id } }).url,
     // An approved variation is immutable.
     cacheKey: `variation-${id}`,
-    sharedFileName: `job-${contract.job.number}-variation-${number}.pdf`,
+    sharedFileName: `Variation-${number}.pdf`,
   };
   return <PdfScreen title={t('numberedTitle', { number })} source={source} />;
 }

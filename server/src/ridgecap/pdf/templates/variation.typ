@@ -7,7 +7,7 @@
 #show: letterhead.with(
   company: data.letterhead,
   title: "Variation",
-  reference: "No. " + str(data.number) + " · Job " + str(data.job_number),
+  reference: data.reference,
   badge: status-pill("Approved", tones.success),
 )
 
@@ -38,17 +38,14 @@
 
 #line-table(data.lines, grid(columns: (1fr, 220pt), column-gutter: 40pt, notes, totals))
 
-#block(breakable: false, above: 26pt, {
-  heading[Effect on the contract]
+#block(breakable: false, above: 22pt, {
   summary-panel(
-    ("Price before", figure-text[#data.currency #data.price_before]),
-    ("Price after", strong-text(figure-text[#data.currency #data.price_after])),
+    ("Contract price before", figure-text[#data.currency #data.price_before]),
+    ("Contract price after", strong-text(figure-text[#data.currency #data.price_after])),
     ("Extra working days", if data.extra_working_days == 0 [None] else [#data.extra_working_days]),
   )
-
-  heading[Approval]
-  block(width: 100%, stroke: 0.75pt + colours.border, radius: 8pt, inset: 14pt, grid(
-    columns: (1fr, 190pt),
+  block(width: 100%, stroke: 0.75pt + colours.border, radius: 8pt, inset: (x: 14pt, y: 8pt), grid(
+    columns: (1fr, 160pt),
     column-gutter: 24pt,
     align: horizon,
     [
@@ -56,7 +53,7 @@
       #muted-text[in the Ridgecap app on #data.signed_at.]
     ],
     if data.signature != none {
-      image(bytes(data.signature), width: 100%, height: 76pt, fit: "contain", alt: "Signature")
+      image(bytes(data.signature), width: 100%, height: 64pt, fit: "contain", alt: "Signature")
     },
   ))
 })
