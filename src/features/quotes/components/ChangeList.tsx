@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { isZero, type MoneyFormatter } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useMoneyFormatter } from '../../../shared/sync';
