@@ -2,11 +2,10 @@ import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-async function openMoney(app: AppPage, customerName: RegExp): Promise<void> {
+async function openJob(app: AppPage, customerName: RegExp): Promise<void> {
   await app.openTab('Jobs');
   await app.selectOption(/^All/);
   await app.pressButton(customerName);
-  await app.pressButton('Money');
 }
 
 async function scrollToTop(app: AppPage, text: string): Promise<void> {
@@ -20,10 +19,6 @@ test('the office', async ({ openApp }) => {
   await app.pressButton(/^Receivables.*to issue/);
   await captureScreen(app, 'claims-receivables');
 
-  await app.pressButton(/Hana Kobayashi/);
-  await captureScreen(app, 'claims-draft');
-
-  await app.pressButton('Back');
   await app.pressButton(/Lock-up.*Tuiasosopo/);
   await captureScreen(app, 'claims-overdue');
 
@@ -58,9 +53,16 @@ test('the office', async ({ openApp }) => {
 test("a new job's schedule", async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('admin');
-  await openMoney(app, /Hana Kobayashi/);
+  await openJob(app, /Hana Kobayashi/);
+  await captureScreen(app, 'claims-job');
+
+  await app.pressButton('Money');
   await captureScreen(app, 'claims-money-new-job');
 
+  await app.pressButton('Review next claim');
+  await captureScreen(app, 'claims-draft');
+
+  await app.pressButton('Back');
   await app.pressMenuAction('Edit claim schedule');
   await app.fillField('Deposit percentage', '2.5');
   await captureScreen(app, 'claims-job-schedule');

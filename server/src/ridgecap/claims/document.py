@@ -1,7 +1,6 @@
 """The content of an invoice's PDF. `pdf/templates/invoice.typ` lays it out."""
 
 from dataclasses import dataclass
-from textwrap import shorten
 from uuid import UUID
 
 from obstore.store import ObjectStore
@@ -83,6 +82,10 @@ def describe_void(claim: Claim) -> str | None:
     return f"Voided on {format_date(claim.voided_on)}: {claim.void_reason}" if claim.voided_on else None
 
 
+def truncate_reason(reason: str) -> str:
+    return f"{reason[:MAX_REASON_LENGTH]}…" if len(reason) > MAX_REASON_LENGTH else reason
+
+
 def list_lines(claim: Claim) -> list[InvoiceLine]:
     invoice = claim.get_invoice()
     lines = []
@@ -92,7 +95,7 @@ def list_lines(claim: Claim) -> list[InvoiceLine]:
         description = f"Building work, {format_number(invoice.percent)}% of the contract price of {price}"
         lines.append(InvoiceLine(title, description, format_amount(invoice.contract_amount)))
     for variation in claim.variations:
-        reason = shorten(variation.reason, MAX_REASON_LENGTH, placeholder="…")
+        reason = truncate_reason(variation.reason)
         lines.append(InvoiceLine(f"Variation {variation.number}", reason, format_amount(variation.total)))
     if invoice.brought_forward:
         amount = format_amount(invoice.brought_forward)

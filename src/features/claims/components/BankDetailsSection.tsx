@@ -8,7 +8,7 @@ import type { Invoice } from '../domain/claimViews';
 interface BankDetailsSectionProps {
   details: Invoice['bankDetails'];
   /** A further `DetailRow`. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function BankDetailsSection({ details, children }: BankDetailsSectionProps): ReactNode {

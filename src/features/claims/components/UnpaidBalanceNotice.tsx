@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { IconTile, ListGroup, ListRow } from '../../../shared/ui';
 import { isPositive, subtractMoney } from '../domain/ledger';
@@ -17,7 +16,7 @@ export function UnpaidBalanceNotice({ jobId }: { jobId: string }): ReactNode {
   if (!account || account.schedule.instalments.length === 0) {
     return null;
   }
-  const { currentPrice, paid, owing, unbilled } = account.totals;
+  const { currentPrice, paid, unbilled } = account.totals;
   const unpaidAmount = subtractMoney(currentPrice, paid);
   if (!isPositive(unpaidAmount)) {
     return null;
@@ -26,10 +25,11 @@ export function UnpaidBalanceNotice({ jobId }: { jobId: string }): ReactNode {
     <ListGroup>
       <ListRow
         title={t('handover.unpaid', { amount: formatAmount(unpaidAmount) })}
-        subtitle={joinDetails(
-          isPositive(owing) && t('handover.owing', { amount: formatAmount(owing) }),
-          isPositive(unbilled) && t('handover.unbilled', { amount: formatAmount(unbilled) }),
-        )}
+        subtitle={
+          isPositive(unbilled)
+            ? t('handover.unbilled', { amount: formatAmount(unbilled) })
+            : t('handover.billed')
+        }
         maxLineCount={0}
         leading={<IconTile icon={CircleAlert} tone="warning" />}
         onPress={() => navigation.navigate('JobMoney', { jobId })}

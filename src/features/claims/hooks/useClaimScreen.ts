@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
 import { addDays } from '../../../shared/domain/dates';
@@ -44,7 +45,6 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
   const { id: claimId, jobId, amount: expectedAmount, invoice } = claim;
   const issueLabel = t(isNegative(claim.amount) ? 'issue.creditNote' : 'issue.claim');
   const draftDueOn = settings && addDays(today, settings.paymentTermsDays);
-  const canVoid = canEdit && invoice !== null && claim.state !== 'void';
 
   const issueClaim = useAction(async () => {
     const isConfirmed = await confirm({
@@ -69,6 +69,15 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
     showToast(t('issue.done', { reference: issuedClaim.invoice?.reference }));
   });
 
+  const recordPayment = (): void => navigate('PaymentForm', { jobId, claimId });
+  const menuActions: MenuAction[] = [];
+  if (claim.state === 'paid') {
+    menuActions.push({ label: t('payment.record'), icon: Banknote, onPress: recordPayment });
+  }
+  if (invoice && claim.state !== 'void') {
+    menuActions.push({ label: t('void.action'), icon: Ban, isDestructive: true, onPress: voidSheet.open });
+  }
+
   return {
     subtitle: joinDetails(street, customerName),
     issuedOn: invoice?.issuedOn ?? today,
@@ -77,11 +86,9 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
     canEdit,
     issueLabel,
     issueClaim,
-    menuActions: canVoid
-      ? [{ label: t('void.action'), icon: Ban, isDestructive: true, onPress: voidSheet.open }]
-      : [],
+    menuActions: canEdit ? menuActions : [],
     voidSheet,
     openPdf: () => navigate('ClaimPdf', { claimId }),
-    recordPayment: () => navigate('PaymentForm', { jobId, claimId }),
+    recordPayment,
   };
 }

@@ -47,7 +47,7 @@ export function usePaymentForm(
   const kind = isRefund ? 'refund' : 'payment';
   const fullAmount = isRefund ? negateMoney(account.totals.owing) : claim.balance;
   const { amount, paidOn, reference } = {
-    ...(original ?? { amount: fullAmount, paidOn: today, reference: '' }),
+    ...(original ?? { amount: isZero(fullAmount) ? '' : fullAmount, paidOn: today, reference: '' }),
     ...rejectedCreate?.fields,
     ...rejectedUpdate?.patch.changes,
   };

@@ -22,7 +22,7 @@ import {
 import { BankDetailsSection } from '../components/BankDetailsSection';
 import { CLAIM_TONES } from '../components/ClaimCard';
 import { ClaimLines } from '../components/ClaimLines';
-import { DraftNotices } from '../components/DraftNotices';
+import { DraftReview } from '../components/DraftReview';
 import { PaymentsSection } from '../components/PaymentsSection';
 import { VoidNotice } from '../components/VoidNotice';
 import { VoidSheet } from '../components/VoidSheet';
@@ -75,7 +75,7 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
           />
         </ListGroup>
       ) : (
-        <DraftNotices claim={claim} />
+        <DraftReview claim={claim} />
       )}
       <PaymentsSection payments={payments} />
       {invoice && isUnpaid(claim) && (

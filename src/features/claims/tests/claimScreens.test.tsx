@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
-import { buildHandover, buildStageTemplate } from '../../../../dev/testing/recordBuilders';
+import { buildHandover, buildStageTemplate, buildVariation } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 import {
@@ -8,6 +8,7 @@ import {
   DEPOSIT,
   DRAFT_DEPOSIT,
   FRAME,
+  FRAME_CLAIM,
   JOB,
   LEAD,
   SCHEDULE,
@@ -45,6 +46,17 @@ describe('claims', () => {
 
     expect(await network.waitForRequestBody(`POST /claims/${DEPOSIT.id}/issue`)).toEqual({
       expectedAmount: '100.00',
+    });
+  });
+
+  test('a credit approved after the last claim is issued as an adjustment', async () => {
+    const credit = buildVariation({ jobId: JOB.id, status: 'approved', total: '-64.00' });
+    const { network } = await openMoney({ claim: [DEPOSIT, FRAME_CLAIM], variation: [credit] });
+
+    await issueNextClaim();
+
+    expect(await network.waitForRequestBody(`POST /jobs/${JOB.id}/adjustments`)).toMatchObject({
+      expectedAmount: '-64.00',
     });
   });
 
@@ -146,7 +158,7 @@ describe('customer', () => {
   test('an overdue claim on Home leads to the bank details', async () => {
     await renderApp({ role: 'customer', records });
 
-    await pressButton(/^Pay \$100\.00.*days overdue/);
+    await pressButton(/Deposit · \d+ days overdue/);
 
     expect(await screen.findByText('00456789')).toBeOnTheScreen();
   });
@@ -173,7 +185,7 @@ test("shares the accountant's CSV from the receivables", async () => {
   const { network, phone } = await renderApp({ role: 'admin', records: STAFF_RECORDS });
   network.stubResponse('GET /accounting.csv', { body: 'Transaction date' });
   await openTab('More');
-  await pressButton(/^Receivables.*1 overdue/);
+  await pressButton('Receivables');
   await pressButton('Export for accountant');
 
   await pressButton('Last quarter');

@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { isZero } from '../../../shared/domain/money';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, usePermission, useRecord } from '../../../shared/sync';
-import { Button, Notice } from '../../../shared/ui';
+import { Button, DetailRow, ListGroup, Notice } from '../../../shared/ui';
 import type { ClaimView } from '../domain/claimViews';
+import { isPositive } from '../domain/ledger';
+import { BankDetailsSection } from './BankDetailsSection';
 
-/** What an admin should know before issuing. None of it blocks the issue. */
-export function DraftNotices({ claim }: { claim: ClaimView }): ReactNode {
+/** What an admin should check before issuing. None of it blocks the issue. */
+export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
   const { t } = useTranslation('claims');
   const { navigate } = useAppNavigation();
   const companyId = useCompany().id;
   const company = useRecord('company', companyId);
   const settings = useRecord('billingSettings', companyId);
   const stage = useRecord('jobStage', claim.stageId);
+  const job = useRecord('job', claim.jobId);
+  const customer = useRecord('member', job?.customerMemberId);
+  const hasBankDetails = Boolean(settings?.accountNumber || settings?.paymentInstructions);
   const canEdit = usePermission('manageClaims');
   if (!canEdit) {
     return <Notice tone="neutral" message={t('issue.readOnly')} />;
@@ -33,7 +38,7 @@ export function DraftNotices({ claim }: { claim: ClaimView }): ReactNode {
           />
         </Notice>
       )}
-      {settings && !settings.accountNumber && !settings.paymentInstructions && (
+      {!hasBankDetails && isPositive(claim.amount) && (
         <Notice tone="warning" message={t('issue.noBankDetails')}>
           <Button
             label={t('issue.addBankDetails')}
@@ -43,6 +48,12 @@ export function DraftNotices({ claim }: { claim: ClaimView }): ReactNode {
           />
         </Notice>
       )}
+      {customer?.email ? (
+        <ListGroup>
+          <DetailRow label={t('issue.recipient')} value={customer.email} />
+        </ListGroup>
+      ) : null}
+      {settings && hasBankDetails && isPositive(claim.amount) && <BankDetailsSection details={settings} />}
     </>
   );
 }
