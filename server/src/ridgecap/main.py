@@ -1,6 +1,7 @@
 """Production entry point of the API: `python -m ridgecap.main`."""
 
 import argparse
+import gc
 
 import uvicorn
 from fastapi import FastAPI
@@ -17,12 +18,21 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # With uvicorn's 5 s, a busy host's supervisor kills each child while it is still importing this module.
 CHILD_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+GARBAGE_COLLECTION_THRESHOLD = 50_000
+
+
+def reduce_garbage_collection() -> None:
+    """With the defaults, a large page triggers full collections that traverse every imported module."""
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
     configure_task_logging()
-    return create_app(load_settings())
+    app = create_app(load_settings())
+    reduce_garbage_collection()
+    return app
 
 
 def main() -> None:

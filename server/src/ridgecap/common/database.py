@@ -1,3 +1,4 @@
+from pydantic_core import from_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
@@ -17,6 +18,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=5,
         pool_timeout=10,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "options": "-c timezone=UTC",
             "connect_timeout": 5,

@@ -7,6 +7,7 @@ from sqlalchemy import Select, Uuid, any_, exists, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import selectinload
 
+from ridgecap.common.read_only_rows import fetch_read_only_rows
 from ridgecap.common.record_type import RecordType
 from ridgecap.jobs.models import Job, JobStatus
 from ridgecap.quotes.models import Quote, QuoteStatus
@@ -28,7 +29,7 @@ async def load_working_set_rows(
         return await load_quotes(context, query)
     if record_type in JOB_DETAIL_TYPES:
         query = query.where(~exists().where(Job.id == columns.job_id, Job.status == JobStatus.CLOSED))
-    return (await context.session.scalars(query)).all()
+    return await fetch_read_only_rows(context.session, query)
 
 
 async def load_quotes(context: Context, query: Select[Quote]) -> list[Quote | QuoteSummary]:

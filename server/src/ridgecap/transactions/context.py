@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.errors import NotFoundError
 from ridgecap.common.pagination import PageQuery
+from ridgecap.common.read_only_rows import fetch_read_only_rows
 from ridgecap.companies.models import Company
 from ridgecap.members.models import Member
 from ridgecap.settings import Settings
@@ -48,7 +49,7 @@ class Context:
         return row
 
     async def fetch_page(self, page_schema: type[SchemaT], query: Select[RowT], page: PageQuery) -> SchemaT:
-        rows = (await self.session.scalars(query.offset(page.offset).limit(page.limit + 1))).all()
+        rows = await fetch_read_only_rows(self.session, query.offset(page.offset).limit(page.limit + 1))
         next_offset = page.offset + page.limit if len(rows) > page.limit else None
         return self.serialize(page_schema, {"items": rows[: page.limit], "next_offset": next_offset})
 
