@@ -57,9 +57,12 @@ export function useJobDetail(job: Job): JobDetailViewModel {
       { label: t('detail.money'), icon: Receipt, onPress: () => navigate('JobMoney', { jobId }) },
       { label: t('detail.handover'), icon: KeyRound, onPress: () => navigate('Handover', { jobId }) },
       { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },
-      { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },
     ],
-    menuActions: canEdit ? [editAction, ...contactActions] : contactActions,
+    menuActions: [
+      ...(canEdit ? [editAction] : []),
+      { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },
+      ...contactActions,
+    ],
     retryLoad: closedJobRecords.refetch,
     addNote: () => navigate('NoteForm', { jobId, stageId: progress.currentStage?.id }),
   };
