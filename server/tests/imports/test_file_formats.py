@@ -127,3 +127,18 @@ def test_row_numbers_match_a_spreadsheet_program():
     report = parse_report("priceList", 'Prices\n\nDescription,Price\n"Oven\n600 mm",900\n\nTap,90')
 
     assert [row["number"] for row in report["rows"]] == [1, 3, 4, 6]
+
+
+@pytest.mark.parametrize(
+    ("encoding", "expected_words"), [("cp850", ["mý"]), ("cp1252", ["m²"]), ("utf-8", []), ("utf-16", [])]
+)
+def test_non_ascii_text_of_a_non_unicode_file_is_reported(encoding, expected_words):
+    content = f"{CSV}Wall tiles,m²,60\n".encode(encoding)
+
+    assert parse_report("priceList", content)["uncertainWords"] == expected_words
+
+
+def test_letter_that_decodes_as_whitespace_is_reported():
+    content = "Name,Phone\nAna Sánchez,0412345678".encode("cp850")
+
+    assert parse_report("leads", content)["uncertainWords"] == ["S\xa0nchez"]

@@ -61,3 +61,25 @@ async def test_sent_quote_is_refused(factory, sales_client, lead, customer):
 
 async def test_quote_of_another_company_is_not_found(other_company_client, quote):
     assert get_error(await import_rows(other_company_client, quote, "Tap,1,each,90")) == (404, "not_found")
+
+
+async def test_reported_total_subtracts_a_stored_credit(sales_client, quote):
+    await import_rows(sales_client, quote, "Oven,1,each,-200")
+
+    response = await import_rows(sales_client, quote, "Oven,1,each,250")
+
+    assert response.json()["totals"]["amount"] == "-250.00"
+
+
+async def test_total_over_the_limit_is_refused(sales_client, quote):
+    response = await import_rows(sales_client, quote, "Bricks,40000,each,48000")
+
+    assert get_error(response) == (422, "quote_total_too_large")
+
+
+async def test_total_over_the_limit_is_previewed_so_that_the_mapping_can_change(sales_client, quote):
+    content = "Description,Qty,Cost\nBricks,40000,48000"
+
+    response = await post_import(sales_client, "quoteLines", content, "/imports/preview", quoteId=quote.id)
+
+    assert response.json()["totals"]["amount"] == "1920000000.00"

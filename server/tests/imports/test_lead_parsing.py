@@ -30,6 +30,22 @@ def test_phone_in_scientific_notation_fails():
     assert list_outcomes(parse_column("Phone", "6.14123E+10")) == [(2, "failed", "scientific_notation")]
 
 
+@pytest.mark.parametrize(
+    "text", ["Mei.Lin@Example.COM", "mailto:mei.lin@example.com", "Mei <mei.lin@example.com>"]
+)
+def test_email_is_read(text):
+    report = parse_report("leads", f"Name,Email\nMei Lin,{text}")
+
+    assert list_values(report, "email") == ["mei.lin@example.com"]
+
+
+@pytest.mark.parametrize("text", ["mei@example", "mei@exa_mple.com", "mei..lin@example.com"])
+def test_invalid_email_fails(text):
+    report = parse_report("leads", f"Name,Email\nMei Lin,{text}")
+
+    assert list_outcomes(report) == [(2, "failed", "invalid_email")]
+
+
 def test_typed_cells_are_read():
     workbook = build_workbook(
         Leads=[["Name", "Phone", "Follow up"], ["Mei Lin", 412345678, date(2027, 3, 4)]]

@@ -9,6 +9,10 @@ from tests.support.spreadsheets import list_outcomes, list_values, parse_report
     [
         ("leads", "Client Name,Mobile No.,E-Mail Address,Budget", ["name", "phone", "email", None]),
         ("leads", "Surname,firstName,Contact Number", ["lastName", "firstName", "phone"]),
+        ("leads", "Name,Address,Site Address", ["name", None, "siteAddress"]),
+        ("leads", "Name,Street,Suburb,Build address", ["name", None, None, "siteAddress"]),
+        ("leads", "Name,Site address,Suburb", ["name", "siteAddress", "siteAddress"]),
+        ("leads", "Name,Address,Address line 2", ["name", "siteAddress", "siteAddress"]),
         ("priceList", "Item,Description,Cost,Sell price", [None, "description", None, "unitPrice"]),
         ("priceList", "Description,Price,Price", ["description", "unitPrice", None]),
         ("priceList", "Description,Price ex GST,Price inc GST", ["description", None, "unitPrice"]),

@@ -108,3 +108,23 @@ def test_section_ends_at_its_subtotal(label, expected_kind):
 )
 def test_description_can_name_a_credit(description, expected_kind):
     assert list_values(parse_tender(f"{description},,,,2000"), "kind") == [expected_kind]
+
+
+@pytest.mark.parametrize("header", ["Amount", "Price"])
+def test_priced_headings_of_lump_sums_become_sections(header):
+    rows = "Site costs,3000\nSite cut,1000\nPiers,2000\nFrame,500\nTrusses,500\nTotal,3500"
+
+    report = parse_report("quoteLines", f"Description,{header}\n{rows}")
+
+    assert list_values(report, "section") == ["Site costs", "Site costs", "Frame"]
+
+
+def test_lump_sums_that_add_up_in_part_of_a_sheet_are_flagged():
+    rows = "Slab,9999\nRock,3000\nCut,1000\nPiers,2000\nOven,700\nSink,300\nTap,400"
+
+    outcomes = list_outcomes(parse_report("quoteLines", f"Description,Amount\n{rows}"))
+
+    assert [outcome for outcome in outcomes if outcome[1:] != ("created",)] == [
+        (3, "created", "possible_total"),
+        (6, "created", "possible_total"),
+    ]

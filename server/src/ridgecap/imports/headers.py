@@ -1,7 +1,7 @@
 """Finding the header row and guessing the field of each column."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from itertools import takewhile
 from typing import TypeVar
@@ -36,6 +36,8 @@ class FieldDefinition:
     # Header spellings as `to_keyword` returns them, separated by spaces, the best match first.
     aliases: str
     is_repeatable: bool = False
+    # Groups of aliases that name different values, so their columns are never joined. The best is first.
+    exclusive_alias_groups: Sequence[str] = ()
 
 
 def to_keyword(text: str) -> str:
@@ -45,6 +47,8 @@ def to_keyword(text: str) -> str:
 
 def match_keyword(text: str, keywords: dict[ChoiceT, str]) -> ChoiceT | None:
     """Return the choice whose space-separated keywords include `text`."""
+    if not text:
+        return None
     keyword = to_keyword(text)
     return next((choice for choice, words in keywords.items() if keyword in words.split()), None)
 
@@ -76,12 +80,21 @@ def guess_mapping(headers: Sequence[str], fields: Sequence[FieldDefinition]) -> 
     matches = {
         index: match for index, header in enumerate(headers) if (match := match_header(header, fields))
     }
+    usable_aliases = {field: find_usable_aliases(field, matches.values()) for field in fields}
     mapping: Mapping = [None] * len(headers)
     for index in sorted(matches, key=lambda index: (matches[index][1], excludes_tax(headers[index]))):
-        field, _ = matches[index]
-        if field.is_repeatable or field.name not in mapping:
+        field, alias_index = matches[index]
+        is_available = field.is_repeatable or field.name not in mapping
+        if is_available and field.aliases.split()[alias_index] in usable_aliases[field]:
             mapping[index] = field.name
     return mapping
+
+
+def find_usable_aliases(field: FieldDefinition, matches: Iterable[tuple[FieldDefinition, int]]) -> set[str]:
+    """With two addresses, a column such as "Suburb" can belong to either, so only the best group is used."""
+    aliases = {field.aliases.split()[index] for matched_field, index in matches if matched_field is field}
+    groups = [group for names in field.exclusive_alias_groups if (group := aliases & set(names.split()))]
+    return groups[0] if len(groups) > 1 else aliases
 
 
 def count_matched_fields(row: SheetRow, fields: Sequence[FieldDefinition]) -> int:

@@ -53,18 +53,25 @@ class Row:
     def list_cells(self, field: ImportField) -> list[MappedCell]:
         cells = self.cells.get(field, [])
         for _, value in cells:
+            if not isinstance(value, str) or not value.startswith("#"):
+                continue
             if value == UNCALCULATED_FORMULA:
                 raise RowError(RowReason.FORMULA_NOT_CALCULATED, field)
-            if isinstance(value, str) and FORMULA_ERROR.fullmatch(value):
+            if FORMULA_ERROR.fullmatch(value):
                 raise RowError(RowReason.FORMULA_ERROR, field, value)
         return cells
 
     def read_cell(self, field: ImportField) -> Cell:
         """Return the field's cell, or "" if it is unmapped, blank or a placeholder."""
-        return next((value for _, value in self.list_cells(field) if not is_placeholder(value)), "")
+        for _, value in self.list_cells(field):
+            if not is_placeholder(value):
+                return value
+        return ""
 
     def read_text(self, field: ImportField, max_length: int = SHORT_TEXT_LIMIT) -> str:
         """Return the field's cells, joined by commas."""
+        if field not in self.cells:
+            return ""
         values = [value for _, value in self.list_cells(field)]
         for value in values:
             # Excel converts codes such as "3-12" to dates.

@@ -1,3 +1,4 @@
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -130,6 +131,18 @@ class ImportFieldInfo(ResponseModel):
     is_repeatable: bool = Field(description="Whether several columns can be mapped to the field.")
 
 
+class FileTotal(ResponseModel):
+    row_number: int
+    amount: Decimal
+
+
+class ImportTotals(ResponseModel):
+    amount: Decimal = Field(description="The sum of the created, updated and existing lines, less credits.")
+    mismatched_file_total: FileTotal | None = Field(
+        description="The file's last total row, if the file's totals disagree with `amount`."
+    )
+
+
 class ImportReport(ResponseModel):
     sheet_names: list[str] = Field(description="The visible sheets of a workbook. Empty for a CSV file.")
     sheet_index: int | None
@@ -138,4 +151,9 @@ class ImportReport(ResponseModel):
     fields: list[ImportFieldInfo]
     columns: list[ImportColumn]
     missing_fields: list[ImportField] = Field(description="Required fields to which no column is mapped.")
+    ambiguous_price_column_index: int | None = Field(
+        description="A column that can hold either unit prices or line totals."
+    )
+    uncertain_words: list[str] = Field(description="Samples of the non-ASCII text of a non-Unicode file.")
+    totals: ImportTotals | None = Field(description="Null unless `kind` is quoteLines.")
     rows: list[ImportRowReport] = Field(description="Every row of the sheet that is not blank.")

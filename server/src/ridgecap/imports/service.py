@@ -9,6 +9,7 @@ from ridgecap.imports.kinds.colour_options import COLOUR_OPTIONS
 from ridgecap.imports.kinds.leads import LEADS
 from ridgecap.imports.kinds.price_list import PRICE_LIST
 from ridgecap.imports.kinds.quote_lines import QUOTE_LINES
+from ridgecap.imports.parsing.price_column import find_ambiguous_price_column
 from ridgecap.imports.parsing.tax import has_prices_without_tax
 from ridgecap.imports.rows import Row, build_rows
 from ridgecap.imports.schemas import (
@@ -20,6 +21,7 @@ from ridgecap.imports.schemas import (
     RowReason,
 )
 from ridgecap.imports.table import Table, read_table
+from ridgecap.imports.totals import build_totals
 from ridgecap.transactions.context import Context, WriteContext
 
 DEFINITIONS: dict[ImportKind, ImportDefinition[Any]] = {
@@ -36,6 +38,7 @@ class ParsedFile:
     definition: ImportDefinition[Any]
     table: Table
     should_add_tax: bool
+    settings: ParseSettings
     missing_fields: list[ImportField]
     rows: list[Row]
     # What `definition.parse_rows` returned.
@@ -49,6 +52,8 @@ def parse_file(content: bytes, options: ImportOptions, company: Company) -> Pars
     should_add_tax = (
         has_prices_without_tax(table) if options.should_add_tax is None else options.should_add_tax
     )
+    added_tax_rate = company.tax_rate if should_add_tax else Decimal(0)
+    settings = ParseSettings(company.country, company.currency, added_tax_rate)
     mapped_fields = {column.field for column in table.columns}
     missing_fields = [group[0] for group in definition.required_fields if mapped_fields.isdisjoint(group)]
     rows = build_rows(table)
@@ -58,11 +63,8 @@ def parse_file(content: bytes, options: ImportOptions, company: Company) -> Pars
         for row in data_rows:
             row.mark_failed(RowReason.REQUIRED, missing_fields[0])
     else:
-        added_tax_rate = company.tax_rate if should_add_tax else Decimal(0)
-        items = definition.parse_rows(
-            data_rows, ParseSettings(company.country, company.currency, added_tax_rate)
-        )
-    return ParsedFile(options, definition, table, should_add_tax, missing_fields, rows, items)
+        items = definition.parse_rows(data_rows, settings)
+    return ParsedFile(options, definition, table, should_add_tax, settings, missing_fields, rows, items)
 
 
 async def plan_import(context: Context, file: ParsedFile) -> list[RecordValues]:
@@ -79,6 +81,7 @@ async def apply_import(context: WriteContext, file: ParsedFile) -> None:
 
 def build_report(file: ParsedFile) -> ImportReport:
     table = file.table
+    has_totals = file.options.kind is ImportKind.QUOTE_LINES
     return ImportReport.model_validate(
         {
             "sheet_names": table.sheet_names,
@@ -88,6 +91,9 @@ def build_report(file: ParsedFile) -> ImportReport:
             "fields": file.definition.fields,
             "columns": table.columns,
             "missing_fields": file.missing_fields,
+            "ambiguous_price_column_index": find_ambiguous_price_column(table.columns, file.rows),
+            "uncertain_words": table.uncertain_words,
+            "totals": build_totals(file.rows, file.settings) if has_totals else None,
             "rows": file.rows,
         }
     )

@@ -37,6 +37,7 @@ class Table:
     columns: list[ImportColumn]
     # Includes the header and the rows above it.
     rows: list[SheetRow]
+    uncertain_words: Sequence[str]
 
 
 def read_table(content: bytes, options: ImportOptions, fields: Sequence[FieldDefinition]) -> Table:
@@ -73,7 +74,8 @@ def read_table(content: bytes, options: ImportOptions, fields: Sequence[FieldDef
         )
         for index, sample in enumerate(list_samples(data_rows, column_count))
     ]
-    return Table(sheet_names, sheets.index(sheet) if sheet.name else None, header_row, columns, rows)
+    sheet_index = sheets.index(sheet) if sheet.name else None
+    return Table(sheet_names, sheet_index, header_row, columns, rows, sheet.uncertain_words)
 
 
 def score_sheet(sheet: Sheet, fields: Sequence[FieldDefinition]) -> int:
@@ -87,6 +89,8 @@ def list_samples(rows: Sequence[SheetRow], column_count: int) -> list[str]:
     for row in sorted(rows, key=lambda row: len(row.cells) - row.cells.count("") == 1):
         for index, cell in enumerate(row.cells):
             samples[index] = samples[index] or format_cell(cell)[:MAX_SAMPLE_LENGTH]
+        if all(samples):
+            break
     return samples
 
 

@@ -4,12 +4,19 @@ import { formatPhone } from '../../../shared/domain/phones';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { toColumnLetters } from '../domain/columnMapping';
-import type { ImportColumn, ImportRow } from '../domain/importReport';
+import type { ImportColumn, ImportField, ImportRow } from '../domain/importReport';
 
 const LINE_KINDS = ['standard', 'prime_cost', 'provisional_sum', 'credit'] as const;
 
 export function formatColumnName(column: ImportColumn, columnIndex: number): string {
   return column.header || t('imports:columns.unnamed', { letters: toColumnLetters(columnIndex) });
+}
+
+/** Names the non-empty columns that are mapped to `field`. */
+export function listColumnNames(columns: readonly ImportColumn[], field: ImportField | null): string[] {
+  return columns.flatMap((column, index) =>
+    column.sample && column.field === field ? formatColumnName(column, index) : [],
+  );
 }
 
 function formatLineKind(value: string | undefined): string | undefined {

@@ -16,6 +16,9 @@ export const LEADS_REPORT: ImportReport = {
     { header: 'Budget', sample: '420000', field: null },
   ],
   missingFields: [],
+  ambiguousPriceColumnIndex: null,
+  uncertainWords: [],
+  totals: null,
   rows: [
     { number: 2, outcome: 'created', text: 'Mei Lin', values: { name: 'Mei Lin' }, messages: [] },
     {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeNetwork } from '../../../../dev/fakes/FakeNetwork';
 import { pressButton, selectOption } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import type { ImportReport } from '../domain/importReport';
 import { LEADS_REPORT } from './fixtures';
 
 const PREVIEW_ROUTE = 'POST /imports/preview';
@@ -27,6 +28,44 @@ test('previews a failed row with its reason', async () => {
   await pressButton('Preview rows');
 
   expect(await screen.findByText("“0412 345” isn't one full phone number.")).toBeOnTheScreen();
+});
+
+const TOTALS = { amount: '14400.00', mismatchedFileTotal: null };
+
+test.each<[string, Partial<ImportReport>, RegExp]>([
+  ['the total', { totals: TOTALS }, /These lines come to \$14,400/],
+  [
+    'a mismatched file total',
+    { totals: { ...TOTALS, mismatchedFileTotal: { rowNumber: 9, amount: '15000.00' } } },
+    /not the \$15,000.00 total in row 9/,
+  ],
+  [
+    'an ambiguous price column',
+    {
+      totals: TOTALS,
+      columns: [{ header: 'Cost', sample: '14400', field: 'unitPrice' }],
+      ambiguousPriceColumnIndex: 0,
+    },
+    /“Cost” is read as the price of one/,
+  ],
+  ['text in an assumed encoding', { uncertainWords: ['mý'] }, /Check these read correctly: mý/],
+  [
+    'joined address columns',
+    {
+      columns: [
+        { header: 'Lot', sample: '12', field: 'siteAddress' },
+        { header: 'Street', sample: 'Myrtle Lane', field: 'siteAddress' },
+      ],
+    },
+    /Joined into the site address: Lot, Street/,
+  ],
+])('shows a notice for %s', async (_name, changes, expectedText) => {
+  await openImport({ ...LEADS_REPORT, ...changes });
+
+  await pressButton('Choose a file');
+  await pressButton('Preview rows');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('imports with the changed mapping', async () => {

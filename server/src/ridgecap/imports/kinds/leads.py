@@ -20,6 +20,10 @@ from ridgecap.members.models import Member
 from ridgecap.members.visibility import select_visible_members
 from ridgecap.transactions.context import Context, WriteContext
 
+SITE_ADDRESS_ALIASES = "siteaddress site buildaddress lotaddress propertyaddress sitesuburb sitepostcode"
+# Beside a site address, these name the buyer's current address.
+ADDRESS_ALIASES = "address addressline street streetaddress"
+
 FIELDS = (
     FieldDefinition(
         ImportField.NAME, "fullname name names customer client buyer purchaser lead prospect contact"
@@ -35,9 +39,9 @@ FIELDS = (
     FieldDefinition(ImportField.EMAIL, "email emailaddress mail", is_repeatable=True),
     FieldDefinition(
         ImportField.SITE_ADDRESS,
-        "siteaddress site address addressline buildaddress lotaddress propertyaddress lot street "
-        "streetaddress estate suburb town city state postcode postalcode zip",
+        f"{SITE_ADDRESS_ALIASES} {ADDRESS_ALIASES} lot estate suburb town city state postcode postalcode zip",
         is_repeatable=True,
+        exclusive_alias_groups=(SITE_ADDRESS_ALIASES, ADDRESS_ALIASES),
     ),
     FieldDefinition(ImportField.SOURCE, "source enquirysource origin channel howdidyouhearaboutus"),
     FieldDefinition(ImportField.STATUS, "status stage"),

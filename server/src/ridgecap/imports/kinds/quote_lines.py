@@ -16,7 +16,6 @@ from ridgecap.leads.service import SALES_ROLES
 from ridgecap.quotes.models import LineKind
 from ridgecap.quotes.schemas import QuoteItemCreate, QuoteUpdate
 from ridgecap.quotes.service import check_is_draft, get_quote, update_quote
-from ridgecap.quotes.totals import check_amount_limit
 from ridgecap.transactions.context import Context, WriteContext
 
 MAX_LINE_COUNT = 1000
@@ -61,12 +60,13 @@ async def plan_items(
         if indexes := unmatched_indexes[to_line_key(line.section, line.description, line.unit)]:
             index = indexes.pop(0)
             items[index] = merge_values(line.row, items[index], values)
+            # A row that states no kind keeps the stored one, which decides its sign in the total.
+            line.row.report_values({ImportField.KIND: items[index]["kind"]})
         elif len(items) >= MAX_LINE_COUNT:
             line.row.mark_failed(RowReason.TOO_MANY_LINES, value=str(MAX_LINE_COUNT))
         else:
             texts = {"section": line.section, "description": line.description, "unit": line.unit}
             items.append(values | texts | {"kind": line.kind or LineKind.STANDARD})
-    check_amount_limit(QuoteItemCreate(**item) for item in items)
     return items
 
 

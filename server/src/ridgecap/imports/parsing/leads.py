@@ -2,6 +2,7 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 
 from pydantic import TypeAdapter, ValidationError
 
@@ -27,6 +28,10 @@ from ridgecap.leads.models import LeadSource, LeadStatus
 
 # Leaves room within a lead's 10,000 characters for the name of an unknown consultant.
 MAX_NOTES_LENGTH = 9_500
+# A column that was stored as numbers can end in ".0".
+PHONE_AS_DECIMAL = re.compile(r"(\d{7,})\.0+")
+# A short address whose validity depends only on its domain.
+SIMPLE_EMAIL = re.compile(r"(?=.{,64}$)(?P<local_part>\w+([.+-]\w+)*)@(?P<domain>[\w.-]+)", re.ASCII)
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 DATE_ADAPTER: TypeAdapter[date] = TypeAdapter(BusinessDate)
 
@@ -126,8 +131,8 @@ def read_contact(
 
 def parse_phone_cell(text: str, country: str) -> str:
     check_not_scientific(text, ImportField.PHONE)
-    # A column that was stored as numbers can end in ".0".
-    phone = parse_phone(re.sub(r"^(\d{7,})\.0+$", r"\1", text), country)
+    decimal_match = PHONE_AS_DECIMAL.fullmatch(text)
+    phone = parse_phone(decimal_match[1] if decimal_match else text, country)
     if phone is None:
         raise RowError(RowReason.INVALID_PHONE, ImportField.PHONE, text)
     return phone
@@ -135,9 +140,17 @@ def parse_phone_cell(text: str, country: str) -> str:
 
 def parse_email_cell(text: str) -> str:
     try:
+        if match := SIMPLE_EMAIL.fullmatch(text):
+            return f"{match['local_part'].lower()}@{normalize_email_domain(match['domain'])}"
         return EMAIL_ADAPTER.validate_python(text.removeprefix("mailto:"))
     except ValidationError as error:
         raise RowError(RowReason.INVALID_EMAIL, ImportField.EMAIL, text) from error
+
+
+@lru_cache(maxsize=1024)
+def normalize_email_domain(domain: str) -> str:
+    """IDNA checks are most of the cost of validating an address, and a list has few distinct domains."""
+    return EMAIL_ADAPTER.validate_python(f"user@{domain}").removeprefix("user@")
 
 
 def read_choice(

@@ -3,13 +3,14 @@
 import re
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
 from ridgecap.common.money import CENT, round_money
 from ridgecap.imports.definition import ParseSettings
 from ridgecap.imports.headers import FieldDefinition, match_keyword
 from ridgecap.imports.parsing.numbers import NumberReader, check_magnitude, round_number
 from ridgecap.imports.parsing.outline import Outline
-from ridgecap.imports.parsing.priced_headings import find_subtotal_row_numbers
+from ridgecap.imports.parsing.priced_headings import find_priced_headings
 from ridgecap.imports.reading.sheet import format_cell
 from ridgecap.imports.rows import Row, RowError, parse_each_row, require_text
 from ridgecap.imports.schemas import ImportField, RowReason
@@ -62,14 +63,13 @@ class ParsedLine:
 def parse_lines(rows: list[Row], settings: ParseSettings, *, has_quantities: bool) -> list[ParsedLine]:
     outline = Outline(rows, ImportField.SECTION)
     numbers = NumberReader(rows, settings)
-    subtotal_row_numbers = find_subtotal_row_numbers(rows, numbers) if has_quantities else set()
+    headings = find_priced_headings(rows, numbers) if has_quantities else None
 
     def parse_row(row: Row) -> ParsedLine | None:
         if outline.skip_if_not_item(row):
             return None
-        if row.number in subtotal_row_numbers:
-            # A single match can be a lump sum that equals the rows below it by coincidence.
-            if len(subtotal_row_numbers) > 1:
+        if headings and row.number in headings.row_numbers:
+            if headings.is_certain:
                 outline.start_group(row, row.read_text(ImportField.DESCRIPTION))
                 return None
             row.add_message(RowReason.POSSIBLE_TOTAL)
@@ -140,9 +140,14 @@ def read_kind(row: Row, section: str, description: str, *, is_negative: bool) ->
     unit = format_cell(row.read_cell(ImportField.UNIT))
     if kind is None and CREDIT_DESCRIPTION.match(description):
         kind = LineKind.CREDIT
-    section_kind = match_keyword(SECTION_QUALIFIERS.sub("", section), KIND_KEYWORDS)
-    kind = kind or match_keyword(unit, KIND_KEYWORDS) or section_kind
+    kind = kind or infer_kind(unit, section)
     if is_negative and kind is not LineKind.CREDIT:
         row.add_message(RowReason.NEGATIVE_AS_CREDIT)
         return LineKind.CREDIT
     return kind
+
+
+@lru_cache(maxsize=1024)
+def infer_kind(unit: str, section: str) -> LineKind | None:
+    section_name = SECTION_QUALIFIERS.sub("", section)
+    return match_keyword(unit, KIND_KEYWORDS) or match_keyword(section_name, KIND_KEYWORDS)

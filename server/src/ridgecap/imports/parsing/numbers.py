@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from dataclasses import replace
 from decimal import ROUND_HALF_UP, Decimal
 
 from ridgecap.common.money import CENT, MAX_AMOUNT, round_money
@@ -82,6 +83,14 @@ class NumberReader:
             return None
         number = cell if isinstance(cell, Decimal) else self.parse_text(row, field, str(cell))
         return check_magnitude(number, field)
+
+    def peek_amount(self, row: Row) -> Decimal:
+        """Return the row's line total, or else its price, or else 0, without reporting on `row`."""
+        field = ImportField.LINE_TOTAL if ImportField.LINE_TOTAL in row.cells else ImportField.UNIT_PRICE
+        try:
+            return self.read_number(replace(row, messages=[]), field) or Decimal(0)
+        except RowError:
+            return Decimal(0)
 
     def to_stored_price(self, row: Row, field: ImportField, price: Decimal) -> Decimal:
         """Return `price` in whole cents, including tax."""

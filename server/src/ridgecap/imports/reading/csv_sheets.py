@@ -14,6 +14,8 @@ DELIMITERS = ",;\t|"
 # Excel's own encodings, in order of preference. With more candidates, Windows-1252 text is often misread.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 MAX_LINE_COUNT = 200_000
+MAX_UNCERTAIN_WORD_COUNT = 12
+WORD = re.compile(r'[^\r\n ",;\t|]{1,40}')
 DELIMITER_DECLARATION = re.compile(r'"?sep=([,;\t|])"?[,;\t]*(\r\n|\r|\n)', re.IGNORECASE)
 # Binary data, or text that starts as PDF, RTF, JSON, XML or HTML does.
 OTHER_FORMAT = re.compile(r"[\x00-\x08].?[\x00-\x08]|\A\s*(%PDF|\{|\[\s*[{\[]|<[?!a-z])", re.IGNORECASE)
@@ -32,9 +34,23 @@ def list_csv_sheets(content: bytes) -> list[Sheet]:
     if max(text.count("\n"), text.count("\r")) > MAX_LINE_COUNT:
         raise FileError("import_too_many_rows", f"the file has more than {MAX_LINE_COUNT} lines")
     if declaration := DELIMITER_DECLARATION.match(text):
-        return [Sheet(None, partial(iterate_rows, text[declaration.end() :], declaration[1]))]
-    delimiters = sorted(DELIMITERS, key=text.count, reverse=True)
-    return [Sheet(None, partial(iterate_rows, text, delimiter)) for delimiter in delimiters]
+        text, delimiters = text[declaration.end() :], [declaration[1]]
+    else:
+        delimiters = sorted(DELIMITERS, key=text.count, reverse=True)
+    # Excel's MS-DOS and Macintosh encodings also decode as Windows-1252, to other characters.
+    words = list_non_ascii_words(text) if match.encoding == "cp1252" else []
+    return [Sheet(None, partial(iterate_rows, text, delimiter), words) for delimiter in delimiters]
+
+
+def list_non_ascii_words(text: str) -> list[str]:
+    """Return the first word that has each distinct non-ASCII character."""
+    words = []
+    seen_characters = set(map(chr, range(128)))
+    for word in WORD.findall(text):
+        if not seen_characters.issuperset(word):
+            seen_characters.update(word)
+            words.append(word)
+    return words[:MAX_UNCERTAIN_WORD_COUNT]
 
 
 def iterate_rows(text: str, delimiter: str) -> Iterator[SheetRow]:

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -41,6 +41,8 @@ class Sheet:
     name: str | None
     # Yields the rows that are not blank.
     iterate_rows: Callable[[], Iterator[SheetRow]]
+    # Samples of the text whose encoding was assumed.
+    uncertain_words: Sequence[str] = ()
 
 
 class FileError(RuleError):
@@ -49,6 +51,8 @@ class FileError(RuleError):
 
 
 def clean_text(text: str) -> str:
+    if text.isascii() and text.isprintable():
+        return text.strip()
     visible_text = INVISIBLE_CHARACTERS.sub("", text).replace("\xa0", " ").replace("\r\n", "\n")
     return unicodedata.normalize("NFC", visible_text).strip()
 

@@ -22,6 +22,7 @@ from ridgecap.imports.reading.sheet import (
 )
 
 MAX_EXPANDED_BYTES = 50 * 1024 * 1024
+FORMULA_TAG = re.compile(rb"[<:]f[\s/>]")
 ZERO_PADDED_FORMAT = re.compile("00+")
 
 WorkbookLoader = Callable[[], Workbook]
@@ -34,7 +35,9 @@ def list_xlsx_sheets(content: bytes) -> list[Sheet]:
         # openpyxl reads either the stored results of formulas or the formulas, never both.
         load = partial(load_workbook, read_only=True, keep_links=False)
         load_values = cache(lambda: load(io.BytesIO(content), data_only=True))
-        load_formulas = cache(lambda: load(io.BytesIO(content), data_only=False))
+        load_formulas = (
+            cache(lambda: load(io.BytesIO(content), data_only=False)) if has_formulas(content) else None
+        )
         return [
             Sheet(worksheet.title, partial(iterate_rows, load_values, load_formulas, worksheet.title))
             for worksheet in load_values().worksheets
@@ -66,6 +69,13 @@ def check_archive(content: bytes) -> None:
         raise FileError("import_workbook_too_large", message)
 
 
+def has_formulas(content: bytes) -> bool:
+    """Without this check, any formatted blank cell causes a second parse of its sheet."""
+    with ZipFile(io.BytesIO(content)) as archive:
+        entries = (entry for entry in archive.infolist() if entry.filename.endswith(".xml"))
+        return any(FORMULA_TAG.search(archive.read(entry)) for entry in entries)
+
+
 def iterate_raw_rows(load: WorkbookLoader, sheet_name: str) -> Iterator[tuple[int, tuple[ReadOnlyCell, ...]]]:
     worksheet: Any = load()[sheet_name]
     # Some programs declare a smaller range than they write.
@@ -81,16 +91,16 @@ def iterate_raw_rows(load: WorkbookLoader, sheet_name: str) -> Iterator[tuple[in
 
 
 def iterate_rows(
-    load_values: WorkbookLoader, load_formulas: WorkbookLoader, sheet_name: str
+    load_values: WorkbookLoader, load_formulas: WorkbookLoader | None, sheet_name: str
 ) -> Iterator[SheetRow]:
-    formula_rows = iterate_raw_rows(load_formulas, sheet_name)
+    formula_rows = iterate_raw_rows(load_formulas, sheet_name) if load_formulas else None
     with refuse_unreadable_workbook():
         for number, raw_cells in iterate_raw_rows(load_values, sheet_name):
             cells = [convert_cell(cell) for cell in raw_cells]
-            if valueless_indexes := [index for index, cell in enumerate(raw_cells) if lacks_value(cell)]:
+            if formula_rows is not None and any(map(lacks_value, raw_cells)):
                 formula_cells = next(row for row_number, row in formula_rows if row_number == number)
-                for index in valueless_indexes:
-                    if formula_cells[index].data_type == "f":
+                for index, cell in enumerate(raw_cells):
+                    if lacks_value(cell) and formula_cells[index].data_type == "f":
                         cells[index] = UNCALCULATED_FORMULA
             while cells and cells[-1] == "":
                 cells.pop()
