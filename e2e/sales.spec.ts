@@ -83,6 +83,7 @@ test('a consultant imports prices, builds a template and quotes a whole house', 
     await app.pressButton('Create a quote');
     await app.pressMenuAction('Import from a spreadsheet');
     await previewSpreadsheet(app, TENDER);
+    await expect(app.getByText('These lines come to $298,000.00.')).toBeVisible();
     await app.pressButton('Import 149 lines');
     await app.pressButton('Done');
     await expect(app.getByText('Item 1')).toBeVisible();
