@@ -142,3 +142,11 @@ def test_letter_that_decodes_as_whitespace_is_reported():
     content = "Name,Phone\nAna Sánchez,0412345678".encode("cp850")
 
     assert parse_report("leads", content)["uncertainWords"] == ["S\xa0nchez"]
+
+
+@pytest.mark.parametrize("note", ["Chrome", "=1+1"])
+def test_formatted_blank_cell_is_read_as_blank(note):
+    workbook = build_workbook(Prices=[[*HEADER, "Note"], ["Tap", None, 90, note]])
+    workbook["Prices"]["B2"].number_format = "@"
+
+    assert list_values(parse_report("priceList", workbook)) == [{"description": "Tap", "unitPrice": "90.00"}]
