@@ -42,7 +42,7 @@ export function SessionRouter(): ReactNode {
     );
   }
   return (
-    <WorkspaceProvider key={membership.memberId} accountId={account.id} membership={membership}>
+    <WorkspaceProvider key={membership.memberId} account={account} membership={membership}>
       <PushSubscriber />
       <ErrorBoundary fallback={MemberCrashScreen}>
         <CustomerJobProvider>

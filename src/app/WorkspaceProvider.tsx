@@ -3,26 +3,27 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { reportUnexpectedError } from '../shared/lib/reportUnexpectedError';
 import { useServices } from '../shared/ports';
-import { type Membership, useSessionManager } from '../shared/session';
+import { type Membership, type Session, useSessionManager } from '../shared/session';
 import { Workspace, WorkspaceContext } from '../shared/sync';
 import { ErrorState } from '../shared/ui';
 import { MUTATIONS } from './mutations';
 
 /** Render it with the member's id as its key. */
 export function WorkspaceProvider(
-  props: PropsWithChildren<{ accountId: string; membership: Membership }>,
+  props: PropsWithChildren<{ account: Session['account']; membership: Membership }>,
 ): ReactNode {
   const { t } = useTranslation('syncStatus');
   const services = useServices();
   const sessionManager = useSessionManager();
-  // Each token refresh delivers a new membership object for the same member.
+  // Each token refresh delivers new objects for the same account and member.
+  const [account] = useState(props.account);
   const [membership] = useState(props.membership);
   const [attemptCount, setAttemptCount] = useState(0);
   const [workspace, setWorkspace] = useState<Workspace | 'opening' | 'failed'>('opening');
 
   useEffect(() => {
     const newWorkspace = new Workspace(services, sessionManager.createApiClient(), membership, MUTATIONS);
-    sessionManager.workspaces.openWorkspace(newWorkspace, props.accountId).then(
+    sessionManager.workspaces.openWorkspace(newWorkspace, account).then(
       () => setWorkspace(newWorkspace),
       error => {
         reportUnexpectedError(services.crashReporter, error);
@@ -30,7 +31,7 @@ export function WorkspaceProvider(
       },
     );
     return () => sessionManager.workspaces.closeWorkspace(newWorkspace);
-  }, [services, sessionManager, props.accountId, membership, attemptCount]);
+  }, [services, sessionManager, account, membership, attemptCount]);
 
   if (workspace === 'opening') {
     return null;

@@ -14,4 +14,5 @@ export { TabbedTextField } from './TabbedTextField';
 export { EmailField, MoneyField, PasswordField, PhoneField, TextField } from './TextField';
 export { TextListField } from './TextListField';
 export { type AppForm, useAppForm } from './useAppForm';
+export { useLastKnownRecord } from './useLastKnownRecord';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

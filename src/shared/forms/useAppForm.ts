@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
-import { type RefObject, useRef, useState } from 'react';
+import { useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -11,6 +11,7 @@ import {
 import type { z } from 'zod';
 import { ApiError } from '../api';
 import { translateError, translateErrorCode } from '../i18n/translateError';
+import { Observable } from '../lib/Observable';
 import { reportUnexpectedError } from '../lib/reportUnexpectedError';
 import { useServices } from '../ports';
 
@@ -26,7 +27,7 @@ export interface AppForm<Values extends FieldValues> extends Pick<
 > {
   submit(): void;
   /** Unlike form state, it changes synchronously. */
-  isSubmittingRef: RefObject<boolean>;
+  submittingState: Observable<boolean>;
   /** True while a field's value is still loading. Submitting then would omit that value, so it is disabled. */
   isFieldLoading: boolean;
   setIsFieldLoading(isLoading: boolean): void;
@@ -47,7 +48,7 @@ export function useAppForm<Values extends FieldValues, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const { crashReporter } = useServices();
-  const isSubmittingRef = useRef(false);
+  const [submittingState] = useState(() => new Observable(false));
   const [isFieldLoading, setIsFieldLoading] = useState(false);
 
   function showFailure(error: unknown): void {
@@ -68,12 +69,12 @@ export function useAppForm<Values extends FieldValues, Output>({
   }
 
   async function submit(): Promise<void> {
-    if (isSubmittingRef.current || isFieldLoading) {
+    if (submittingState.getValue() || isFieldLoading) {
       return;
     }
-    isSubmittingRef.current = true;
+    submittingState.setValue(true);
     await handleSubmit(output => onSubmit(output as Output))().catch(showFailure);
-    isSubmittingRef.current = false;
+    submittingState.setValue(false);
   }
 
   return {
@@ -85,7 +86,7 @@ export function useAppForm<Values extends FieldValues, Output>({
     setValue,
     subscribe,
     submit,
-    isSubmittingRef,
+    submittingState,
     isFieldLoading,
     setIsFieldLoading,
   };

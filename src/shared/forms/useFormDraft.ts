@@ -5,7 +5,7 @@ import type { AppForm } from './useAppForm';
 
 /** Restores and then stores the form's values under `draftKey`. Returns a function that deletes them. */
 export function useFormDraft<Values extends FieldValues>(
-  { reset, subscribe }: AppForm<Values>,
+  { reset, subscribe, submittingState }: AppForm<Values>,
   draftKey: string | undefined,
 ): () => void {
   const drafts = useContext(WorkspaceContext)?.drafts;
@@ -24,6 +24,12 @@ export function useFormDraft<Values extends FieldValues>(
         isDirty ? drafts.saveDraft(draftKey, values) : drafts.deleteDraft(draftKey),
     });
   }, [drafts, draftKey, reset, subscribe]);
+
+  useEffect(() => {
+    if (drafts && draftKey) {
+      return submittingState.subscribe(() => drafts.setSubmitting(draftKey, submittingState.getValue()));
+    }
+  }, [drafts, draftKey, submittingState]);
 
   return () => draftKey && drafts?.deleteDraft(draftKey);
 }

@@ -34,7 +34,7 @@ export function useUnsavedChangesGuard<Values extends FieldValues>(
   const { isDirty } = useFormState({ control: form.control });
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (form.isSubmittingRef.current || (await confirmDiscard())) {
+    if (form.submittingState.getValue() || (await confirmDiscard())) {
       deleteDraft();
       navigation.dispatch(data.action);
     }

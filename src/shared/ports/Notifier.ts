@@ -14,8 +14,8 @@ export interface Notifier {
   showNotification(notification: LocalNotification): Promise<void>;
   clearNotifications(): Promise<void>;
   /**
-   * Sets the one listener. A press from before that, such as the one that launched the app, is delivered
-   * at once. Returns a function that removes the listener.
+   * Sets the one listener. The latest press made with no listener, such as the one that launched the app,
+   * is delivered at once. Returns a function that removes the listener.
    */
   onPress(listener: (notificationId: string) => void): () => void;
 }

@@ -4,10 +4,12 @@ import { reportUnexpectedError } from '../lib/reportUnexpectedError';
 import type { Services } from '../ports';
 import { JsonStorage } from '../storage/JsonStorage';
 import { Workspace } from '../sync/Workspace';
-import type { Membership } from './SessionManager';
+import type { Membership, Session } from './SessionManager';
 
 interface RegistryEntry {
   accountId: string;
+  /** Identifies the account in a refused sign-in, whose response has no account id. */
+  accountEmail: string;
   membership: Membership;
   isMarkedForDeletion: boolean;
 }
@@ -38,17 +40,23 @@ export class WorkspaceRegistry {
     this.runInBackground(() => this.deleteMarkedWorkspaces());
   }
 
-  openWorkspace(workspace: Workspace, accountId: string): Promise<void> {
+  openWorkspace(workspace: Workspace, account: Session['account']): Promise<void> {
     const { membership } = workspace;
     return this.mutex.runExclusive(async () => {
       await this.deleteMarkedWorkspaces();
       if (!this.entries.has(membership.memberId)) {
-        const entry = { accountId, membership, isMarkedForDeletion: false };
+        const entry = {
+          accountId: account.id,
+          accountEmail: account.email,
+          membership,
+          isMarkedForDeletion: false,
+        };
         await this.storage.writeValues([[membership.memberId, entry]]);
         this.entries.set(membership.memberId, entry);
       }
       this.openMemberId = membership.memberId;
       await workspace.open();
+      workspace.drafts.deleteQueuedDrafts(workspace.queue.entries.getValue());
     });
   }
 

@@ -32,6 +32,7 @@ export { ActionSheet, type MenuAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { useConfirm } from './overlays/ConfirmDialog';
 export { OptionSheet, type SelectOption } from './overlays/OptionSheet';
+export { useHasOpenOverlay } from './overlays/Overlay';
 export { OverlayProviders } from './overlays/OverlayProviders';
 export { useToast } from './overlays/Toast';
 export { PdfScreen } from './pdf/PdfScreen';

@@ -11,6 +11,8 @@ interface SessionFormOptions<Values> {
   wrongPasswordMessage: string;
   /** Opens Company setup instead of the company picker. */
   isNewCompany?: boolean;
+  /** Runs before a `member_deactivated` refusal is shown. */
+  onDeactivated?(values: Values): Promise<void>;
 }
 
 /** A form with a password, whose request starts a session. */
@@ -20,6 +22,7 @@ export function useSessionForm<Values extends { password: string }>({
   buildSessionRequest,
   wrongPasswordMessage,
   isNewCompany,
+  onDeactivated,
 }: SessionFormOptions<Values>): AppForm<Values> {
   const sessionManager = useSessionManager();
   const form = useAppForm({ schema, defaultValues, onSubmit: startSession });
@@ -29,6 +32,9 @@ export function useSessionForm<Values extends { password: string }>({
       const session = await sessionManager.http.sendRequest(buildSessionRequest(values));
       await sessionManager.signIn(session, { isNewCompany });
     } catch (error) {
+      if (error instanceof ApiError && error.code === 'member_deactivated') {
+        await onDeactivated?.(values);
+      }
       if (!(error instanceof ApiError && error.code === 'invalid_credentials')) {
         throw error;
       }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
 import type { AppForm } from '../../../shared/forms';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useSessionState } from '../../../shared/session';
+import { useSessionManager, useSessionState } from '../../../shared/session';
 import { createSignInSchema, type SignInValues } from '../domain/authSchemas';
 import { useSessionForm } from './useSessionForm';
 
@@ -18,6 +18,7 @@ interface SignInViewModel {
 export function useSignInScreen(): SignInViewModel {
   const { t } = useTranslation('auth');
   const navigation = useAppNavigation();
+  const { workspaces } = useSessionManager();
   const state = useSessionState();
   const reason = state.status === 'signedOut' ? state.reason : undefined;
   const form = useSessionForm({
@@ -25,6 +26,8 @@ export function useSignInScreen(): SignInViewModel {
     defaultValues: { email: '', password: '' },
     buildSessionRequest: body => buildRequest('post', '/auth/login', { body }),
     wrongPasswordMessage: t('errors.invalid_credentials'),
+    // A session that expired before the deactivation has left its data on the phone.
+    onDeactivated: ({ email }) => workspaces.markForDeletion(entry => entry.accountEmail === email),
   });
 
   return {

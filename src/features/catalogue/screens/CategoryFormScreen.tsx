@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, SubmitButton, TextField } from '../../../shared/forms';
+import { ChipsField, SubmitButton, TextField, useLastKnownRecord } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import { Card, DetailHeader, House, MissingRecordScreen, Screen, useTheme } from '../../../shared/ui';
 import { HOUSE_PART_VALUES } from '../domain/categorySchema';
 import { useCategoryForm } from '../hooks/useCategoryForm';
@@ -43,7 +42,7 @@ function CategoryForm({ route }: ScreenProps<'ColourCategoryForm'>): ReactNode {
 export function CategoryFormScreen({ route }: ScreenProps<'ColourCategoryForm'>): ReactNode {
   const { t } = useTranslation('catalogue');
   const { categoryId } = route.params;
-  const category = useRecord('colourCategory', categoryId);
+  const category = useLastKnownRecord('colourCategory', categoryId);
   return categoryId && !category ? (
     <MissingRecordScreen title={t('category.edit')} />
   ) : (

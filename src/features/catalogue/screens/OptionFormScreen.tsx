@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MoneyField, PhotoField, SubmitButton, SwitchField, TextField } from '../../../shared/forms';
+import {
+  MoneyField,
+  PhotoField,
+  SubmitButton,
+  SwitchField,
+  TextField,
+  useLastKnownRecord,
+} from '../../../shared/forms';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import { DetailHeader, ListGroup, MissingRecordScreen, Screen } from '../../../shared/ui';
 import { PaletteField } from '../components/PaletteField';
 import { Swatch } from '../components/Swatch';
@@ -69,8 +75,8 @@ function OptionForm({ title, params }: OptionFormProps): ReactNode {
 
 export function OptionFormScreen({ route: { params } }: ScreenProps<'ColourOptionForm'>): ReactNode {
   const { t } = useTranslation('catalogue');
-  const category = useRecord('colourCategory', params.categoryId);
-  const option = useRecord('colourOption', params.optionId);
+  const category = useLastKnownRecord('colourCategory', params.categoryId);
+  const option = useLastKnownRecord('colourOption', params.optionId);
   const title = t(params.optionId ? 'option.edit' : 'option.newTitle');
   const isMissing = params.optionId ? !option : !category;
   return isMissing ? <MissingRecordScreen title={title} /> : <OptionForm title={title} params={params} />;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../shared/domain/records';
-import { SubmitButton } from '../../../shared/forms';
+import { SubmitButton, useLastKnownRecord } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import { DetailHeader, MissingRecordScreen, Screen } from '../../../shared/ui';
 import { JobFormFields } from '../components/JobFormFields';
 import { useEditJobForm } from '../hooks/useEditJobForm';
@@ -23,7 +22,7 @@ function EditJobForm({ job, rejectionId }: { job: Job; rejectionId: string | und
 
 export function EditJobScreen({ route }: ScreenProps<'EditJob'>): ReactNode {
   const { t } = useTranslation('jobs');
-  const job = useRecord('job', route.params.jobId);
+  const job = useLastKnownRecord('job', route.params.jobId);
   if (!job) {
     return <MissingRecordScreen title={t('detail.title')} />;
   }

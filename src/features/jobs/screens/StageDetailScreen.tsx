@@ -60,6 +60,6 @@ export function StageDetailScreen({ route }: ScreenProps<'StageDetail'>): ReactN
   if (!stage || !job) {
     return <MissingRecordScreen title={t('stage.title')} />;
   }
-  // A notification can change the params of this screen, and an open sheet must not move to another stage.
+  // A notification can change the params of this screen, and its state must not move to another stage.
   return <StageDetail key={stage.id} job={job} stage={stage} rejectionId={route.params.rejectionId} />;
 }

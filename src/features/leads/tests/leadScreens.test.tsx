@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { fillField, pressButton, pressMenuAction, selectOption } from '../../../../dev/testing/interactions';
-import { buildLead, buildQuote } from '../../../../dev/testing/recordBuilders';
+import { buildLead, buildQuote, CURRENT_MEMBER_ID } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import type { Quote } from '../../../shared/domain/records';
 
@@ -11,6 +12,17 @@ async function openNewLeadForm() {
   const app = await renderApp({ role: 'sales' });
   await pressButton('Add your first lead');
   return app;
+}
+
+async function saveNewLead() {
+  await fillField('Name', 'Test Buyer');
+  await fillField('Phone', '0412 345 678');
+  await pressButton('Save');
+}
+
+function blockNextCall(phone: FakePhone, storageName: string, method: 'setMany' | 'removeMany') {
+  const storage = phone.storages.get(`${storageName}-${CURRENT_MEMBER_ID}`)!;
+  return jest.spyOn(storage, method).mockReturnValueOnce(new Promise(() => {}));
 }
 
 async function openLead(quotes: Quote[] = []) {
@@ -99,6 +111,40 @@ describe('form', () => {
   test('restores typed text after a restart', async () => {
     const { phone } = await openNewLeadForm();
     await fillField('Name', 'Test Buyer');
+
+    restartApp(phone);
+    await pressButton('Add your first lead');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Test Buyer');
+  });
+
+  test('does not restore saved text', async () => {
+    await openNewLeadForm();
+    await saveNewLead();
+
+    await pressButton('Back');
+    await pressButton('Add lead');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('does not restore saved text if the app was killed before deleting the draft', async () => {
+    const { phone } = await openNewLeadForm();
+    const deleteDraft = blockNextCall(phone, 'drafts', 'removeMany');
+    await saveNewLead();
+    await waitFor(() => expect(deleteDraft).toHaveBeenCalled());
+
+    restartApp(phone);
+    await pressButton('Add lead');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('restores submitted text if the app was killed before queueing it', async () => {
+    const { phone } = await openNewLeadForm();
+    const writeEntry = blockNextCall(phone, 'queue', 'setMany');
+    await saveNewLead();
+    await waitFor(() => expect(writeEntry).toHaveBeenCalled());
 
     restartApp(phone);
     await pressButton('Add your first lead');

@@ -103,8 +103,13 @@ export function useWorkingCopy(params: RouteParams['QuoteEditor']): WorkingCopy 
 
   async function saveAsNewVersion(): Promise<string> {
     const id = generateId();
-    await mutate(createQuote, { id, leadId, fields });
-    return finishSave(id);
+    drafts.setSubmitting(draftKey, true);
+    try {
+      await mutate(createQuote, { id, leadId, fields });
+      return await finishSave(id);
+    } finally {
+      drafts.setSubmitting(draftKey, false);
+    }
   }
 
   async function saveChanges(): Promise<string> {

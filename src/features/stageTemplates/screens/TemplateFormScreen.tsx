@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, TextField, TextListField } from '../../../shared/forms';
+import { SubmitButton, TextField, TextListField, useLastKnownRecord } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import { DetailHeader, MissingRecordScreen, Notice, Screen } from '../../../shared/ui';
 import { useTemplateForm } from '../hooks/useTemplateForm';
 
@@ -38,7 +37,7 @@ function TemplateForm({ route }: ScreenProps<'StageTemplateForm'>): ReactNode {
 export function TemplateFormScreen({ route }: ScreenProps<'StageTemplateForm'>): ReactNode {
   const { t } = useTranslation('stageTemplates');
   const { templateId } = route.params;
-  const template = useRecord('stageTemplate', templateId);
+  const template = useLastKnownRecord('stageTemplate', templateId);
   return templateId && !template ? (
     <MissingRecordScreen title={t('actions.edit')} />
   ) : (

@@ -25,14 +25,18 @@ async function endSession(phone: FakePhone, code: string) {
   await screen.findByLabelText('Password');
 }
 
+async function submitCredentials(email: string) {
+  await fillField('E-mail', email);
+  await fillField('Password', 'test-password');
+  await pressButton('Sign in');
+}
+
 async function signIn({ network }: FakePhone, memberId: string) {
   network.requests.length = 0;
   network.stubResponse('POST /auth/login', { body: buildSession('sales', memberId) });
   network.stubResponse('POST /leads', { status: 201 });
   stubPulls(network, 'sales', { company: [buildCompany()], member: [buildMember({ id: memberId })] });
-  await fillField('E-mail', 'member@example.com');
-  await fillField('Password', 'test-password');
-  await pressButton('Sign in');
+  await submitCredentials('member@example.com');
   // A cycle pulls only after it has sent the queue.
   await network.waitForRequestBody('GET /sync');
 }
@@ -67,6 +71,28 @@ test('deactivation deletes the local data and closes the socket', async () => {
 
   await waitFor(() => expect(listStoredKeys(phone)).toEqual([]));
   expect(phone.sockets.at(-1)?.isClosed).toBe(true);
+});
+
+test("a deactivated member's sign-in deletes the data of their expired session", async () => {
+  const phone = await renderWithUnsentWork();
+  await endSession(phone, 'invalid_token');
+  phone.network.stubRefusal('POST /auth/login', 401, 'member_deactivated');
+
+  await submitCredentials('Member@Example.com');
+
+  await waitFor(() => expect(listStoredKeys(phone)).toEqual([]));
+});
+
+test("a deactivated member's sign-in keeps another account's queue", async () => {
+  const phone = await renderWithUnsentWork();
+  await endSession(phone, 'invalid_token');
+  phone.network.stubRefusal('POST /auth/login', 401, 'member_deactivated');
+  await submitCredentials('colleague@example.com');
+  await screen.findByText(/^Your access has been turned off/);
+
+  await signIn(phone, CURRENT_MEMBER_ID);
+
+  expect(phone.network.listRequests('POST /leads')).toMatchObject([{ body: { name: 'Sofia Russo' } }]);
 });
 
 test('signing out warns about unsent work, and then deletes the local data', async () => {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
+import { fillField, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
 import {
   buildEvent,
   buildJob,
@@ -114,7 +114,7 @@ test('opens the feed if the pressed event is not on the phone', async () => {
   expect(await screen.findByRole('heading', { name: 'New' })).toBeOnTheScreen();
 });
 
-test("closes a stage's sheet when a notification opens another stage", async () => {
+async function openReopenSheet() {
   const stages = ['Base', 'Frame'].map(name => buildJobStage({ jobId: JOB.id, name, state: 'complete' }));
   const events = stages.map(stage =>
     buildEvent({
@@ -131,14 +131,31 @@ test("closes a stage's sheet when a notification opens another stage", async () 
   });
   phone.notifier.pressNotification('Base');
   await pressButton('Reopen stage');
+  await screen.findByLabelText('Reason');
+  return phone;
+}
+
+test("keeps a sheet's text when a notification is pressed", async () => {
+  const phone = await openReopenSheet();
+  await fillField('Reason', 'Slab has cracked');
 
   phone.notifier.pressNotification('Frame');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
-  expect(await screen.findByRole('heading', { name: 'Frame' })).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen();
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Slab has cracked');
 });
 
-test("closes a quote's sheet when a notification opens another lead's quote", async () => {
+test('opens the record of a pressed notification once the sheet closes', async () => {
+  const phone = await openReopenSheet();
+  phone.notifier.pressNotification('Frame');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('heading', { name: 'Frame' })).toBeOnTheScreen();
+});
+
+test("opens another lead's quote once the current quote's sheet closes", async () => {
   const leads = ['First Buyer', 'Second Buyer'].map(name => buildLead({ id: name, name }));
   const quotes = leads.map(lead =>
     buildQuote({ leadId: lead.id, status: 'sent', sentAt: '2027-01-04T00:00:00Z', snapshot: null }),
@@ -154,6 +171,7 @@ test("closes a quote's sheet when a notification opens another lead's quote", as
   await pressMenuAction('Change recipient');
 
   phone.notifier.pressNotification('Second Buyer');
+  await pressButton('Close');
 
   expect(await screen.findByRole('heading', { name: 'Second Buyer' })).toBeOnTheScreen();
   expect(screen.queryByLabelText('New e-mail')).not.toBeOnTheScreen();

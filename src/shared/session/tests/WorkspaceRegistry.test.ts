@@ -19,7 +19,7 @@ async function arrangeTwoQueues() {
   const sessionManager = await storeSession(phone, SESSION);
   for (const membership of SESSION.memberships) {
     const workspace = new Workspace(phone.services, sessionManager.createApiClient(), membership, MUTATIONS);
-    await sessionManager.workspaces.openWorkspace(workspace, SESSION.account.id);
+    await sessionManager.workspaces.openWorkspace(workspace, SESSION.account);
     await workspace.enqueueMutation(deleteLead, { id: 'lead-1' });
     sessionManager.workspaces.closeWorkspace(workspace);
   }

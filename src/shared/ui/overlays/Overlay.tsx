@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  useContext,
   useEffect,
   useId,
   useLayoutEffect,
@@ -19,6 +20,12 @@ interface OverlayProps extends PropsWithChildren {
 type OverlayLayers = ReadonlyMap<string, OverlayProps>;
 
 const OverlayContext = createContext<Observable<OverlayLayers> | null>(null);
+const HasOpenOverlayContext = createContext(false);
+
+/** Whether any enclosing host is showing an overlay. */
+export function useHasOpenOverlay(): boolean {
+  return useContext(HasOpenOverlayContext);
+}
 
 /**
  * Draws overlays above `children`. React Native's `Modal` is not used, because iOS cannot present
@@ -29,6 +36,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const [layerStore] = useState(() => new Observable<OverlayLayers>(new Map()));
   const layers = [...useObservable(layerStore)];
   const hasLayers = layers.length > 0;
+  const hasOuterOverlay = useHasOpenOverlay();
 
   // The newest listener gets the press, so subscribing on each render would put a sheet ahead of its dialog.
   useEffect(() => {
@@ -41,7 +49,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     <OverlayContext value={layerStore}>
       <View className="flex-1 overflow-hidden">
         <View className="flex-1" aria-hidden={hasLayers} collapsable={false}>
-          {children}
+          <HasOpenOverlayContext value={hasLayers || hasOuterOverlay}>{children}</HasOpenOverlayContext>
         </View>
         {layers.map(([id, layer], index) => (
           <View
