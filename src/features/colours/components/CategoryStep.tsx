@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColourOption } from '../../../shared/domain/records';
 import { useCompany, useRecordsBy } from '../../../shared/sync';
@@ -10,7 +10,11 @@ import type { SelectionDetail } from '../domain/selectionDetails';
 import { listOfferedOptions } from '../domain/selectionRules';
 import { useChooseOption } from '../hooks/useChooseOption';
 
-export function CategoryStep({ selection }: { selection: SelectionDetail }): ReactNode {
+/** `children` scroll above the options. */
+export function CategoryStep({
+  selection,
+  children,
+}: PropsWithChildren<{ selection: SelectionDetail }>): ReactNode {
   const { t } = useTranslation('colours');
   const company = useCompany();
   const options = useRecordsBy('colourOption', 'categoryId', selection.categoryId);
@@ -40,9 +44,15 @@ export function CategoryStep({ selection }: { selection: SelectionDetail }): Rea
     return <Notice tone="warning" icon={LockOpen} title={title} message={selection.unlockReason} />;
   }
 
+  const notice = renderNotice();
   return (
     <OptionGrid options={sortOptions(listOfferedOptions(selection, options))} renderOption={renderOption}>
-      {renderNotice()}
+      {(notice || children) && (
+        <>
+          {notice}
+          {children}
+        </>
+      )}
     </OptionGrid>
   );
 }

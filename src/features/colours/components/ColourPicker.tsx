@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
-import { Button, FilterChips, IconButton, ScreenFrame, StatusPill, TabHeader } from '../../../shared/ui';
+import {
+  Button,
+  FilterChips,
+  IconButton,
+  ScreenFrame,
+  StatusPill,
+  TabHeader,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
 import { REVIEW_STEP } from '../domain/pickerSteps';
 import type { SelectionSummary } from '../domain/summarizeSelections';
@@ -29,6 +37,9 @@ export function ColourPicker({ jobId, summary }: { jobId: string; summary: Selec
     submitChoices,
   } = useColourPicker(jobId);
   const { chosenCount, totalCount, dueDate, isOverdue } = summary;
+  // In a compact window, a pinned house would leave too little room for the options, so it scrolls with them.
+  const isCompact = useIsCompactWindow();
+  const housePreview = <HousePreview jobId={jobId} />;
 
   const header = (
     <TabHeader
@@ -69,19 +80,23 @@ export function ColourPicker({ jobId, summary }: { jobId: string; summary: Selec
     <ScreenFrame header={header} footer={footer}>
       <View className="gap-2.5 px-5 pb-1 pt-4">
         <JobSwitcher />
-        <HousePreview jobId={jobId} />
+        {!isCompact && housePreview}
         <FilterChips label={t('picker.steps')} options={stepOptions} value={step} onChange={setStep} />
       </View>
       {/* A new key resets the scroll offset, which brings the first option or the error into view. */}
       {currentSelection ? (
-        <CategoryStep key={step} selection={currentSelection} />
+        <CategoryStep key={step} selection={currentSelection}>
+          {isCompact && housePreview}
+        </CategoryStep>
       ) : (
         <ReviewStep
           key={blockedSubmitCount}
           selections={selections}
           shouldFlagMissing={blockedSubmitCount > 0}
           onOpenSelection={setStep}
-        />
+        >
+          {isCompact && housePreview}
+        </ReviewStep>
       )}
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ListGroup, Notice, StatusPill } from '../../../shared/ui';
@@ -8,13 +8,19 @@ import type { SelectionDetail } from '../domain/selectionDetails';
 import { SelectionRow } from './SelectionRow';
 import { SelectionStatusPill } from './SelectionStatusPill';
 
-interface ReviewStepProps {
+/** `children` scroll below the selections. */
+interface ReviewStepProps extends PropsWithChildren {
   selections: SelectionDetail[];
   shouldFlagMissing: boolean;
   onOpenSelection(selectionId: string): void;
 }
 
-export function ReviewStep({ selections, shouldFlagMissing, onOpenSelection }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  selections,
+  shouldFlagMissing,
+  onOpenSelection,
+  children,
+}: ReviewStepProps): ReactNode {
   const { t } = useTranslation('colours');
   const refreshControl = useSyncRefreshControl();
   const missingSelections = selections.filter(selection => selection.isMissing);
@@ -51,6 +57,7 @@ export function ReviewStep({ selections, shouldFlagMissing, onOpenSelection }: R
             />
           ))}
         </ListGroup>
+        {children}
       </View>
     </ScrollView>
   );

@@ -24,18 +24,20 @@ export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCar
   return (
     <Card isFlush onPress={onPress}>
       {isActive && !isCompact && <House phase="complete" aspectRatio={2.2} />}
-      <View className="flex-row items-start gap-3 px-4 py-3">
-        <View className="flex-1">
-          <Text variant="cardTitle">
-            {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
+      <View className="px-4 py-3">
+        <Text variant="cardTitle">
+          {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
+        </Text>
+        <View className="flex-row items-center gap-3">
+          <Text variant="secondary" className="flex-1">
+            {formatVersionLabel(quote)}
           </Text>
-          <Text variant="secondary">{formatVersionLabel(quote)}</Text>
+          {quote.status === 'sent' && isValidOn(quote, today) ? (
+            <StatusPill label={t('customer.toReview')} tone="warning" />
+          ) : (
+            <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
+          )}
         </View>
-        {quote.status === 'sent' && isValidOn(quote, today) ? (
-          <StatusPill label={t('customer.toReview')} tone="warning" />
-        ) : (
-          <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
-        )}
       </View>
       <View className="border-t border-border">{children}</View>
     </Card>

@@ -3,15 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PortalQuote } from '../../../shared/domain/records';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useToday } from '../../../shared/sync';
-import { ActionTiles, Button, ListGroup, Notice, Section, Text } from '../../../shared/ui';
+import {
+  ActionTiles,
+  Button,
+  ListGroup,
+  Notice,
+  Section,
+  Text,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { getDisplayStatus } from '../domain/quoteVersions';
 import { hasExpired } from '../domain/validity';
 import { useCustomerQuote } from '../hooks/useCustomerQuote';
 import { ConditionsRow } from './ConditionsRow';
+import { ConditionsSheet } from './ConditionsSheet';
 import { CustomerQuoteCard } from './CustomerQuoteCard';
 import { DeclineSheet } from './DeclineSheet';
+import { DocumentLinks } from './DocumentLinks';
 import { ExpiryNotice } from './ExpiryNotice';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PdfRow } from './PdfRow';
@@ -24,7 +35,15 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
   const isExpired = hasExpired(quote, useToday());
   const { companyName, contactActions, isOffline, declineSheet, acceptQuote, declineQuote } =
     useCustomerQuote(quote);
+  const conditionsSheet = useDisclosure();
   const canRespond = quote.status === 'sent';
+  // In a compact window these details follow the lines, so that the first line is visible without scrolling.
+  const isCompact = useIsCompactWindow();
+  const validityText = canRespond && quote.validUntil ? formatValidity(quote.validUntil) : null;
+  const signedPageRow = quote.paperPhotoPath ? <SignedPageRow photoPath={quote.paperPhotoPath} /> : null;
+  const revisedNotice = canRespond && quote.version > 1 && (
+    <Notice tone="info" message={t('customer.revised')} />
+  );
   return (
     <>
       <ReadOnlyLineList
@@ -34,6 +53,13 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
         trailingContent={
           <>
             <SubtotalRows subtotal={quote.subtotal} discount={quote.discount} />
+            {isCompact && (
+              <>
+                {validityText ? <Notice tone="neutral" message={validityText} /> : null}
+                {signedPageRow && <ListGroup>{signedPageRow}</ListGroup>}
+                {revisedNotice}
+              </>
+            )}
             {contactActions.length > 0 && (
               <Section title={t('customer.questions', { company: companyName })}>
                 <ActionTiles actions={contactActions} />
@@ -74,17 +100,23 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
         <OutcomeNotice quote={quote} status={getDisplayStatus(quote)} audience="customer" />
         <ExpiryNotice quote={quote} audience="customer" />
         <CustomerQuoteCard quote={quote}>
-          <PdfRow quote={quote} />
+          {isCompact ? (
+            <DocumentLinks quoteId={quote.id} onOpenConditions={conditionsSheet.open} />
+          ) : (
+            <PdfRow quote={quote} />
+          )}
         </CustomerQuoteCard>
-        <ListGroup>
-          <ConditionsRow
-            quote={quote}
-            subtitle={canRespond && quote.validUntil ? formatValidity(quote.validUntil) : null}
-          />
-          {quote.paperPhotoPath ? <SignedPageRow photoPath={quote.paperPhotoPath} /> : null}
-        </ListGroup>
-        {canRespond && quote.version > 1 && <Notice tone="info" message={t('customer.revised')} />}
+        {!isCompact && (
+          <>
+            <ListGroup>
+              <ConditionsRow subtitle={validityText} onPress={conditionsSheet.open} />
+              {signedPageRow}
+            </ListGroup>
+            {revisedNotice}
+          </>
+        )}
       </ReadOnlyLineList>
+      {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       {declineSheet.isOpen && (
         <DeclineSheet companyName={companyName} onDecline={declineQuote} onClose={declineSheet.close} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead, Quote } from '../../../shared/domain/records';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import {
@@ -16,6 +17,7 @@ import { SaveAsTemplateSheet } from '../../houseTemplates';
 import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { ChangesRow } from '../components/ChangesRow';
 import { ConditionsRow } from '../components/ConditionsRow';
+import { ConditionsSheet } from '../components/ConditionsSheet';
 import { ExpiryNotice } from '../components/ExpiryNotice';
 import { ExtendSheet } from '../components/ExtendSheet';
 import { OutcomeNotice } from '../components/OutcomeNotice';
@@ -42,6 +44,7 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
   const detail = useQuoteDetail(quote, rejectionId);
   const { status, itemsQuery, versionOptions, mainAction, previousVersion, openSheetName, closeSheet } =
     detail;
+  const conditionsSheet = useDisclosure();
   return (
     <>
       <ReadOnlyLineList
@@ -83,11 +86,15 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
           {quote.paperPhotoPath ? (
             <SignedPageRow photoPath={quote.paperPhotoPath} recordedBy={quote.paperRecordedBy} />
           ) : null}
-          <ConditionsRow quote={quote} subtitle={quote.respondedAt ? null : summarizeConditions(quote)} />
+          <ConditionsRow
+            onPress={conditionsSheet.open}
+            subtitle={quote.respondedAt ? null : summarizeConditions(quote)}
+          />
           {previousVersion && (
             <ChangesRow previousVersion={previousVersion} fields={toQuoteFields(quote)} total={quote.total} />
           )}
         </ListGroup>
+        {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       </ReadOnlyLineList>
       {openSheetName === 'recipient' && (
         <RecipientSheet quote={quote} rejectionId={rejectionId} onClose={closeSheet} />
@@ -110,6 +117,6 @@ export function QuoteDetailScreen({ route }: ScreenProps<'Quote'>): ReactNode {
   if (!quote || !lead) {
     return <MissingRecordScreen title={t('title')} />;
   }
-  // A notification can change the params of this screen, and an open sheet must not move to another lead.
+  // A notification can change the params of this screen, and its state must not move to another lead.
   return <QuoteDetail key={lead.id} quote={quote} lead={lead} rejectionId={route.params.rejectionId} />;
 }

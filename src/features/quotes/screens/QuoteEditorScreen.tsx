@@ -1,17 +1,14 @@
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Lead } from '../../../shared/domain/records';
+import { useLastKnownRecord } from '../../../shared/forms';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
-  IconTile,
   ListGroup,
-  ListRow,
   MissingRecordScreen,
   Notice,
   RecordHeading,
@@ -23,6 +20,7 @@ import { SaveAsTemplateSheet, TemplatePickerSheet, TemplateShortcuts } from '../
 import { LineItemList, TotalBanner } from '../../lineItems';
 import { ChangesRow } from '../components/ChangesRow';
 import { ConditionsFormSheet } from '../components/ConditionsFormSheet';
+import { ConditionsRow } from '../components/ConditionsRow';
 import { DiscountSheet } from '../components/DiscountSheet';
 import { formatQuoteTitle, formatSiteLabel, summarizeConditions } from '../components/quoteLabels';
 import { SendQuoteSheet } from '../components/SendQuoteSheet';
@@ -93,12 +91,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
           <TemplateShortcuts onSelect={templates.applyTemplate} onShowAll={templates.pickerSheet.open} />
         ) : (
           <ListGroup>
-            <ListRow
-              title={t('conditions.title')}
-              subtitle={summarizeConditions(fields)}
-              leading={<IconTile icon={ScrollText} />}
-              onPress={conditionsSheet.open}
-            />
+            <ConditionsRow subtitle={summarizeConditions(fields)} onPress={conditionsSheet.open} />
             {previousVersion && (
               <ChangesRow previousVersion={previousVersion} fields={fields} total={totals.total} />
             )}
@@ -137,7 +130,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
 
 export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactNode {
   const { t } = useTranslation('quotes');
-  const lead = useRecord('lead', route.params.leadId);
+  const lead = useLastKnownRecord('lead', route.params.leadId);
   return lead ? (
     <QuoteEditor lead={lead} params={route.params} />
   ) : (
