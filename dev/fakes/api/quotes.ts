@@ -25,9 +25,15 @@ function getNextQuoteNumber({ records }: RequestContext): number {
   return Math.max(FIRST_QUOTE_NUMBER, ...records.listRecords('quote').map(quote => quote.number + 1));
 }
 
-function checkCanSend({ records }: RequestContext, quote: Quote, expectedTotal: string): void {
-  const { id, leadId, status, total } = quote;
-  checkRule(total === expectedTotal, 'quote_total_changed', `quote ${id} has total=${total}`);
+function checkCanSend({ records }: RequestContext, quote: Quote, body: Schemas['QuoteSend']): void {
+  const { id, leadId, status, total, hideLinePrices } = quote;
+  const { expectedTotal, expectedHideLinePrices } = body;
+  checkRule(total === (expectedTotal ?? total), 'quote_total_changed', `quote ${id} has total=${total}`);
+  checkRule(
+    hideLinePrices === (expectedHideLinePrices ?? hideLinePrices),
+    'quote_price_visibility_changed',
+    `quote ${id} has hideLinePrices=${hideLinePrices}`,
+  );
   checkRule(status === 'draft', 'quote_not_draft', `quote ${id} has status=${status}`);
   const code = findSendError(toQuoteFields(quote), records.listRecordsBy('quote', 'leadId', leadId), quote);
   if (code) {
@@ -65,13 +71,13 @@ export const quoteRoutes = [
     const quote = context.getRecord('quote', path.quote_id);
     const { id, leadId, total } = quote;
     const { companyId, email, name } = context.getRecord('lead', leadId);
-    checkCanSend(context, quote, body?.expectedTotal ?? total);
+    checkCanSend(context, quote, body ?? {});
     checkRule(email, 'lead_email_required', `lead ${leadId} has email=null`);
     const customer = getOrCreateMember(context, { companyId, email, name, role: 'customer' });
     if (context.records.listRecordsBy('invite', 'email', email).length === 0) {
       sendInvite(context, customer);
     }
-    context.applyMutation(sendQuote, { id, leadId, expectedTotal: total });
+    context.applyMutation(sendQuote, { id, leadId });
     context.records.updateRecord('quote', id, { customerMemberId: customer.id });
     return context.getRecord('quote', id);
   }),

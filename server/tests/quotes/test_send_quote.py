@@ -134,6 +134,23 @@ async def test_changed_total_is_refused(sales_client, admin_client, draft):
     assert get_error(response) == (422, "quote_total_changed")
 
 
+async def test_changed_price_visibility_is_refused(sales_client, admin_client, lead):
+    quote = await create_draft(sales_client, lead, hideLinePrices=True)
+    await admin_client.patch(f"/quotes/{quote['id']}", json={"hideLinePrices": False})
+
+    response = await sales_client.post(f"/quotes/{quote['id']}/send", json={"expectedHideLinePrices": True})
+
+    assert get_error(response) == (422, "quote_price_visibility_changed")
+
+
+async def test_unchanged_price_visibility_is_accepted(sales_client, lead):
+    quote = await create_draft(sales_client, lead, hideLinePrices=True)
+
+    response = await sales_client.post(f"/quotes/{quote['id']}/send", json={"expectedHideLinePrices": True})
+
+    assert response.json()["status"] == "sent"
+
+
 async def test_lead_without_email_is_refused(factory, sales, sales_client):
     quote = await create_draft(sales_client, await factory.create_lead(sales, email=None))
 

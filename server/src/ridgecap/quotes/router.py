@@ -74,7 +74,7 @@ async def delete_quote(context: SalesWrite, quote_id: UUID) -> None:
 
 @router.post("/quotes/{quote_id}/send")
 async def send_quote(context: SalesWrite, quote_id: UUID, body: QuoteSend | None = None) -> QuoteRecord:
-    quote = await workflow.send_quote(context, quote_id, body.expected_total if body else None)
+    quote = await workflow.send_quote(context, quote_id, body or QuoteSend())
     return await context.build_response(QuoteRecord, quote)
 
 

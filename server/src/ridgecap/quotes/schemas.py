@@ -87,6 +87,9 @@ class QuoteUpdate(QuoteFields):
 
 class QuoteSend(RequestModel):
     expected_total: Money | None = Field(default=None, description="The total that the sender saw.")
+    expected_hide_line_prices: bool | None = Field(
+        default=None, description="The value of `hideLinePrices` that the sender saw."
+    )
 
 
 class QuoteExtend(RequestModel):

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -18,13 +17,14 @@ from ridgecap.leads.service import get_lead, list_lead_quotes
 from ridgecap.members.invitations import get_or_invite_customer, revoke_invite_without_quote
 from ridgecap.members.models import Member
 from ridgecap.quotes.models import Quote, QuoteSnapshot, QuoteStatus
+from ridgecap.quotes.schemas import QuoteSend
 from ridgecap.quotes.service import check_is_draft, check_none_accepted, get_quote
 from ridgecap.transactions.context import WriteContext
 
 
-async def send_quote(context: WriteContext, quote_id: UUID, expected_total: Decimal | None) -> Quote:
+async def send_quote(context: WriteContext, quote_id: UUID, body: QuoteSend) -> Quote:
     quote = await get_quote(context, quote_id)
-    check_expected_total(quote, expected_total)
+    check_expected_values(quote, body)
     if quote.status in (QuoteStatus.SENT, QuoteStatus.ACCEPTED):
         return quote
     lead = await get_lead(context, quote.lead_id)
@@ -113,10 +113,16 @@ def build_snapshot(company: Company, lead: Lead, customer_email: str) -> QuoteSn
     )
 
 
-def check_expected_total(quote: Quote, expected_total: Decimal | None) -> None:
-    if expected_total is not None and expected_total != quote.total:
-        message = f"quote {quote.id} has total={quote.total}, expected {expected_total}"
+def check_expected_values(quote: Quote, body: QuoteSend) -> None:
+    if body.expected_total is not None and body.expected_total != quote.total:
+        message = f"quote {quote.id} has total={quote.total}, expected {body.expected_total}"
         raise RuleError("quote_total_changed", message, field="expectedTotal")
+    if body.expected_hide_line_prices not in (None, quote.hide_line_prices):
+        message = (
+            f"quote {quote.id} has hideLinePrices={quote.hide_line_prices}, "
+            f"expected {body.expected_hide_line_prices}"
+        )
+        raise RuleError("quote_price_visibility_changed", message, field="expectedHideLinePrices")
 
 
 def check_can_send(quote: Quote, versions: Sequence[Quote]) -> None:

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { buildRequest } from '../../../shared/api';
+import { buildRequest, type Schemas } from '../../../shared/api';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { MutationDefinition } from '../../../shared/sync';
 import { findRecipientEmail, findRecipientId } from '../domain/recipient';
@@ -24,13 +24,16 @@ export const addLeadEmail: MutationDefinition<QuoteTarget & { email: string }> =
   getRetryRoute: getEditorRoute,
 };
 
-export const sendQuote: MutationDefinition<QuoteTarget & { expectedTotal: string }> = {
+export const sendQuote: MutationDefinition<QuoteTarget & Schemas['QuoteSend']> = {
   type: 'quote.send',
   getTargetId: ({ id }) => id,
   // After a refused correction of the lead's e-mail, the quote would go to the old address.
   getDependencyIds: ({ leadId }) => [leadId],
-  buildRequest: ({ id, expectedTotal }) =>
-    buildRequest('post', '/quotes/{quote_id}/send', { path: { quote_id: id }, body: { expectedTotal } }),
+  buildRequest: ({ id, expectedTotal, expectedHideLinePrices }) =>
+    buildRequest('post', '/quotes/{quote_id}/send', {
+      path: { quote_id: id },
+      body: { expectedTotal, expectedHideLinePrices },
+    }),
   applyLocally(records, { id, leadId }, { companyId, createdAt }) {
     const lead = records.getRecord('lead', leadId);
     const company = records.getRecord('company', companyId);

@@ -134,7 +134,12 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
     if (newEmail) {
       await mutate(addLeadEmail, { id, leadId, email: newEmail });
     }
-    await mutate(sendQuote, { id, leadId, expectedTotal: totals.total });
+    await mutate(sendQuote, {
+      id,
+      leadId,
+      expectedTotal: totals.total,
+      expectedHideLinePrices: fields.hideLinePrices,
+    });
     navigation.replace('Quote', { quoteId: id });
   }
 

@@ -122,6 +122,18 @@ describe('sending', () => {
 
     expect(await network.waitForRequestBody(`POST /quotes/${DRAFT.id}/send`)).toEqual({
       expectedTotal: '800.00',
+      expectedHideLinePrices: false,
+    });
+  });
+
+  test('expects hidden line prices to still be hidden', async () => {
+    const { network } = await openCurrentQuote({ quote: [{ ...DRAFT, hideLinePrices: true }] });
+
+    await pressButton('Send to customer');
+    await pressButton('Send quote');
+
+    expect(await network.waitForRequestBody(`POST /quotes/${DRAFT.id}/send`)).toMatchObject({
+      expectedHideLinePrices: true,
     });
   });
 
@@ -209,4 +221,19 @@ describe('drafts', () => {
 
     await waitFor(() => expect(screen.getByText('Put a price on it')).toBeOnTheScreen());
   });
+});
+
+test('moves the edits to "Not sent" if the lead was deleted elsewhere', async () => {
+  const { network, receiveChanges } = await openCurrentQuote({ quote: [DRAFT] });
+  network.stubRefusal('POST /quotes', 404, 'not_found');
+  await setDiscount('200');
+  receiveChanges({}, [
+    { recordType: 'lead', recordId: DRAFT.leadId },
+    { recordType: 'quote', recordId: DRAFT.id },
+  ]);
+
+  await pressButton(/^Save( draft)?$/);
+
+  expect(await network.waitForRequestBody('POST /quotes')).toMatchObject({ discount: '200.00' });
+  expect(await screen.findByRole('button', { name: /1 change was not sent/ })).toBeOnTheScreen();
 });
