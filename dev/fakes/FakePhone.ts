@@ -30,6 +30,7 @@ export class FakePhone {
   readonly permissionRequests: string[] = [];
   readonly sharedFiles: SharedFile[] = [];
   coordinates: Coordinates | null = { lat: -38.1, lng: 145.34 };
+  colorScheme = 'unspecified';
   isDiskFull = false;
   hasOpenedSettings = false;
   private secret: string | null = null;
@@ -55,6 +56,9 @@ export class FakePhone {
       },
       openStorage: name => this.openStorage(name),
       rasterizeSvg: async () => SAMPLE_PNG_BASE64,
+      setColorScheme: scheme => {
+        this.colorScheme = scheme;
+      },
       shareFile: async file => {
         this.sharedFiles.push(file);
       },

@@ -21,6 +21,9 @@ export function createBrowserServices(apiUrl: string): Services {
     openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg: svg => new Promise(resolve => svg.toDataURL(resolve)),
+    setColorScheme: scheme => {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     shareFile: downloadSharedFile,
     appLifecycle: browserAppLifecycle,
     connectivity: browserConnectivity,

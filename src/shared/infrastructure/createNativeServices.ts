@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { Services } from '../ports';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { appLifecycle } from './appLifecycle';
@@ -28,6 +28,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'crashRepor
     openSocket: openWebSocket,
     openStorage: createAsyncStorage,
     rasterizeSvg,
+    setColorScheme: Appearance.setColorScheme,
     shareFile,
     appLifecycle,
     connectivity: createConnectivity(apiUrl),

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import { type ComponentType, createContext } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type Svg from 'react-native-svg';
 import { useRequiredContext } from '../lib/useRequiredContext';
 import type { AppLifecycle } from './AppLifecycle';
@@ -27,6 +28,8 @@ export interface Services {
   openStorage(name: string): KeyValueStorage;
   /** Resolves to a base64 PNG of a mounted drawing. */
   rasterizeSvg(svg: Svg): Promise<string>;
+  /** Sets the scheme of native dialogs and pickers. With `unspecified`, they follow the system. */
+  setColorScheme(scheme: ColorSchemeName): void;
   /** Opens the system's share sheet. Dismissing it is not an error. */
   shareFile(file: SharedFile): Promise<void>;
   appLifecycle: AppLifecycle;

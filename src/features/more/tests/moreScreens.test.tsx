@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fillField, openTab, pressButton, selectOption } from '../../../../dev/testing/interactions';
 import { buildEvent } from '../../../../dev/testing/recordBuilders';
@@ -37,6 +37,20 @@ describe('More tab', () => {
     await openTab('More');
 
     expect(await screen.findByText('Dark')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Dark', 'dark'],
+    ['Same as phone', 'unspecified'],
+  ])('applies the appearance "%s" to native dialogs', async (optionName, expectedScheme) => {
+    const { phone } = await openMore();
+    await pressButton(/^Appearance/);
+    await selectOption('Light');
+
+    await pressButton(/^Appearance/);
+    await selectOption(optionName);
+
+    await waitFor(() => expect(phone.colorScheme).toBe(expectedScheme));
   });
 
   test('signs out after confirmation', async () => {

@@ -27,7 +27,7 @@ export function useTheme(): Theme {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const { openStorage } = useServices();
+  const { openStorage, setColorScheme } = useServices();
   const [storage] = useState(() => new JsonStorage<ThemePreference>(openStorage('preferences')));
   const [preference, setPreference] = useState<ThemePreference>('system');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -36,6 +36,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     void storage.readValue(PREFERENCE_KEY).then(stored => setPreference(stored ?? 'system'));
   }, [storage]);
+
+  useEffect(() => {
+    setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [setColorScheme, preference]);
 
   const theme = useMemo<Theme>(
     () => ({
