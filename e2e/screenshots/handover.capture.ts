@@ -38,7 +38,7 @@ test('handover that is ready to sign', async ({ openApp }) => {
 
   await app.getByRole('checkbox', /Keys/).click();
   await drawSignature(app);
-  await captureScreen(app, 'handover-signature');
+  await captureScreen(app, 'handover-signature', app.getByRole('img', 'Signature pad'));
 
   await app.pressButton('Confirm handover');
   await app.getByText(/needs a connection/).waitFor();

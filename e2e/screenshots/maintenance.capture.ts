@@ -8,7 +8,7 @@ test('staff maintenance', async ({ openApp }) => {
   await captureScreen(app, 'maintenance-list');
 
   await app.fillField('Request, address or name', 'zebra');
-  await captureScreen(app, 'maintenance-no-matches');
+  await captureScreen(app, 'maintenance-no-matches', app.getByText('No matches'));
 
   await app.pressButton('Clear search');
   await app.pressButton(/Water stain on the ceiling/);
@@ -97,3 +97,23 @@ for (const [state, email] of [
     await captureScreen(app, `requests-${state}`);
   });
 }
+
+test('photo viewer', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Maintenance');
+  await app.pressButton(/Water stain on the ceiling/);
+  await app.pressButton(/^Photo 1 of/);
+  const viewer = app.getByRole('dialog', /^Photo 1 of/);
+  await viewer.locator('img').first().waitFor({ state: 'attached' });
+  await captureScreen(app, 'maintenance-photo');
+
+  await viewer.dblclick();
+  await captureScreen(app, 'maintenance-photo-zoomed');
+
+  const { mouse } = app.page;
+  await mouse.down();
+  await mouse.move(20, 420, { steps: 8 });
+  await mouse.up();
+  await captureScreen(app, 'maintenance-photo-panned');
+});

@@ -32,7 +32,13 @@ function CoverPhoto({
     return children;
   }
   return (
-    <View role="img" aria-label={t('coverPhoto')} className="w-full bg-muted" style={{ aspectRatio }}>
+    <View
+      role="img"
+      aria-label={t('coverPhoto')}
+      aria-busy={!uri}
+      className="w-full bg-muted"
+      style={{ aspectRatio }}
+    >
       {uri ? (
         <Image source={{ uri }} resizeMode="cover" resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : null}

@@ -256,3 +256,16 @@ describe('saved note', () => {
     );
   });
 });
+
+test('shares a photo from the viewer', async () => {
+  const { phone } = await openJob();
+  await writeNote('Slab is down');
+  await takePhoto();
+  await pressButton('Photo 1 of 1');
+
+  await pressButton('Share photo');
+
+  await waitFor(() =>
+    expect(phone.sharedFiles).toMatchObject([{ fileName: 'photo-1.jpg', mimeType: 'image/jpeg' }]),
+  );
+});

@@ -15,12 +15,17 @@ interface PhotoProps {
 
 export function Photo({ path, size = 'thumbnail', className }: PhotoProps): ReactNode {
   const { data: uri, errorUpdateCount } = usePhotoUri(path, size);
+  const hasFailed = errorUpdateCount > 0;
   return (
-    <View aria-hidden className={clsx('items-center justify-center overflow-hidden bg-muted', className)}>
+    <View
+      aria-hidden
+      aria-busy={!uri && !hasFailed}
+      className={clsx('items-center justify-center overflow-hidden bg-muted', className)}
+    >
       {uri ? (
         <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
       ) : (
-        errorUpdateCount > 0 && <Icon icon={ImageOff} color="muted-foreground" />
+        hasFailed && <Icon icon={ImageOff} color="muted-foreground" />
       )}
     </View>
   );

@@ -1,20 +1,18 @@
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  FlatList,
-  Image,
-  type LayoutRectangle,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, FlatList, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUri } from '../../files/usePhotoUri';
+import { useServices } from '../../ports';
+import { useWorkspace } from '../../sync';
 import { IconButton } from '../buttons/IconButton';
+import { useAction } from '../hooks/useAction';
 import { Overlay } from '../overlays/Overlay';
 import { Text } from '../Text';
+import { ZoomableImage, type ZoomableImageProps } from './ZoomableImage';
+import type { Size } from './zoomTransform';
 
 interface PhotoViewerProps {
   paths: readonly string[];
@@ -22,13 +20,13 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-function PhotoPage({ path }: { path: string }): ReactNode {
+function PhotoPage({ path, ...zoomProps }: { path: string } & Omit<ZoomableImageProps, 'uri'>): ReactNode {
   const { t } = useTranslation();
   const thumbnail = usePhotoUri(path, 'thumbnail');
   const fullPhoto = usePhotoUri(path, 'full');
   const uri = fullPhoto.data ?? thumbnail.data;
   if (uri) {
-    return <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
+    return <ZoomableImage uri={uri} {...zoomProps} />;
   }
   if (fullPhoto.isError) {
     return (
@@ -43,9 +41,19 @@ function PhotoPage({ path }: { path: string }): ReactNode {
 export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { shareFile } = useServices();
+  const { files } = useWorkspace();
   const [index, setIndex] = useState(initialIndex);
-  const [pageLayout, setPageLayout] = useState<LayoutRectangle | null>(null);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [pageLayout, setPageLayout] = useState<Size | null>(null);
   const position = { number: index + 1, total: paths.length };
+  const currentPath = paths[index];
+
+  const sharePhoto = useAction(async (path: string) => {
+    const uri = await files.getPhotoUri(path, 'full');
+    await shareFile({ uri, fileName: `photo-${position.number}.jpg`, mimeType: 'image/jpeg' });
+  });
+
   return (
     <Overlay onClose={onClose}>
       <StatusBar barStyle="light-content" />
@@ -56,10 +64,19 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
         className="flex-1 bg-scrim"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <View className="flex-row items-center justify-between px-5 py-3">
-          <Text variant="bodyStrong" color="on-primary">
+        <View className="flex-row items-center gap-3 px-5 py-3">
+          <Text variant="bodyStrong" color="on-primary" className="flex-1">
             {t('photos.position', position)}
           </Text>
+          {currentPath ? (
+            <IconButton
+              icon={Share}
+              variant="inverse"
+              label={t('photos.share')}
+              isDisabled={sharePhoto.isRunning}
+              onPress={() => sharePhoto.run(currentPath)}
+            />
+          ) : null}
           <IconButton icon={X} variant="inverse" label={t('actions.close')} onPress={onClose} />
         </View>
         <View className="flex-1" onLayout={event => setPageLayout(event.nativeEvent.layout)}>
@@ -67,6 +84,7 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
             <FlatList
               horizontal
               pagingEnabled
+              scrollEnabled={!isZoomed}
               showsHorizontalScrollIndicator={false}
               data={paths}
               keyExtractor={path => path}
@@ -84,7 +102,12 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
                   className="justify-center"
                   style={{ width: pageLayout.width, height: pageLayout.height }}
                 >
-                  <PhotoPage path={item} />
+                  <PhotoPage
+                    path={item}
+                    viewport={pageLayout}
+                    isZoomed={isZoomed}
+                    onZoomChange={setIsZoomed}
+                  />
                 </View>
               )}
             />

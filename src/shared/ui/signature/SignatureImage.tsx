@@ -15,7 +15,13 @@ export function SignatureImage({ path, label, unavailableMessage }: SignatureIma
   const { data: uri, errorUpdateCount } = usePhotoUri(path, 'full');
   return (
     <SignatureFrame>
-      <View accessible role="img" aria-label={label} className="flex-1 justify-center">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        aria-busy={!uri && errorUpdateCount === 0}
+        className="flex-1 justify-center"
+      >
         {uri ? (
           <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
         ) : (

@@ -1,0 +1,81 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, type Size } from './zoomTransform';
+
+const DOUBLE_TAP_SCALE = 2.5;
+const MAX_TAP_DISTANCE = 24;
+
+export interface ZoomableImageProps {
+  uri: string;
+  viewport: Size;
+  /** Enables panning. Otherwise a drag is left to the enclosing pager. */
+  isZoomed: boolean;
+  onZoomChange(isZoomed: boolean): void;
+}
+
+export function ZoomableImage({ uri, viewport, isZoomed, onZoomChange }: ZoomableImageProps): ReactNode {
+  const [imageSize, setImageSize] = useState(viewport);
+  const transform = useSharedValue({ ...IDENTITY_TRANSFORM });
+
+  useEffect(() => {
+    Image.getSize(uri, (width, height) => setImageSize({ width, height }));
+  }, [uri]);
+
+  const pinch = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      const scaled = scaleTransform(transform.value, scaleChange, { x: focalX, y: focalY }, viewport);
+      transform.value = clampTransform(scaled, imageSize, viewport);
+    },
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(onZoomChange, transform.value.scale > 1);
+    },
+  });
+  const pan = usePanGesture({
+    enabled: isZoomed,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      const { scale, x, y } = transform.value;
+      transform.value = clampTransform({ scale, x: x + changeX, y: y + changeY }, imageSize, viewport);
+    },
+  });
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: event => {
+      'worklet';
+      const target = isZoomed
+        ? IDENTITY_TRANSFORM
+        : scaleTransform(IDENTITY_TRANSFORM, DOUBLE_TAP_SCALE, event, viewport);
+      transform.value = withTiming({ ...clampTransform(target, imageSize, viewport) });
+      scheduleOnRN(onZoomChange, !isZoomed);
+    },
+  });
+  const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.value;
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  }, [transform]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+          <Image source={{ uri }} resizeMode="contain" resizeMethod="scale" style={StyleSheet.absoluteFill} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
