@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ListGroup, Notice, StatusPill } from '../../../shared/ui';
+import { ListGroup, Notice, StatusPill, useIsCompactWindow } from '../../../shared/ui';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { useSyncRefreshControl } from '../../../shared/ui/layout/useSyncRefreshControl';
 import type { SelectionDetail } from '../domain/selectionDetails';
@@ -23,6 +23,8 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation('colours');
   const refreshControl = useSyncRefreshControl();
+  // In a compact window, the pill of a missing choice would break the category name mid-word.
+  const isCompact = useIsCompactWindow();
   const missingSelections = selections.filter(selection => selection.isMissing);
   const chosenSelections = selections.filter(selection => !selection.isMissing);
   const names = missingSelections.map(selection => selection.category.name).join(', ');
@@ -40,10 +42,12 @@ export function ReviewStep({
               selection={selection}
               hasError={shouldFlagMissing}
               statusPill={
-                <StatusPill
-                  label={t(shouldFlagMissing ? 'review.required' : 'review.toChoose')}
-                  tone={shouldFlagMissing ? 'danger' : 'neutral'}
-                />
+                !isCompact && (
+                  <StatusPill
+                    label={t(shouldFlagMissing ? 'review.required' : 'review.toChoose')}
+                    tone={shouldFlagMissing ? 'danger' : 'neutral'}
+                  />
+                )
               }
               onPress={() => onOpenSelection(selection.id)}
             />
