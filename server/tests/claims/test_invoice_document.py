@@ -1,7 +1,7 @@
 import email.policy
 from unittest.mock import patch
 
-from fastapi_mail.msg import MailMsg
+import pytest
 from pypdfium2 import PdfDocument
 
 from ridgecap.mail.tasks import deliver_email
@@ -68,14 +68,30 @@ async def test_negative_adjustment_is_a_credit_note(create_job, admin_client):
     assert "Credit note INV-0002" in await fetch_text(admin_client, credit_note)
 
 
-async def test_invoice_is_attached_to_the_email(deposit, resources, customer):
-    outbox_email = await find_outbox_email(resources, customer.email)
-
-    with patch("ridgecap.mail.smtp.FastMail.send_message") as send_message:
+async def capture_delivered_message(resources, recipient):
+    outbox_email = await find_outbox_email(resources, recipient)
+    with patch("aiosmtplib.SMTP", autospec=True) as smtp_class:
         await deliver_email(resources, outbox_email.id)
+    [message] = smtp_class.return_value.send_message.call_args.args
+    return email.message_from_bytes(message.as_bytes(), policy=email.policy.default)
 
-    mime_message = await MailMsg(send_message.call_args.args[0])._message("ridgecap@example.com")
-    message = email.message_from_bytes(mime_message.as_bytes(), policy=email.policy.default)
+
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+async def test_invoice_email_has_a_body_of_each_subtype(deposit, resources, customer, subtype):
+    message = await capture_delivered_message(resources, customer.email)
+
+    assert "Your tax invoice from Banksia Homes is attached." in message.get_body([subtype]).get_content()
+
+
+async def test_invoice_email_is_valid_multipart_mixed(deposit, resources, customer):
+    message = await capture_delivered_message(resources, customer.email)
+
+    assert (message.get_content_type(), message.defects) == ("multipart/mixed", [])
+
+
+async def test_invoice_is_attached_to_the_email(deposit, resources, customer):
+    message = await capture_delivered_message(resources, customer.email)
+
     [attachment] = message.iter_attachments()
     assert (attachment.get_filename(), attachment.get_content_type()) == ("INV-0001.pdf", "application/pdf")
     assert "Total AUD 100.00" in extract_text(attachment.get_content())

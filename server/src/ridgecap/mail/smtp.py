@@ -1,8 +1,11 @@
+from email.message import Message
 from io import BytesIO
 from pathlib import PurePosixPath
+from typing import cast
 
 from fastapi import UploadFile
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType, MultipartSubtypeEnum
+from fastapi_mail.connection import Connection
 from pydantic import NameEmail, SecretStr
 
 from ridgecap.exports.documents import RenderedDocument
@@ -29,7 +32,12 @@ def create_mail_client(settings: Settings) -> FastMail:
     )
 
 
-def build_message(email: OutboxEmail) -> MessageSchema:
+def build_attachment(pdf: RenderedDocument) -> dict[str, object]:
+    file = UploadFile(BytesIO(pdf.content), filename=PurePosixPath(pdf.archive_name).name)
+    return {"file": file, "mime_type": "application", "mime_subtype": "pdf"}
+
+
+def build_message(email: OutboxEmail, pdf: RenderedDocument | None) -> MessageSchema:
     # Mail clients show the last alternative, so the HTML must be `alternative_body`.
     return MessageSchema(
         recipients=[NameEmail("", email.recipient)],
@@ -38,21 +46,18 @@ def build_message(email: OutboxEmail) -> MessageSchema:
         body=email.text_body,
         multipart_subtype=MultipartSubtypeEnum.alternative,
         alternative_body=email.html_body,
-    )
-
-
-def build_message_with_pdf(email: OutboxEmail, pdf: RenderedDocument) -> MessageSchema:
-    file = UploadFile(BytesIO(pdf.content), filename=PurePosixPath(pdf.archive_name).name)
-    # Given `alternative_body`, fastapi-mail sends attachments as multipart/related resources of the body.
-    return MessageSchema(
-        recipients=[NameEmail("", email.recipient)],
-        subject=email.subject,
-        subtype=MessageType.html,
-        body=email.html_body,
-        attachments=[{"file": file, "mime_type": "application", "mime_subtype": "pdf"}],
+        attachments=[build_attachment(pdf)] if pdf else [],
     )
 
 
 async def send_email(settings: Settings, email: OutboxEmail, pdf: RenderedDocument | None) -> None:
-    message = build_message_with_pdf(email, pdf) if pdf else build_message(email)
-    await create_mail_client(settings).send_message(message)
+    client = create_mail_client(settings)
+    message = cast(Message, await client.get_message(build_message(email, pdf)))
+    # fastapi-mail chooses multipart/related, in which an attachment is only a resource of the body.
+    message.set_type("multipart/mixed")
+    # It also labels multipart containers as base64, which RFC 2045 forbids.
+    for part in message.walk():
+        if part.is_multipart():
+            del part["Content-Transfer-Encoding"]
+    async with Connection(client.config) as connection:
+        await connection.session.send_message(message)
