@@ -43,3 +43,20 @@ async def test_formula_stays_text(job, deposit, admin_client):
     await job.record_payment(deposit, "1.00", reference="=1+1")
 
     assert ("'=1+1",) in await fetch_rows(admin_client, "Note")
+
+
+async def test_reissue_names_the_invoice_that_it_replaces(job, deposit, admin_client):
+    await job.void_claim(deposit)
+    await job.issue_claim("Deposit", "100.00")
+
+    assert ("INV-0002", "Replaces INV-0001") in await fetch_rows(admin_client, "Invoice number", "Note")
+
+
+async def test_untaxed_credit_note_has_no_negative_zero(create_job, factory, company, admin_client):
+    await factory.update_row(company, tax_rate=0)
+    job = await create_job(percents=["100"])
+    await job.issue_claim("Deposit", "1000.00")
+    await job.add_variation("-64.00")
+    await job.post_adjustment("-64.00")
+
+    assert ("Credit note", "0.00") in await fetch_rows(admin_client, "Type", "Tax")

@@ -52,7 +52,9 @@ def iterate_claim_rows(claim: Claim) -> Iterator[AccountingRow]:
     invoice = claim.get_invoice()
     net = invoice.amount - invoice.tax
     row = build_base_row(claim, invoice.issued_on, "Credit note" if invoice.amount < 0 else "Invoice")
-    yield row._replace(due_date=invoice.due_on, net=net, tax=invoice.tax, total=invoice.amount)
+    # An earlier export lists the payments of a reissue under the references that it replaces.
+    note = f"Replaces {', '.join(invoice.replaced_references)}" if invoice.replaced_references else None
+    yield row._replace(due_date=invoice.due_on, net=net, tax=invoice.tax, total=invoice.amount, note=note)
     if claim.voided_on:
         row = build_base_row(claim, claim.voided_on, "Void")
         yield row._replace(net=-net, tax=-invoice.tax, total=-invoice.amount, note=claim.void_reason)

@@ -5,7 +5,8 @@ MAX_AMOUNT = Decimal("999999999.99")
 
 
 def round_money(amount: Decimal) -> Decimal:
-    return amount.quantize(CENT, rounding=ROUND_HALF_UP)
+    # A negative zero, which -0.004 and -64 * 0 round to, would be written as "-0.00".
+    return amount.quantize(CENT, rounding=ROUND_HALF_UP) or Decimal("0.00")
 
 
 def calculate_included_tax(total: Decimal, tax_rate: Decimal) -> Decimal:

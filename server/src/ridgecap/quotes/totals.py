@@ -25,9 +25,7 @@ def calculate_exact_amount(line: Line) -> Decimal:
 
 def calculate_subtotal(lines: Iterable[Line]) -> Decimal:
     """Sum the exact amounts and round once. The result is negative if credits exceed the other lines."""
-    subtotal = round_money(sum(map(calculate_exact_amount, lines), Decimal(0)))
-    # Rounding -0.004 gives a negative zero.
-    return subtotal or Decimal("0.00")
+    return round_money(sum(map(calculate_exact_amount, lines), Decimal(0)))
 
 
 def calculate_total(subtotal: Decimal, discount: Decimal) -> Decimal:
