@@ -6,9 +6,9 @@ import type { Payment } from '../../../shared/domain/records';
 import { ListGroup, ListRow } from '../../../shared/ui';
 import { TotalBanner } from '../../lineItems';
 import { listClaimLines } from '../domain/claimLabels';
-import type { ClaimView } from '../domain/claimViews';
+import { type ClaimView, isUnpaid } from '../domain/claimViews';
 import { getSignedAmount } from '../domain/jobAccount';
-import { isPositive, subtractMoney } from '../domain/ledger';
+import { isNegative, isPositive, subtractMoney } from '../domain/ledger';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { FigureRow } from './AmountBar';
 import { AmountText } from './AmountText';
@@ -27,6 +27,7 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
   const paidAmount = sumMoney(payments.map(getSignedAmount));
   const appliedCredit = subtractMoney(settledAmount, paidAmount);
   const hasSettlement = claim.invoice !== null && claim.state !== 'void' && isPositive(settledAmount);
+  const isOverRefunded = isUnpaid(claim) && isNegative(paidAmount);
   return (
     <>
       <ListGroup>
@@ -40,10 +41,12 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
         ))}
       </ListGroup>
       <TotalBanner total={claim.amount} snapshot={claim.invoice} />
-      {hasSettlement && (
+      {(hasSettlement || isOverRefunded) && (
         <View className="px-4">
           <FigureRow label={t('claim.received')} amount={paidAmount} />
-          {isPositive(appliedCredit) && <FigureRow label={t('claim.appliedCredit')} amount={appliedCredit} />}
+          {hasSettlement && isPositive(appliedCredit) && (
+            <FigureRow label={t('claim.appliedCredit')} amount={appliedCredit} />
+          )}
           <FigureRow label={t('claim.balance')} amount={claim.balance} isTotal />
         </View>
       )}

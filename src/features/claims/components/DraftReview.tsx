@@ -48,6 +48,7 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
           />
         </Notice>
       )}
+      {customer?.email === '' && <Notice tone="warning" message={t('issue.noRecipient')} />}
       {customer?.email ? (
         <ListGroup>
           <DetailRow label={t('issue.recipient')} value={customer.email} />

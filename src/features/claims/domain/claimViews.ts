@@ -2,7 +2,7 @@ import type { Schemas } from '../../../shared/api';
 import { countDaysBetween } from '../../../shared/domain/dates';
 import { isZero } from '../../../shared/domain/money';
 import type { Claim } from '../../../shared/domain/records';
-import { type ClaimAmounts, isNegative, ZERO } from './ledger';
+import { type ClaimAmounts, isNegative, isPositive, ZERO } from './ledger';
 
 export type Invoice = Schemas['Invoice'];
 export type ClaimVariation = Schemas['ClaimVariation'];
@@ -47,8 +47,9 @@ export function buildInvoicedView(
   today: string,
 ): ClaimView {
   const { percent, contractAmount, broughtForward, carriedForward, amount, dueOn } = claim.invoice;
-  const ageDays = countDaysBetween(dueOn, today);
-  const state = claim.status === 'void' ? 'void' : deriveIssuedState(amount, balance, ageDays);
+  const isVoid = claim.status === 'void';
+  const ageDays = isVoid || isNegative(amount) ? 0 : countDaysBetween(dueOn, today);
+  const state = isVoid ? 'void' : deriveIssuedState(amount, balance, ageDays);
   return {
     ...claim,
     percent,
@@ -62,6 +63,7 @@ export function buildInvoicedView(
   };
 }
 
-export function isUnpaid({ state }: ClaimView): boolean {
-  return state === 'due' || state === 'overdue';
+/** A void claim or a credit note has a balance too, if its refunds exceed its credit. */
+export function isUnpaid({ balance }: ClaimView): boolean {
+  return isPositive(balance);
 }

@@ -54,6 +54,18 @@ test.each([
   expect(groups).toMatchObject([{ key: expected, total: '40.00' }]);
 });
 
+test('a refund that exceeds the payments of a void claim is receivable, and never overdue', () => {
+  const payments = [buildDepositPayment('100.00'), { ...buildDepositPayment('130.00'), isRefund: true }];
+  const { invoicedClaims } = buildAccount(
+    { claims: [{ ...DEPOSIT, status: 'void' }], payments },
+    '2025-06-14',
+  );
+
+  const groups = groupByAge(invoicedClaims).filter(group => group.claims.length > 0);
+
+  expect(groups).toMatchObject([{ key: 'current', total: '30.00' }]);
+});
+
 test('accounting periods are whole months and quarters', () => {
   expect(listAccountingPeriods('2027-03-31')).toEqual([
     { key: 'thisMonth', startDate: '2027-03-01', endDate: '2027-03-31' },

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
-import { buildHandover, buildStageTemplate, buildVariation } from '../../../../dev/testing/recordBuilders';
+import {
+  buildHandover,
+  buildMember,
+  buildStageTemplate,
+  buildVariation,
+} from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 import {
@@ -69,6 +74,15 @@ describe('claims', () => {
     await pressButton('Void claim');
 
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('a draft warns that a customer who deleted their account gets no e-mail', async () => {
+    const member = [buildMember({ id: JOB.customerMemberId, role: 'customer', email: '', active: false })];
+    await openMoney({ claim: [DRAFT_DEPOSIT], member });
+
+    await pressButton('Review next claim');
+
+    expect(await screen.findByText(/this won't be e-mailed/)).toBeOnTheScreen();
   });
 
   test('a supervisor cannot issue a draft', async () => {
