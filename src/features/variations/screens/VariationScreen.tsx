@@ -8,5 +8,9 @@ import { VariationDetail } from '../components/VariationDetail';
 export function VariationScreen({ route }: ScreenProps<'Variation'>): ReactNode {
   const { t } = useTranslation('variations');
   const variation = useRecord('variation', route.params.variationId);
-  return variation ? <VariationDetail variation={variation} /> : <MissingRecordScreen title={t('title')} />;
+  return variation ? (
+    <VariationDetail key={variation.id} variation={variation} />
+  ) : (
+    <MissingRecordScreen title={t('title')} />
+  );
 }

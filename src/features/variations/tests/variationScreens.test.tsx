@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { drawSignature } from '../../../../dev/testing/drawSignature';
 import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
 import {
+  buildEvent,
   buildJob,
   buildJobStage,
   buildLineItem,
@@ -158,6 +159,30 @@ describe('customer', () => {
     await pressButton('Decline variation');
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('a signature does not carry over to the variation of a pressed notification', async () => {
+    const otherVariation = buildVariation({ jobId: JOB.id, number: 4, status: 'sent', sentAt: SENT.sentAt });
+    const event = buildEvent({
+      kind: 'variation_sent',
+      jobId: JOB.id,
+      subjectType: 'variation',
+      subjectId: otherVariation.id,
+    });
+    const { phone } = await renderApp({
+      role: 'customer',
+      records: { portalJob: [JOB], portalQuote: [QUOTE], variation: [SENT, otherVariation], event: [event] },
+    });
+    await pressButton(/Approve variation 3/);
+    await pressButton('Approve');
+    await drawSignature();
+
+    phone.notifier.pressNotification(event.id);
+    await screen.findByText('Variation 4');
+    await pressButton('Approve');
+    await pressButton('Sign and approve');
+
+    expect(await screen.findByText('Add your signature above first')).toBeOnTheScreen();
   });
 
   test('a variation withdrawn during signing can no longer be signed', async () => {
