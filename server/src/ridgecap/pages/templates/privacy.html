@@ -8,7 +8,11 @@
     <dt>Contact details</dt>
     <dd>Your name, e-mail, phone number and site address, entered by you or your builder.</dd>
     <dt>What people add</dt>
-    <dd>Enquiries, quotes, colour choices, site notes, photos, handover signatures, maintenance requests and comments.</dd>
+    <dd>Enquiries, quotes, house templates, price lists, colour choices, variations, site notes, photos, signatures on variations and handovers, maintenance requests and comments.</dd>
+    <dt>Invoices and payments</dt>
+    <dd>Progress claims, the builder's bank details, and the date, amount and reference of each payment that the builder records. Ridgecap takes no payments, and never asks for a customer's card or bank details.</dd>
+    <dt>Imported spreadsheets</dt>
+    <dd>The rows that a builder imports, which can include the contact details of people who enquired. The file itself isn't kept.</dd>
     <dt>Location</dt>
     <dd>Where a staff member was when they added a site note, if they allow it. It is never read in the background, and location tags are removed from photos.</dd>
     <dt>Identifiers</dt>
@@ -23,9 +27,9 @@
     <dt>Your builder's staff</dt>
     <dd>They see their own company's records, and its admins can export them. No other builder can see them.</dd>
     <dt>Customers</dt>
-    <dd>They see their own quotes and home, and the notes shared with them. They never see private notes, locations or other customers.</dd>
+    <dd>They see their own quotes, home, variations, invoices and payments, and the notes shared with them. They never see drafts, private notes, locations or other customers.</dd>
     <dt>Service providers</dt>
-    <dd>Our hosting and e-mail providers handle data to run the service. Crash reports go to Google's Firebase Crashlytics.</dd>
+    <dd>Our hosting and e-mail providers handle data to run the service, including the invoices that are e-mailed to you. Crash reports go to Google's Firebase Crashlytics.</dd>
   </dl>
 </section>
 <section class="card">
@@ -37,7 +41,7 @@
   <h2>How long it's kept</h2>
   <ul>
     <li>Your sign-in and profile stay until you <a href="account-deletion">delete your account</a>. Your password is stored only as a one-way hash.</li>
-    <li>Contract records belong to the builder, and stay after an account is deleted.</li>
+    <li>Contract records, such as signed variations, invoices and payments, belong to the builder, and stay after an account is deleted.</li>
     <li>A photo is erased 90 days after the last record that uses it is removed.</li>
     <li>Deleted details can stay for about a week in an export that the builder made, for 90 days in the server's record of recent changes, and in server backups until those are replaced.</li>
   </ul>
