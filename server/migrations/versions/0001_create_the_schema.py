@@ -837,6 +837,7 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("actual_cost", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("margin_percent", sa.Numeric(precision=14, scale=2), nullable=False),
         sa.Column("recorded_by", sa.Uuid(), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),

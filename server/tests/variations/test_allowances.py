@@ -98,3 +98,12 @@ async def test_standard_line_has_no_actual_cost(factory, job, save_cost):
     response = await save_cost("3800", await insert_allowance(factory, job, kind=LineKind.STANDARD))
 
     assert get_error(response) == (422, "item_not_allowance")
+
+
+async def test_correction_keeps_the_margin_of_the_first_save(admin_client, save_cost):
+    await save_cost("3800")
+    await admin_client.patch("/company", json={"allowanceMarginPercent": "25"})
+
+    await save_cost("3810")
+
+    assert await list_outcomes(admin_client) == [("withdrawn", "960.00"), ("draft", "972.00")]

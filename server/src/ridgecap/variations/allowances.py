@@ -39,7 +39,11 @@ async def save_allowance_cost(context: WriteContext, body: AllowanceCostSave) ->
         select(AllowanceCost).where(AllowanceCost.job_id == job.id, AllowanceCost.item_id == allowance.id)
     )
     cost = stored_cost or AllowanceCost(
-        id=body.id, company_id=context.company.id, job_id=job.id, item_id=allowance.id
+        id=body.id,
+        company_id=context.company.id,
+        job_id=job.id,
+        item_id=allowance.id,
+        margin_percent=context.company.allowance_margin_percent,
     )
     apply_patch(
         cost, changes={"actual_cost": body.actual_cost}, expected=get_sent_fields(body.expected_values)
@@ -55,9 +59,7 @@ async def save_allowance_cost(context: WriteContext, body: AllowanceCostSave) ->
         reason=f"{KIND_NAMES[allowance.kind]} adjustment: {allowance.description}"[
             :MAX_REASON_LENGTH
         ].strip(),
-        items=build_adjustment_lines(
-            calculate_subtotal([allowance]), cost.actual_cost, context.company.allowance_margin_percent
-        ),
+        items=build_adjustment_lines(calculate_subtotal([allowance]), cost.actual_cost, cost.margin_percent),
     )
     # Saving the same cost again must not withdraw a variation that the customer is about to sign.
     if not await is_adjustment_drafted(context, adjustment):

@@ -66,5 +66,7 @@ class AllowanceCost(JobOwnedRecord):
 
     item_id: Mapped[UUID]
     actual_cost: Mapped[Decimal]
+    # The company's margin when the cost was first saved. A correction does not reprice what was agreed.
+    margin_percent: Mapped[Decimal]
     recorded_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     recorded_at: Mapped[datetime]

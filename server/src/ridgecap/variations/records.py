@@ -32,5 +32,6 @@ class AllowanceCostRecord(RecordModel):
     job_id: UUID
     item_id: UUID
     actual_cost: Decimal
+    margin_percent: Decimal
     recorded_by: UUID
     recorded_at: Timestamp

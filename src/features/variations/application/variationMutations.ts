@@ -146,7 +146,8 @@ export const saveAllowanceCost: MutationDefinition<CostPayload> = {
     if (storedCost) {
       records.updateRecord('allowanceCost', storedCost.id, values);
     } else {
-      records.insertRecord('allowanceCost', { id, companyId, jobId, itemId, ...values });
+      const marginPercent = records.getRecord('company', companyId)?.allowanceMarginPercent ?? '0';
+      records.insertRecord('allowanceCost', { id, companyId, jobId, itemId, marginPercent, ...values });
     }
   },
   describeChange: (records, { jobId, description, actualCost }) => ({

@@ -55,7 +55,7 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
         <AllowanceCostSheet
           jobId={jobId}
           allowance={openAllowance}
-          marginPercent={marginPercent}
+          marginPercent={openAllowance.cost?.marginPercent ?? marginPercent}
           rejection={sheet?.rejection}
           onClose={() => setSheet(null)}
         />
