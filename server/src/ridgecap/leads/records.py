@@ -6,7 +6,7 @@ from ridgecap.common.schemas import RecordModel
 from ridgecap.leads.models import LeadHistoryEntry, LeadSource, LeadStatus
 
 
-class LeadRecord(RecordModel):
+class LeadSummary(RecordModel):
     name: str
     phone: str | None
     email: str | None
@@ -17,7 +17,10 @@ class LeadRecord(RecordModel):
     assignee_id: UUID
     follow_up_on: date | None
     lost_reason: str | None
-    history: list[LeadHistoryEntry]
     created_by: UUID
     created_at: Timestamp
     updated_at: Timestamp
+
+
+class LeadRecord(LeadSummary):
+    history: list[LeadHistoryEntry]

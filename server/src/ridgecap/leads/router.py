@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from ridgecap.common.pagination import Page
 from ridgecap.leads import service
-from ridgecap.leads.records import LeadRecord
+from ridgecap.leads.records import LeadRecord, LeadSummary
 from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadQuery, LeadUpdate
 from ridgecap.transactions.dependencies import SalesWrite, StaffRead
 
@@ -13,8 +13,8 @@ router = APIRouter(tags=["leads"])
 
 
 @router.get("/leads")
-async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Page[LeadRecord]:
-    return await context.fetch_page(Page[LeadRecord], service.select_leads(context, query), query)
+async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Page[LeadSummary]:
+    return await context.fetch_page(Page[LeadSummary], service.select_leads(context, query), query)
 
 
 @router.get("/leads/{lead_id}")
