@@ -40,7 +40,11 @@ async def test_creator_becomes_the_admin(create_company):
 async def test_company_without_starter_data_is_empty(create_company, pull_records):
     records = await pull_records(await create_company())
 
-    assert {record_type for record_type, rows in records.items() if rows} == {"company", "member"}
+    assert {record_type for record_type, rows in records.items() if rows} == {
+        "company",
+        "billingSettings",
+        "member",
+    }
 
 
 async def test_company_always_has_a_handover_checklist(create_company, pull_records):
