@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField, MoneyField, SubmitButton, TextField } from '../../../shared/forms';
+import { DateField, MoneyField, SubmitButton, TextField, useLastKnownRecord } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
 import { DetailHeader, MissingRecordScreen, RecordHeading, Screen } from '../../../shared/ui';
 import type { ClaimView } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
@@ -42,7 +41,7 @@ export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactN
   const { t } = useTranslation('claims');
   const { jobId, claimId, paymentId } = route.params;
   const account = useJobAccount(jobId);
-  const payment = useRecord('payment', paymentId);
+  const payment = useLastKnownRecord('payment', paymentId);
   const claim = account?.invoicedClaims.find(({ id }) => id === claimId);
   return account && claim && (payment || !paymentId) ? (
     <PaymentForm account={account} claim={claim} route={route} />
