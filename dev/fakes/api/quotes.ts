@@ -69,7 +69,7 @@ export const quoteRoutes = [
   defineRoute('post', '/quotes/{quote_id}/send', (context, { path, body }) => {
     context.checkPermission('manageSales');
     const quote = context.getRecord('quote', path.quote_id);
-    const { id, leadId, total } = quote;
+    const { id, leadId } = quote;
     const { companyId, email, name } = context.getRecord('lead', leadId);
     checkCanSend(context, quote, body ?? {});
     checkRule(email, 'lead_email_required', `lead ${leadId} has email=null`);
