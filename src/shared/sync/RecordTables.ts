@@ -35,10 +35,11 @@ export class RecordTables {
     }
   }
 
-  /** Skips a missing record, which someone else has deleted. */
+  /** Skips a missing record, which someone else has deleted. An unchanged one keeps its reference. */
   updateRecord<Type extends RecordType>(type: Type, id: string, changes: Partial<RecordOf<Type>>): void {
     const record = this.getRecord(type, id);
-    if (record) {
+    const fields = Object.keys(changes) as (keyof RecordOf<Type>)[];
+    if (record && fields.some(field => changes[field] !== record[field])) {
       this.setRecord(type, id, { ...record, ...changes });
     }
   }

@@ -1,4 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { RecordOf, RecordType } from '../../domain/records';
 import { queryKeys } from '../queryKeys';
 import type { RecordReader } from '../RecordTables';
@@ -7,6 +9,7 @@ import { useWorkspace } from './useWorkspace';
 /** `read` must return the same reference while its records are unchanged. */
 function useLocalQuery<Result>(queryKey: QueryKey, read: (records: RecordReader) => Result): Result {
   const { records } = useWorkspace();
+  const navigation = useContext(NavigationContext);
   const queryFn = (): Result | null => read(records) ?? null;
   useQuery({
     queryKey,
@@ -14,10 +17,15 @@ function useLocalQuery<Result>(queryKey: QueryKey, read: (records: RecordReader)
     initialData: queryFn,
     staleTime: Infinity,
     structuralSharing: false,
-    notifyOnChangeProps: ['data'],
+    // A covered screen does not render on a change. It catches up when it is focused again.
+    notifyOnChangeProps: () => (navigation?.isFocused() === false ? [] : ['data']),
   });
+  const subscribeToFocus = useCallback(
+    (listener: () => void) => navigation?.addListener('focus', listener) ?? (() => {}),
+    [navigation],
+  );
   // The query schedules the render. Its data lags by a refetch, so two queries could disagree.
-  return read(records);
+  return useSyncExternalStore(subscribeToFocus, () => read(records));
 }
 
 export function useRecord<Type extends RecordType>(
