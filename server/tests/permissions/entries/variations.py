@@ -87,6 +87,7 @@ async def create_allowance_cost(factory, job, allowance):
         job_id=job.id,
         item_id=allowance.id,
         actual_cost=Decimal("3000.00"),
+        margin_percent=Decimal("20.00"),
         recorded_by=job.sold_by,
         recorded_at=factory.now,
     )
