@@ -12,7 +12,7 @@ HEADERS = {
 CELLS = st.text("0123456789.,-+$()%#/@ eE²٣'aCR", max_size=8)
 
 
-@settings(deadline=None)
+@settings(deadline=None, derandomize=True)
 @given(kind=st.sampled_from(list(HEADERS)), rows=st.lists(st.lists(CELLS, max_size=6), max_size=20))
 def test_every_row_is_reported_once(kind, rows):
     lines = [",".join(f'"{cell}"' for cell in ["Tap", *cells]) for cells in rows]
