@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressButton } from '../../../../dev/testing/interactions';
-import { buildJob, buildJobStage, buildStageTemplate } from '../../../../dev/testing/recordBuilders';
+import {
+  buildJob,
+  buildJobStage,
+  buildStageTemplate,
+  CURRENT_MEMBER_ID,
+} from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 
@@ -140,13 +145,14 @@ describe('form', () => {
   });
 
   test('moves the edit to "Not sent" if the stage was deleted elsewhere', async () => {
-    const { network, receiveChanges } = await openTemplates();
+    const { network, phone, receiveChanges } = await openTemplates();
     network.stubRefusal(UPDATE_ROUTE, 404, 'not_found');
     await pressTemplateAction('Edit stage');
     await fillField('Checklist 2', 'Slab cured');
 
     receiveChanges({}, [{ recordType: 'stageTemplate', recordId: BASE.id }]);
-    await screen.findByText('Stages · 1', { includeHiddenElements: true });
+    const replicaRows = phone.storages.get(`replica-${CURRENT_MEMBER_ID}`)!.rows;
+    await waitFor(() => expect([...replicaRows.values()].join()).not.toContain(BASE.id));
     await pressButton('Save');
     await pressButton(/1 change was not sent/);
 
