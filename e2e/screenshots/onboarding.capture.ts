@@ -110,6 +110,6 @@ test('a member of two companies', async ({ openApp, server }) => {
   await invitingAdmin.getByRole('alertdialog', 'Deactivate Harriet Stone?').waitFor();
   await invitingAdmin.pressButton('Deactivate');
   await invitingAdmin.getByText('Deactivated · 1').waitFor();
-  await invitee.getByText(/^You were signed out/).waitFor();
-  await captureScreen(invitee, 'auth-deactivated');
+  await invitee.getByText(/^Your access to Jarrah Living was turned off/).waitFor();
+  await captureScreen(invitee, 'onboarding-deactivated');
 });
