@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '../ports';
 import { JsonStorage } from '../storage/JsonStorage';
 
 /** Increase it when a record schema changes: phones then discard the replica and keep the queue. */
-const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 2;
 const CHECKPOINT_KEY = `v${STORAGE_VERSION}/checkpoint`;
 const BUCKET_KEY_PREFIX = `v${STORAGE_VERSION}/bucket/`;
 const DEFAULT_BUCKET_CAPACITY = 200;
