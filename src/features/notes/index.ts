@@ -1,5 +1,4 @@
 export { noteMutations } from './application/noteMutations';
-export { updateStageLocally } from './application/updateStageLocally';
 export { NoteListLayout } from './components/NoteListLayout';
 export { SharedNote } from './components/SharedNote';
 export { noteScreens } from './routes';

@@ -15,4 +15,5 @@ export type { RecordEditor, RecordReader } from './RecordTables';
 export type { MutationContext, MutationDefinition } from './MutationDefinition';
 export type { QueueEntry } from './MutationQueue';
 export { queryKeys } from './queryKeys';
+export { updateStageLocally } from './updateStageLocally';
 export { Workspace } from './Workspace';

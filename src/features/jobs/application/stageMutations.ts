@@ -3,8 +3,13 @@ import { buildRequest } from '../../../shared/api';
 import { setChecklistItem } from '../../../shared/domain/checklists';
 import { startStage } from '../../../shared/domain/jobs';
 import { splitAddress } from '../../../shared/domain/text';
-import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
-import { updateStageLocally } from '../../notes';
+import {
+  type MutationDefinition,
+  type Patch,
+  type RecordReader,
+  toPatchBody,
+  updateStageLocally,
+} from '../../../shared/sync';
 import type { PlannedDates } from '../domain/stageSchemas';
 import { describePlannedDates } from '../domain/stageText';
 

@@ -5,14 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Job } from '../../../shared/domain/records';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
-import {
-  useMemberName,
-  useMoneyFormatter,
-  usePermission,
-  useRecord,
-  useRecordsBy,
-  useToday,
-} from '../../../shared/sync';
+import { useMemberName, useMoneyFormatter, usePermission, useRecord, useToday } from '../../../shared/sync';
 import {
   type Action,
   Button,
@@ -48,7 +41,6 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
   const canEdit = usePermission('manageSite');
   const lead = useRecord('lead', job.leadId);
   const quote = useRecord('quote', job.quoteId);
-  const variations = useRecordsBy('variation', 'jobId', job.id);
   const supervisorName = useMemberName(job.supervisorId);
   const [mapAction] = useContactActions({ address: job.address });
   const isClosed = getJobStatus(job, useToday()) === 'closed';
@@ -85,12 +77,6 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
             onPress={() => navigate('Quote', { quoteId: quote.id })}
           />
         )}
-        <LinkedDetailRow
-          label={t('detail.variations')}
-          value={t('detail.variationCount', { count: variations.length })}
-          icon={ChevronRight}
-          onPress={() => navigate('JobVariations', { jobId: job.id })}
-        />
         {job.handoverDate && (
           <DetailRow label={t('detail.handedOver')} value={formatFullDate(job.handoverDate)} />
         )}

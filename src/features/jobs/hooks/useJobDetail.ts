@@ -1,9 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { calculateJobProgress, type JobProgress } from '../../../shared/domain/jobs';
 import type { Job, JobStage } from '../../../shared/domain/records';
@@ -11,9 +7,10 @@ import { joinDetails } from '../../../shared/domain/text';
 import { translateError } from '../../../shared/i18n/translateError';
 import { useAppNavigation } from '../../../shared/navigation';
 import { usePermission, useRecord, useRecordsBy } from '../../../shared/sync';
-import { type Action, type MenuAction, useContactActions } from '../../../shared/ui';
+import { type Action, type MenuAction, type Shortcut, useContactActions } from '../../../shared/ui';
 import { formatJobNumber } from '../domain/jobText';
 import { useClosedJobRecords } from './useClosedJobRecords';
+import { useJobShortcuts } from './useJobShortcuts';
 
 interface JobDetailViewModel {
   title: string;
@@ -22,7 +19,7 @@ interface JobDetailViewModel {
   /** Why a closed job's records did not load. */
   loadFailure: string | null;
   callAction: Action | undefined;
-  tileActions: Action[];
+  shortcuts: Shortcut[];
   menuActions: MenuAction[];
   retryLoad(): void;
   addNote(): void;
@@ -37,6 +34,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
   const customer = useRecord('member', job.customerMemberId);
   const stages = useRecordsBy('jobStage', 'jobId', jobId);
   const closedJobRecords = useClosedJobRecords(job.id);
+  const shortcuts = useJobShortcuts(job);
   const phone = lead?.phone ?? customer?.phone;
   const [callAction] = useContactActions({ phone });
   const contactActions = useContactActions({ phone, email: lead?.email, address: job.address });
@@ -52,12 +50,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
     progress,
     loadFailure: closedJobRecords.error && translateError(closedJobRecords.error),
     callAction,
-    tileActions: [
-      { label: t('detail.colours'), icon: Palette, onPress: () => navigate('JobSelections', { jobId }) },
-      { label: t('detail.money'), icon: Receipt, onPress: () => navigate('JobMoney', { jobId }) },
-      { label: t('detail.handover'), icon: KeyRound, onPress: () => navigate('Handover', { jobId }) },
-      { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },
-    ],
+    shortcuts,
     menuActions: [
       ...(canEdit ? [editAction] : []),
       { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },

@@ -6,7 +6,6 @@ import { splitAddress } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import {
-  ActionTiles,
   Button,
   DetailHeader,
   ErrorState,
@@ -15,6 +14,7 @@ import {
   PendingPill,
   RecordHeading,
   Section,
+  ShortcutGrid,
   Skeleton,
 } from '../../../shared/ui';
 import { NoteListLayout } from '../../notes';
@@ -25,7 +25,7 @@ import { useJobDetail } from '../hooks/useJobDetail';
 
 function JobDetail({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('jobs');
-  const { title, subtitle, progress, loadFailure, callAction, tileActions, menuActions, retryLoad, addNote } =
+  const { title, subtitle, progress, loadFailure, callAction, shortcuts, menuActions, retryLoad, addNote } =
     useJobDetail(job);
   const loadingState = loadFailure ? <ErrorState message={loadFailure} onRetry={retryLoad} /> : <Skeleton />;
   return (
@@ -40,7 +40,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
         subtitle={subtitle}
         action={callAction && <IconButton {...callAction} variant="tinted" />}
       />
-      <ActionTiles actions={tileActions} />
+      <ShortcutGrid shortcuts={shortcuts} />
       <Section
         title={t('detail.stages')}
         action={

@@ -3,9 +3,14 @@ import { buildRequest } from '../../../shared/api';
 import { startStage } from '../../../shared/domain/jobs';
 import { splitAddress } from '../../../shared/domain/text';
 import type { Coordinates } from '../../../shared/ports';
-import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
+import {
+  type MutationDefinition,
+  type Patch,
+  type RecordReader,
+  toPatchBody,
+  updateStageLocally,
+} from '../../../shared/sync';
 import type { EditableNoteFields, NoteFields } from '../domain/noteSchema';
-import { updateStageLocally } from './updateStageLocally';
 
 function getJobStreet(records: RecordReader, jobId: string): string {
   return splitAddress(records.getRecord('job', jobId)?.address ?? '').street;

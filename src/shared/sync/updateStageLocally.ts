@@ -1,7 +1,8 @@
-import { toBusinessDate } from '../../../shared/domain/dates';
-import { deriveJobStatus } from '../../../shared/domain/jobs';
-import type { JobStage } from '../../../shared/domain/records';
-import type { MutationContext, RecordEditor } from '../../../shared/sync';
+import { toBusinessDate } from '../domain/dates';
+import { deriveJobStatus } from '../domain/jobs';
+import type { JobStage } from '../domain/records';
+import type { MutationContext } from './MutationDefinition';
+import type { RecordEditor } from './RecordTables';
 
 /**
  * The local effect of work on a stage: replaces it with the result of `transition`, then derives its
