@@ -1,6 +1,7 @@
 import type { Schemas } from '../api';
 import { sortBy } from '../lib/collections';
-import type { PortalJobStage } from './records';
+import type { RecordReader } from '../sync/RecordTables';
+import type { Job, PortalJob, PortalJobStage } from './records';
 
 export type JobStatus = Schemas['JobStatus'];
 export type StageState = Schemas['StageState'];
@@ -12,6 +13,19 @@ export interface JobProgress<Stage extends PortalJobStage = PortalJobStage> {
   percentComplete: number;
   /** The latest actual or planned end of any stage. Null while the last stage has neither. */
   expectedFinish: string | null;
+}
+
+/** The "My jobs" rule for staff. */
+export function isOwnJob(job: Job, memberId: string): boolean {
+  return job.supervisorId === memberId || job.soldBy === memberId;
+}
+
+/** Every job in a customer's replica is their own. */
+export function listOwnJobs(records: RecordReader, memberId: string): PortalJob[] {
+  return [
+    ...records.listRecords('portalJob'),
+    ...records.listRecords('job').filter(job => isOwnJob(job, memberId)),
+  ];
 }
 
 export function hasMaintenanceEnded(maintenanceEndsOn: string | null, today: string): boolean {

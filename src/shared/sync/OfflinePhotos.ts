@@ -1,4 +1,5 @@
 import { isRefusal } from '../api';
+import { listOwnJobs } from '../domain/jobs';
 import type { RecordKey, RecordType } from '../domain/records';
 import type { MemberFiles } from '../files/MemberFiles';
 import { sortBy } from '../lib/collections';
@@ -17,12 +18,7 @@ const SOURCE_TYPES: RecordType[] = [
 
 /** The swatches, then the photos of the member's own open jobs, newest first. */
 function listPhotoPaths(records: RecordReader, memberId: string): string[] {
-  const ownJobs = new Set([
-    ...records.listRecords('portalJob'),
-    ...records.listRecordsBy('job', 'supervisorId', memberId),
-    ...records.listRecordsBy('job', 'soldBy', memberId),
-  ]);
-  const photoRecords = [...ownJobs]
+  const photoRecords = listOwnJobs(records, memberId)
     .filter(job => job.status !== 'closed')
     .flatMap(job => [
       ...records.listRecordsBy('note', 'jobId', job.id),

@@ -22,10 +22,6 @@ export function getJobGroup(job: Job, today: string): JobGroup {
   return GROUPS_BY_STATUS[getJobStatus(job, today)];
 }
 
-export function isOwnJob(job: Job, memberId: string): boolean {
-  return job.supervisorId === memberId || job.soldBy === memberId;
-}
-
 /** Late jobs first, and otherwise newest first. */
 export function sortJobs(jobs: readonly Job[], lateJobIds: ReadonlySet<string>): Job[] {
   const newestJobs = sortBy(jobs, job => job.number, 'descending');

@@ -1,11 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOwnJob } from '../../../shared/domain/jobs';
 import type { Job } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useCompany, useCurrentMember, useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
-import { createJobSearch, getJobGroup, isOwnJob, JOB_GROUPS, sortJobs } from '../domain/jobList';
+import { createJobSearch, getJobGroup, JOB_GROUPS, sortJobs } from '../domain/jobList';
 import { countStageDaysLate } from '../domain/schedule';
 
 type JobFilter = 'own' | 'all';
