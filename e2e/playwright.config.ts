@@ -20,7 +20,7 @@ function findChromium(): string {
 
 export default defineConfig<object, ServerOptions>({
   outputDir: '../build/e2e-results',
-  reporter: [['list'], ['./support/screenshots/RouteCoverageReporter.ts']],
+  reporter: [['list'], ['./support/screenshots/CaptureReporter.ts']],
   workers: 2,
   timeout: 300_000,
   expect: { timeout: 20_000 },

@@ -31,7 +31,7 @@ export function PickerButton({
     <View
       className={clsx(
         'flex-row items-center overflow-hidden rounded-xl border bg-card',
-        hasError ? 'border-error' : 'border-border',
+        hasError ? 'border-error' : 'border-outline',
       )}
     >
       <Pressable

@@ -6,7 +6,7 @@ export { type Shortcut, ShortcutGrid } from './buttons/ShortcutGrid';
 export { Avatar } from './display/Avatar';
 export { Card } from './display/Card';
 export { CountBadge } from './display/CountBadge';
-export { InfoTile } from './display/InfoTile';
+export { InfoTile, InfoTileRow } from './display/InfoTile';
 export { Notice } from './display/Notice';
 export { ProgressSteps } from './display/ProgressSteps';
 export { PendingPill, StatusPill } from './display/StatusPill';

@@ -36,7 +36,7 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
             key={title}
             title={title}
             subtitle={description}
-            trailing={<AmountText amount={amount} />}
+            summary={<AmountText amount={amount} />}
           />
         ))}
       </ListGroup>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Payment } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
@@ -20,11 +19,11 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
     <ListRow
       title={formatFullDate(payment.paidOn)}
       subtitle={joinDetails(payment.isRefund ? t('refund.name') : claim?.name, payment.reference)}
-      trailing={
-        <View className="items-end gap-1">
+      summary={
+        <>
           <AmountText amount={getSignedAmount(payment)} />
           <PendingPill recordId={paymentId} />
-        </View>
+        </>
       }
       onPress={canEdit ? () => navigation.navigate('PaymentForm', { jobId, claimId, paymentId }) : undefined}
     />

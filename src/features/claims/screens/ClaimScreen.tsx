@@ -3,7 +3,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -12,6 +11,7 @@ import {
   DetailRow,
   IconTile,
   InfoTile,
+  InfoTileRow,
   ListGroup,
   ListRow,
   MissingRecordScreen,
@@ -57,13 +57,13 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
         action={<StatusPill label={t(`states.${state}`)} tone={CLAIM_TONES[state]} />}
       />
       <VoidNotice account={account} claimId={claim.id} />
-      <View className="flex-row gap-3">
+      <InfoTileRow>
         <InfoTile
           label={t(invoice ? 'claim.issued' : 'claim.ifIssued')}
           value={formatFullDate(viewModel.issuedOn)}
         />
         {dueOn ? <InfoTile label={t('claim.dueDate')} value={formatFullDate(dueOn)} /> : null}
-      </View>
+      </InfoTileRow>
       <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
       {invoice ? (
         <ListGroup>

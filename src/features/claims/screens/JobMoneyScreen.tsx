@@ -54,7 +54,7 @@ function JobMoney({ account }: { account: JobAccount }): ReactNode {
                 key={stageId ?? 'deposit'}
                 title={name}
                 subtitle={t('money.share', { percent: formatPercent(percent) })}
-                trailing={<AmountText amount={amount} color="muted-foreground" />}
+                summary={<AmountText amount={amount} color="muted-foreground" />}
               />
             ))}
           </ListGroup>

@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconTile, ListRow, Text } from '../../../shared/ui';
 import { Swatch, useUpgradeFormatter } from '../../catalogue';
 import type { SelectionDetail } from '../domain/selectionDetails';
@@ -34,15 +33,15 @@ export function SelectionRow({ selection, statusPill, hasError, onPress }: Selec
           <IconTile icon={hasError ? CircleAlert : Palette} tone={hasError ? 'danger' : 'neutral'} />
         )
       }
-      trailing={
-        <View className="items-end gap-0.5">
+      summary={
+        <>
           {statusPill}
           {choice && (
             <Text variant="secondary" isAmount>
               {formatUpgrade(choice.upgradePrice)}
             </Text>
           )}
-        </View>
+        </>
       }
       onPress={onPress}
     />

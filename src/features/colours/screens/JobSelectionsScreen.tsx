@@ -1,7 +1,6 @@
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Job } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
@@ -12,6 +11,7 @@ import {
   DetailHeader,
   EmptyState,
   InfoTile,
+  InfoTileRow,
   ListScreen,
   MissingRecordScreen,
   RecordHeading,
@@ -72,10 +72,10 @@ function JobSelections({ job }: { job: Job }): ReactNode {
       {selections.length > 0 && (
         <>
           <HousePreview jobId={job.id} />
-          <View className="flex-row gap-3">
+          <InfoTileRow>
             <InfoTile label={t('upgradeTotal')} value={totalText} />
             <InfoTile label={t('staff.due')} value={formatShortDate(dueDate)} />
-          </View>
+          </InfoTileRow>
         </>
       )}
       {canUnlock && <Text variant="secondary">{t('staff.unlockHint')}</Text>}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime, formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import { useRecord } from '../../../shared/sync';
-import { Card, IconTile, InfoTile, Text } from '../../../shared/ui';
+import { Card, IconTile, InfoTile, InfoTileRow, Text } from '../../../shared/ui';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { type CompanyExport, formatFileSize } from '../domain/companyExport';
 import { ExportProgress } from './ExportProgress';
@@ -39,10 +39,10 @@ export function ExportStatusCard({ companyExport }: { companyExport: CompanyExpo
       </View>
       {status === 'pending' && <ExportProgress percent={progressPercent} />}
       {sizeBytes !== null && expiresAt !== null && (
-        <View className="flex-row gap-3">
+        <InfoTileRow>
           <InfoTile label={t('size')} value={formatFileSize(sizeBytes)} />
           <InfoTile label={t('availableUntil')} value={formatWeekdayDate(expiresAt)} />
-        </View>
+        </InfoTileRow>
       )}
       <Text variant="secondary">{t(`note.${status}`, { email: requester?.email })}</Text>
     </Card>

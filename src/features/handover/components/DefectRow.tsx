@@ -42,7 +42,7 @@ export const DefectRow = memo(function DefectRow({
             <IconTile icon={Wrench} tone="neutral" />
           )
         }
-        trailing={request ? <RequestStatusPill request={request} /> : <DefectStatusPill defect={defect} />}
+        summary={request ? <RequestStatusPill request={request} /> : <DefectStatusPill defect={defect} />}
         onPress={request ? () => navigation.navigate('RequestDetail', { requestId: request.id }) : sheet.open}
       />
       {sheet.isOpen && <DefectSheet defect={defect} canEdit={canEdit} onClose={sheet.close} />}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
-import { InfoTile, Notice } from '../../../shared/ui';
+import { InfoTile, InfoTileRow, Notice } from '../../../shared/ui';
 import { SignatureImage } from '../../../shared/ui/signature';
 import type { HandoverViewModel } from '../hooks/useHandover';
 
@@ -27,10 +26,10 @@ export function SignedSummary({ viewModel }: { viewModel: HandoverViewModel }): 
         label={t('signed.imageLabel', { name: signerName })}
         unavailableMessage={t('signed.imageUnavailable')}
       />
-      <View className="flex-row gap-3">
+      <InfoTileRow>
         <InfoTile label={t('signed.signer')} value={signerName} />
         <InfoTile label={t('signed.date')} value={formatFullDate(job.handoverDate)} />
-      </View>
+      </InfoTileRow>
     </>
   );
 }

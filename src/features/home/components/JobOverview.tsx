@@ -5,7 +5,7 @@ import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useRecordsBy, useToday } from '../../../shared/sync';
-import { Card, InfoTile, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
+import { Card, InfoTile, InfoTileRow, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
 import { MoneyCard } from '../../claims';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { summarizeJob } from '../domain/summarizeJob';
@@ -37,11 +37,11 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
             <Text variant="secondary">{subtitle}</Text>
           </View>
           <ProgressSteps steps={progress.orderedStages.map(stage => stage.state)} />
-          <View className="flex-row gap-3">
+          <InfoTileRow>
             {facts.map(({ label, value }) => (
               <InfoTile key={label} label={label} value={value} />
             ))}
-          </View>
+          </InfoTileRow>
         </View>
       </Card>
       <NeedsYouSection tasks={tasks} />

@@ -23,7 +23,7 @@ export function TemplateRow({
       title={template.name}
       subtitle={template.description}
       leading={!isCompact && !isPending && thumbnail}
-      trailing={isPending ? <PendingPill recordId={template.id} /> : undefined}
+      summary={isPending ? <PendingPill recordId={template.id} /> : undefined}
       onPress={onPress}
     />
   );

@@ -27,7 +27,7 @@ export function SelectRow<Value>({
         title={title}
         subtitle={subtitle}
         maxLineCount={1}
-        trailing={
+        summary={
           <View className="flex-row items-center gap-1">
             <StatusPill label={label} tone={value === null ? 'neutral' : 'info'} />
             <Icon icon={ChevronDown} color="muted-foreground" size={18} />

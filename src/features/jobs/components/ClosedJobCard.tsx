@@ -16,7 +16,7 @@ export const ClosedJobCard = memo(function ClosedJobCard({ job }: { job: Job }):
         title={street}
         subtitle={joinDetails(lead?.name, locality)}
         maxLineCount={1}
-        trailing={
+        summary={
           <PendingPill recordId={job.id}>
             <JobStatusPill job={job} />
           </PendingPill>

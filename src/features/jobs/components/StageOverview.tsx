@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Job, JobStage } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
-import { InfoTile, Text } from '../../../shared/ui';
+import { InfoTile, InfoTileRow, Text } from '../../../shared/ui';
 import { StageLateness } from './StageLateness';
 import { StageStatePill } from './StagePills';
 
@@ -36,7 +36,7 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
         <Text variant="secondary">{actualDatesText || t('stage.noWorkYet')}</Text>
         <StageLateness stage={stage} />
       </View>
-      <View className="flex-row gap-3">
+      <InfoTileRow>
         <InfoTile
           label={t('fields.plannedStart')}
           value={stage.plannedStart ? formatWeekdayDate(stage.plannedStart) : missingDateText}
@@ -47,7 +47,7 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
           value={stage.plannedEnd ? formatWeekdayDate(stage.plannedEnd) : missingDateText}
           onPress={onEditDates}
         />
-      </View>
+      </InfoTileRow>
     </>
   );
 }

@@ -22,7 +22,7 @@ export const LeadRow = memo(function LeadRow({ lead, isDue, today }: LeadRowProp
       subtitle={joinDetails(isDue && lead.followUpOn !== today && t('followUp.overdue'), street)}
       maxLineCount={1}
       leading={<Avatar name={lead.name} tone={isDue ? 'info' : 'neutral'} />}
-      trailing={<LeadStatusPill lead={lead} />}
+      summary={<LeadStatusPill lead={lead} />}
       onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
     />
   );

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import { useCompany, useIsPending, useMemberName } from '../../../shared/sync';
-import { InfoTile, Notice } from '../../../shared/ui';
+import { InfoTile, InfoTileRow, Notice } from '../../../shared/ui';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 /** The status, priority and assignee, as the customer reads them. */
@@ -24,10 +23,10 @@ export function RequestProgress({ request }: { request: MaintenanceRequest }): R
           message={t(`progress.${request.status}`, { builder, date })}
         />
       )}
-      <View className="flex-row gap-3">
+      <InfoTileRow>
         <InfoTile label={t('fields.priority')} value={t(`priority.${request.priority}`)} />
         <InfoTile label={t('fields.assignee')} value={assigneeName ?? t('unassigned')} />
-      </View>
+      </InfoTileRow>
     </>
   );
 }

@@ -14,7 +14,7 @@ export function UpdatesRow(): ReactNode {
       title={t('updates.title')}
       subtitle={t(unreadCount > 0 ? 'updates.subtitle' : 'updates.allRead')}
       leading={<IconTile icon={Bell} />}
-      trailing={
+      summary={
         unreadCount > 0 ? (
           <StatusPill label={t('updates.unread', { count: unreadCount })} tone="info" />
         ) : undefined

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { MoneyFormatter } from '../../../shared/domain/money';
 import type { PriceListItem } from '../../../shared/domain/records';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -24,13 +23,13 @@ export const PriceListRow = memo(function PriceListRow({
       title={item.description}
       subtitle={joinDetails(item.code, formatKind(item.kind))}
       maxLineCount={canEdit ? 2 : 0}
-      trailing={
-        <View className="max-w-[50%] items-end gap-1">
+      summary={
+        <>
           <Text variant="secondaryStrong" isAmount>
             {formatListPrice(item, formatMoney)}
           </Text>
           <PendingPill recordId={item.id} />
-        </View>
+        </>
       }
       onPress={canEdit ? () => navigation.navigate('PriceListItem', { itemId: item.id }) : undefined}
     />

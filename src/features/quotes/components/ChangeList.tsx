@@ -50,7 +50,7 @@ function LineChangeSection({ title, changes }: { title: string; changes: LineCha
             title={change.line.description}
             subtitle={describeChange(change)}
             maxLineCount={0}
-            trailing={<DifferenceText amount={change.amountDifference} formatMoney={formatMoney} />}
+            summary={<DifferenceText amount={change.amountDifference} formatMoney={formatMoney} />}
           />
         ))}
         {changes.length > visibleCount && (
@@ -99,7 +99,7 @@ export function ChangeList({
                   now: formatMoney(fields.discount),
                   before: formatMoney(previousFields.discount),
                 })}
-                trailing={<DifferenceText amount={discountEffect} formatMoney={formatMoney} />}
+                summary={<DifferenceText amount={discountEffect} formatMoney={formatMoney} />}
               />
             )}
             {rewordedNames.map(name => (

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { MoneyFormatter } from '../../../shared/domain/money';
 import type { Quote } from '../../../shared/domain/records';
 import { ListRow, Text } from '../../../shared/ui';
@@ -28,13 +27,13 @@ export const QuoteRow = memo(function QuoteRow({
       title={title}
       subtitle={subtitle}
       maxLineCount={1}
-      trailing={
-        <View className="items-end gap-1">
+      summary={
+        <>
           <Text variant="secondaryStrong" isAmount>
             {formatMoney(quote.total)}
           </Text>
           <QuoteStatusPill quote={quote} status={status} />
-        </View>
+        </>
       }
       onPress={() => onPress(quote)}
     />

@@ -15,7 +15,7 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
         title={name}
         subtitle={`${t(`common:roles.${invite.role}`)}\n${invite.email}`}
         leading={<Avatar name={name} />}
-        trailing={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+        summary={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={canManage && status !== 'saving' ? menu.open : undefined}
       />
       {menu.isOpen && <ActionSheet title={invite.email} actions={menuActions} onClose={menu.close} />}

@@ -20,7 +20,7 @@ export function MemberRow({ member }: { member: StaffMember }): ReactNode {
         titleColor={member.active ? 'foreground' : 'muted-foreground'}
         subtitle={`${t(`common:roles.${member.role}`)}\n${accountDetail}`}
         leading={<Avatar name={name} tone={member.active ? 'info' : 'neutral'} />}
-        trailing={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : workPill}
+        summary={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : workPill}
         onPress={menuActions.length > 0 ? menu.open : undefined}
       />
       {menu.isOpen && <ActionSheet title={name} actions={menuActions} onClose={menu.close} />}

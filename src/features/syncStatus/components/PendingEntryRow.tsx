@@ -40,7 +40,7 @@ export function PendingEntryRow({
           <IconTile icon={Clock} tone="warning" />
         )
       }
-      trailing={onSetAside && <Button label={t('changes.setAside')} variant="link" onPress={onSetAside} />}
+      summary={onSetAside && <Button label={t('changes.setAside')} variant="link" onPress={onSetAside} />}
     />
   );
 }

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { ListRow, PendingPill, StatusPill, Text } from '../../../shared/ui';
@@ -29,16 +28,16 @@ export function AllowanceRow({ allowance, onPress }: { allowance: Allowance; onP
     <ListRow
       title={description}
       subtitle={joinDetails(formatKind(kind), formatMoney(amount))}
-      trailing={
+      summary={
         cost ? (
-          <View className="items-end gap-1">
+          <>
             <Text variant="secondaryStrong" isAmount>
               {formatMoney(cost.actualCost)}
             </Text>
             <PendingPill recordId={cost.id}>
               <ComparisonPill actualCost={cost.actualCost} amount={amount} />
             </PendingPill>
-          </View>
+          </>
         ) : (
           <Text variant="secondaryStrong" color="link">
             {t('allowances.enterCost')}

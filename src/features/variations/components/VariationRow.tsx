@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Variation } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
@@ -23,13 +22,13 @@ export function VariationRow({ variation }: { variation: Variation }): ReactNode
         formatShortDate(variation.respondedAt ?? variation.sentAt ?? variation.createdAt),
         extraWorkingDays > 0 && t('shortDayCount', { count: extraWorkingDays }),
       )}
-      trailing={
-        <View className="items-end gap-1">
+      summary={
+        <>
           <Text variant="secondaryStrong" isAmount>
             {formatPriceChange(variation.total, formatMoney)}
           </Text>
           <VariationStatusPill variation={variation} />
-        </View>
+        </>
       }
       onPress={() =>
         variation.status === 'draft'

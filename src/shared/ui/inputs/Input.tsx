@@ -33,7 +33,9 @@ export function Input({
 }: InputProps): ReactNode {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClass = isFocused ? 'border-link' : 'border-border';
+  // An empty field is recognised by its border alone, which therefore needs a contrast of 3:1.
+  const idleBorderClass = props.role === 'searchbox' ? 'border-border' : 'border-outline';
+  const validBorderClass = isFocused ? 'border-link' : idleBorderClass;
   return (
     <View
       className={clsx(

@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text, type TextColor } from '../Text';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
   titleColor?: TextColor;
   leading?: ReactNode;
-  /** Defaults to a chevron on a row that can be pressed. Pass null for nothing. */
+  /** Amounts and pills. They stand beside the text, or below it when text is large. */
+  summary?: ReactNode;
+  /** Defaults to a chevron on a row that can be pressed and has no `summary`. Pass null for nothing. */
   trailing?: ReactNode;
   /** 0 shows the whole text. */
   maxLineCount?: number;
@@ -21,11 +24,13 @@ export function ListRow({
   subtitle,
   titleColor,
   leading,
+  summary,
   trailing,
   maxLineCount = 2,
   onPress,
 }: ListRowProps): ReactNode {
-  const numberOfLines = maxLineCount || undefined;
+  const { isLargeText } = useTheme();
+  const numberOfLines = (isLargeText ? 2 * maxLineCount : maxLineCount) || undefined;
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3">
       {leading}
@@ -38,8 +43,16 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {summary && isLargeText ? (
+          <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1">{summary}</View>
+        ) : null}
       </View>
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} color="muted-foreground" /> : trailing}
+      {summary && !isLargeText ? <View className="max-w-[50%] items-end gap-1">{summary}</View> : null}
+      {trailing === undefined && onPress && !summary ? (
+        <Icon icon={ChevronRight} color="muted-foreground" />
+      ) : (
+        trailing
+      )}
     </View>
   );
   if (!onPress) {

@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { StatusBar, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { useRequiredContext } from '../../lib/useRequiredContext';
 import { useServices } from '../../ports';
 import { JsonStorage } from '../../storage/JsonStorage';
@@ -13,11 +13,14 @@ export type ColorToken = keyof typeof COLORS.light;
 interface Theme {
   scheme: ColorScheme;
   colors: Record<ColorToken, string>;
+  /** Whether the phone's text size leaves no room for text in columns. */
+  isLargeText: boolean;
   preference: ThemePreference;
   savePreference(preference: ThemePreference): Promise<void>;
 }
 
 const PREFERENCE_KEY = 'theme';
+const MIN_LARGE_FONT_SCALE = 1.35;
 const CSS_VARIABLES = { light: vars(COLORS.light), dark: vars(COLORS.dark) };
 
 const ThemeContext = createContext<Theme | null>(null);
@@ -32,6 +35,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const [preference, setPreference] = useState<ThemePreference>('system');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+  const isLargeText = useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
 
   useEffect(() => {
     void storage.readValue(PREFERENCE_KEY).then(stored => setPreference(stored ?? 'system'));
@@ -45,13 +49,14 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     () => ({
       scheme,
       colors: COLORS[scheme],
+      isLargeText,
       preference,
       savePreference: newPreference => {
         setPreference(newPreference);
         return storage.writeValues([[PREFERENCE_KEY, newPreference]]);
       },
     }),
-    [scheme, preference, storage],
+    [scheme, isLargeText, preference, storage],
   );
 
   return (
