@@ -73,6 +73,7 @@ export const buildLead = defineBuilder<'lead'>({
   status: 'new',
   notes: '',
   assigneeId: CURRENT_MEMBER_ID,
+  jointOwnerId: null,
   followUpOn: null,
   lostReason: null,
   history: [],
@@ -127,12 +128,14 @@ export const buildQuote = defineBuilder<'quote'>({
   snapshot: null,
   sentAt: null,
   respondedAt: null,
+  respondedBy: null,
   declineReason: null,
   acceptedByName: null,
   paperSignedOn: null,
   paperPhotoPath: null,
   paperRecordedBy: null,
   customerMemberId: null,
+  jointOwnerId: null,
   createdBy: CURRENT_MEMBER_ID,
   createdAt: CREATED_AT,
 });
@@ -149,6 +152,7 @@ export const buildJob = defineBuilder<'job'>({
   leadId: UNRELATED_ID,
   quoteId: UNRELATED_ID,
   customerMemberId: UNRELATED_ID,
+  jointOwnerId: null,
   supervisorId: CURRENT_MEMBER_ID,
   soldBy: UNRELATED_ID,
   address: '1 Test Street, Tarneit',
@@ -206,6 +210,8 @@ export const buildSelection = defineBuilder<'selection'>({
   status: 'open',
   lockedOption: null,
   lockedAt: null,
+  chosenBy: null,
+  submittedBy: null,
   unlockReason: null,
 });
 
@@ -221,6 +227,7 @@ export const buildVariation = defineBuilder<'variation'>({
   extraWorkingDays: 0,
   sentAt: null,
   respondedAt: null,
+  respondedBy: null,
   declineReason: null,
   signerName: null,
   signaturePath: null,
@@ -234,6 +241,7 @@ export const buildHandover = defineBuilder<'handover'>({
   signerName: null,
   signaturePath: null,
   signedAt: null,
+  signedBy: null,
 });
 
 export const buildDefect = defineBuilder<'defect'>({
@@ -280,6 +288,7 @@ export const buildEvent = defineBuilder<'event'>({
     reason: null,
     photoCount: null,
     assigneeName: null,
+    ownerName: null,
     requestStatus: null,
     amount: null,
     dueDate: null,

@@ -46,6 +46,8 @@ function createSelections({ records }: RequestContext, { id: jobId, companyId }:
       status: 'open',
       lockedOption: null,
       lockedAt: null,
+      chosenBy: null,
+      submittedBy: null,
       unlockReason: null,
     });
   }
@@ -60,6 +62,7 @@ function createHandover({ company, records }: RequestContext, { id: jobId, compa
     signerName: null,
     signaturePath: null,
     signedAt: null,
+    signedBy: null,
   });
 }
 
@@ -87,6 +90,7 @@ export const jobRoutes = [
       leadId,
       quoteId: quote.id,
       customerMemberId: quote.customerMemberId,
+      jointOwnerId: quote.jointOwnerId,
       soldBy: quote.createdBy,
       status: 'pre_construction',
       handoverDate: null,

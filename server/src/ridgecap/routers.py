@@ -15,6 +15,7 @@ from ridgecap.live.router import router as live_router
 from ridgecap.maintenance.router import router as maintenance_router
 from ridgecap.members.router import router as members_router
 from ridgecap.notes.router import router as notes_router
+from ridgecap.owners.router import router as owners_router
 from ridgecap.pages.router import router as pages_router
 from ridgecap.payments.router import router as payments_router
 from ridgecap.price_list.router import router as price_list_router
@@ -44,6 +45,7 @@ ROUTERS = (
     maintenance_router,
     members_router,
     notes_router,
+    owners_router,
     pages_router,
     payments_router,
     price_list_router,

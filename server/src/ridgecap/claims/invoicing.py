@@ -12,6 +12,7 @@ from ridgecap.claims.models import BankDetails, BilledVariation, Claim, ClaimSta
 from ridgecap.common.money import calculate_included_tax
 from ridgecap.jobs.models import Job
 from ridgecap.leads.models import Lead
+from ridgecap.owners.names import fetch_buyer_name
 from ridgecap.pdf.letterhead import list_detail_lines
 from ridgecap.transactions.context import WriteContext
 
@@ -27,7 +28,7 @@ async def create_invoice(
     company = context.company
     settings = await get_billing_settings(context)
     job = await context.session.get_one(Job, claim.job_id)
-    lead = await context.session.get_one(Lead, job.lead_id)
+    buyer_name = await fetch_buyer_name(context, await context.session.get_one(Lead, job.lead_id))
     number = await get_next_claim_number(context)
     totals = calculate_totals(account.build_ledger())
     replaced_claims = replace_void_claims(account, claim)
@@ -54,7 +55,7 @@ async def create_invoice(
         country=company.country,
         seller_name=company.name,
         seller_details=list_detail_lines(company, company.tax_number, company.licence_number),
-        buyer_name=lead.name,
+        buyer_name=buyer_name,
         site_address=job.address,
         bank_details=BankDetails.model_validate(settings),
     )

@@ -52,22 +52,22 @@ async def enqueue_claim_email(
     context: WriteContext, claim: Claim, subject: str, details: Mapping[str, str | None]
 ) -> None:
     job = await context.session.get_one(Job, claim.job_id)
-    customer = await context.session.get_one(Member, job.customer_member_id)
-    # Deleting an account erases the e-mail address of its members.
-    if not customer.email:
-        return
-    enqueue_email(
-        context.session,
-        recipient=customer.email,
-        subject=subject,
-        template_name="claim",
-        variables={
-            "company": context.company,
-            "member": customer,
-            "title": get_invoice_title(claim.get_invoice()).lower(),
-            "void_reason": claim.void_reason,
-            "details": details,
-        },
-        now=context.now,
-        attachment=InvoiceAttachment(claim_id=claim.id, reader_id=customer.id),
-    )
+    for owner_id in job.owner_ids:
+        customer = await context.session.get_one(Member, owner_id)
+        if customer.is_deleted:
+            continue
+        enqueue_email(
+            context.session,
+            recipient=customer.email,
+            subject=subject,
+            template_name="claim",
+            variables={
+                "company": context.company,
+                "member": customer,
+                "title": get_invoice_title(claim.get_invoice()).lower(),
+                "void_reason": claim.void_reason,
+                "details": details,
+            },
+            now=context.now,
+            attachment=InvoiceAttachment(claim_id=claim.id, reader_id=customer.id),
+        )

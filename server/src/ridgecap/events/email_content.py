@@ -37,26 +37,40 @@ class EmailContent:
 async def build_email_content(
     session: AsyncSession, company: Company, event: Event, subject: Record
 ) -> EmailContent:
+    if event.kind is EventKind.OWNER_ADDED:
+        return build_owner_content(company, event)
     if isinstance(subject, Quote) and subject.snapshot:
-        return build_quote_content(event, subject, subject.snapshot)
+        actor = await session.get_one(Member, event.actor_id)
+        return build_quote_content(event, actor, subject, subject.snapshot)
     job = await session.get_one(Job, event.job_id)
     if isinstance(subject, MaintenanceRequest):
         return await build_request_content(session, event, subject, job)
     if isinstance(subject, Variation):
-        return build_variation_content(company, event, subject, job)
+        actor = await session.get_one(Member, event.actor_id)
+        return build_variation_content(company, event, actor, subject, job)
     return EmailContent(build_job_wording(company, event, job), {"Address": job.address})
 
 
-def build_quote_content(event: Event, quote: Quote, snapshot: QuoteSnapshot) -> EmailContent:
+def build_owner_content(company: Company, event: Event) -> EmailContent:
+    wording = Wording(
+        heading=f"{event.details.owner_name} is now a joint owner",
+        message=f"{company.name} has added a second owner. You each have your own login, and either can answer.",
+        next_step="see where things are up to",
+    )
+    return EmailContent(wording, {"Address" if event.job_id else "Quote": event.subject_name})
+
+
+def build_quote_content(event: Event, actor: Member, quote: Quote, snapshot: QuoteSnapshot) -> EmailContent:
     details = {
         "Quote": f"{quote.reference}, version {quote.version}",
         "Site": snapshot.site_address,
         "Total": f"{snapshot.currency} {format_amount(quote.total)}",
     }
-    return EmailContent(build_quote_wording(event, snapshot), details)
+    responder_name = actor.name if actor.is_customer else snapshot.customer_name
+    return EmailContent(build_quote_wording(event, snapshot, responder_name), details)
 
 
-def build_quote_wording(event: Event, snapshot: QuoteSnapshot) -> Wording:
+def build_quote_wording(event: Event, snapshot: QuoteSnapshot, responder_name: str) -> Wording:
     match event.kind:
         case EventKind.QUOTE_SENT:
             return Wording(
@@ -66,30 +80,32 @@ def build_quote_wording(event: Event, snapshot: QuoteSnapshot) -> Wording:
             )
         case EventKind.QUOTE_ACCEPTED:
             return Wording(
-                heading=f"{snapshot.customer_name} accepted quote {event.subject_name}",
+                heading=f"{responder_name} accepted quote {event.subject_name}",
                 message="Good news: the quote is accepted and the lead is won.",
                 next_step="start the job",
             )
         case EventKind.QUOTE_DECLINED:
             return Wording(
-                heading=f"{snapshot.customer_name} declined quote {event.subject_name}",
-                message=f"{snapshot.customer_name} gave this reason:",
+                heading=f"{responder_name} declined quote {event.subject_name}",
+                message=f"{responder_name} gave this reason:",
                 quotation=event.details.reason,
                 next_step="follow up or send a new version",
             )
     raise ValueError(f"kind={event.kind} has no e-mail wording for a quote")
 
 
-def build_variation_content(company: Company, event: Event, variation: Variation, job: Job) -> EmailContent:
+def build_variation_content(
+    company: Company, event: Event, actor: Member, variation: Variation, job: Job
+) -> EmailContent:
     details = {
         "Address": job.address,
         "Price change": f"{company.currency} {format_amount(variation.total)}",
         "Extra working days": str(variation.extra_working_days) if variation.extra_working_days else None,
     }
-    return EmailContent(build_variation_wording(company, event, job), details)
+    return EmailContent(build_variation_wording(company, event, actor, job), details)
 
 
-def build_variation_wording(company: Company, event: Event, job: Job) -> Wording:
+def build_variation_wording(company: Company, event: Event, actor: Member, job: Job) -> Wording:
     match event.kind:
         case EventKind.VARIATION_SENT:
             return Wording(
@@ -101,16 +117,23 @@ def build_variation_wording(company: Company, event: Event, job: Job) -> Wording
         case EventKind.VARIATION_APPROVED:
             return Wording(
                 heading=f"Variation {event.subject_name} for {job.address} is approved",
-                message="The customer has signed this change to the contract:",
+                message=f"{actor.name} has signed this change to the contract:",
                 quotation=event.details.reason,
                 next_step="see the signed copy",
             )
         case EventKind.VARIATION_DECLINED:
             return Wording(
                 heading=f"Variation {event.subject_name} for {job.address} was declined",
-                message="The customer gave this reason:",
+                message=f"{actor.name} gave this reason:",
                 quotation=event.details.reason,
                 next_step="follow up or draft a new one",
+            )
+        case EventKind.VARIATION_WITHDRAWN:
+            return Wording(
+                heading=f"Variation {event.subject_name} was withdrawn",
+                message="This change no longer needs your approval, and your contract stays as it was:",
+                quotation=event.details.reason,
+                next_step="see your variations",
             )
     raise ValueError(f"kind={event.kind} has no e-mail wording for a variation")
 

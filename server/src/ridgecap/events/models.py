@@ -18,6 +18,8 @@ class EventKind(StrEnum):
     QUOTE_ACCEPTED = "quote_accepted"
     QUOTE_DECLINED = "quote_declined"
     JOB_CREATED = "job_created"
+    OWNER_ADDED = "owner_added"
+    OWNER_REMOVED = "owner_removed"
     STAGE_STARTED = "stage_started"
     STAGE_COMPLETED = "stage_completed"
     STAGE_REOPENED = "stage_reopened"
@@ -29,6 +31,7 @@ class EventKind(StrEnum):
     VARIATION_SENT = "variation_sent"
     VARIATION_APPROVED = "variation_approved"
     VARIATION_DECLINED = "variation_declined"
+    VARIATION_WITHDRAWN = "variation_withdrawn"
     CLAIM_ISSUED = "claim_issued"
     CLAIM_VOIDED = "claim_voided"
     PAYMENT_RECORDED = "payment_recorded"
@@ -53,6 +56,7 @@ class EventDetails(ResponseModel):
     reason: str | None = None
     photo_count: int | None = None
     assignee_name: str | None = None
+    owner_name: str | None = None
     request_status: RequestStatus | None = None
     due_date: date | None = None
     amount: Decimal | None = None

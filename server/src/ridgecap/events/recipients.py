@@ -16,6 +16,7 @@ from ridgecap.quotes.models import Quote
 
 
 class Party(Enum):
+    # Both owners of a home.
     CUSTOMER = auto()
     SELLER = auto()
     SUPERVISOR = auto()
@@ -25,20 +26,23 @@ class Party(Enum):
 
 PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.QUOTE_SENT: {Party.CUSTOMER, Party.SELLER},
-    EventKind.QUOTE_ACCEPTED: {Party.SELLER, Party.ADMINS},
-    EventKind.QUOTE_DECLINED: {Party.SELLER, Party.ADMINS},
+    EventKind.QUOTE_ACCEPTED: {Party.CUSTOMER, Party.SELLER, Party.ADMINS},
+    EventKind.QUOTE_DECLINED: {Party.CUSTOMER, Party.SELLER, Party.ADMINS},
     EventKind.JOB_CREATED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.OWNER_ADDED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR},
+    EventKind.OWNER_REMOVED: {Party.SELLER, Party.SUPERVISOR},
     EventKind.STAGE_STARTED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.STAGE_COMPLETED: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
     EventKind.STAGE_REOPENED: {Party.SUPERVISOR, Party.ADMINS},
     EventKind.NOTE_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.COLOURS_DUE: {Party.CUSTOMER},
     EventKind.COLOURS_OVERDUE: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR},
-    EventKind.COLOURS_SUBMITTED: {Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.COLOURS_SUBMITTED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
     EventKind.COLOURS_UNLOCKED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.VARIATION_SENT: {Party.CUSTOMER, Party.SUPERVISOR},
-    EventKind.VARIATION_APPROVED: {Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
-    EventKind.VARIATION_DECLINED: {Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.VARIATION_APPROVED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.VARIATION_DECLINED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR, Party.ADMINS},
+    EventKind.VARIATION_WITHDRAWN: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.CLAIM_ISSUED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.CLAIM_VOIDED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.PAYMENT_RECORDED: {Party.CUSTOMER, Party.ADMINS},
@@ -61,16 +65,19 @@ async def get_current_seller_id(session: AsyncSession, seller_id: UUID, lead_id:
 
 async def get_party_member_ids(
     session: AsyncSession, event: Event, subject: Record
-) -> dict[Party, UUID | None]:
+) -> dict[Party, list[UUID | None]]:
     if isinstance(subject, Quote):
         seller_id = await get_current_seller_id(session, subject.created_by, subject.lead_id)
-        return {Party.CUSTOMER: subject.customer_member_id, Party.SELLER: seller_id}
+        return {
+            Party.CUSTOMER: [subject.customer_member_id, subject.joint_owner_id],
+            Party.SELLER: [seller_id],
+        }
     job = await session.get_one(Job, event.job_id)
     return {
-        Party.CUSTOMER: job.customer_member_id,
-        Party.SELLER: await get_current_seller_id(session, job.sold_by, job.lead_id),
-        Party.SUPERVISOR: job.supervisor_id,
-        Party.ASSIGNEE: subject.assignee_id if isinstance(subject, MaintenanceRequest) else None,
+        Party.CUSTOMER: [*job.owner_ids],
+        Party.SELLER: [await get_current_seller_id(session, job.sold_by, job.lead_id)],
+        Party.SUPERVISOR: [job.supervisor_id],
+        Party.ASSIGNEE: [subject.assignee_id] if isinstance(subject, MaintenanceRequest) else [],
     }
 
 
@@ -79,7 +86,7 @@ async def list_party_members(
 ) -> list[Member]:
     """Return the active members who are one of `parties` to `event`, except its actor."""
     member_ids = await get_party_member_ids(session, event, subject)
-    is_concerned = Member.id.in_([member_ids.get(party) for party in parties])
+    is_concerned = Member.id.in_([member_id for party in parties for member_id in member_ids.get(party, [])])
     query = select(Member).where(
         Member.company_id == event.company_id,
         Member.active,

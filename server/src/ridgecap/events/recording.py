@@ -11,7 +11,7 @@ from ridgecap.events.recipients import PARTIES_BY_KIND, list_party_members
 from ridgecap.jobs.models import Job
 from ridgecap.transactions.context import WriteContext
 
-STAFF_ONLY_KINDS = {EventKind.STAGE_REOPENED}
+STAFF_ONLY_KINDS = {EventKind.OWNER_REMOVED, EventKind.STAGE_REOPENED}
 
 
 async def record_event(

@@ -1,13 +1,16 @@
 from sqlalchemy import Select, select
 
 from ridgecap.common.record_type import RecordType
-from ridgecap.events.models import Event, EventAudience
+from ridgecap.events.models import Event, EventAudience, EventKind
 from ridgecap.jobs.visibility import select_visible_job_ids
 from ridgecap.members.models import Member
 from ridgecap.notes.models import Note
 from ridgecap.notes.visibility import select_visible_notes
 from ridgecap.quotes.models import Quote
 from ridgecap.quotes.visibility import select_visible_quotes
+
+# These describe a customer, so an owner who joins later does not get them as history.
+PERSONAL_KINDS = (EventKind.QUOTE_DECLINED, EventKind.OWNER_ADDED)
 
 
 def select_visible_events(actor: Member) -> Select[Event]:
@@ -24,4 +27,9 @@ def select_visible_events(actor: Member) -> Select[Event]:
         .where(is_of_visible_job, (Event.subject_type != RecordType.NOTE) | is_of_visible_note)
         .union_all(select(Event.id).where(is_of_visible_quote))
     )
-    return query.where(Event.audience == EventAudience.EVERYONE, Event.id.in_(event_ids))
+    was_involved = (Event.actor_id == actor.id) | Event.recipient_ids.contains([actor.id])
+    return query.where(
+        Event.audience == EventAudience.EVERYONE,
+        Event.id.in_(event_ids),
+        Event.kind.not_in(PERSONAL_KINDS) | was_involved,
+    )

@@ -19,6 +19,8 @@ class Handover(JobOwnedRecord):
     signer_name: Mapped[str | None]
     signature_path: Mapped[str | None] = mapped_column(index=True)
     signed_at: Mapped[datetime | None]
+    # The customer who signed on their own phone. On a staff phone, only `signer_name` says who signed.
+    signed_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
 
 
 class Defect(JobOwnedRecord):

@@ -13,6 +13,7 @@ class HandoverRecord(RecordModel):
     signer_name: str | None
     signature_path: str | None
     signed_at: Timestamp | None
+    signed_by: UUID | None
 
 
 class DefectRecord(RecordModel):

@@ -50,6 +50,7 @@ async def sign_handover(context: WriteContext, body: HandoverSign) -> Handover:
     handover.signer_name = body.signer_name
     handover.signature_path = body.signature_path
     handover.signed_at = context.now
+    handover.signed_by = context.actor.id if context.actor.is_customer else None
     job.handover_date = context.today
     job.maintenance_ends_on = context.today + timedelta(days=context.company.maintenance_period_days)
     await refresh_job_status(context, job)

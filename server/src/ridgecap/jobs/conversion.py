@@ -46,6 +46,7 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
         lead_id=lead.id,
         quote_id=quote.id,
         customer_member_id=quote.customer_member_id,
+        joint_owner_id=quote.joint_owner_id,
         sold_by=quote.created_by,
         status=JobStatus.PRE_CONSTRUCTION,
         created_at=context.now,

@@ -26,6 +26,7 @@ class Job(CompanyOwnedRecord):
     lead_id: Mapped[UUID] = mapped_column(create_foreign_key("lead.id"), unique=True)
     quote_id: Mapped[UUID] = mapped_column(create_foreign_key("quote.id"), unique=True)
     customer_member_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"), index=True)
+    joint_owner_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     supervisor_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     sold_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     address: Mapped[str]
@@ -36,6 +37,10 @@ class Job(CompanyOwnedRecord):
     # The latest submission. An unlock does not clear it.
     colours_submitted_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    @property
+    def owner_ids(self) -> list[UUID]:
+        return [member_id for member_id in (self.customer_member_id, self.joint_owner_id) if member_id]
 
 
 class JobOwnedRecord(CompanyOwnedRecord):

@@ -13,6 +13,8 @@ from ridgecap.jobs.status import has_maintenance_ended
 class PortalJob(RecordModel):
     number: int
     quote_id: UUID
+    customer_member_id: UUID
+    joint_owner_id: UUID | None
     supervisor_id: UUID | None
     address: str
     status: JobStatus
@@ -30,6 +32,5 @@ class PortalJob(RecordModel):
 
 class JobRecord(PortalJob):
     lead_id: UUID
-    customer_member_id: UUID
     sold_by: UUID
     created_at: Timestamp

@@ -11,7 +11,8 @@ JobOwnedRecordT = TypeVar("JobOwnedRecordT", bound=JobOwnedRecord)
 
 def select_visible_jobs(actor: Member) -> Select[Job]:
     query = select(Job).where(Job.company_id == actor.company_id)
-    return query.where(Job.customer_member_id == actor.id) if actor.is_customer else query
+    is_owner = (Job.customer_member_id == actor.id) | (Job.joint_owner_id == actor.id)
+    return query.where(is_owner) if actor.is_customer else query
 
 
 def select_visible_job_ids(actor: Member) -> Select[UUID]:

@@ -67,6 +67,8 @@ class Lead(CompanyOwnedRecord):
     notes: Mapped[str]
     # The consultant who looks after the lead.
     assignee_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
+    # The second owner. The first is the recipient of the lead's quotes.
+    joint_owner_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     follow_up_on: Mapped[date | None]
     lost_reason: Mapped[str | None]
     # Oldest first.

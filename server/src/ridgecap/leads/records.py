@@ -15,6 +15,7 @@ class LeadSummary(RecordModel):
     status: LeadStatus
     notes: str
     assignee_id: UUID
+    joint_owner_id: UUID | None
     follow_up_on: date | None
     lost_reason: str | None
     created_by: UUID

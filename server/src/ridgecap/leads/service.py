@@ -100,7 +100,7 @@ async def delete_lead(context: WriteContext, lead_id: UUID) -> None:
     for quote in quotes:
         await context.session.delete(quote)
     await context.session.delete(lead)
-    for customer_id in {quote.customer_member_id for quote in quotes if quote.customer_member_id}:
+    for customer_id in filter(None, {lead.joint_owner_id, *(quote.customer_member_id for quote in quotes)}):
         await revoke_invite_without_quote(context, customer_id)
 
 

@@ -39,7 +39,7 @@ def list_topics(record: Record) -> list[UUID | None]:
         case Member():
             return [record.id]
         case Job() | Quote():
-            return [record.id, record.customer_member_id]
+            return [record.id, record.customer_member_id, record.joint_owner_id]
         case Event():
             return [record.job_id, *record.recipient_ids]
         case JobOwnedRecord():

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ridgecap.accounts.codes import generate_code, hash_code
 from ridgecap.attempts.counters import CODE_EMAIL_WINDOW, AttemptLimit, hash_key, increment_counter
 from ridgecap.common.errors import RuleError
+from ridgecap.leads.models import Lead
 from ridgecap.members.invite_email import enqueue_invite_email
 from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
 from ridgecap.members.schemas import InviteCreate
@@ -34,7 +35,15 @@ async def invite_staff(context: WriteContext, body: InviteCreate) -> Invite:
 async def get_or_invite_customer(
     context: WriteContext, *, email: str, name: str, phone: str | None
 ) -> Member:
-    """Return the customer with `email`, and invite them unless they have redeemed or hold a valid invite."""
+    member = await get_or_create_customer(context, email=email, name=name, phone=phone)
+    await invite_pending_customer(context, member)
+    return member
+
+
+async def get_or_create_customer(
+    context: WriteContext, *, email: str, name: str, phone: str | None
+) -> Member:
+    """Return the active customer with `email`, and send them nothing."""
     member = await find_member_by_email(context.session, context.company.id, email)
     if member and member.is_deleted:
         raise RuleError("customer_deleted", "the recipient has deleted their account; change the recipient")
@@ -54,9 +63,15 @@ async def get_or_invite_customer(
         context.session.add(member)
         await context.session.flush()
     check_customer_is_active(member)
-    if member.auth_uid is None and invited_role is None:
-        await resend_invite(context, member)
     return member
+
+
+async def invite_pending_customer(context: WriteContext, member: Member) -> None:
+    """Invite `member` unless they are inactive, have redeemed, or hold a valid invite."""
+    if member.active and member.auth_uid is None:
+        invite = await find_unused_invite(context, member.email)
+        if invite is None or invite.is_expired(context.now):
+            await resend_invite(context, member)
 
 
 async def resend_invite(context: WriteContext, member: Member) -> Invite:
@@ -77,8 +92,10 @@ async def revoke_invites(context: WriteContext, email: str) -> None:
 
 
 async def revoke_invite_without_quote(context: WriteContext, customer_id: UUID) -> None:
-    """Call it after taking a quote from a customer. They keep their invite while they have another."""
-    if not await context.session.scalar(select(exists().where(Quote.customer_member_id == customer_id))):
+    """Call it after taking a home from a customer. They keep their invite while they have another."""
+    is_recipient = exists().where(Quote.customer_member_id == customer_id)
+    is_joint_owner = exists().where(Lead.joint_owner_id == customer_id)
+    if not await context.session.scalar(select(is_recipient | is_joint_owner)):
         customer = await context.session.get_one(Member, customer_id)
         await revoke_invites(context, customer.email)
         # A customer who never joined would otherwise stop that e-mail from being invited as staff.

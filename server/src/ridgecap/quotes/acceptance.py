@@ -19,6 +19,7 @@ from ridgecap.transactions.context import WriteContext
 async def accept_quote(context: WriteContext, quote_id: UUID) -> Quote:
     quote = await get_quote(context, quote_id)
     await record_acceptance(context, quote, name=context.actor.name, accepted_on=context.today)
+    quote.responded_by = context.actor.id
     return quote
 
 
@@ -42,6 +43,7 @@ async def decline_quote(context: WriteContext, quote_id: UUID, reason: str) -> Q
     check_is_sent(quote)
     quote.status = QuoteStatus.DECLINED
     quote.responded_at = context.now
+    quote.responded_by = context.actor.id
     quote.decline_reason = reason
     await record_quote_event(context, EventKind.QUOTE_DECLINED, quote)
     return quote

@@ -77,9 +77,10 @@ async def build_quote_document(context: Context, object_store: ObjectStore, quot
 async def get_snapshot(context: Context, quote: Quote) -> QuoteSnapshot:
     """A quote that was never sent has no snapshot, and shows the current company and lead."""
     if quote.snapshot:
-        return quote.snapshot
+        actor = context.actor
+        return quote.snapshot.redact_for_customer(actor.email) if actor.is_customer else quote.snapshot
     lead = await context.session.get_one(Lead, quote.lead_id)
-    return build_snapshot(context.company, lead, lead.email or "")
+    return await build_snapshot(context, lead, lead.email or "")
 
 
 def list_dates(company: Company, quote: Quote) -> list[LabelledValue]:

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Self
 from uuid import UUID
 
 from sqlalchemy import Index, Numeric, UniqueConstraint, text
@@ -63,6 +64,10 @@ class QuoteSnapshot(ResponseModel):
     customer_email: str
     site_address: str | None
 
+    def redact_for_customer(self, reader_email: str) -> Self:
+        """A joint owner or a later recipient does not get the e-mail address that the quote was sent to."""
+        return self if self.customer_email == reader_email else self.model_copy(update={"customer_email": ""})
+
 
 class QuoteItem(Base):
     """An item's id is unique within its quote only, so a new version keeps the ids of the items it copies."""
@@ -116,6 +121,8 @@ class Quote(CompanyOwnedRecord):
     snapshot: Mapped[QuoteSnapshot | None] = mapped_column(PydanticJson(QuoteSnapshot))
     sent_at: Mapped[datetime | None]
     responded_at: Mapped[datetime | None]
+    # The customer who answered in the app. None for an acceptance on paper.
+    responded_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     decline_reason: Mapped[str | None]
     accepted_by_name: Mapped[str | None]
     # The `paper_` columns are set together, when staff record an acceptance that was signed on paper.
@@ -123,6 +130,7 @@ class Quote(CompanyOwnedRecord):
     paper_photo_path: Mapped[str | None] = mapped_column(index=True)
     paper_recorded_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     customer_member_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
+    joint_owner_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, ValidationInfo, model_validator
 
 from ridgecap.common.fields import Timestamp
 from ridgecap.common.schemas import RecordModel
@@ -33,9 +33,12 @@ class QuoteHeader(RecordModel):
     terms: str
     valid_until: date | None
     hide_line_prices: bool
+    customer_member_id: UUID | None
+    joint_owner_id: UUID | None
     snapshot: QuoteSnapshot | None
     sent_at: Timestamp | None
     responded_at: Timestamp | None
+    responded_by: UUID | None
     decline_reason: str | None
     accepted_by_name: str | None
     paper_signed_on: date | None
@@ -53,10 +56,20 @@ class PortalQuote(QuoteHeader):
                 item.unit_price = None
         return self
 
+    @model_validator(mode="after")
+    def remove_other_customers_details(self, info: ValidationInfo) -> Self:
+        if self.snapshot and info.context:
+            self.snapshot = self.snapshot.redact_for_customer(info.context["actor_email"])
+        if self.responded_by is None or self.responded_by not in (
+            self.customer_member_id,
+            self.joint_owner_id,
+        ):
+            self.decline_reason = None
+        return self
+
 
 class QuoteSummary(QuoteHeader):
     lead_id: UUID
-    customer_member_id: UUID | None
     paper_recorded_by: UUID | None
     created_by: UUID
     created_at: Timestamp

@@ -108,6 +108,6 @@ async def decline_quote(context: CustomerWrite, quote_id: UUID, body: QuoteDecli
 async def change_quote_recipient(
     context: SalesWrite, quote_id: UUID, body: QuoteRecipientUpdate
 ) -> QuoteRecord:
-    """Move portal access to every version of the quote, and to its job, to the owner of `email`."""
+    """Move the first owner's access to every version of the quote, and to its job, to `email`."""
     quote = await workflow.change_recipient(context, quote_id, body.email)
     return await context.build_response(QuoteRecord, quote)

@@ -85,11 +85,19 @@ class QuoteUpdate(QuoteFields):
     expected_values: QuoteFields | None = None
 
 
+class QuoteTerms(RequestModel):
+    inclusions: LongText
+    exclusions: LongText
+    terms: LongText
+    valid_until: BusinessDate | None
+
+
 class QuoteSend(RequestModel):
     expected_total: Money | None = Field(default=None, description="The total that the sender saw.")
     expected_hide_line_prices: bool | None = Field(
         default=None, description="The value of `hideLinePrices` that the sender saw."
     )
+    expected_terms: QuoteTerms | None = Field(default=None, description="The terms that the sender saw.")
 
 
 class QuoteExtend(RequestModel):

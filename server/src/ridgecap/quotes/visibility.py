@@ -14,6 +14,5 @@ def select_visible_quotes(actor: Member) -> Select[Quote]:
     has_newer_sent_version = exists().where(
         other.lead_id == Quote.lead_id, other.version > Quote.version, other.sent_at.is_not(None)
     )
-    return query.where(
-        Quote.customer_member_id == actor.id, Quote.sent_at.is_not(None), ~has_newer_sent_version
-    )
+    is_owner = (Quote.customer_member_id == actor.id) | (Quote.joint_owner_id == actor.id)
+    return query.where(is_owner, Quote.sent_at.is_not(None), ~has_newer_sent_version)

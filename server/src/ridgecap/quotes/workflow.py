@@ -7,19 +7,24 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ridgecap.common.errors import RuleError
-from ridgecap.companies.models import Company
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
 from ridgecap.jobs.models import Job
 from ridgecap.leads.history import set_lead_status
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.service import get_lead, list_lead_quotes
-from ridgecap.members.invitations import get_or_invite_customer, revoke_invite_without_quote
+from ridgecap.members.invitations import (
+    get_or_invite_customer,
+    invite_pending_customer,
+    revoke_invite_without_quote,
+)
 from ridgecap.members.models import Member
+from ridgecap.owners.names import fetch_buyer_name
+from ridgecap.quotes.lines import dump_stored_fields
 from ridgecap.quotes.models import Quote, QuoteSnapshot, QuoteStatus
 from ridgecap.quotes.schemas import QuoteSend
 from ridgecap.quotes.service import check_is_draft, check_none_accepted, get_quote
-from ridgecap.transactions.context import WriteContext
+from ridgecap.transactions.context import Context, WriteContext
 
 
 async def send_quote(context: WriteContext, quote_id: UUID, body: QuoteSend) -> Quote:
@@ -38,15 +43,25 @@ async def send_quote(context: WriteContext, quote_id: UUID, body: QuoteSend) -> 
     if email is None:
         raise RuleError("lead_email_required", f"lead {lead.id} has email=null", field="email")
     recipient = await get_or_invite_customer(context, email=email, name=lead.name, phone=lead.phone)
+    await invite_joint_owner(context, lead, recipient)
 
     await supersede_other_versions(context, quote, versions)
     quote.status = QuoteStatus.SENT
     quote.sent_at = context.now
     quote.customer_member_id = recipient.id
-    quote.snapshot = build_snapshot(context.company, lead, recipient.email)
+    quote.joint_owner_id = lead.joint_owner_id
+    quote.snapshot = await build_snapshot(context, lead, recipient.email)
     set_lead_status(context, lead, LeadStatus.QUOTED)
     await record_quote_event(context, EventKind.QUOTE_SENT, quote)
     return quote
+
+
+async def invite_joint_owner(context: WriteContext, lead: Lead, recipient: Member) -> None:
+    # The lead's e-mail was edited to the joint owner's before the first send, so there is one owner.
+    if lead.joint_owner_id == recipient.id:
+        lead.joint_owner_id = None
+    if lead.joint_owner_id:
+        await invite_pending_customer(context, await context.session.get_one(Member, lead.joint_owner_id))
 
 
 async def change_recipient(context: WriteContext, quote_id: UUID, email: str) -> Quote:
@@ -57,6 +72,8 @@ async def change_recipient(context: WriteContext, quote_id: UUID, email: str) ->
     if previous_recipient is None:
         raise RuleError("quote_not_sent", f"no version of quote {quote_id} has been sent")
     recipient = await get_or_invite_customer(context, email=email, name=lead.name, phone=lead.phone)
+    if recipient.id == lead.joint_owner_id:
+        raise RuleError("already_owner", f"email belongs to the joint owner of lead {lead.id}", field="email")
     lead.email = email
     lead.updated_at = context.now
     if recipient.id == previous_recipient.id:
@@ -100,14 +117,15 @@ async def record_quote_event(context: WriteContext, kind: EventKind, quote: Quot
     await record_event(context, kind, subject=quote, subject_name=quote.reference, details=details)
 
 
-def build_snapshot(company: Company, lead: Lead, customer_email: str) -> QuoteSnapshot:
+async def build_snapshot(context: Context, lead: Lead, customer_email: str) -> QuoteSnapshot:
+    company = context.company
     return QuoteSnapshot(
         company_name=company.name,
         tax_number=company.tax_number,
         licence_number=company.licence_number,
         tax_rate=company.tax_rate,
         currency=company.currency,
-        customer_name=lead.name,
+        customer_name=await fetch_buyer_name(context, lead),
         customer_email=customer_email,
         site_address=lead.site_address,
     )
@@ -123,6 +141,10 @@ def check_expected_values(quote: Quote, body: QuoteSend) -> None:
             f"expected {body.expected_hide_line_prices}"
         )
         raise RuleError("quote_price_visibility_changed", message, field="expectedHideLinePrices")
+    expected_terms = body.expected_terms.model_dump() if body.expected_terms else {}
+    if dump_stored_fields(quote, expected_terms) != expected_terms:
+        message = f"the {', '.join(expected_terms)} of quote {quote.id} differ from expectedTerms"
+        raise RuleError("quote_terms_changed", message, field="expectedTerms")
 
 
 def check_can_send(quote: Quote, versions: Sequence[Quote]) -> None:

@@ -36,7 +36,9 @@ class Selection(JobOwnedRecord):
 
     category_id: Mapped[UUID] = mapped_column(create_foreign_key("colour_category.id"))
     option_id: Mapped[UUID | None] = mapped_column(create_foreign_key("colour_option.id"), index=True)
+    chosen_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     status: Mapped[SelectionStatus]
     locked_option: Mapped[OptionSnapshot | None] = mapped_column(PydanticJson(OptionSnapshot))
     locked_at: Mapped[datetime | None]
+    submitted_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     unlock_reason: Mapped[str | None]

@@ -12,9 +12,11 @@ class SelectionRecord(RecordModel):
     job_id: UUID
     category_id: UUID
     option_id: UUID | None
+    chosen_by: UUID | None
     status: SelectionStatus
     locked_option: OptionSnapshot | None
     locked_at: Timestamp | None
+    submitted_by: UUID | None
     unlock_reason: str | None
 
 

@@ -22,6 +22,9 @@ class SelectionUpdate(SelectionFields):
 class SelectionSubmit(RequestModel):
     job_id: UUID
     expected_total: Money = Field(description="The upgrade total that the customer saw.")
+    expected_option_ids: list[UUID] | None = Field(
+        default=None, max_length=1000, description="The chosen options that the customer saw, in any order."
+    )
 
 
 class SelectionUnlock(RequestModel):

@@ -37,6 +37,7 @@ async def update_selection(context: WriteContext, selection_id: UUID, body: Sele
     if body.option_id:
         await check_can_choose(context, selection, body.option_id)
     apply_patch(selection, changes=changes, expected=get_sent_fields(body.expected_values))
+    selection.chosen_by = context.actor.id if selection.option_id else None
     return selection
 
 
@@ -48,6 +49,7 @@ async def unlock_selection(context: WriteContext, selection_id: UUID, reason: st
     selection.status = SelectionStatus.OPEN
     selection.locked_option = None
     selection.locked_at = None
+    selection.submitted_by = None
     selection.unlock_reason = reason
     await record_event(
         context,

@@ -29,6 +29,7 @@ async def submit_selections(context: WriteContext, body: SelectionSubmit) -> Sub
     selections = (await context.session.scalars(select_selections(context, job.id))).all()
     open_selections = [selection for selection in selections if selection.status is SelectionStatus.OPEN]
     await lock_selections(context, open_selections)
+    check_expected_options(selections, body)
 
     upgrade_total = calculate_upgrade_total(selections)
     if upgrade_total != body.expected_total:
@@ -55,7 +56,16 @@ async def lock_selections(context: WriteContext, selections: Sequence[Selection]
             selection.locked_option = OptionSnapshot.model_validate(options_by_id[selection.option_id])
         selection.status = SelectionStatus.LOCKED
         selection.locked_at = context.now
+        selection.submitted_by = context.actor.id
         selection.unlock_reason = None
+
+
+def check_expected_options(selections: Sequence[Selection], body: SelectionSubmit) -> None:
+    """The other owner can swap a choice for one of the same price, which `expectedTotal` does not detect."""
+    option_ids = {selection.option_id for selection in selections if selection.option_id}
+    if body.expected_option_ids is not None and option_ids != set(body.expected_option_ids):
+        message = f"the chosen options of job {body.job_id} differ from expectedOptionIds"
+        raise RuleError("selections_changed", message, field="expectedOptionIds")
 
 
 def calculate_upgrade_total(locked_selections: Sequence[Selection]) -> Decimal:

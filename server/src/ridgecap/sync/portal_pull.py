@@ -16,6 +16,7 @@ from ridgecap.maintenance.visibility import select_visible_comments, select_visi
 from ridgecap.members.models import STAFF_ROLES, Member
 from ridgecap.notes.models import Note
 from ridgecap.notes.visibility import select_visible_notes
+from ridgecap.owners.visibility import select_co_owner_ids
 from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.quotes.models import Quote
 from ridgecap.quotes.visibility import select_visible_quotes
@@ -26,7 +27,7 @@ from ridgecap.transactions.context import Context
 from ridgecap.variations.visibility import select_visible_variations
 
 
-def select_referenced_staff(customer: Member) -> Select[Member]:
+def select_referenced_members(customer: Member) -> Select[Member]:
     member_ids: CompoundSelect[UUID | None] = union(
         select_visible_jobs(customer).with_only_columns(Job.supervisor_id),
         select_visible_notes(customer).with_only_columns(Note.author_id),
@@ -35,13 +36,14 @@ def select_referenced_staff(customer: Member) -> Select[Member]:
         select_visible_comments(customer).with_only_columns(Comment.author_id),
         select_visible_events(customer).with_only_columns(Event.actor_id),
     )
-    return select(Member).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
+    staff_ids = select(Member.id).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
+    return select(Member).where(Member.id.in_(union(staff_ids, select_co_owner_ids(customer))))
 
 
 async def build_portal_records(context: Context) -> PortalRecords:
     customer = context.actor
     queries: dict[str, Select[Any]] = {
-        "portal_member": select_referenced_staff(customer),
+        "portal_member": select_referenced_members(customer),
         "portal_quote": select_visible_quotes(customer).options(selectinload(Quote.items)),
         "portal_job": select_visible_jobs(customer),
         "portal_job_stage": select_visible_stages(customer),

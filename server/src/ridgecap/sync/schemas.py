@@ -75,7 +75,9 @@ class SyncPage(ResponseModel):
 class PortalRecords(ResponseModel):
     portal_company: list[PortalCompany]
     member: list[MemberRecord] = Field(description="The caller's own member record.")
-    portal_member: list[PortalMember] = Field(description="The staff whom the other records name.")
+    portal_member: list[PortalMember] = Field(
+        description="The staff whom the other records name, and the caller's joint owners."
+    )
     portal_quote: list[PortalQuote]
     portal_job: list[PortalJob]
     portal_job_stage: list[PortalJobStage]

@@ -38,7 +38,8 @@ class Context:
 
     def serialize(self, schema: type[SchemaT], value: object) -> SchemaT:
         # Fields that depend on the date or on the caller are derived from the validation context.
-        return schema.model_validate(value, context={"today": self.today, "actor_id": self.actor.id})
+        validation_context = {"today": self.today, "actor_id": self.actor.id, "actor_email": self.actor.email}
+        return schema.model_validate(value, context=validation_context)
 
     async def fetch_by_id(self, query: Select[RowT], row_id: UUID) -> RowT:
         """Return the row of a visibility `query` with `row_id`, or raise NotFoundError."""

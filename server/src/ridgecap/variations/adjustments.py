@@ -12,6 +12,7 @@ from ridgecap.quotes.totals import calculate_subtotal
 from ridgecap.transactions.context import WriteContext
 from ridgecap.variations.models import Variation, VariationSource, VariationStatus
 from ridgecap.variations.service import add_draft
+from ridgecap.variations.workflow import mark_withdrawn
 
 
 @dataclass(frozen=True)
@@ -59,19 +60,21 @@ async def is_adjustment_drafted(context: WriteContext, adjustment: Adjustment) -
 
 async def draft_adjustment(context: WriteContext, adjustment: Adjustment) -> None:
     """Withdraw the source's pending variation, and draft `adjustment` less its approved variations."""
-    items = list(adjustment.items)
-    for variation in await list_source_variations(context, adjustment):
-        if variation.status.is_pending:
-            variation.status = VariationStatus.WITHDRAWN
-        elif variation.status is VariationStatus.APPROVED:
-            items.append(build_line(f"Already approved in variation {variation.number}", -variation.total))
-    if calculate_subtotal(items) == 0:
-        return
     draft = Variation(
         job_id=adjustment.job_id,
         source=adjustment.source,
         allowance_item_id=adjustment.allowance_item_id,
         reason=adjustment.reason,
-        items=items,
+        items=list(adjustment.items),
     )
-    await add_draft(context, draft)
+    for variation in await list_source_variations(context, adjustment):
+        if variation.status.is_pending:
+            await mark_withdrawn(context, variation)
+            # Only the lines are calculated. Staff may have typed the rest.
+            draft.reason = variation.reason
+            draft.extra_working_days = variation.extra_working_days
+        elif variation.status is VariationStatus.APPROVED:
+            description = f"Already approved in variation {variation.number}"
+            draft.items.append(build_line(description, -variation.total))
+    if calculate_subtotal(draft.items) != 0:
+        await add_draft(context, draft)

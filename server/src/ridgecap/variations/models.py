@@ -49,6 +49,7 @@ class Variation(JobOwnedRecord):
     extra_working_days: Mapped[int] = mapped_column(default=0)
     sent_at: Mapped[datetime | None]
     responded_at: Mapped[datetime | None]
+    responded_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     decline_reason: Mapped[str | None]
     signer_name: Mapped[str | None]
     signature_path: Mapped[str | None] = mapped_column(index=True)

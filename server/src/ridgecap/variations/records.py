@@ -21,6 +21,7 @@ class VariationRecord(RecordModel):
     extra_working_days: int
     sent_at: Timestamp | None
     responded_at: Timestamp | None
+    responded_by: UUID | None
     decline_reason: str | None
     signer_name: str | None
     signature_path: str | None

@@ -42,8 +42,15 @@ async def withdraw_variation(context: WriteContext, variation_id: UUID) -> Varia
     if variation.responded_at:
         message = f"variation {variation.id} has status={variation.status}, expected draft or sent"
         raise RuleError("variation_answered", message)
-    variation.status = VariationStatus.WITHDRAWN
+    await mark_withdrawn(context, variation)
     return variation
+
+
+async def mark_withdrawn(context: WriteContext, variation: Variation) -> None:
+    was_sent = variation.status is VariationStatus.SENT
+    variation.status = VariationStatus.WITHDRAWN
+    if was_sent:
+        await record_variation_event(context, EventKind.VARIATION_WITHDRAWN, variation)
 
 
 async def approve_variation(context: WriteContext, variation_id: UUID, body: VariationApprove) -> Variation:
@@ -58,18 +65,20 @@ async def approve_variation(context: WriteContext, variation_id: UUID, body: Var
     variation.signer_name = body.signer_name
     variation.signature_path = body.signature_path
     variation.responded_at = context.now
+    variation.responded_by = context.actor.id
     await record_variation_event(context, EventKind.VARIATION_APPROVED, variation)
     return variation
 
 
 async def decline_variation(context: WriteContext, variation_id: UUID, reason: str) -> Variation:
     variation = await get_variation(context, variation_id)
-    if variation.decline_reason == reason:
+    if (variation.responded_by, variation.decline_reason) == (context.actor.id, reason):
         return variation
     check_is_sent(variation)
     variation.status = VariationStatus.DECLINED
     variation.decline_reason = reason
     variation.responded_at = context.now
+    variation.responded_by = context.actor.id
     await record_variation_event(context, EventKind.VARIATION_DECLINED, variation)
     return variation
 

@@ -41,6 +41,7 @@ export const createLead: MutationDefinition<{ id: string; fields: LeadFields }> 
       status: 'new',
       lostReason: null,
       history: [],
+      jointOwnerId: null,
       createdBy: memberId,
       createdAt,
       updatedAt: createdAt,

@@ -45,6 +45,8 @@ export const createQuote: MutationDefinition<CreatePayload> = {
       paperPhotoPath: null,
       paperRecordedBy: null,
       customerMemberId: null,
+      jointOwnerId: null,
+      respondedBy: null,
       createdBy: memberId,
       createdAt,
     });

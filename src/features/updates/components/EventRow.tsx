@@ -13,6 +13,8 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Palette from 'lucide-react-native/icons/palette';
 import Receipt from 'lucide-react-native/icons/receipt';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import type { EventRecord } from '../../../shared/domain/records';
@@ -27,6 +29,8 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   quote_accepted: { icon: FileCheck, tone: 'success' },
   quote_declined: { icon: FileX, tone: 'danger' },
   job_created: { icon: HardHat, tone: 'info' },
+  owner_added: { icon: UserPlus, tone: 'info' },
+  owner_removed: { icon: UserMinus, tone: 'neutral' },
   stage_started: { icon: Hammer, tone: 'info' },
   stage_completed: { icon: Check, tone: 'success' },
   stage_reopened: { icon: RotateCcw, tone: 'warning' },
@@ -38,6 +42,7 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   variation_sent: { icon: FilePenLine, tone: 'warning' },
   variation_approved: { icon: FileCheck, tone: 'success' },
   variation_declined: { icon: FileX, tone: 'danger' },
+  variation_withdrawn: { icon: FileX, tone: 'neutral' },
   claim_issued: { icon: Receipt, tone: 'warning' },
   claim_voided: { icon: Receipt, tone: 'neutral' },
   payment_recorded: { icon: Banknote, tone: 'success' },

@@ -6,6 +6,7 @@ export function formatEventTitle({ kind, subjectName, details }: EventRecord, is
   const values = {
     name: subjectName,
     assignee: details.assigneeName,
+    owner: details.ownerName,
     date: details.dueDate && formatWeekdayDate(details.dueDate),
   };
   if (kind === 'request_status_changed') {

@@ -59,6 +59,7 @@ export const createVariation: MutationDefinition<Target & { changes: VariationFi
       total: calculateSubtotal(changes.items),
       sentAt: null,
       respondedAt: null,
+      respondedBy: null,
       declineReason: null,
       signerName: null,
       signaturePath: null,
