@@ -298,7 +298,16 @@ export const buildEvent = defineBuilder<'event'>({
 });
 
 export function buildChecklistItem(overrides?: Partial<ChecklistItem>): ChecklistItem {
-  return { id: randomUUID(), text: 'Slab poured', done: false, doneBy: null, doneAt: null, ...overrides };
+  return {
+    id: randomUUID(),
+    text: 'Slab poured',
+    done: false,
+    doneBy: null,
+    doneAt: null,
+    notApplicableReason: null,
+    addedBy: null,
+    ...overrides,
+  };
 }
 
 export function buildSession(role: Role, memberId = CURRENT_MEMBER_ID): Session {

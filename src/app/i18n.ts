@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { accountStrings } from '../features/account';
 import { authStrings } from '../features/auth';
 import { catalogueStrings } from '../features/catalogue';
+import { checklistStrings } from '../features/checklists';
 import { claimStrings } from '../features/claims';
 import { colourStrings } from '../features/colours';
 import { companyStrings } from '../features/company';
@@ -35,6 +36,7 @@ const ENGLISH_STRINGS = {
   account: accountStrings,
   auth: authStrings,
   catalogue: catalogueStrings,
+  checklists: checklistStrings,
   claims: claimStrings,
   colours: colourStrings,
   company: companyStrings,

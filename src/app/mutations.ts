@@ -1,5 +1,6 @@
 import { accountMutations } from '../features/account';
 import { catalogueMutations } from '../features/catalogue';
+import { checklistMutations } from '../features/checklists';
 import { billingMutations, paymentMutations } from '../features/claims';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
@@ -20,6 +21,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...accountMutations,
   ...billingMutations,
   ...catalogueMutations,
+  ...checklistMutations,
   ...colourMutations,
   ...companyMutations,
   ...handoverMutations,

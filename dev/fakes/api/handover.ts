@@ -11,7 +11,11 @@ export const handoverRoutes = [
     context.checkPermission('manageSite');
     const { id, checklist } = context.getRecord('handover', path.handover_id);
     context.records.updateRecord('handover', id, {
-      checklist: setChecklistItem(checklist, path.item_id, body.done, context.mutationContext),
+      checklist: setChecklistItem(
+        checklist,
+        { itemId: path.item_id, isDone: body.done },
+        context.mutationContext,
+      ),
     });
     return context.getRecord('handover', id);
   }),

@@ -1,3 +1,4 @@
+from dev.server.seed.checklists import simulate_checklist_changes
 from dev.server.seed.claims import simulate_claim
 from dev.server.seed.colours import simulate_colours
 from dev.server.seed.construction import simulate_construction
@@ -26,6 +27,7 @@ async def simulate_job(
 
     timeline.add_process(simulate_claim(context, job, "Deposit", spec.contract_day))
     timeline.add_process(simulate_construction(context, job))
+    timeline.add_process(simulate_checklist_changes(context, job))
     if spec.colours:
         timeline.add_process(simulate_colours(context, job, spec.colours))
     for variation in DEMO_DATA.variations.get(job.customer_name, []):

@@ -1,6 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.responses import get_error, list_ids
+
+ITEM_ID = str(uuid4())
 
 
 @pytest.fixture
@@ -62,3 +66,66 @@ async def test_other_customer_cannot_read_handover(other_customer_client, handov
     response = await other_customer_client.get(f"/handovers/{handover.id}")
 
     assert response.status_code == 404
+
+
+async def add_item(client, handover):
+    return await client.post(f"/handovers/{handover.id}/checklist", json={"id": ITEM_ID, "text": "Pool key"})
+
+
+async def mark_not_applicable(client, handover):
+    url = f"/handovers/{handover.id}/checklist/{handover.checklist[0].id}"
+    return await client.put(url, json={"done": True, "notApplicableReason": "Keyless entry"})
+
+
+async def test_not_applicable_item_allows_signing(sign_handover, customer, supervisor_client, ready_handover):
+    await set_first_item(supervisor_client, ready_handover, done=False)
+    await mark_not_applicable(supervisor_client, ready_handover)
+
+    response = await sign_handover(customer)
+
+    assert response.json()["checklist"][0]["notApplicableReason"] == "Keyless entry"
+
+
+async def test_reason_after_signing_changes_nothing(
+    sign_handover, customer, supervisor_client, ready_handover
+):
+    signed_handover = (await sign_handover(customer)).json()
+
+    response = await mark_not_applicable(supervisor_client, ready_handover)
+
+    assert response.json() == signed_handover
+
+
+async def test_repeated_create_adds_one_item(supervisor_client, handover):
+    await add_item(supervisor_client, handover)
+
+    response = await add_item(supervisor_client, handover)
+
+    assert [item["text"] for item in response.json()["checklist"]] == ["Keys and remotes", "Pool key"]
+
+
+async def test_added_item_can_be_deleted(supervisor_client, handover):
+    await add_item(supervisor_client, handover)
+
+    response = await supervisor_client.delete(f"/handovers/{handover.id}/checklist/{ITEM_ID}")
+
+    assert [item["text"] for item in response.json()["checklist"]] == ["Keys and remotes"]
+
+
+async def test_create_after_signing_is_refused(sign_handover, customer, supervisor_client, ready_handover):
+    await sign_handover(customer)
+
+    response = await add_item(supervisor_client, ready_handover)
+
+    assert get_error(response) == (422, "handover_signed")
+
+
+async def test_delete_after_signing_is_refused(sign_handover, customer, supervisor_client, ready_handover):
+    item_url = f"/handovers/{ready_handover.id}/checklist/{ITEM_ID}"
+    await add_item(supervisor_client, ready_handover)
+    await supervisor_client.put(item_url, json={"done": True})
+    await sign_handover(customer)
+
+    response = await supervisor_client.delete(item_url)
+
+    assert get_error(response) == (422, "handover_signed")

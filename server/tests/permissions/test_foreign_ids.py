@@ -41,11 +41,11 @@ CUSTOMER_CASES = list(
 UPLOAD_ENTRIES = [
     entry for entry in ENTRIES if {"upload.id", "upload.path"} & set(list_references(entry.templates))
 ]
-# A call is not a record: its id is unique only within its lead's history.
+# Calls and checklist items are not records: their ids are unique only within their parent.
 CREATE_ENTRIES = [
     entry
     for entry in ENTRIES
-    if ("json", "id") in list_id_fields(entry) and not entry.path.endswith("/calls")
+    if ("json", "id") in list_id_fields(entry) and not entry.path.endswith(("/calls", "/checklist"))
 ]
 IGNORING_ENTRIES = [entry for entry in ENTRIES if entry.foreign_status < 400]
 

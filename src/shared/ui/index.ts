@@ -24,7 +24,6 @@ export { ListScreen, type ListSection } from './layout/ListScreen';
 export { Screen } from './layout/Screen';
 export { ScreenFrame } from './layout/ScreenFrame';
 export { CheckboxRow } from './lists/CheckboxRow';
-export { ChecklistSection } from './lists/ChecklistSection';
 export { DetailRow } from './lists/DetailRow';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';

@@ -14,3 +14,7 @@ class ChecklistItem(ResponseModel):
     done: bool = False
     done_by: UUID | None = None
     done_at: Timestamp | None = None
+    not_applicable_reason: str | None = Field(
+        default=None, description="If set, the item is not applicable, which counts as done."
+    )
+    added_by: UUID | None = Field(default=None, description="Null for an item copied from a template.")

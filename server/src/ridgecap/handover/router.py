@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from ridgecap.checklists.schemas import ChecklistItemUpdate
+from ridgecap.checklists.schemas import ChecklistItemCreate, ChecklistItemUpdate
 from ridgecap.common.pagination import Page
 from ridgecap.handover import defects, service
 from ridgecap.handover.records import DefectRecord, HandoverRecord
@@ -31,6 +31,24 @@ async def update_handover_checklist_item(
     context: SiteWrite, handover_id: UUID, item_id: UUID, body: ChecklistItemUpdate
 ) -> HandoverRecord:
     handover = await service.update_checklist_item(context, handover_id, item_id, body)
+    return await context.build_response(HandoverRecord, handover)
+
+
+@router.post("/handovers/{handover_id}/checklist")
+async def add_handover_checklist_item(
+    context: SiteWrite, handover_id: UUID, body: ChecklistItemCreate
+) -> HandoverRecord:
+    """If the checklist already has an item with this `id`, nothing changes."""
+    handover = await service.add_checklist_item(context, handover_id, body)
+    return await context.build_response(HandoverRecord, handover)
+
+
+@router.delete("/handovers/{handover_id}/checklist/{item_id}")
+async def delete_handover_checklist_item(
+    context: SiteWrite, handover_id: UUID, item_id: UUID
+) -> HandoverRecord:
+    """Only an item that was added on this job can be deleted. An unknown `item_id` changes nothing."""
+    handover = await service.delete_checklist_item(context, handover_id, item_id)
     return await context.build_response(HandoverRecord, handover)
 
 

@@ -3,8 +3,14 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from ridgecap.checklists.schemas import ChecklistItemUpdate
-from ridgecap.checklists.service import apply_item_update, check_checklist_complete
+from ridgecap.checklists.schemas import ChecklistItemCreate, ChecklistItemUpdate
+from ridgecap.checklists.service import (
+    append_item,
+    apply_item_update,
+    check_checklist_complete,
+    find_item,
+    remove_item,
+)
 from ridgecap.common.errors import RuleError
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
@@ -32,10 +38,28 @@ async def update_checklist_item(
     context: WriteContext, handover_id: UUID, item_id: UUID, body: ChecklistItemUpdate
 ) -> Handover:
     handover = await get_handover(context, handover_id)
-    # Every item of a signed handover is done, so a late tick changes nothing and succeeds.
     if not body.done:
         check_handover_unsigned(await get_job(context, handover.job_id))
-    handover.checklist = apply_item_update(context, handover.checklist, item_id, body)
+    checklist = apply_item_update(context, handover.checklist, item_id, body)
+    # Every item of a signed handover is done, so a late update succeeds and keeps the signed state.
+    if handover.signed_at is None:
+        handover.checklist = checklist
+    return handover
+
+
+async def add_checklist_item(context: WriteContext, handover_id: UUID, body: ChecklistItemCreate) -> Handover:
+    handover = await get_handover(context, handover_id)
+    if not find_item(handover.checklist, body.id):
+        check_handover_unsigned(await get_job(context, handover.job_id))
+        handover.checklist = append_item(context, handover.checklist, body)
+    return handover
+
+
+async def delete_checklist_item(context: WriteContext, handover_id: UUID, item_id: UUID) -> Handover:
+    handover = await get_handover(context, handover_id)
+    if item := find_item(handover.checklist, item_id):
+        check_handover_unsigned(await get_job(context, handover.job_id))
+        handover.checklist = remove_item(handover.checklist, item)
     return handover
 
 

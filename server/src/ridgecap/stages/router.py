@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from ridgecap.checklists.schemas import ChecklistItemUpdate
+from ridgecap.checklists.schemas import ChecklistItemCreate, ChecklistItemUpdate
 from ridgecap.common.pagination import Page
 from ridgecap.jobs.schemas import JobOwnedQuery
 from ridgecap.stages import service
@@ -40,6 +40,22 @@ async def update_stage_checklist_item(
     context: SiteWrite, stage_id: UUID, item_id: UUID, body: ChecklistItemUpdate
 ) -> JobStageRecord:
     stage = await service.update_checklist_item(context, stage_id, item_id, body)
+    return await context.build_response(JobStageRecord, stage)
+
+
+@router.post("/stages/{stage_id}/checklist")
+async def add_stage_checklist_item(
+    context: SiteWrite, stage_id: UUID, body: ChecklistItemCreate
+) -> JobStageRecord:
+    """If the checklist already has an item with this `id`, nothing changes."""
+    stage = await service.add_checklist_item(context, stage_id, body)
+    return await context.build_response(JobStageRecord, stage)
+
+
+@router.delete("/stages/{stage_id}/checklist/{item_id}")
+async def delete_stage_checklist_item(context: SiteWrite, stage_id: UUID, item_id: UUID) -> JobStageRecord:
+    """Only an item that was added on this job can be deleted. An unknown `item_id` changes nothing."""
+    stage = await service.delete_checklist_item(context, stage_id, item_id)
     return await context.build_response(JobStageRecord, stage)
 
 

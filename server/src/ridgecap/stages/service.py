@@ -3,8 +3,14 @@ from uuid import UUID
 
 from sqlalchemy import Select
 
-from ridgecap.checklists.schemas import ChecklistItemUpdate
-from ridgecap.checklists.service import apply_item_update, check_checklist_complete
+from ridgecap.checklists.schemas import ChecklistItemCreate, ChecklistItemUpdate
+from ridgecap.checklists.service import (
+    append_item,
+    apply_item_update,
+    check_checklist_complete,
+    find_item,
+    remove_item,
+)
 from ridgecap.claims.schedules import refresh_draft_claims
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
@@ -49,12 +55,38 @@ async def update_checklist_item(
     context: WriteContext, stage_id: UUID, item_id: UUID, body: ChecklistItemUpdate
 ) -> JobStage:
     stage = await get_stage(context, stage_id)
-    if stage.state is StageState.COMPLETE and not body.done:
-        raise RuleError("stage_complete", f"stage {stage_id} has state=complete; reopen it to set done=false")
-    stage.checklist = apply_item_update(context, stage.checklist, item_id, body)
-    if body.done:
+    if not body.done:
+        check_stage_incomplete(stage)
+    checklist = apply_item_update(context, stage.checklist, item_id, body)
+    # Every item of a complete stage is done, so a late update succeeds and keeps the recorded state.
+    if stage.state is not StageState.COMPLETE:
+        stage.checklist = checklist
+    # An item can be marked not applicable long before work on its stage begins.
+    if body.done and not body.not_applicable_reason:
         await start_stage(context, stage, body.occurred_at)
     return stage
+
+
+async def add_checklist_item(context: WriteContext, stage_id: UUID, body: ChecklistItemCreate) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    if not find_item(stage.checklist, body.id):
+        check_stage_incomplete(stage)
+        stage.checklist = append_item(context, stage.checklist, body)
+    return stage
+
+
+async def delete_checklist_item(context: WriteContext, stage_id: UUID, item_id: UUID) -> JobStage:
+    stage = await get_stage(context, stage_id)
+    if item := find_item(stage.checklist, item_id):
+        check_stage_incomplete(stage)
+        stage.checklist = remove_item(stage.checklist, item)
+    return stage
+
+
+def check_stage_incomplete(stage: JobStage) -> None:
+    if stage.state is StageState.COMPLETE:
+        message = f"stage {stage.id} has state=complete; reopen it to change its checklist"
+        raise RuleError("stage_complete", message)
 
 
 async def start_stage(context: WriteContext, stage: JobStage, occurred_at: datetime | None) -> None:

@@ -1,3 +1,4 @@
+from ridgecap.checklists.models import ChecklistItem
 from ridgecap.handover.models import Defect
 from ridgecap.jobs.models import JobStatus
 from tests.permissions.entry import Entry
@@ -8,6 +9,12 @@ ENTRIES = [
     Entry("GET /handovers/{handover.id}", READ_JOBS),
     Entry(
         "PUT /handovers/{handover.id}/checklist/{handover.checklist[0].id}", WRITE_JOBS, json={"done": True}
+    ),
+    Entry("POST /handovers/{handover.id}/checklist", WRITE_JOBS, json={"text": "Pool fence"}),
+    # `hex` excludes the item from the foreign id cases: deleting an unknown item succeeds.
+    Entry(
+        "DELETE /handovers/{extended_handover.id}/checklist/{extended_handover.checklist[0].id.hex}",
+        WRITE_JOBS,
     ),
     Entry(
         "POST /handover/sign",
@@ -33,6 +40,11 @@ async def create_handover(factory, job):
 async def create_ready_handover(factory, sales, customer):
     job = await factory.create_job(sales, customer, status=JobStatus.HANDOVER)
     return await factory.create_handover(job, checklist=[])
+
+
+async def create_extended_handover(factory, sales, customer):
+    job = await factory.create_job(sales, customer)
+    return await factory.create_handover(job, checklist=[ChecklistItem(text="Pool key", added_by=sales.id)])
 
 
 async def create_defect(factory, job, defect_photo):

@@ -1,8 +1,13 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
-import { setChecklistItem } from '../../../shared/domain/checklists';
+import {
+  type ChecklistItemUpdate,
+  getItemUpdateKind,
+  setChecklistItem,
+} from '../../../shared/domain/checklists';
 import { joinDetails } from '../../../shared/domain/text';
 import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
+import { describeItemUpdate } from '../../checklists';
 import type { DefectFormValues } from '../domain/handoverSchemas';
 
 function describeDefect(
@@ -14,24 +19,24 @@ function describeDefect(
   return joinDetails(description, area);
 }
 
-export const setHandoverItem: MutationDefinition<{ handoverId: string; itemId: string; isDone: boolean }> = {
+export const setHandoverItem: MutationDefinition<{ handoverId: string } & ChecklistItemUpdate> = {
   type: 'handover.setChecklistItem',
   getTargetId: ({ handoverId }) => handoverId,
-  buildRequest: ({ handoverId, itemId, isDone }, { createdAt }) =>
+  buildRequest: ({ handoverId, itemId, isDone, notApplicableReason }, { createdAt }) =>
     buildRequest('put', '/handovers/{handover_id}/checklist/{item_id}', {
       path: { handover_id: handoverId, item_id: itemId },
-      body: { done: isDone, occurredAt: createdAt },
+      body: { done: isDone, notApplicableReason, occurredAt: createdAt },
     }),
-  applyLocally(records, { handoverId, itemId, isDone }, context) {
+  applyLocally(records, { handoverId, ...update }, context) {
     const handover = records.getRecord('handover', handoverId);
     if (handover && !handover.signedAt) {
-      const checklist = setChecklistItem(handover.checklist, itemId, isDone, context);
+      const checklist = setChecklistItem(handover.checklist, update, context);
       records.updateRecord('handover', handoverId, { checklist });
     }
   },
-  describeChange: (records, { handoverId, itemId, isDone }) => ({
-    title: t(isDone ? 'handover:changes.tick' : 'handover:changes.untick'),
-    text: records.getRecord('handover', handoverId)?.checklist.find(item => item.id === itemId)?.text,
+  describeChange: (records, { handoverId, ...update }) => ({
+    title: t(`handover:changes.${getItemUpdateKind(update)}`),
+    text: describeItemUpdate(records, { type: 'handover', id: handoverId }, update),
   }),
 };
 

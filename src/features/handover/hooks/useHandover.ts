@@ -1,3 +1,4 @@
+import type { ChecklistItemUpdate } from '../../../shared/domain/checklists';
 import { addDays } from '../../../shared/domain/dates';
 import { deriveJobStatus } from '../../../shared/domain/jobs';
 import type { Defect, Handover, PortalJob, PortalJobStage } from '../../../shared/domain/records';
@@ -13,7 +14,6 @@ import {
   useRecordsBy,
   useToday,
 } from '../../../shared/sync';
-import { useErrorToast } from '../../../shared/ui';
 import { useCustomerJob } from '../../customerJob';
 import { setHandoverItem } from '../application/handoverMutations';
 
@@ -30,7 +30,7 @@ export interface HandoverViewModel {
   isCustomer: boolean;
   canEdit: boolean;
   canSign: boolean;
-  setItemDone(itemId: string, isDone: boolean): void;
+  updateItem(update: ChecklistItemUpdate): Promise<void>;
   openRequests(): void;
 }
 
@@ -39,7 +39,6 @@ export function useHandover(jobId: string): HandoverViewModel | null {
   const mutate = useMutate();
   const openRoute = useOpenRoute();
   const { selectJob } = useCustomerJob();
-  const showError = useErrorToast();
   const today = useToday();
   const { maintenancePeriodDays } = useCompany();
   const member = useCurrentMember();
@@ -77,8 +76,7 @@ export function useHandover(jobId: string): HandoverViewModel | null {
     isCustomer,
     canEdit: canManageSite && !handover.signedAt,
     canSign: (canManageSite || isCustomer) && jobStatus === 'handover' && !handover.signedAt,
-    setItemDone: (itemId, isDone) =>
-      mutate(setHandoverItem, { handoverId: handover.id, itemId, isDone }).catch(showError),
+    updateItem: update => mutate(setHandoverItem, { handoverId: handover.id, ...update }),
     openRequests,
   };
 }

@@ -5,15 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { SignatureSection, SubmitButton } from '../../../shared/forms';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
-import {
-  Button,
-  ChecklistSection,
-  DetailHeader,
-  MissingRecordScreen,
-  Notice,
-  Screen,
-  Text,
-} from '../../../shared/ui';
+import { Button, DetailHeader, MissingRecordScreen, Notice, Screen, Text } from '../../../shared/ui';
+import { ChecklistSection } from '../../checklists';
 import { UnpaidBalanceNotice } from '../../claims';
 import { DefectsSection } from '../components/DefectsSection';
 import { HandoverHeading } from '../components/HandoverHeading';
@@ -22,9 +15,21 @@ import { SignedSummary } from '../components/SignedSummary';
 import { type HandoverViewModel, useHandover } from '../hooks/useHandover';
 import { useSigningForm } from '../hooks/useSigningForm';
 
+function HandoverChecklist({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
+  const { handover, canEdit, updateItem } = viewModel;
+  return (
+    <ChecklistSection
+      parent={{ type: 'handover', id: handover.id }}
+      checklist={handover.checklist}
+      isEditable={canEdit}
+      onUpdateItem={updateItem}
+    />
+  );
+}
+
 function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
   const { t } = useTranslation('handover');
-  const { handover, maintenanceEndsOn, isCustomer, canEdit, setItemDone } = viewModel;
+  const { handover, maintenanceEndsOn, isCustomer, canEdit } = viewModel;
   const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
   const footer = (
     <>
@@ -45,7 +50,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
       <HandoverHeading viewModel={viewModel} />
       <UnpaidBalanceNotice jobId={handover.jobId} />
       {isCustomer && <Notice tone="info" message={t('customerIntro')} />}
-      <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
+      <HandoverChecklist viewModel={viewModel} />
       {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
       <DefectsSection viewModel={viewModel} />
       <SignatureSection form={form} svgRef={svgRef} />
@@ -56,7 +61,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
 /** Before the stages are complete, after signing, and for a member who may not sign. */
 function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
   const { t } = useTranslation('handover');
-  const { jobStatus, handover, isCustomer, canEdit, setItemDone, openRequests } = viewModel;
+  const { jobStatus, handover, isCustomer, canEdit, openRequests } = viewModel;
   const isSigned = handover.signedAt !== null;
 
   return (
@@ -74,7 +79,7 @@ function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): Reac
       {jobStatus === 'handover' && <UnpaidBalanceNotice jobId={handover.jobId} />}
       {!isSigned && jobStatus !== 'handover' && <RemainingStagesCard viewModel={viewModel} />}
       {!isSigned && !canEdit && !isCustomer && <Notice tone="neutral" message={t('readOnly')} />}
-      <ChecklistSection checklist={handover.checklist} onChange={canEdit ? setItemDone : undefined} />
+      <HandoverChecklist viewModel={viewModel} />
       <DefectsSection viewModel={viewModel} />
     </Screen>
   );

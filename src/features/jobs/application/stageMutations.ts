@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
-import { setChecklistItem } from '../../../shared/domain/checklists';
+import {
+  type ChecklistItemUpdate,
+  getItemUpdateKind,
+  setChecklistItem,
+} from '../../../shared/domain/checklists';
 import { startStage } from '../../../shared/domain/jobs';
 import { splitAddress } from '../../../shared/domain/text';
 import {
@@ -10,6 +14,7 @@ import {
   toPatchBody,
   updateStageLocally,
 } from '../../../shared/sync';
+import { describeItemUpdate } from '../../checklists';
 import type { PlannedDates } from '../domain/stageSchemas';
 import { describePlannedDates } from '../domain/stageText';
 
@@ -39,26 +44,26 @@ export const updatePlannedDates: MutationDefinition<{ id: string; patch: Patch<P
   getRetryRoute: ({ id }, rejectionId) => ({ name: 'StageDetail', params: { stageId: id, rejectionId } }),
 };
 
-export const setStageChecklistItem: MutationDefinition<{ id: string; itemId: string; isDone: boolean }> = {
+export const setStageChecklistItem: MutationDefinition<{ id: string } & ChecklistItemUpdate> = {
   type: 'stage.setChecklistItem',
   getTargetId: ({ id }) => id,
-  buildRequest: ({ id, itemId, isDone }, { createdAt }) =>
+  buildRequest: ({ id, itemId, isDone, notApplicableReason }, { createdAt }) =>
     buildRequest('put', '/stages/{stage_id}/checklist/{item_id}', {
       path: { stage_id: id, item_id: itemId },
-      body: { done: isDone, occurredAt: createdAt },
+      body: { done: isDone, notApplicableReason, occurredAt: createdAt },
     }),
-  applyLocally(records, { id, itemId, isDone }, context) {
+  applyLocally(records, { id, ...update }, context) {
     updateStageLocally(records, id, context, (stage, workDate) => {
       if (stage.state === 'complete') {
         return stage;
       }
-      const checklist = setChecklistItem(stage.checklist, itemId, isDone, context);
-      return { ...(isDone ? startStage(stage, workDate) : stage), checklist };
+      const checklist = setChecklistItem(stage.checklist, update, context);
+      return { ...(getItemUpdateKind(update) === 'tick' ? startStage(stage, workDate) : stage), checklist };
     });
   },
-  describeChange: (records, { id, itemId, isDone }) => ({
-    title: t(isDone ? 'jobs:changes.tick' : 'jobs:changes.untick', { stage: getStageLabel(records, id) }),
-    text: records.getRecord('jobStage', id)?.checklist.find(item => item.id === itemId)?.text,
+  describeChange: (records, { id, ...update }) => ({
+    title: t(`jobs:changes.${getItemUpdateKind(update)}`, { stage: getStageLabel(records, id) }),
+    text: describeItemUpdate(records, { type: 'jobStage', id }, update),
   }),
 };
 

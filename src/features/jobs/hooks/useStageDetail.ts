@@ -2,10 +2,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ChecklistItemUpdate } from '../../../shared/domain/checklists';
 import type { Job, JobStage } from '../../../shared/domain/records';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMutate, usePermission } from '../../../shared/sync';
-import { type MenuAction, useErrorToast } from '../../../shared/ui';
+import type { MenuAction } from '../../../shared/ui';
 import { setStageChecklistItem } from '../application/stageMutations';
 
 type StageSheet = 'plannedDates' | 'reopen';
@@ -18,7 +19,7 @@ interface StageDetailViewModel {
   menuActions: MenuAction[];
   openSheet: StageSheet | null;
   setOpenSheet(sheet: StageSheet | null): void;
-  setItemDone(itemId: string, isDone: boolean): void;
+  updateItem(update: ChecklistItemUpdate): Promise<void>;
 }
 
 export function useStageDetail(
@@ -29,7 +30,6 @@ export function useStageDetail(
   const { t } = useTranslation('jobs');
   const navigation = useAppNavigation();
   const mutate = useMutate();
-  const showError = useErrorToast();
   const canEdit = usePermission('manageSite') && !job.handoverDate;
   const [openSheet, setOpenSheet] = useState<StageSheet | null>(rejectionId ? 'plannedDates' : null);
 
@@ -51,7 +51,6 @@ export function useStageDetail(
     menuActions: canEdit ? [editDatesAction, openJobAction] : [openJobAction],
     openSheet,
     setOpenSheet,
-    setItemDone: (itemId, isDone) =>
-      mutate(setStageChecklistItem, { id: stage.id, itemId, isDone }).catch(showError),
+    updateItem: update => mutate(setStageChecklistItem, { id: stage.id, ...update }),
   };
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Job, JobStage } from '../../../shared/domain/records';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
-import { Button, ChecklistSection, DetailHeader, MissingRecordScreen } from '../../../shared/ui';
+import { Button, DetailHeader, MissingRecordScreen } from '../../../shared/ui';
+import { ChecklistSection } from '../../checklists';
 import { NoteListLayout } from '../../notes';
 import { CompleteStageButton } from '../components/CompleteStageButton';
 import { PlannedDatesSheet } from '../components/PlannedDatesSheet';
@@ -20,7 +21,7 @@ interface StageDetailProps {
 
 function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
   const { t } = useTranslation('jobs');
-  const { canEditDates, canRecordWork, canReopen, menuActions, openSheet, setOpenSheet, setItemDone } =
+  const { canEditDates, canRecordWork, canReopen, menuActions, openSheet, setOpenSheet, updateItem } =
     useStageDetail(job, stage, rejectionId);
   const reopenButton = canReopen && (
     <Button
@@ -43,7 +44,12 @@ function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
           stage={stage}
           onEditDates={canEditDates ? () => setOpenSheet('plannedDates') : undefined}
         />
-        <ChecklistSection checklist={stage.checklist} onChange={canRecordWork ? setItemDone : undefined} />
+        <ChecklistSection
+          parent={{ type: 'jobStage', id: stage.id }}
+          checklist={stage.checklist}
+          isEditable={canRecordWork}
+          onUpdateItem={updateItem}
+        />
       </NoteListLayout>
       {openSheet === 'plannedDates' && (
         <PlannedDatesSheet stage={stage} rejectionId={rejectionId} onClose={() => setOpenSheet(null)} />

@@ -1,0 +1,5 @@
+/** The record that holds a checklist. */
+export interface ChecklistParent {
+  type: 'jobStage' | 'handover';
+  id: string;
+}
