@@ -143,6 +143,7 @@ export const buildQuote = defineBuilder<'quote'>({
 export const buildStageTemplate = defineBuilder<'stageTemplate'>({
   name: 'Base',
   order: 0,
+  durationDays: 10,
   checklist: ['Slab poured'],
   archived: false,
 });
@@ -158,6 +159,9 @@ export const buildJob = defineBuilder<'job'>({
   address: '1 Test Street, Tarneit',
   status: 'pre_construction',
   contractDate: '2026-11-02',
+  startDate: null,
+  originalFinish: null,
+  dueFinish: null,
   handoverDate: null,
   maintenanceEndsOn: null,
   createdAt: CREATED_AT,
@@ -169,11 +173,34 @@ export const buildJobStage = defineBuilder<'jobStage'>({
   name: 'Base',
   order: 0,
   state: 'not_started',
+  durationDays: 10,
+  pinnedStart: null,
+  pinnedEnd: null,
+  pinnedPreviousEnd: null,
+  pinnedDelayDays: 0,
   plannedStart: null,
   plannedEnd: null,
   actualStart: null,
   actualEnd: null,
   checklist: [],
+});
+
+export const buildDelay = defineBuilder<'delay'>({
+  jobId: UNRELATED_ID,
+  stageId: UNRELATED_ID,
+  authorId: CURRENT_MEMBER_ID,
+  cause: 'rain',
+  dayCount: 2,
+  occurredOn: '2026-11-02',
+  note: '',
+  sharedWithCustomer: false,
+  createdAt: CREATED_AT,
+});
+
+export const buildShutdown = defineBuilder<'shutdown'>({
+  name: 'Christmas break',
+  startDate: '2099-12-21',
+  endDate: '2100-01-08',
 });
 
 export const buildNote = defineBuilder<'note'>({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deriveJobStatus } from '../../../src/shared/domain/jobs';
 import type { Job } from '../../../src/shared/domain/records';
+import { replanJobLocally } from '../../../src/shared/sync/replanLocally';
 import { buildChecklist } from './checklists';
 import { defineRoute } from './defineRoute';
 import { checkRule } from './errors';
@@ -26,6 +27,11 @@ function createStages({ records }: RequestContext, { id: jobId, companyId }: Job
       name: template.name,
       order: template.order,
       state: 'not_started',
+      durationDays: template.durationDays,
+      pinnedStart: null,
+      pinnedEnd: null,
+      pinnedPreviousEnd: null,
+      pinnedDelayDays: 0,
       plannedStart: null,
       plannedEnd: null,
       actualStart: null,
@@ -84,6 +90,7 @@ export const jobRoutes = [
     const job: Job = {
       id: randomUUID(),
       supervisorId: null,
+      startDate: null,
       ...body,
       companyId: quote.companyId,
       number: jobs.length + 1,
@@ -93,12 +100,15 @@ export const jobRoutes = [
       jointOwnerId: quote.jointOwnerId,
       soldBy: quote.createdBy,
       status: 'pre_construction',
+      originalFinish: null,
+      dueFinish: null,
       handoverDate: null,
       maintenanceEndsOn: null,
       createdAt: context.now,
     };
     records.insertRecord('job', job);
     createStages(context, job);
+    replanJobLocally(records, job.id);
     createSelections(context, job);
     createHandover(context, job);
     return job;

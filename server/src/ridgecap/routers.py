@@ -1,7 +1,9 @@
 from ridgecap.accounts.router import router as accounts_router
+from ridgecap.calendars.router import router as calendars_router
 from ridgecap.catalogue.router import router as catalogue_router
 from ridgecap.claims.router import router as claims_router
 from ridgecap.companies.router import router as companies_router
+from ridgecap.delays.router import router as delays_router
 from ridgecap.events.router import router as events_router
 from ridgecap.exports.router import router as exports_router
 from ridgecap.files.router import router as files_router
@@ -29,9 +31,11 @@ from ridgecap.variations.router import router as variations_router
 
 ROUTERS = (
     accounts_router,
+    calendars_router,
     catalogue_router,
     claims_router,
     companies_router,
+    delays_router,
     events_router,
     exports_router,
     files_router,

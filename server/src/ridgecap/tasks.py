@@ -8,6 +8,7 @@ from uuid import UUID
 from celery import Celery
 
 from ridgecap.accounts.tasks import delete_expired_credentials
+from ridgecap.calendars.tasks import refresh_holiday_calendars
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.common.task_queue import create_celery
 from ridgecap.exports.service import BUILD_EXPORT_TASK
@@ -30,6 +31,7 @@ ROW_TASKS: dict[str, Callable[[Resources, UUID], Awaitable[None]]] = {
 # Published by Celery beat, at the given interval.
 PERIODIC_TASKS: dict[str, tuple[Callable[[Resources], Awaitable[None]], timedelta]] = {
     "accounts.delete_expired_credentials": (delete_expired_credentials, timedelta(hours=1)),
+    "calendars.refresh_holiday_calendars": (refresh_holiday_calendars, timedelta(minutes=10)),
     "exports.delete_expired_exports": (delete_expired_exports, timedelta(hours=1)),
     "exports.retry_pending_exports": (retry_pending_exports, timedelta(minutes=1)),
     "files.delete_unreferenced_files": (delete_unreferenced_files, timedelta(hours=6)),

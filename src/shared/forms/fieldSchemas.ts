@@ -69,3 +69,8 @@ export function createIntegerSchema(min: number, max: number): TextSchema<number
     .transform(Number)
     .pipe(z.number().min(min, message).max(max, message));
 }
+
+/** A number of working days. */
+export function createDurationSchema(): TextSchema<number> {
+  return createIntegerSchema(1, 365);
+}

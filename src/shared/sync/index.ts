@@ -10,10 +10,12 @@ export {
 export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './hooks/queueHooks';
 export { useOnDemandRecords } from './hooks/useOnDemandRecords';
 export { useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
+export { useWorkingDays } from './hooks/useWorkingDays';
 export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';
 export type { RecordEditor, RecordReader } from './RecordTables';
 export type { MutationContext, MutationDefinition } from './MutationDefinition';
 export type { QueueEntry } from './MutationQueue';
 export { queryKeys } from './queryKeys';
 export { updateStageLocally } from './updateStageLocally';
+export { replanActiveJobsLocally, replanJobLocally, resetOriginalFinishLocally } from './replanLocally';
 export { Workspace } from './Workspace';

@@ -3,10 +3,11 @@ import { deriveJobStatus } from '../domain/jobs';
 import type { JobStage } from '../domain/records';
 import type { MutationContext } from './MutationDefinition';
 import type { RecordEditor } from './RecordTables';
+import { replanJobLocally } from './replanLocally';
 
 /**
  * The local effect of work on a stage: replaces it with the result of `transition`, then derives its
- * job's status. `workDate` is the date of the action in the company's time zone.
+ * job's status and dates. `workDate` is the date of the action in the company's time zone.
  */
 export function updateStageLocally(
   records: RecordEditor,
@@ -21,7 +22,11 @@ export function updateStageLocally(
     return;
   }
   const workDate = toBusinessDate(createdAt, company.timezone);
-  records.updateRecord('jobStage', stageId, transition(stage, workDate));
+  const newStage = transition(stage, workDate);
+  records.updateRecord('jobStage', stageId, newStage);
+  if (newStage.actualEnd !== stage.actualEnd) {
+    replanJobLocally(records, job.id);
+  }
   const stageStates = records.listRecordsBy('jobStage', 'jobId', job.id).map(({ state }) => state);
   records.updateRecord('job', job.id, {
     status: deriveJobStatus(stageStates, job.maintenanceEndsOn, workDate),

@@ -36,6 +36,7 @@ Money = Annotated[
 ]
 
 BusinessDate = Annotated[date, Field(ge=date(1990, 1, 1), le=date(2200, 1, 1))]
+DurationDays = Annotated[int, Field(ge=1, le=365, description="Working days.")]
 ClientTimestamp = Annotated[
     AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(2200, 1, 1, tzinfo=UTC))
 ]

@@ -9,6 +9,7 @@ from ridgecap.accounts.identity import find_active_member_id
 from ridgecap.accounts.login_sessions import issue_tokens, lock_login_session
 from ridgecap.accounts.models import Account
 from ridgecap.accounts.schemas import Session
+from ridgecap.calendars.holiday_calendar import refresh_holiday_calendar
 from ridgecap.claims.billing_settings import build_billing_settings
 from ridgecap.companies.models import Company
 from ridgecap.companies.schemas import CompanyCreate
@@ -29,6 +30,7 @@ async def create_company(resources: Resources, claims: AccessClaims, body: Compa
         member_id = await find_active_member_id(session, claims.account_id, body.id)
         if member_id is None:
             company = add_company(session, body, resources.clock())
+            await refresh_holiday_calendar(session, company, company.to_business_date(company.created_at))
             member_id = (await add_first_admin(session, company, claims.account_id)).id
         return await issue_tokens(resources, session, login_session, member_id)
 

@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from ridgecap.calendars.holiday_calendar import refresh_holiday_calendar
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.common.phones import normalize_phone_field
@@ -26,6 +27,8 @@ async def update_company(context: WriteContext, body: CompanyUpdate) -> Company:
     if company.currency != previous_currency and await has_sent_quote(context):
         message = f"currency is fixed at {previous_currency} because a quote has been sent"
         raise RuleError("currency_locked", message, field="currency")
+    if "country" in changes or "region" in changes:
+        await refresh_holiday_calendar(context.session, company, context.today)
     return company
 
 

@@ -67,9 +67,26 @@ STARTER_STAGES = {
     ),
 }
 
+STARTER_DURATION_DAYS = {
+    "Site works": 5,
+    "Base": 10,
+    "Frame": 13,
+    "Lock-up": 20,
+    "Fixing": 25,
+    "Fit-off": 25,
+    "Completion": 15,
+}
+
 
 def build_starter_stages(company: Company) -> list[StageTemplate]:
     return [
-        StageTemplate(id=uuid4(), company_id=company.id, name=name, order=order, checklist=list(checklist))
+        StageTemplate(
+            id=uuid4(),
+            company_id=company.id,
+            name=name,
+            order=order,
+            duration_days=STARTER_DURATION_DAYS[name],
+            checklist=list(checklist),
+        )
         for order, (name, checklist) in enumerate(STARTER_STAGES.items())
     ]

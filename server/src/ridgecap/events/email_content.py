@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.models import Record
 from ridgecap.companies.models import Company
+from ridgecap.delays.models import Delay
 from ridgecap.events.models import Event, EventKind
 from ridgecap.jobs.models import Job
 from ridgecap.maintenance.models import Comment, MaintenanceRequest, RequestPriority, RequestStatus
@@ -45,6 +46,8 @@ async def build_email_content(
     job = await session.get_one(Job, event.job_id)
     if isinstance(subject, MaintenanceRequest):
         return await build_request_content(session, event, subject, job)
+    if isinstance(subject, Delay):
+        return build_delay_content(company, event, subject, job)
     if isinstance(subject, Variation):
         actor = await session.get_one(Member, event.actor_id)
         return build_variation_content(company, event, actor, subject, job)
@@ -92,6 +95,19 @@ def build_quote_wording(event: Event, snapshot: QuoteSnapshot, responder_name: s
                 next_step="follow up or send a new version",
             )
     raise ValueError(f"kind={event.kind} has no e-mail wording for a quote")
+
+
+def build_delay_content(company: Company, event: Event, delay: Delay, job: Job) -> EmailContent:
+    finish = event.details.due_date and format_date(event.details.due_date)
+    days = f"{delay.day_count} working {'day' if delay.day_count == 1 else 'days'}"
+    wording = Wording(
+        heading=f"Your home is now expected to finish on {finish}" if finish else "A delay on your home",
+        message=f"{company.name} has let you know about a delay of {days}.",
+        quotation=delay.note,
+        next_step="see the dates of each stage",
+    )
+    details = {"Address": job.address, "Reason": event.subject_name, "Expected finish": finish}
+    return EmailContent(wording, details)
 
 
 def build_variation_content(

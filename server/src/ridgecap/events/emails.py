@@ -21,6 +21,7 @@ EMAIL_PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.QUOTE_ACCEPTED: {Party.SELLER, Party.ADMINS},
     EventKind.QUOTE_DECLINED: {Party.SELLER},
     EventKind.OWNER_ADDED: {Party.CUSTOMER},
+    EventKind.DELAY_SHARED: {Party.CUSTOMER},
     EventKind.COLOURS_DUE: {Party.CUSTOMER},
     EventKind.COLOURS_OVERDUE: {Party.CUSTOMER, Party.SELLER},
     EventKind.COLOURS_UNLOCKED: {Party.CUSTOMER},

@@ -23,6 +23,7 @@ class EventKind(StrEnum):
     STAGE_STARTED = "stage_started"
     STAGE_COMPLETED = "stage_completed"
     STAGE_REOPENED = "stage_reopened"
+    DELAY_SHARED = "delay_shared"
     NOTE_SHARED = "note_shared"
     COLOURS_DUE = "colours_due"
     COLOURS_OVERDUE = "colours_overdue"

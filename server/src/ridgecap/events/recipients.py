@@ -34,6 +34,7 @@ PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.STAGE_STARTED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.STAGE_COMPLETED: {Party.CUSTOMER, Party.SUPERVISOR, Party.ADMINS},
     EventKind.STAGE_REOPENED: {Party.SUPERVISOR, Party.ADMINS},
+    EventKind.DELAY_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.NOTE_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.COLOURS_DUE: {Party.CUSTOMER},
     EventKind.COLOURS_OVERDUE: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR},

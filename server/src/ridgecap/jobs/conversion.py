@@ -18,6 +18,7 @@ from ridgecap.jobs.service import check_supervisor
 from ridgecap.leads.models import Lead
 from ridgecap.leads.service import get_lead
 from ridgecap.quotes.models import Quote, QuoteStatus
+from ridgecap.schedule.replanning import replan_job
 from ridgecap.selections.models import Selection, SelectionStatus
 from ridgecap.stage_templates.models import StageTemplate
 from ridgecap.stage_templates.service import select_templates
@@ -54,6 +55,7 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
     context.session.add(job)
     context.session.add_all(build_stages(job, templates))
     context.session.add(build_handover(job, context.company.handover_checklist))
+    await replan_job(context, job.id)
     await open_selections(context, job)
     await create_claim_schedule(context, job, quote.total)
     await record_event(context, EventKind.JOB_CREATED, subject=job, subject_name=job.address, job_id=job.id)
@@ -85,6 +87,7 @@ def build_stages(job: Job, templates: Sequence[StageTemplate]) -> list[JobStage]
             template_id=template.id,
             name=template.name,
             order=index,
+            duration_days=template.duration_days,
             state=StageState.NOT_STARTED,
             checklist=build_checklist(template.checklist),
         )

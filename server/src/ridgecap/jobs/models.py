@@ -32,6 +32,11 @@ class Job(CompanyOwnedRecord):
     address: Mapped[str]
     status: Mapped[JobStatus]
     contract_date: Mapped[date]
+    # Without it, only pinned dates are planned.
+    start_date: Mapped[date | None]
+    # The planner sets both. `due_finish` is `original_finish` plus the days of approved variations.
+    original_finish: Mapped[date | None]
+    due_finish: Mapped[date | None]
     handover_date: Mapped[date | None]
     maintenance_ends_on: Mapped[date | None]
     # The latest submission. An unlock does not clear it.

@@ -33,4 +33,7 @@ class PortalJob(RecordModel):
 class JobRecord(PortalJob):
     lead_id: UUID
     sold_by: UUID
+    start_date: date | None
+    original_finish: date | None
+    due_finish: date | None
     created_at: Timestamp

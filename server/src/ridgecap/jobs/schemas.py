@@ -23,6 +23,7 @@ class LeadConvert(CreateRequestModel):
     """`id` is the id of the new job."""
 
     contract_date: BusinessDate
+    start_date: BusinessDate | None = None
     address: RequiredShortText
     supervisor_id: UUID | None = None
 
@@ -31,6 +32,7 @@ class JobFields(RequestModel):
     address: RequiredShortText = UNSET
     supervisor_id: UUID | None = None
     contract_date: BusinessDate = UNSET
+    start_date: BusinessDate | None = None
 
 
 class JobUpdate(JobFields):

@@ -11,6 +11,7 @@ from ridgecap.jobs.status import derive_job_status
 from ridgecap.jobs.visibility import select_visible_jobs
 from ridgecap.members.models import Role
 from ridgecap.members.visibility import select_visible_members
+from ridgecap.schedule.replanning import replan_job, reset_original_finish
 from ridgecap.stages.models import JobStage
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -42,7 +43,11 @@ async def update_job(context: WriteContext, job_id: UUID, body: JobUpdate) -> Jo
     job = await get_job(context, job_id)
     if body.supervisor_id and body.supervisor_id != job.supervisor_id:
         await check_supervisor(context, body.supervisor_id)
+    previous_start_date = job.start_date
     apply_patch(job, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
+    if job.start_date != previous_start_date:
+        reset_original_finish(job)
+        await replan_job(context, job.id)
     return job
 
 

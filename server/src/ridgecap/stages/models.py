@@ -8,6 +8,7 @@ from ridgecap.checklists.models import ChecklistItem
 from ridgecap.common.models import PydanticJson
 from ridgecap.common.record_type import RecordType
 from ridgecap.jobs.models import JobOwnedRecord
+from ridgecap.stage_templates.models import DEFAULT_DURATION_DAYS
 
 
 class StageState(StrEnum):
@@ -25,6 +26,13 @@ class JobStage(JobOwnedRecord):
     name: Mapped[str]
     order: Mapped[int]
     state: Mapped[StageState]
+    duration_days: Mapped[int] = mapped_column(default=DEFAULT_DURATION_DAYS)
+    pinned_start: Mapped[date | None]
+    pinned_end: Mapped[date | None]
+    # The end of the earlier stages, and this stage's delay days, when its dates were pinned.
+    pinned_previous_end: Mapped[date | None]
+    pinned_delay_days: Mapped[int] = mapped_column(default=0)
+    # Only the planner writes the planned dates.
     planned_start: Mapped[date | None]
     planned_end: Mapped[date | None]
     actual_start: Mapped[date | None]

@@ -19,4 +19,9 @@ class PortalJobStage(RecordModel):
 
 class JobStageRecord(PortalJobStage):
     template_id: UUID
+    duration_days: int
+    pinned_start: date | None
+    pinned_end: date | None
+    pinned_previous_end: date | None
+    pinned_delay_days: int
     checklist: list[ChecklistItem]

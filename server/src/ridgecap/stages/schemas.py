@@ -1,8 +1,11 @@
-from ridgecap.common.fields import BusinessDate, ClientTimestamp, RequiredLongText
-from ridgecap.common.schemas import RequestModel
+from ridgecap.common.fields import BusinessDate, ClientTimestamp, DurationDays, RequiredLongText
+from ridgecap.common.schemas import UNSET, RequestModel
 
 
 class StageFields(RequestModel):
+    """A date pins the stage, and null unpins it. `durationDays` unpins the end."""
+
+    duration_days: DurationDays = UNSET
     planned_start: BusinessDate | None = None
     planned_end: BusinessDate | None = None
 

@@ -13,13 +13,14 @@ from ridgecap.checklists.service import (
 )
 from ridgecap.claims.schedules import refresh_draft_claims
 from ridgecap.common.errors import RuleError
-from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
 from ridgecap.jobs.models import Job, JobStatus
 from ridgecap.jobs.schemas import JobOwnedQuery
 from ridgecap.jobs.service import check_handover_unsigned, get_job, refresh_job_status
+from ridgecap.schedule.replanning import replan_job
 from ridgecap.stages.models import JobStage, StageState
+from ridgecap.stages.planning import update_stage_plan
 from ridgecap.stages.schemas import StageReopen, StageUpdate
 from ridgecap.stages.visibility import select_visible_stages
 from ridgecap.transactions.context import Context, WriteContext
@@ -44,10 +45,7 @@ async def get_stage(context: Context, stage_id: UUID) -> JobStage:
 
 async def update_stage(context: WriteContext, stage_id: UUID, body: StageUpdate) -> JobStage:
     stage = await get_stage(context, stage_id)
-    apply_patch(stage, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
-    if stage.planned_start and stage.planned_end and stage.planned_end < stage.planned_start:
-        message = f"plannedEnd={stage.planned_end} is before plannedStart={stage.planned_start}"
-        raise RuleError("end_before_start", message, field="plannedEnd")
+    await update_stage_plan(context, stage, body)
     return stage
 
 
@@ -106,6 +104,7 @@ async def complete_stage(context: WriteContext, stage_id: UUID, occurred_at: dat
     update_actual_start(stage, stage.actual_end)
     job = await get_job(context, stage.job_id)
     await transition_stage(context, job, stage, StageState.COMPLETE, occurred_at=occurred_at)
+    await replan_job(context, job.id)
     await refresh_draft_claims(context, job.id)
     if job.status is JobStatus.HANDOVER:
         await record_event(
@@ -127,6 +126,7 @@ async def reopen_stage(context: WriteContext, stage_id: UUID, body: StageReopen)
     check_handover_unsigned(job)
     stage.actual_end = None
     await transition_stage(context, job, stage, StageState.IN_PROGRESS, reason=body.reason)
+    await replan_job(context, job.id)
     return stage
 
 

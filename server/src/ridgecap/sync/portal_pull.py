@@ -6,6 +6,7 @@ from sqlalchemy.orm import selectinload
 
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
 from ridgecap.claims.visibility import select_visible_claims, select_visible_schedules
+from ridgecap.delays.visibility import select_visible_delays
 from ridgecap.events.models import Event
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
@@ -47,6 +48,7 @@ async def build_portal_records(context: Context) -> PortalRecords:
         "portal_quote": select_visible_quotes(customer).options(selectinload(Quote.items)),
         "portal_job": select_visible_jobs(customer),
         "portal_job_stage": select_visible_stages(customer),
+        "portal_delay": select_visible_delays(customer),
         "portal_note": select_visible_notes(customer),
         "colour_category": select_visible_categories(customer),
         "colour_option": select_visible_options(customer),

@@ -2,11 +2,13 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ridgecap.calendars.records import HolidayCalendarRecord, ShutdownRecord
 from ridgecap.catalogue.records import ColourCategoryRecord, ColourOptionRecord
 from ridgecap.claims.records import BillingSettingsRecord, ClaimRecord, ClaimScheduleRecord
 from ridgecap.common.record_type import RecordType
 from ridgecap.common.schemas import RequestModel, ResponseModel
 from ridgecap.companies.records import CompanyRecord, PortalCompany
+from ridgecap.delays.records import DelayRecord, PortalDelay
 from ridgecap.events.records import EventRecord
 from ridgecap.handover.records import DefectRecord, HandoverRecord
 from ridgecap.house_templates.records import HouseTemplateRecord
@@ -41,6 +43,9 @@ class StaffRecords(ResponseModel):
     stage_template: list[StageTemplateRecord] = Field(default_factory=list)
     job: list[JobRecord] = Field(default_factory=list)
     job_stage: list[JobStageRecord] = Field(default_factory=list)
+    delay: list[DelayRecord] = Field(default_factory=list)
+    holiday_calendar: list[HolidayCalendarRecord] = Field(default_factory=list)
+    shutdown: list[ShutdownRecord] = Field(default_factory=list)
     note: list[NoteRecord] = Field(default_factory=list)
     colour_category: list[ColourCategoryRecord] = Field(default_factory=list)
     colour_option: list[ColourOptionRecord] = Field(default_factory=list)
@@ -81,6 +86,7 @@ class PortalRecords(ResponseModel):
     portal_quote: list[PortalQuote]
     portal_job: list[PortalJob]
     portal_job_stage: list[PortalJobStage]
+    portal_delay: list[PortalDelay]
     portal_note: list[PortalNote]
     colour_category: list[ColourCategoryRecord]
     colour_option: list[ColourOptionRecord]

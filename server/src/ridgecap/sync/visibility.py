@@ -3,6 +3,7 @@ from typing import Any
 
 from sqlalchemy import Select
 
+from ridgecap.calendars.visibility import select_visible_holiday_calendars, select_visible_shutdowns
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
 from ridgecap.claims.visibility import (
     select_visible_billing_settings,
@@ -11,6 +12,7 @@ from ridgecap.claims.visibility import (
 )
 from ridgecap.common.record_type import RecordType
 from ridgecap.companies.visibility import select_visible_companies
+from ridgecap.delays.visibility import select_visible_delays
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
 from ridgecap.house_templates.visibility import select_visible_house_templates
@@ -39,6 +41,9 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.STAGE_TEMPLATE: select_visible_stage_templates,
     RecordType.JOB: select_visible_jobs,
     RecordType.JOB_STAGE: select_visible_stages,
+    RecordType.DELAY: select_visible_delays,
+    RecordType.HOLIDAY_CALENDAR: select_visible_holiday_calendars,
+    RecordType.SHUTDOWN: select_visible_shutdowns,
     RecordType.NOTE: select_visible_notes,
     RecordType.COLOUR_CATEGORY: select_visible_categories,
     RecordType.COLOUR_OPTION: select_visible_options,

@@ -15,7 +15,7 @@ from ridgecap.quotes.records import QuoteSummary
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
 from ridgecap.transactions.context import Context
 
-JOB_DETAIL_TYPES = (RecordType.JOB_STAGE, RecordType.NOTE, RecordType.EVENT)
+JOB_DETAIL_TYPES = (RecordType.JOB_STAGE, RecordType.DELAY, RecordType.NOTE, RecordType.EVENT)
 SUMMARY_ONLY_QUOTE_STATUSES = (QuoteStatus.SUPERSEDED, QuoteStatus.DECLINED)
 
 

@@ -11,6 +11,7 @@ from ridgecap.events.recording import record_event
 from ridgecap.files.attachments import check_signature
 from ridgecap.jobs.models import Job
 from ridgecap.quotes.models import Quote
+from ridgecap.schedule.replanning import replan_job
 from ridgecap.transactions.context import Context, WriteContext
 from ridgecap.variations.models import Variation, VariationStatus
 from ridgecap.variations.schemas import VariationApprove
@@ -66,6 +67,7 @@ async def approve_variation(context: WriteContext, variation_id: UUID, body: Var
     variation.signature_path = body.signature_path
     variation.responded_at = context.now
     variation.responded_by = context.actor.id
+    await replan_job(context, variation.job_id)
     await record_variation_event(context, EventKind.VARIATION_APPROVED, variation)
     return variation
 

@@ -3,20 +3,30 @@ import { buildRequest } from '../../../shared/api';
 import { applyOrder, getNextOrder } from '../../../shared/domain/ordering';
 import { joinDetails } from '../../../shared/domain/text';
 import { type MutationDefinition, type Patch, type RecordReader, toPatchBody } from '../../../shared/sync';
-import type { TemplateFields } from '../domain/templateSchema';
+import { DEFAULT_DURATION_DAYS, type TemplateFields } from '../domain/templateSchema';
 
 function getTemplateName(records: RecordReader, templateId: string): string {
   return records.getRecord('stageTemplate', templateId)?.name ?? '';
 }
 
-export const createTemplate: MutationDefinition<{ id: string; fields: TemplateFields }> = {
+/** An entry queued by an earlier version has no `durationDays`. */
+type NewTemplateFields = Omit<TemplateFields, 'durationDays'> & Partial<TemplateFields>;
+
+export const createTemplate: MutationDefinition<{ id: string; fields: NewTemplateFields }> = {
   type: 'stageTemplate.create',
   isCreate: true,
   getTargetId: ({ id }) => id,
   buildRequest: ({ id, fields }) => buildRequest('post', '/stage-templates', { body: { id, ...fields } }),
   applyLocally(records, { id, fields }, { companyId }) {
     const order = getNextOrder(records.listRecords('stageTemplate'));
-    records.insertRecord('stageTemplate', { ...fields, id, companyId, order, archived: false });
+    records.insertRecord('stageTemplate', {
+      durationDays: DEFAULT_DURATION_DAYS,
+      ...fields,
+      id,
+      companyId,
+      order,
+      archived: false,
+    });
   },
   describeChange: (_records, { fields }) => ({
     title: t('stageTemplates:changes.create', { name: fields.name }),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StageTemplate } from '../../../shared/domain/records';
+import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { ActionSheet, Card, Icon, IconTile, ListRow, PendingPill, Text } from '../../../shared/ui';
 import { useTemplateActions } from '../hooks/useTemplateActions';
@@ -26,7 +27,7 @@ function PositionTile({ position }: { position: number }): ReactNode {
 }
 
 export function TemplateCard({ template, position, canEdit }: TemplateCardProps): ReactNode {
-  const { t } = useTranslation('stageTemplates');
+  const { t } = useTranslation(['stageTemplates', 'common']);
   const menu = useDisclosure();
   const actions = useTemplateActions(template);
   const { id, name, checklist, archived } = template;
@@ -34,7 +35,10 @@ export function TemplateCard({ template, position, canEdit }: TemplateCardProps)
     <Card isFlush onPress={canEdit ? menu.open : undefined}>
       <ListRow
         title={name}
-        subtitle={t('list.itemCount', { count: checklist.length })}
+        subtitle={joinDetails(
+          t('common:dates.workingDays', { count: template.durationDays }),
+          t('list.itemCount', { count: checklist.length }),
+        )}
         leading={archived ? <IconTile icon={Archive} tone="neutral" /> : <PositionTile position={position} />}
         trailing={
           <PendingPill recordId={id}>

@@ -6,14 +6,19 @@ import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, useMutate, useRecord, useRejectedPayload } from '../../../shared/sync';
 import { useToast } from '../../../shared/ui';
 import { createTemplate, updateTemplate } from '../application/templateMutations';
-import { createTemplateSchema, type TemplateFields } from '../domain/templateSchema';
+import {
+  createTemplateSchema,
+  DEFAULT_DURATION_DAYS,
+  type TemplateFields,
+  type TemplateFormValues,
+} from '../domain/templateSchema';
 
-const BLANK_TEMPLATE: TemplateFields = { name: '', checklist: [] };
+const BLANK_TEMPLATE: TemplateFields = { name: '', durationDays: DEFAULT_DURATION_DAYS, checklist: [] };
 
 export function useTemplateForm({
   templateId,
   rejectionId,
-}: RouteParams['StageTemplateForm']): AppForm<TemplateFields> {
+}: RouteParams['StageTemplateForm']): AppForm<TemplateFormValues> {
   const { t } = useTranslation('stageTemplates');
   const navigation = useAppNavigation();
   const mutate = useMutate();
@@ -21,7 +26,7 @@ export function useTemplateForm({
   const [originalFields] = useState<TemplateFields>(useRecord('stageTemplate', templateId) ?? BLANK_TEMPLATE);
   const rejectedCreate = useRejectedPayload(createTemplate, rejectionId);
   const rejectedUpdate = useRejectedPayload(updateTemplate, rejectionId);
-  const { name, checklist } = {
+  const { name, durationDays, checklist } = {
     ...originalFields,
     ...rejectedCreate?.fields,
     ...rejectedUpdate?.patch.changes,
@@ -40,7 +45,7 @@ export function useTemplateForm({
 
   const form = useAppForm({
     schema: createTemplateSchema(),
-    defaultValues: { name, checklist },
+    defaultValues: { name, durationDays: String(durationDays), checklist },
     onSubmit: saveTemplate,
   });
   useUnsavedChangesGuard(form, templateId || rejectionId ? undefined : 'newStageTemplate');

@@ -21,6 +21,14 @@ function TemplateForm({ route }: ScreenProps<'StageTemplateForm'>): ReactNode {
         placeholder={t('form.namePlaceholder')}
         autoFocus={isNew}
       />
+      <TextField
+        form={form}
+        name="durationDays"
+        label={t('form.durationDays')}
+        hint={t('form.durationHint')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
       <TextListField
         form={form}
         name="checklist"

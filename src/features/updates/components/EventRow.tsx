@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -34,6 +35,7 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   stage_started: { icon: Hammer, tone: 'info' },
   stage_completed: { icon: Check, tone: 'success' },
   stage_reopened: { icon: RotateCcw, tone: 'warning' },
+  delay_shared: { icon: CalendarClock, tone: 'warning' },
   note_shared: { icon: Camera, tone: 'info' },
   colours_due: { icon: Palette, tone: 'warning' },
   colours_overdue: { icon: Palette, tone: 'danger' },

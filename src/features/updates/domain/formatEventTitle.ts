@@ -12,6 +12,9 @@ export function formatEventTitle({ kind, subjectName, details }: EventRecord, is
   if (kind === 'request_status_changed') {
     return t(`updates:requestStatus.${details.requestStatus ?? 'open'}`, values);
   }
+  if (kind === 'delay_shared' && details.dueDate) {
+    return t('updates:events.delay_shared_finish', values);
+  }
   if (kind === 'note_shared') {
     return t('updates:events.note_shared', { count: details.photoCount ?? 0 });
   }

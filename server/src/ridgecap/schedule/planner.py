@@ -1,0 +1,109 @@
+"""Deriving a job's planned dates from its inputs. The app runs the same rules; see docs/schedule.md."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import date
+
+from ridgecap.schedule.working_days import ONE_DAY, WorkingDays
+
+
+@dataclass(frozen=True)
+class StageInput:
+    duration_days: int
+    delay_days: int = 0
+    is_complete: bool = False
+    actual_end: date | None = None
+    pinned_start: date | None = None
+    pinned_end: date | None = None
+    pinned_previous_end: date | None = None
+    pinned_delay_days: int = 0
+
+
+@dataclass(frozen=True)
+class JobInput:
+    start_date: date | None
+    stages: Sequence[StageInput]
+    variation_days: int = 0
+    original_finish: date | None = None
+
+
+@dataclass(frozen=True)
+class StagePlan:
+    start: date | None
+    end: date | None
+    # The latest end of the earlier stages, or the day before the job's start date.
+    previous_end: date | None
+    delay_days: int
+
+
+@dataclass(frozen=True)
+class JobPlan:
+    stages: list[StagePlan]
+    expected_finish: date | None
+    original_finish: date | None
+    due_finish: date | None
+
+
+def plan_job(job: JobInput, working_days: WorkingDays) -> JobPlan:
+    stages = list(job.stages)
+    if stages:
+        stages[-1] = replace(stages[-1], delay_days=stages[-1].delay_days + job.variation_days)
+    plans, expected_finish = plan_stages(job.start_date, stages, working_days)
+
+    original_finish = job.original_finish
+    if original_finish is None:
+        undelayed_stages = [replace(stage, delay_days=0) for stage in stages]
+        _, original_finish = plan_stages(job.start_date, undelayed_stages, working_days)
+    due_finish = original_finish and working_days.add_days(original_finish, job.variation_days)
+    return JobPlan(plans, expected_finish, original_finish, due_finish)
+
+
+def plan_stages(
+    start_date: date | None, stages: Sequence[StageInput], working_days: WorkingDays
+) -> tuple[list[StagePlan], date | None]:
+    """Return the plan of each stage, and the finish, which is None while the last stage has no end."""
+    plans = []
+    previous_end = start_date - ONE_DAY if start_date else None
+    end = None
+    for stage in stages:
+        plan = plan_stage(stage, start_date, previous_end, working_days)
+        plans.append(plan)
+        end = stage.actual_end or plan.end
+        previous_end = get_latest_date(previous_end, end)
+    return plans, previous_end if end else None
+
+
+def plan_stage(
+    stage: StageInput, start_date: date | None, previous_end: date | None, working_days: WorkingDays
+) -> StagePlan:
+    shift_days = count_shift_days(stage, previous_end, working_days)
+    is_derived = start_date is not None and not is_complete_before(stage, start_date)
+
+    start = None
+    if stage.pinned_start:
+        start = working_days.add_days(stage.pinned_start, shift_days)
+    elif is_derived and previous_end:
+        start = working_days.add_days(previous_end, 1)
+
+    end = None
+    if stage.pinned_end:
+        added_days = shift_days + stage.delay_days - stage.pinned_delay_days
+        end = get_latest_date(start, working_days.add_days(stage.pinned_end, added_days))
+    elif is_derived and start:
+        end = working_days.add_days(start - ONE_DAY, stage.duration_days + stage.delay_days)
+    return StagePlan(start, end, previous_end, stage.delay_days)
+
+
+def count_shift_days(stage: StageInput, previous_end: date | None, working_days: WorkingDays) -> int:
+    """Count the days by which earlier stages have overrun a pin, beyond any overlap that it was set with."""
+    day_before_start = stage.pinned_start - ONE_DAY if stage.pinned_start else None
+    allowed_end = get_latest_date(day_before_start, stage.pinned_previous_end)
+    return working_days.count_days(allowed_end, previous_end) if allowed_end and previous_end else 0
+
+
+def is_complete_before(stage: StageInput, start_date: date) -> bool:
+    return stage.is_complete and (stage.actual_end is None or stage.actual_end < start_date)
+
+
+def get_latest_date(*dates: date | None) -> date | None:
+    return max(filter(None, dates), default=None)

@@ -1,0 +1,105 @@
+// Derives a job's planned dates from its inputs. The server runs the same rules; see docs/schedule.md.
+import type { JobStage } from './records';
+import { getPreviousDate, type WorkingDays } from './workingDays';
+
+type StageField = 'durationDays' | 'actualEnd' | Extract<keyof JobStage, `pinned${string}`>;
+
+export interface StageInput extends Pick<JobStage, StageField> {
+  delayDays: number;
+  isComplete: boolean;
+}
+
+export interface JobInput {
+  startDate: string | null;
+  stages: readonly StageInput[];
+  variationDays: number;
+  originalFinish: string | null;
+}
+
+export interface StagePlan {
+  start: string | null;
+  end: string | null;
+  /** The latest end of the earlier stages, or the day before the job's start date. */
+  previousEnd: string | null;
+  delayDays: number;
+}
+
+export interface JobPlan {
+  stages: StagePlan[];
+  /** Null while the last stage has no end. */
+  expectedFinish: string | null;
+  originalFinish: string | null;
+  dueFinish: string | null;
+}
+
+function getLaterDate(first: string | null, second: string | null): string | null {
+  return first && (!second || first > second) ? first : second;
+}
+
+/** Counts the days by which earlier stages have overrun a pin, beyond any overlap that it was set with. */
+function countShiftDays(stage: StageInput, previousEnd: string | null, workingDays: WorkingDays): number {
+  const dayBeforeStart = stage.pinnedStart && getPreviousDate(stage.pinnedStart);
+  const allowedEnd = getLaterDate(dayBeforeStart, stage.pinnedPreviousEnd);
+  return allowedEnd && previousEnd ? workingDays.countDays(allowedEnd, previousEnd) : 0;
+}
+
+function isCompleteBefore({ isComplete, actualEnd }: StageInput, startDate: string): boolean {
+  return isComplete && (actualEnd === null || actualEnd < startDate);
+}
+
+function planStage(
+  stage: StageInput,
+  startDate: string | null,
+  previousEnd: string | null,
+  workingDays: WorkingDays,
+): StagePlan {
+  const shiftDays = countShiftDays(stage, previousEnd, workingDays);
+  const isDerived = startDate !== null && !isCompleteBefore(stage, startDate);
+
+  let start: string | null = null;
+  if (stage.pinnedStart) {
+    start = workingDays.addDays(stage.pinnedStart, shiftDays);
+  } else if (isDerived && previousEnd) {
+    start = workingDays.addDays(previousEnd, 1);
+  }
+
+  let end: string | null = null;
+  if (stage.pinnedEnd) {
+    const addedDays = shiftDays + stage.delayDays - stage.pinnedDelayDays;
+    end = getLaterDate(start, workingDays.addDays(stage.pinnedEnd, addedDays));
+  } else if (isDerived && start) {
+    end = workingDays.addDays(getPreviousDate(start), stage.durationDays + stage.delayDays);
+  }
+  return { start, end, previousEnd, delayDays: stage.delayDays };
+}
+
+function planStages(
+  startDate: string | null,
+  stages: readonly StageInput[],
+  workingDays: WorkingDays,
+): Pick<JobPlan, 'stages' | 'expectedFinish'> {
+  const plans: StagePlan[] = [];
+  let previousEnd = startDate && getPreviousDate(startDate);
+  let end: string | null = null;
+  for (const stage of stages) {
+    const plan = planStage(stage, startDate, previousEnd, workingDays);
+    plans.push(plan);
+    end = stage.actualEnd ?? plan.end;
+    previousEnd = getLaterDate(previousEnd, end);
+  }
+  return { stages: plans, expectedFinish: end && previousEnd };
+}
+
+export function planJob(job: JobInput, workingDays: WorkingDays): JobPlan {
+  const stages = job.stages.map((stage, index) =>
+    index === job.stages.length - 1 ? { ...stage, delayDays: stage.delayDays + job.variationDays } : stage,
+  );
+  const undelayedStages = stages.map(stage => ({ ...stage, delayDays: 0 }));
+  const originalFinish =
+    job.originalFinish ?? planStages(job.startDate, undelayedStages, workingDays).expectedFinish;
+  return {
+    ...planStages(job.startDate, stages, workingDays),
+    originalFinish,
+    dueFinish: originalFinish && workingDays.addDays(originalFinish, job.variationDays),
+  };
+}

@@ -1,0 +1,37 @@
+import { buildJob, buildJobStage } from '../../../../dev/testing/recordBuilders';
+import { calculateJobTiming } from '../jobTiming';
+import { WorkingDays } from '../workingDays';
+
+const WORKING_DAYS = new WorkingDays([], []);
+const FRAME = buildJobStage({ order: 0, plannedEnd: '2027-03-12' });
+const FIXING = buildJobStage({ order: 2, plannedEnd: '2027-03-26' });
+
+function countDaysLate(dueFinish: string | null, today: string, stages = [FRAME, FIXING]): number {
+  return calculateJobTiming(buildJob({ dueFinish }), stages, today, WORKING_DAYS).lateDayCount;
+}
+
+test('counts the working days past the due finish', () => {
+  expect(countDaysLate('2027-03-19', '2027-03-01')).toBe(5);
+});
+
+test.each([
+  ['2027-03-12', 0],
+  ['2027-03-14', 0],
+  ['2027-03-16', 2],
+])('on %s, a stage due on Friday 2027-03-12 makes the job %d days late', (today, expected) => {
+  expect(countDaysLate('2027-03-26', today)).toBe(expected);
+});
+
+test('days gained earlier absorb an overdue stage', () => {
+  expect(countDaysLate('2027-04-02', '2027-03-16')).toBe(0);
+});
+
+test('a job with no due finish is as late as its overdue stage', () => {
+  expect(countDaysLate(null, '2027-03-16')).toBe(2);
+});
+
+test('a reopened stage before a complete one does not hold up the job', () => {
+  const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-19' });
+
+  expect(countDaysLate('2027-03-26', '2027-03-22', [FRAME, lockUp, FIXING])).toBe(0);
+});
