@@ -98,7 +98,7 @@ def build_quote_wording(event: Event, snapshot: QuoteSnapshot, responder_name: s
 
 
 def build_delay_content(company: Company, event: Event, delay: Delay, job: Job) -> EmailContent:
-    finish = event.details.due_date and format_date(event.details.due_date)
+    finish = format_date(event.details.due_date) if event.details.due_date else None
     days = f"{delay.day_count} working {'day' if delay.day_count == 1 else 'days'}"
     wording = Wording(
         heading=f"Your home is now expected to finish on {finish}" if finish else "A delay on your home",
