@@ -16,6 +16,7 @@ from ridgecap.leads.router import router as leads_router
 from ridgecap.live.router import router as live_router
 from ridgecap.maintenance.router import router as maintenance_router
 from ridgecap.members.router import router as members_router
+from ridgecap.messages.router import router as messages_router
 from ridgecap.notes.router import router as notes_router
 from ridgecap.owners.router import router as owners_router
 from ridgecap.pages.router import router as pages_router
@@ -48,6 +49,7 @@ ROUTERS = (
     live_router,
     maintenance_router,
     members_router,
+    messages_router,
     notes_router,
     owners_router,
     pages_router,

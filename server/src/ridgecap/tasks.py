@@ -17,6 +17,7 @@ from ridgecap.files.tasks import delete_unreferenced_files
 from ridgecap.jobs.tasks import close_expired_jobs
 from ridgecap.mail.outbox import DELIVER_EMAIL_TASK
 from ridgecap.mail.tasks import deliver_email, retry_due_emails
+from ridgecap.messages.tasks import email_unread_messages
 from ridgecap.reminders.tasks import send_colour_reminders
 from ridgecap.resources import Resources, open_resources
 from ridgecap.settings import Settings
@@ -37,6 +38,7 @@ PERIODIC_TASKS: dict[str, tuple[Callable[[Resources], Awaitable[None]], timedelt
     "files.delete_unreferenced_files": (delete_unreferenced_files, timedelta(hours=6)),
     "jobs.close_expired_jobs": (close_expired_jobs, timedelta(hours=1)),
     "mail.retry_due_emails": (retry_due_emails, timedelta(minutes=1)),
+    "messages.email_unread_messages": (email_unread_messages, timedelta(minutes=2)),
     "reminders.send_colour_reminders": (send_colour_reminders, timedelta(hours=1)),
     "transactions.delete_old_idempotency_records": (delete_old_idempotency_records, timedelta(hours=6)),
 }

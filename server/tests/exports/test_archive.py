@@ -36,7 +36,8 @@ def list_names(archive, directory):
 async def test_every_record_type_has_a_csv_file(create_archive):
     archive = await create_archive()
 
-    expected_names = {f"records/{to_snake(record_type)}.csv" for record_type in RecordType}
+    record_types = set(RecordType) - {RecordType.READ_MARKER}
+    expected_names = {f"records/{to_snake(record_type)}.csv" for record_type in record_types}
     assert expected_names - set(archive.namelist()) == set()
 
 

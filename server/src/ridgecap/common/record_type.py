@@ -31,4 +31,6 @@ class RecordType(StrEnum):
     DEFECT = "defect"
     MAINTENANCE_REQUEST = "maintenanceRequest"
     COMMENT = "comment"
+    MESSAGE = "message"
+    READ_MARKER = "readMarker"
     EVENT = "event"

@@ -16,6 +16,7 @@ from ridgecap.sync.schemas import StaffRecords
 
 # These have no meaning outside the app.
 OMITTED_FIELDS = {"auth_uid", "company_id", "is_recipient", "updates_read_at"}
+OMITTED_RECORD_TYPES = {RecordType.READ_MARKER}
 
 # Attribute names from a row to one of its values, such as ("snapshot", "tax_rate").
 Column = tuple[str, ...]
@@ -78,6 +79,8 @@ def list_columns(schema: type[BaseModel]) -> list[Column]:
 def iterate_tables() -> Iterator[Table]:
     record_schemas = get_child_schemas(StaffRecords)
     for record_type in RecordType:
+        if record_type in OMITTED_RECORD_TYPES:
+            continue
         schema = record_schemas[to_snake(record_type)]
         child_schemas = get_child_schemas(schema)
         columns = [column for column in list_columns(schema) if column[0] not in child_schemas]

@@ -9,6 +9,7 @@ from ridgecap.companies.models import Company
 from ridgecap.files.models import StoredFile
 from ridgecap.handover.models import Defect, Handover
 from ridgecap.maintenance.models import MaintenanceRequest
+from ridgecap.messages.models import Message
 from ridgecap.notes.models import Note
 from ridgecap.quotes.models import Quote
 from ridgecap.selections.models import Selection
@@ -23,6 +24,7 @@ FILE_REFERENCES: dict[type[Record], ColumnElement[bool]] = {
     Note: Note.photo_paths.contains(array([FILE_PATH])),
     Defect: Defect.photo_paths.contains(array([FILE_PATH])),
     MaintenanceRequest: MaintenanceRequest.photo_paths.contains(array([FILE_PATH])),
+    Message: Message.photo_paths.contains(array([FILE_PATH])),
     Handover: Handover.signature_path == FILE_PATH,
     Variation: Variation.signature_path == FILE_PATH,
     ColourOption: ColourOption.image_path == FILE_PATH,

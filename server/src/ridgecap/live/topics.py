@@ -10,6 +10,7 @@ from ridgecap.companies.models import Company
 from ridgecap.events.models import Event
 from ridgecap.jobs.models import Job, JobOwnedRecord
 from ridgecap.members.models import Member
+from ridgecap.messages.models import ReadMarker
 from ridgecap.quotes.models import Quote
 
 NOTIFY_CHANNEL = "records_changed"
@@ -42,6 +43,8 @@ def list_topics(record: Record) -> list[UUID | None]:
             return [record.id, record.customer_member_id, record.joint_owner_id]
         case Event():
             return [record.job_id, *record.recipient_ids]
+        case ReadMarker():
+            return [record.member_id]
         case JobOwnedRecord():
             return [record.job_id]
         case _:

@@ -15,6 +15,11 @@ from ridgecap.jobs.visibility import select_visible_jobs
 from ridgecap.maintenance.models import Comment, MaintenanceRequest
 from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
 from ridgecap.members.models import STAFF_ROLES, Member
+from ridgecap.messages.visibility import (
+    select_newest_messages,
+    select_other_author_ids,
+    select_visible_read_markers,
+)
 from ridgecap.notes.models import Note
 from ridgecap.notes.visibility import select_visible_notes
 from ridgecap.owners.visibility import select_co_owner_ids
@@ -38,7 +43,8 @@ def select_referenced_members(customer: Member) -> Select[Member]:
         select_visible_events(customer).with_only_columns(Event.actor_id),
     )
     staff_ids = select(Member.id).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
-    return select(Member).where(Member.id.in_(union(staff_ids, select_co_owner_ids(customer))))
+    named_ids = union(staff_ids, select_co_owner_ids(customer), select_other_author_ids(customer))
+    return select(Member).where(Member.id.in_(named_ids))
 
 
 async def build_portal_records(context: Context) -> PortalRecords:
@@ -61,6 +67,8 @@ async def build_portal_records(context: Context) -> PortalRecords:
         "defect": select_visible_defects(customer),
         "maintenance_request": select_visible_requests(customer),
         "comment": select_visible_comments(customer),
+        "message": select_newest_messages(customer),
+        "read_marker": select_visible_read_markers(customer),
         "event": select_visible_events(customer),
     }
     rows_by_field: dict[str, object] = {"portal_company": [context.company], "member": [customer]}

@@ -17,6 +17,7 @@ from ridgecap.leads.records import LeadRecord
 from ridgecap.maintenance.records import CommentRecord, MaintenanceRequestRecord
 from ridgecap.members.models import Role
 from ridgecap.members.records import InviteRecord, MemberRecord, PortalMember
+from ridgecap.messages.records import MessageRecord, ReadMarkerRecord
 from ridgecap.notes.records import NoteRecord, PortalNote
 from ridgecap.payments.records import PaymentRecord
 from ridgecap.price_list.records import PriceListItemRecord
@@ -60,6 +61,8 @@ class StaffRecords(ResponseModel):
     defect: list[DefectRecord] = Field(default_factory=list)
     maintenance_request: list[MaintenanceRequestRecord] = Field(default_factory=list)
     comment: list[CommentRecord] = Field(default_factory=list)
+    message: list[MessageRecord] = Field(default_factory=list)
+    read_marker: list[ReadMarkerRecord] = Field(default_factory=list)
     event: list[EventRecord] = Field(default_factory=list)
 
 
@@ -99,4 +102,6 @@ class PortalRecords(ResponseModel):
     defect: list[DefectRecord]
     maintenance_request: list[MaintenanceRequestRecord]
     comment: list[CommentRecord]
+    message: list[MessageRecord] = Field(description="The newest of each job. `GET /messages` has the rest.")
+    read_marker: list[ReadMarkerRecord]
     event: list[EventRecord]

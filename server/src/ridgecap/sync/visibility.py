@@ -21,6 +21,7 @@ from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
 from ridgecap.members.models import Member
 from ridgecap.members.visibility import select_visible_invites, select_visible_members
+from ridgecap.messages.visibility import select_visible_messages, select_visible_read_markers
 from ridgecap.notes.visibility import select_visible_notes
 from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.price_list.visibility import select_visible_price_list_items
@@ -58,5 +59,7 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.DEFECT: select_visible_defects,
     RecordType.MAINTENANCE_REQUEST: select_visible_requests,
     RecordType.COMMENT: select_visible_comments,
+    RecordType.MESSAGE: select_visible_messages,
+    RecordType.READ_MARKER: select_visible_read_markers,
     RecordType.EVENT: select_visible_events,
 }
