@@ -32,6 +32,7 @@ export class FakePhone {
   coordinates: Coordinates | null = { lat: -38.1, lng: 145.34 };
   colorScheme = 'unspecified';
   isDiskFull = false;
+  isInForeground = true;
   hasOpenedSettings = false;
   private secret: string | null = null;
   private readonly foregroundListeners = new Set<() => void>();
@@ -63,6 +64,7 @@ export class FakePhone {
         this.sharedFiles.push(file);
       },
       appLifecycle: {
+        isInForeground: () => this.isInForeground,
         onForeground: listener => addListener(this.foregroundListeners, listener),
         onBackPress: listener => addListener(this.backListeners, listener),
       },
@@ -98,6 +100,7 @@ export class FakePhone {
   }
 
   moveToForeground(): void {
+    this.isInForeground = true;
     this.foregroundListeners.forEach(listener => listener());
   }
 

@@ -14,6 +14,7 @@ const backListeners = new Set<() => void>();
 addWindowListener(['keyup'], event => event.key === 'Escape' && [...backListeners].at(-1)?.());
 
 export const browserAppLifecycle: AppLifecycle = {
+  isInForeground: () => !document.hidden,
   onForeground: listener => addWindowListener(['focus'], () => listener()),
   onBackPress(listener) {
     backListeners.add(listener);

@@ -303,6 +303,19 @@ export const buildComment = defineBuilder<'comment'>({
   createdAt: CREATED_AT,
 });
 
+export const buildMessage = defineBuilder<'message'>({
+  jobId: UNRELATED_ID,
+  number: 1,
+  authorId: UNRELATED_ID,
+  text: 'The slab is poured',
+  photoPaths: [],
+  isRecipient: true,
+  occurredAt: CREATED_AT,
+  createdAt: CREATED_AT,
+});
+
+export const buildReadMarker = defineBuilder<'readMarker'>({ jobId: UNRELATED_ID, messageNumber: 1 });
+
 export const buildEvent = defineBuilder<'event'>({
   kind: 'stage_completed',
   isRecipient: true,

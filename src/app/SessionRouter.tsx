@@ -4,6 +4,7 @@ import { authScreens, inviteScreens } from '../features/auth';
 import { OnboardingNavigator } from '../features/company';
 import { ErrorBoundary, MemberCrashScreen, useCrashReportMemberId } from '../features/crashReports';
 import { CustomerJobProvider } from '../features/customerJob';
+import { MessageNotifier } from '../features/messages';
 import { FirstPullGate, SyncStatusFrame } from '../features/syncStatus';
 import { NotificationPressHandler, PushSubscriber } from '../features/updates';
 import { StackNavigator } from '../shared/navigation';
@@ -52,6 +53,7 @@ export function SessionRouter(): ReactNode {
                 <StackNavigator screens={MEMBER_SCREENS} />
               </SyncStatusFrame>
               <NotificationPressHandler />
+              <MessageNotifier />
               <InviteLinkHandler links={inviteLinks} />
             </FirstPullGate>
           </NavigationRoot>

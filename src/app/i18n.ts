@@ -20,6 +20,7 @@ import { jobStrings } from '../features/jobs';
 import { leadStrings } from '../features/leads';
 import { lineItemStrings } from '../features/lineItems';
 import { maintenanceStrings } from '../features/maintenance';
+import { messageStrings } from '../features/messages';
 import { moreStrings } from '../features/more';
 import { noteStrings } from '../features/notes';
 import { priceListStrings } from '../features/priceList';
@@ -51,6 +52,7 @@ const ENGLISH_STRINGS = {
   leads: leadStrings,
   lineItems: lineItemStrings,
   maintenance: maintenanceStrings,
+  messages: messageStrings,
   more: moreStrings,
   notes: noteStrings,
   priceList: priceListStrings,

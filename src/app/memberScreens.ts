@@ -11,6 +11,7 @@ import { importScreens } from '../features/imports';
 import { jobScreens } from '../features/jobs';
 import { leadScreens } from '../features/leads';
 import { maintenanceScreens } from '../features/maintenance';
+import { messageScreens } from '../features/messages';
 import { moreScreens } from '../features/more';
 import { noteScreens } from '../features/notes';
 import { priceListScreens } from '../features/priceList';
@@ -38,6 +39,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...jobScreens,
   ...leadScreens,
   ...maintenanceScreens,
+  ...messageScreens,
   ...moreScreens,
   ...noteScreens,
   ...priceListScreens,

@@ -9,6 +9,7 @@ import { houseTemplateMutations } from '../features/houseTemplates';
 import { jobMutations } from '../features/jobs';
 import { leadMutations } from '../features/leads';
 import { maintenanceMutations } from '../features/maintenance';
+import { messageMutations } from '../features/messages';
 import { noteMutations } from '../features/notes';
 import { priceListMutations } from '../features/priceList';
 import { quoteMutations } from '../features/quotes';
@@ -29,6 +30,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...jobMutations,
   ...leadMutations,
   ...maintenanceMutations,
+  ...messageMutations,
   ...noteMutations,
   ...paymentMutations,
   ...priceListMutations,

@@ -5,6 +5,7 @@ from dev.server.seed.construction import simulate_construction
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob
 from dev.server.seed.handover import simulate_handover
 from dev.server.seed.maintenance import simulate_request
+from dev.server.seed.messages import simulate_thread
 from dev.server.seed.specs import DEMO_DATA, JobSpec
 from dev.server.seed.timeline import Process
 from dev.server.seed.variations import simulate_variation
@@ -32,6 +33,7 @@ async def simulate_job(
         timeline.add_process(simulate_colours(context, job, spec.colours))
     for variation in DEMO_DATA.variations.get(job.customer_name, []):
         timeline.add_process(simulate_variation(context, job, variation))
+    timeline.add_process(simulate_thread(context, job))
     if spec.handover:
         timeline.add_process(simulate_handover(context, job, spec.handover))
     for request in spec.requests:

@@ -198,6 +198,17 @@ class LeadSpec(Spec):
     job: JobSpec | None = None
 
 
+class MessageSpec(Spec):
+    day: int
+    # The local hour. Messages of day 0 are sent in their order, within the last 3 hours.
+    hour: int = 0
+    # A `StaffSpec.key`, or else the job's customer.
+    staff: str | None = None
+    text: str = ""
+    photos: list[str] = []
+    is_read: bool = True
+
+
 class DemoData(Spec):
     company: dict[str, Any]
     company_settings: dict[str, Any]
@@ -215,6 +226,8 @@ class DemoData(Spec):
     converted_leads: list[LeadSpec]
     # Keyed by customer name.
     variations: dict[str, list[VariationSpec | AllowanceCostSpec]]
+    # Keyed by customer name.
+    messages: dict[str, list[MessageSpec]]
 
 
 def load_demo_data() -> DemoData:

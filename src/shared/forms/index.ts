@@ -1,4 +1,5 @@
 export { ChipsField } from './ChipsField';
+export { Composer } from './Composer';
 export { DateField } from './DateField';
 export { FieldFrame, type FieldProps } from './FieldFrame';
 export * from './fieldSchemas';
@@ -14,5 +15,7 @@ export { TabbedTextField } from './TabbedTextField';
 export { EmailField, MoneyField, PasswordField, PhoneField, TextField } from './TextField';
 export { TextListField } from './TextListField';
 export { type AppForm, useAppForm } from './useAppForm';
+export { useFormDraft } from './useFormDraft';
 export { useLastKnownRecord } from './useLastKnownRecord';
+export { usePhotoField } from './usePhotoField';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

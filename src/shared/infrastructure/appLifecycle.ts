@@ -2,6 +2,8 @@ import { AppState, BackHandler } from 'react-native';
 import type { AppLifecycle } from '../ports';
 
 export const appLifecycle: AppLifecycle = {
+  isInForeground: () => AppState.currentState === 'active',
+
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {

@@ -13,6 +13,7 @@ const SOURCE_TYPES: RecordType[] = [
   'portalNote',
   'defect',
   'maintenanceRequest',
+  'message',
   'colourOption',
 ];
 
@@ -25,6 +26,7 @@ function listPhotoPaths(records: RecordReader, memberId: string): string[] {
       ...records.listRecordsBy('portalNote', 'jobId', job.id),
       ...records.listRecordsBy('defect', 'jobId', job.id),
       ...records.listRecordsBy('maintenanceRequest', 'jobId', job.id),
+      ...records.listRecordsBy('message', 'jobId', job.id),
     ]);
   return [
     ...records.listRecords('colourOption').flatMap(option => option.imagePath ?? []),

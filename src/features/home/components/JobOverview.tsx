@@ -8,6 +8,7 @@ import { useRecordsBy, useToday } from '../../../shared/sync';
 import { Card, InfoTile, InfoTileRow, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
 import { MoneyCard } from '../../claims';
 import { JobCover, JobStatusPill } from '../../jobs';
+import { MessagesCard } from '../../messages';
 import { summarizeJob } from '../domain/summarizeJob';
 import { useClaimTasks, useJobTasks, useQuoteTasks, useVariationTasks } from '../hooks/customerTaskHooks';
 import { NeedsYouSection } from './NeedsYouSection';
@@ -45,6 +46,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
         </View>
       </Card>
       <NeedsYouSection tasks={tasks} />
+      <MessagesCard jobId={job.id} />
       <MoneyCard jobId={job.id} />
     </>
   );

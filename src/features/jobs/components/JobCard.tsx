@@ -7,6 +7,7 @@ import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecord, useRecordsBy } from '../../../shared/sync';
 import { Card, PendingPill, ProgressSteps, Text } from '../../../shared/ui';
+import { UnreadMessagesPill } from '../../messages';
 import { describeCurrentWork } from '../domain/jobText';
 import { JobCover } from './JobCover';
 import { JobSchedulePill } from './JobSchedulePill';
@@ -49,6 +50,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactNode {
           </Text>
         </View>
       </View>
+      <UnreadMessagesPill jobId={job.id} />
     </Card>
   );
 });

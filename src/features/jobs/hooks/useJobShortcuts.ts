@@ -1,5 +1,6 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Palette from 'lucide-react-native/icons/palette';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../shared/domain/records';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Shortcut } from '../../../shared/ui';
+import { useUnreadMessageCount } from '../../messages';
 
 /**
  * Two rows of four: daily site work (Messages, Photos, Documents, Schedule), then the contract. Requests
@@ -16,8 +18,16 @@ export function useJobShortcuts(job: Job): Shortcut[] {
   const { t } = useTranslation('jobs');
   const { navigate } = useAppNavigation();
   const jobId = job.id;
+  const unreadMessageCount = useUnreadMessageCount(jobId);
 
-  const siteShortcuts: Shortcut[] = [];
+  const siteShortcuts: Shortcut[] = [
+    {
+      label: t('detail.messages'),
+      icon: MessageCircle,
+      badgeCount: unreadMessageCount,
+      onPress: () => navigate('JobMessages', { jobId }),
+    },
+  ];
   const constructionShortcuts: Shortcut[] = [];
   const maintenanceShortcuts: Shortcut[] = [
     { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },

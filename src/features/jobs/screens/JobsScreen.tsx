@@ -15,6 +15,7 @@ import {
   SearchField,
   TabHeader,
 } from '../../../shared/ui';
+import { InboxButton } from '../../messages';
 import { ClosedJobCard } from '../components/ClosedJobCard';
 import { JobCard } from '../components/JobCard';
 import { useJobsScreen } from '../hooks/useJobsScreen';
@@ -52,7 +53,16 @@ export function JobsScreen(): ReactNode {
     );
   const header = (
     <>
-      <TabHeader title={t('list.title')} subtitle={subtitle} action={searchButton} />
+      <TabHeader
+        title={t('list.title')}
+        subtitle={subtitle}
+        action={
+          <View className="flex-row gap-2">
+            <InboxButton />
+            {searchButton}
+          </View>
+        }
+      />
       {query !== null && (
         <View className="px-5 pt-4">
           <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} autoFocus />

@@ -18,10 +18,14 @@ export function NotificationPressHandler(): null {
     if (hasOpenOverlay) {
       return;
     }
-    return notifier.onPress(eventId => {
-      const event = records.getRecord('event', eventId);
+    return notifier.onPress(notificationId => {
+      const event = records.getRecord('event', notificationId);
+      // A message's notification has the id of its job.
+      const job = records.getRecord('job', notificationId) ?? records.getRecord('portalJob', notificationId);
       if (event) {
         openEvent(event);
+      } else if (job) {
+        navigation.navigate('JobMessages', { jobId: job.id });
       } else {
         navigation.navigate('Updates');
       }

@@ -53,27 +53,35 @@ export function RecordHeading(props: TitleProps): ReactNode {
 
 interface DetailHeaderProps {
   title: string;
+  subtitle?: string;
   /** Shown in a sheet behind the "More options" button. */
   menuActions?: MenuAction[];
   action?: ReactNode;
 }
 
-export function DetailHeader({ title, menuActions = [], action }: DetailHeaderProps): ReactNode {
+export function DetailHeader({ title, subtitle, menuActions = [], action }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const menu = useDisclosure();
   return (
     <View className="min-h-[52px] flex-row items-center gap-1 border-b border-border px-2.5">
       <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={navigation.goBack} />
-      <Text
-        role="heading"
-        variant="cardTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        className="flex-1 text-center"
-      >
-        {title}
-      </Text>
+      <View className="flex-1">
+        <Text
+          role="heading"
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4} className="text-center">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       <View className="min-w-11 flex-row">
         {action}
         {menuActions.length > 0 && (

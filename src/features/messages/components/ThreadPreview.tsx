@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { getFirstName, joinDetails } from '../../../shared/domain/text';
+import { formatRelativeTime } from '../../../shared/i18n/formatDates';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useMemberName, useWorkspace } from '../../../shared/sync';
+import { PendingPill, Text } from '../../../shared/ui';
+import { formatPreview } from '../domain/messageText';
+import type { ThreadSummary } from '../domain/threads';
+
+interface ThreadPreviewProps {
+  jobId: string;
+  thread: ThreadSummary | undefined;
+  title: string;
+  leading: ReactNode;
+  /** Shown in place of the last message when there is none. */
+  placeholder: string;
+}
+
+const MAX_SHOWN_COUNT = 99;
+
+/** A row with a thread's last message and unread count, which opens the thread. */
+export function ThreadPreview({ jobId, thread, title, leading, placeholder }: ThreadPreviewProps): ReactNode {
+  const { t } = useTranslation(['messages', 'common']);
+  const navigation = useAppNavigation();
+  const { memberId } = useWorkspace().membership;
+  const { lastMessage, unreadCount = 0 } = thread ?? {};
+  const authorName = getFirstName(useMemberName(lastMessage?.authorId) ?? '');
+  const author = lastMessage?.authorId === memberId ? t('common:states.you') : authorName;
+  const preview = lastMessage ? t('preview', { author, text: formatPreview(lastMessage) }) : placeholder;
+  const time = lastMessage && formatRelativeTime(lastMessage.createdAt);
+  const isUnread = unreadCount > 0;
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(title, isUnread && t('unreadCount', { count: unreadCount }), preview, time)}
+      onPress={() => navigation.navigate('JobMessages', { jobId })}
+      className="flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+    >
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+            {title}
+          </Text>
+          {lastMessage && (
+            <PendingPill recordId={lastMessage.id}>
+              <Text variant={isUnread ? 'captionStrong' : 'caption'} color={isUnread ? 'link' : undefined}>
+                {time}
+              </Text>
+            </PendingPill>
+          )}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="secondary"
+            color={isUnread ? 'foreground' : undefined}
+            numberOfLines={2}
+            className="flex-1"
+          >
+            {preview}
+          </Text>
+          {isUnread && (
+            <View className="min-w-[22px] items-center rounded-full bg-primary px-1.5 py-[3px]">
+              <Text variant="captionStrong" color="on-primary" maxFontSizeMultiplier={1.4}>
+                {Math.min(unreadCount, MAX_SHOWN_COUNT)}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
