@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0006"
-down_revision = "0002"
+down_revision = "0005"
 
 JOINT_OWNER_TABLES = ("lead", "quote", "job")
 MEMBER_COLUMNS = (

@@ -224,7 +224,7 @@ describe('staff', () => {
   });
 
   test("leaves a colleague's thread out of the inbox count", async () => {
-    const otherJob = buildJob();
+    const otherJob = buildJob({ supervisorId: AUTHOR.id, soldBy: AUTHOR.id });
     const otherMessage = buildJobMessage({ jobId: otherJob.id, isRecipient: false });
 
     await openJobsTab({ job: [JOB, otherJob], message: [MESSAGE, otherMessage] });
