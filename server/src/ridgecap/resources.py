@@ -41,7 +41,7 @@ async def open_resources(settings: Settings, clock: Clock) -> AsyncIterator[Reso
                 celery=celery,
                 object_store=create_object_store(settings.storage_url),
                 engine=engine,
-                create_write_session=create_session_factory(engine, "READ COMMITTED"),
+                create_write_session=create_session_factory(engine),
                 create_read_session=create_session_factory(engine, "AUTOCOMMIT"),
                 create_snapshot_session=create_session_factory(engine, "REPEATABLE READ"),
             )

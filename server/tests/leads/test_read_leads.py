@@ -1,3 +1,7 @@
+from datetime import date
+
+import pytest
+
 from ridgecap.leads.models import LeadStatus
 from tests.support.responses import get_error, list_ids
 
@@ -44,3 +48,14 @@ async def test_customer_cannot_list_leads(customer_client):
     response = await customer_client.get("/leads")
 
     assert get_error(response) == (403, "forbidden")
+
+
+@pytest.mark.parametrize("timestamp", ["2027-03-01T00:00:00Z", "2027-03-01T23:04:05.000120+11:00"])
+async def test_list_serializes_a_lead_as_get_does(factory, clock, sales, sales_client, timestamp):
+    clock.set_time(timestamp)
+    text = 'Đường "Mẫu" \\ 示例\n\t🏠'
+    lead = await factory.create_lead(sales, notes=text, phone=None, follow_up_on=date(2027, 3, 5))
+
+    [listed_lead] = (await sales_client.get("/leads")).json()["items"]
+
+    assert listed_lead | {"history": []} == (await sales_client.get(f"/leads/{lead.id}")).json()

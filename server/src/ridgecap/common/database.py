@@ -14,6 +14,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     # failed statement invalidates the whole pool, and its request answers 503.
     return create_async_engine(
         parse_database_url(database_url),
+        isolation_level="READ COMMITTED",
         pool_size=10,
         max_overflow=5,
         pool_timeout=10,
@@ -31,8 +32,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 def create_session_factory(
-    engine: AsyncEngine, isolation_level: IsolationLevel
+    engine: AsyncEngine, isolation_level: IsolationLevel | None = None
 ) -> async_sessionmaker[AsyncSession]:
-    return async_sessionmaker(
-        engine.execution_options(isolation_level=isolation_level), expire_on_commit=False
-    )
+    """An `isolation_level` overrides the engine's, and is set and reset on each use of a connection."""
+    bind = engine.execution_options(isolation_level=isolation_level) if isolation_level else engine
+    return async_sessionmaker(bind, expire_on_commit=False)

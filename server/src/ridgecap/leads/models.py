@@ -59,8 +59,8 @@ class Lead(CompanyOwnedRecord):
     record_type = RecordType.LEAD
 
     name: Mapped[str]
-    phone: Mapped[str | None]
-    email: Mapped[str | None]
+    phone: Mapped[str | None] = mapped_column(index=True)
+    email: Mapped[str | None] = mapped_column(index=True)
     site_address: Mapped[str | None]
     source: Mapped[LeadSource]
     status: Mapped[LeadStatus]

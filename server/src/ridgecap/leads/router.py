@@ -1,8 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
+from ridgecap.common.json_pages import fetch_json_page
 from ridgecap.common.pagination import Page
 from ridgecap.leads import service
 from ridgecap.leads.records import LeadRecord, LeadSummary
@@ -12,9 +13,9 @@ from ridgecap.transactions.dependencies import SalesWrite, StaffRead
 router = APIRouter(tags=["leads"])
 
 
-@router.get("/leads")
-async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Page[LeadSummary]:
-    return await context.fetch_page(Page[LeadSummary], service.select_leads(context, query), query)
+@router.get("/leads", response_model=Page[LeadSummary])
+async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Response:
+    return await fetch_json_page(context.session, LeadSummary, service.select_leads(context, query), query)
 
 
 @router.get("/leads/{lead_id}")

@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import defer
 
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
@@ -36,7 +35,7 @@ def select_leads(context: Context, filters: LeadQuery) -> Select[Lead]:
         query = query.where(Lead.status == filters.status)
     if filters.search:
         query = query.where(build_search_condition(filters.search))
-    return query.options(defer(Lead.history))
+    return query
 
 
 async def get_lead(context: Context, lead_id: UUID) -> Lead:

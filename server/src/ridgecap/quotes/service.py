@@ -4,17 +4,20 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
+from ridgecap.common.bulk_insert import insert_rows
+from ridgecap.quotes.records import QuoteRecord, QuoteSummary
+from ridgecap.sync.change_log import mark_changed
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import check_conflicts
 from ridgecap.leads.service import get_lead, list_lead_quotes
 from ridgecap.quotes.lines import dump_sent_fields, dump_stored_fields, normalize_lines
 from ridgecap.quotes.models import Quote, QuoteCounter, QuoteItem, QuoteStatus
 from ridgecap.quotes.schemas import QuoteCreate, QuoteItemCreate, QuoteQuery, QuoteUpdate
-from ridgecap.quotes.totals import calculate_subtotal, calculate_total, check_amount_limit
+from ridgecap.quotes.totals import Line, calculate_subtotal, calculate_total, check_amount_limit
 from ridgecap.quotes.visibility import select_visible_quotes
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -35,7 +38,7 @@ async def get_quote(context: Context, quote_id: UUID) -> Quote:
     return await context.fetch_by_id(query, quote_id)
 
 
-async def create_quote(context: WriteContext, body: QuoteCreate) -> Quote:
+async def create_quote(context: WriteContext, body: QuoteCreate) -> QuoteRecord:
     lead = await get_lead(context, body.lead_id)
     versions = await list_lead_quotes(context, lead)
     check_none_accepted(versions)
@@ -48,18 +51,17 @@ async def create_quote(context: WriteContext, body: QuoteCreate) -> Quote:
         number=versions[-1].number if versions else await allocate_quote_number(context),
         version=versions[-1].version + 1 if versions else 1,
         status=QuoteStatus.DRAFT,
-        items=build_items(context, body.items),
         discount=body.discount,
         hide_line_prices=body.hide_line_prices,
         created_by=context.actor.id,
         created_at=context.now,
     )
-    update_totals(quote)
+    update_totals(quote, body.items)
     context.session.add(quote)
-    return quote
+    return await insert_items(context, quote, body.items)
 
 
-async def update_quote(context: WriteContext, quote_id: UUID, body: QuoteUpdate) -> Quote:
+async def update_quote(context: WriteContext, quote_id: UUID, body: QuoteUpdate) -> Quote | QuoteRecord:
     quote = await get_quote(context, quote_id)
     changes = dump_sent_fields(body)
     current = dump_stored_fields(quote, changes)
@@ -68,12 +70,13 @@ async def update_quote(context: WriteContext, quote_id: UUID, body: QuoteUpdate)
     check_is_draft(quote)
     check_conflicts(current=current, changes=changes, expected=dump_sent_fields(body.expected_values))
     for name, new_value in changes.items():
-        if name == "items":
-            await replace_items(context, quote, body.items)
-        else:
+        if name != "items":
             setattr(quote, name, new_value)
-    update_totals(quote)
-    return quote
+    if "items" not in changes:
+        update_totals(quote, quote.items)
+        return quote
+    update_totals(quote, body.items)
+    return await replace_items(context, quote, body.items)
 
 
 async def delete_quote(context: WriteContext, quote_id: UUID) -> None:
@@ -105,23 +108,27 @@ def get_default_fields(context: Context) -> dict[str, object]:
     }
 
 
-def build_items(context: WriteContext, items: Sequence[QuoteItemCreate]) -> list[QuoteItem]:
-    return [
-        QuoteItem(**item.model_dump(), company_id=context.company.id, sort=index)
+async def insert_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> QuoteRecord:
+    """Return `quote` with its new items. They bypass the ORM, which takes ten times as long to insert them."""
+    rows = [
+        vars(item) | {"quote_id": quote.id, "company_id": quote.company_id, "sort": index}
         for index, item in enumerate(normalize_lines(items))
     ]
-
-
-async def replace_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> None:
-    # Flush the deletions first, because the new rows can have the same primary keys.
-    quote.items = []
     await context.session.flush()
-    quote.items = build_items(context, items)
+    await insert_rows(context.session, QuoteItem, rows)
+    return context.serialize(QuoteRecord, dict(context.serialize(QuoteSummary, quote), items=rows))
 
 
-def update_totals(quote: Quote) -> None:
-    check_amount_limit(quote.items)
-    quote.subtotal = calculate_subtotal(quote.items)
+async def replace_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> QuoteRecord:
+    await context.session.execute(delete(QuoteItem).where(QuoteItem.quote_id == quote.id))
+    context.session.expire(quote, ["items"])
+    mark_changed(context.session, quote)
+    return await insert_items(context, quote, items)
+
+
+def update_totals(quote: Quote, lines: Sequence[Line]) -> None:
+    check_amount_limit(lines)
+    quote.subtotal = calculate_subtotal(lines)
     quote.total = calculate_total(quote.subtotal, quote.discount)
 
 

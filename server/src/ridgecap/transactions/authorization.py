@@ -67,4 +67,4 @@ async def open_write_context(
             await check_for_replay(context, identity)
         yield context
         if identity:
-            store_response(context, identity)
+            await store_response(context, identity)

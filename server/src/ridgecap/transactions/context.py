@@ -50,8 +50,8 @@ class Context:
         return row
 
     async def fetch_page(self, page_schema: type[SchemaT], query: Select[RowT], page: PageQuery) -> SchemaT:
-        rows = await fetch_read_only_rows(self.session, query.offset(page.offset).limit(page.limit + 1))
-        next_offset = page.offset + page.limit if len(rows) > page.limit else None
+        rows = await fetch_read_only_rows(self.session, page.slice_query(query))
+        next_offset = page.get_next_offset(len(rows))
         return self.serialize(page_schema, {"items": rows[: page.limit], "next_offset": next_offset})
 
 

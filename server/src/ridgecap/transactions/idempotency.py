@@ -3,12 +3,19 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Header, Request
+from sqlalchemy import bindparam, insert, select
 
 from ridgecap.common.errors import RuleError
 from ridgecap.transactions.context import WriteContext
 from ridgecap.transactions.models import IdempotentRequest
 
 IdempotencyKeyHeader = Annotated[str | None, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,100}$")]
+
+# Every write runs both, so they are built once and bypass the ORM.
+REQUEST_QUERY = select(IdempotentRequest.fingerprint, IdempotentRequest.response_body).where(
+    IdempotentRequest.member_id == bindparam("member_id"), IdempotentRequest.key == bindparam("key")
+)
+INSERT_REQUEST_STATEMENT = insert(IdempotentRequest)
 
 
 @dataclass(frozen=True)
@@ -33,7 +40,10 @@ def identify_request(request: Request, key: str | None, content: bytes) -> Reque
 
 
 async def check_for_replay(context: WriteContext, identity: RequestIdentity) -> None:
-    previous_request = await context.session.get(IdempotentRequest, (context.actor.id, identity.key))
+    """A statement of its own: the one that waited for the company lock has a snapshot from before the wait."""
+    connection = await context.session.connection()
+    result = await connection.execute(REQUEST_QUERY, {"member_id": context.actor.id, "key": identity.key})
+    previous_request = result.one_or_none()
     if previous_request is None:
         return
     if previous_request.fingerprint != identity.fingerprint:
@@ -42,13 +52,13 @@ async def check_for_replay(context: WriteContext, identity: RequestIdentity) -> 
     raise ReplayedRequestError(previous_request.response_body)
 
 
-def store_response(context: WriteContext, identity: RequestIdentity) -> None:
-    context.session.add(
-        IdempotentRequest(
-            member_id=context.actor.id,
-            key=identity.key,
-            fingerprint=identity.fingerprint,
-            response_body=context.response.model_dump_json(by_alias=True) if context.response else "",
-            created_at=context.now,
-        )
-    )
+async def store_response(context: WriteContext, identity: RequestIdentity) -> None:
+    values = {
+        "member_id": context.actor.id,
+        "key": identity.key,
+        "fingerprint": identity.fingerprint,
+        "response_body": context.response.model_dump_json(by_alias=True) if context.response else "",
+        "created_at": context.now,
+    }
+    connection = await context.session.connection()
+    await connection.execute(INSERT_REQUEST_STATEMENT, values)

@@ -6,6 +6,8 @@ from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from anyio import to_thread
+from sqlalchemy import Text, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from ridgecap.common.text import normalize_for_search
 from ridgecap.imports.bulk import upsert_records
@@ -91,7 +93,13 @@ async def plan_leads(
     context: Context, _options: ImportOptions, leads: list[ParsedLead]
 ) -> list[RecordValues]:
     consultant_ids = await load_consultant_ids(context)
-    query = select_visible_leads(context.actor).with_only_columns(Lead.name, Lead.phone, Lead.email)
+    phones = literal([lead.phone for lead in leads if lead.phone], ARRAY(Text))
+    emails = literal([lead.email for lead in leads if lead.email], ARRAY(Text))
+    query = (
+        select_visible_leads(context.actor)
+        .with_only_columns(Lead.name, Lead.phone, Lead.email)
+        .where((Lead.phone == any_(phones)) | (Lead.email == any_(emails)))
+    )
     stored_contacts = (await context.session.execute(query)).all()
     return await to_thread.run_sync(match_leads, context, leads, stored_contacts, consultant_ids)
 
