@@ -53,6 +53,8 @@ def main() -> None:
         access_log=False,
         server_header=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Messages are a few bytes long, and each socket would hold the buffers of a compressor.
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_worker_healthcheck=CHILD_HEALTH_CHECK_TIMEOUT_SECONDS,

@@ -16,8 +16,12 @@ def get_record_name(placeholder):
 class Scenario:
     """The records of one company and one of its customers. Each is created on first use."""
 
-    def __init__(self, factory, company_scenario=None):
-        """With `company_scenario`, this is another customer of that scenario's company."""
+    def __init__(self, factory, company_scenario=None, fixed_records=None):
+        """With `company_scenario`, this is another customer of that scenario's company.
+
+        `fixed_records` holds existing records by name, which replace the results of their builders.
+        """
+        self.fixed_records = fixed_records or {}
         self.factory = factory
         self.company_scenario = company_scenario
         self.records = {}
@@ -29,6 +33,8 @@ class Scenario:
             return self.factory.resources
         if name == "caller":
             return await self.get_record(caller)
+        if name in self.fixed_records:
+            return self.fixed_records[name]
         if self.company_scenario and name in COMPANY_RECORD_NAMES:
             return await self.company_scenario.get_record(name)
         builder = BUILDERS[name]

@@ -29,9 +29,9 @@ def generate_email():
 class Factory:
     """Inserts valid rows directly. Keyword arguments override column defaults."""
 
-    def __init__(self, resources):
+    def __init__(self, resources, first_number=1):
         self.resources = resources
-        self.numbers = count(1)
+        self.numbers = count(first_number)
 
     @property
     def now(self):

@@ -24,7 +24,7 @@ def build_json_column(schema: type[BaseModel]) -> ColumnClause[str]:
         column = f'page."{name}"'
         value = TIMESTAMP_SQL.format(column=column) if field.annotation is datetime else column
         values.append(f'{value} AS "{field.alias}"')
-    return literal_column(f"(SELECT row_to_json(item)::text FROM (SELECT {', '.join(values)}) AS item)")
+    return literal_column(f"(SELECT row_to_json(item)::text FROM (SELECT {', '.join(values)}) AS item)")  # noqa: S608
 
 
 async def fetch_json_page(

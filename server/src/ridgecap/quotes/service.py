@@ -9,16 +9,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
 from ridgecap.common.bulk_insert import insert_rows
-from ridgecap.quotes.records import QuoteRecord, QuoteSummary
-from ridgecap.sync.change_log import mark_changed
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import check_conflicts
 from ridgecap.leads.service import get_lead, list_lead_quotes
 from ridgecap.quotes.lines import dump_sent_fields, dump_stored_fields, normalize_lines
 from ridgecap.quotes.models import Quote, QuoteCounter, QuoteItem, QuoteStatus
+from ridgecap.quotes.records import QuoteRecord, QuoteSummary
 from ridgecap.quotes.schemas import QuoteCreate, QuoteItemCreate, QuoteQuery, QuoteUpdate
 from ridgecap.quotes.totals import Line, calculate_subtotal, calculate_total, check_amount_limit
 from ridgecap.quotes.visibility import select_visible_quotes
+from ridgecap.sync.change_log import mark_changed
 from ridgecap.transactions.context import Context, WriteContext
 
 FIRST_QUOTE_NUMBER = 1001
@@ -109,7 +109,7 @@ def get_default_fields(context: Context) -> dict[str, object]:
 
 
 async def insert_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> QuoteRecord:
-    """Return `quote` with its new items. They bypass the ORM, which takes ten times as long to insert them."""
+    """Return `quote` with its new items. They bypass the ORM, whose inserts cost several times more."""
     rows = [
         vars(item) | {"quote_id": quote.id, "company_id": quote.company_id, "sort": index}
         for index, item in enumerate(normalize_lines(items))

@@ -40,7 +40,7 @@ def identify_request(request: Request, key: str | None, content: bytes) -> Reque
 
 
 async def check_for_replay(context: WriteContext, identity: RequestIdentity) -> None:
-    """A statement of its own: the one that waited for the company lock has a snapshot from before the wait."""
+    """A separate statement: the one that takes the company lock has a snapshot from before its wait."""
     connection = await context.session.connection()
     result = await connection.execute(REQUEST_QUERY, {"member_id": context.actor.id, "key": identity.key})
     previous_request = result.one_or_none()
