@@ -12,6 +12,7 @@ import { companyStrings } from '../features/company';
 import { crashReportStrings } from '../features/crashReports';
 import { customerJobStrings } from '../features/customerJob';
 import { dataExportStrings } from '../features/dataExport';
+import { emailHoldStrings } from '../features/emailHold';
 import { handoverStrings } from '../features/handover';
 import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
@@ -25,6 +26,8 @@ import { moreStrings } from '../features/more';
 import { noteStrings } from '../features/notes';
 import { priceListStrings } from '../features/priceList';
 import { quoteStrings } from '../features/quotes';
+import { runningJobStrings } from '../features/runningJobs';
+import { setupChecklistStrings } from '../features/setupChecklist';
 import { staffStrings } from '../features/staff';
 import { stageTemplateStrings } from '../features/stageTemplates';
 import { syncStatusStrings } from '../features/syncStatus';
@@ -44,6 +47,7 @@ const ENGLISH_STRINGS = {
   crashReports: crashReportStrings,
   customerJob: customerJobStrings,
   dataExport: dataExportStrings,
+  emailHold: emailHoldStrings,
   handover: handoverStrings,
   houseTemplates: houseTemplateStrings,
   home: homeStrings,
@@ -57,6 +61,8 @@ const ENGLISH_STRINGS = {
   notes: noteStrings,
   priceList: priceListStrings,
   quotes: quoteStrings,
+  runningJobs: runningJobStrings,
+  setupChecklist: setupChecklistStrings,
   staff: staffStrings,
   stageTemplates: stageTemplateStrings,
   syncStatus: syncStatusStrings,

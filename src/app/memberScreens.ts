@@ -16,6 +16,7 @@ import { moreScreens } from '../features/more';
 import { noteScreens } from '../features/notes';
 import { priceListScreens } from '../features/priceList';
 import { quoteScreens } from '../features/quotes';
+import { runningJobScreens } from '../features/runningJobs';
 import { staffScreens } from '../features/staff';
 import { stageTemplateScreens } from '../features/stageTemplates';
 import { syncStatusScreens } from '../features/syncStatus';
@@ -44,6 +45,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...noteScreens,
   ...priceListScreens,
   ...quoteScreens,
+  ...runningJobScreens,
   ...staffScreens,
   ...stageTemplateScreens,
   ...syncStatusScreens,

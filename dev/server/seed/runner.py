@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker
 from dev.server.seed.company import simulate_company
 from dev.server.seed.context import SeedContext
 from dev.server.seed.outbox import discard_stale_emails
+from dev.server.seed.running_job import simulate_running_job
 from dev.server.seed.sales import simulate_lead
 from dev.server.seed.specs import DEMO_DATA
 from dev.server.seed.timeline import Timeline
@@ -53,6 +54,7 @@ async def replay_history(context: SeedContext) -> None:
     context.timeline.add_process(simulate_company(context))
     for lead in [*DEMO_DATA.converted_leads, *DEMO_DATA.leads]:
         context.timeline.add_process(simulate_lead(context, lead))
+    context.timeline.add_process(simulate_running_job(context))
     await context.timeline.run_processes()
     await close_expired_jobs(context.resources)
     await discard_stale_emails(context.resources)

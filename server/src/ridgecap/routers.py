@@ -24,6 +24,7 @@ from ridgecap.payments.router import router as payments_router
 from ridgecap.price_list.router import router as price_list_router
 from ridgecap.push.router import router as push_router
 from ridgecap.quotes.router import router as quotes_router
+from ridgecap.running_jobs.router import router as running_jobs_router
 from ridgecap.selections.router import router as selections_router
 from ridgecap.stage_templates.router import router as stage_templates_router
 from ridgecap.stages.router import router as stages_router
@@ -57,6 +58,7 @@ ROUTERS = (
     price_list_router,
     push_router,
     quotes_router,
+    running_jobs_router,
     selections_router,
     stage_templates_router,
     stages_router,

@@ -60,3 +60,57 @@ async def test_untaxed_credit_note_has_no_negative_zero(create_job, factory, com
     await job.post_adjustment("-64.00")
 
     assert ("Credit note", "0.00") in await fetch_rows(admin_client, "Type", "Tax")
+
+
+async def test_deleted_payment_is_reversed_on_its_own_date(job, deposit, clock, admin_client):
+    payment = await job.record_payment(deposit, "60.00")
+    clock.advance_time(days=3)
+    await admin_client.delete(f"/payments/{payment['id']}")
+
+    rows = await fetch_rows(admin_client, "Transaction date", "Type", "Received")
+
+    assert rows[1:] == [("2027-03-01", "Payment", "60.00"), ("2027-03-04", "Payment reversal", "-60.00")]
+
+
+async def test_each_correction_reverses_the_entry_before_it(job, deposit, clock, admin_client):
+    payment = await job.record_payment(deposit, "60.00")
+    for amount in ("70.00", "80.00"):
+        clock.advance_time(days=1)
+        await admin_client.patch(f"/payments/{payment['id']}", json={"amount": amount})
+
+    rows = await fetch_rows(admin_client, "Transaction date", "Received")
+
+    assert rows[1:] == [
+        ("2027-03-01", "60.00"),
+        ("2027-03-02", "-60.00"),
+        ("2027-03-02", "70.00"),
+        ("2027-03-03", "-70.00"),
+        ("2027-03-03", "80.00"),
+    ]
+
+
+async def test_corrected_date_is_in_the_note(job, deposit, clock, admin_client):
+    payment = await job.record_payment(deposit, "60.00", reference="EFT 12")
+    clock.advance_time(days=1)
+    await admin_client.patch(f"/payments/{payment['id']}", json={"paidOn": "2027-02-20"})
+
+    rows = await fetch_rows(admin_client, "Note", startDate="2027-03-02")
+
+    assert rows == [
+        ("Reverses the entry paid on 2027-03-01. EFT 12",),
+        ("Corrected: paid on 2027-02-20. EFT 12",),
+    ]
+
+
+async def test_deleted_refund_is_reversed_as_money_received(job, deposit, admin_client):
+    refund = await job.record_payment(deposit, "5.00", isRefund=True)
+    await admin_client.delete(f"/payments/{refund['id']}")
+
+    assert ("Refund reversal", "5.00") in await fetch_rows(admin_client, "Type", "Received")
+
+
+async def test_edited_reference_is_not_reversed(job, deposit, admin_client):
+    payment = await job.record_payment(deposit, "60.00")
+    await admin_client.patch(f"/payments/{payment['id']}", json={"reference": "EFT 12"})
+
+    assert await fetch_rows(admin_client, "Type") == [("Invoice",), ("Payment",)]

@@ -1,7 +1,7 @@
 import pytest
 
 from ridgecap.common.errors import RuleError
-from ridgecap.members.invitations import get_or_invite_customer
+from ridgecap.members.invitations import get_or_create_customer, invite_pending_customer
 from ridgecap.members.models import STAFF_ROLES, Role
 from ridgecap.transactions.authorization import open_write_context
 from tests.accounts.support import invite_staff, redeem_invite
@@ -16,7 +16,9 @@ def invite_customer(resources, sales):
     async def invite(email):
         claims = MemberAuth(sales, resources).claims
         async with open_write_context(resources, claims, STAFF_ROLES, None) as context:
-            return await get_or_invite_customer(context, email=email, name="Priya Nair", phone=None)
+            member = await get_or_create_customer(context, email=email, name="Priya Nair", phone=None)
+            await invite_pending_customer(context, member)
+            return member
 
     return invite
 

@@ -9,3 +9,8 @@ export { isUnpaid } from './domain/claimViews';
 export { useJobAccount } from './hooks/useJobAccount';
 export { claimScreens } from './routes';
 export { default as claimStrings } from './strings.en.json';
+export { OpeningPreviewCard } from './components/OpeningPreviewCard';
+export { type OpeningPreview, previewOpeningBalance } from './domain/openingBalance';
+export { formatPercent, listScheduleRows, type ScheduleRow, toScheduleFields } from './domain/schedules';
+export { useCompanySchedule } from './hooks/useCompanySchedule';
+export type { JobAccount } from './domain/jobAccount';

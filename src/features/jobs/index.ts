@@ -1,6 +1,9 @@
 export { jobMutations } from './application/jobMutations';
 export { JobCover } from './components/JobCover';
 export { JobStatusPill } from './components/JobStatusPill';
+export { NoStagesState } from './components/NoStagesState';
+export { formatJobNumber } from './domain/jobText';
+export { useSupervisorOptions } from './hooks/useSupervisorOptions';
 export { useClosedJobRecords } from './hooks/useClosedJobRecords';
 export { jobScreens } from './routes';
 export { JobsScreen } from './screens/JobsScreen';

@@ -14,5 +14,6 @@ export const queryKeys = {
     value,
   ],
   onDemandRecords: (id: string): QueryKey => ['onDemandRecords', id],
+  dismissal: (key: string): QueryKey => ['dismissal', key],
   fileUri: (url: string, variant: string): QueryKey => ['fileUri', url, variant],
 };

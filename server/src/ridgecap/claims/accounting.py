@@ -1,4 +1,4 @@
-"""The accountant's CSV. A void is a reversing row on its own date, so it never alters an earlier period."""
+"""The accountant's CSV. A void or correction is a reversing row on its own date, not in an earlier period."""
 
 import csv
 from collections.abc import Iterator
@@ -8,11 +8,13 @@ from io import StringIO
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
+
 from ridgecap.claims.models import Claim
 from ridgecap.claims.schemas import AccountingQuery
 from ridgecap.claims.visibility import select_invoiced_claims
 from ridgecap.exports.cells import format_cell
-from ridgecap.payments.models import Payment
+from ridgecap.payments.models import Payment, ReversedPayment
 from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.transactions.context import Context
 
@@ -60,9 +62,26 @@ def iterate_claim_rows(claim: Claim) -> Iterator[AccountingRow]:
         yield row._replace(net=-net, tax=-invoice.tax, total=-invoice.amount, note=claim.void_reason)
 
 
-def build_payment_row(payment: Payment, claim: Claim) -> AccountingRow:
-    row = build_base_row(claim, payment.paid_on, "Refund" if payment.is_refund else "Payment")
-    return row._replace(received=payment.signed_amount, note=payment.reference)
+def build_payment_row(payment: Payment | ReversedPayment, claim: Claim) -> AccountingRow:
+    row_type = "Refund" if payment.is_refund else "Payment"
+    row = build_base_row(claim, payment.corrected_on or payment.paid_on, row_type)
+    note = describe_payment("Corrected: paid on", payment) if payment.corrected_on else payment.reference
+    return row._replace(received=payment.signed_amount, note=note)
+
+
+def iterate_reversed_rows(payment: ReversedPayment, claim: Claim) -> Iterator[AccountingRow]:
+    row = build_payment_row(payment, claim)
+    yield row
+    yield row._replace(
+        transaction_date=payment.reversed_on,
+        type=f"{row.type} reversal",
+        received=-payment.signed_amount,
+        note=describe_payment("Reverses the entry paid on", payment),
+    )
+
+
+def describe_payment(prefix: str, payment: Payment | ReversedPayment) -> str:
+    return f"{prefix} {payment.paid_on}. {payment.reference}".strip()
 
 
 async def list_accounting_rows(context: Context, period: AccountingQuery) -> list[AccountingRow]:
@@ -71,7 +90,15 @@ async def list_accounting_rows(context: Context, period: AccountingQuery) -> lis
     payments = await context.session.scalars(
         select_visible_payments(context.actor).order_by(Payment.created_at)
     )
-    rows = [row for claim in claims_by_id.values() for row in iterate_claim_rows(claim)]
+    reversed_payments = await context.session.scalars(
+        select(ReversedPayment)
+        .where(ReversedPayment.company_id == context.company.id)
+        .order_by(ReversedPayment.id)
+    )
+    # The amounts of an opening balance are already in the accountant's books.
+    rows = [row for claim in claims_by_id.values() if not claim.opening for row in iterate_claim_rows(claim)]
+    for reversed_payment in reversed_payments:
+        rows += iterate_reversed_rows(reversed_payment, claims_by_id[reversed_payment.claim_id])
     rows += [build_payment_row(payment, claims_by_id[payment.claim_id]) for payment in payments]
     rows.sort(key=lambda row: row.transaction_date)
     start_date, end_date = period.start_date or date.min, period.end_date or date.max

@@ -6,7 +6,7 @@ from uuid import UUID
 from obstore.store import ObjectStore
 
 from ridgecap.claims.models import Claim, Invoice
-from ridgecap.claims.visibility import select_invoiced_claims
+from ridgecap.claims.visibility import select_numbered_claims
 from ridgecap.pdf.formatting import format_amount, format_date, format_number
 from ridgecap.pdf.letterhead import LabelledValue, Letterhead, read_logo
 from ridgecap.quotes.document import list_tax_rows
@@ -47,7 +47,7 @@ async def build_invoice_document(
     context: Context, object_store: ObjectStore, claim_id: UUID
 ) -> InvoiceDocument:
     """Every text and amount is the one stored at issue. Only the logo is current."""
-    claim = await context.fetch_by_id(select_invoiced_claims(context.actor), claim_id)
+    claim = await context.fetch_by_id(select_numbered_claims(context.actor), claim_id)
     invoice = claim.get_invoice()
     is_payable = invoice.amount > 0
     dates = {"Issued": invoice.issued_on, "Due": invoice.due_on if is_payable else None}

@@ -27,11 +27,17 @@ class JobAccount:
         return next(item for item in self.schedule.instalments if item.stage_id == draft.stage_id)
 
     def build_ledger(self) -> Ledger:
+        payments = [LedgerPayment(payment.claim_id, payment.signed_amount) for payment in self.payments]
+        payments += [
+            LedgerPayment(claim.id, claim.opening.paid_amount)
+            for claim in self.invoiced_claims
+            if claim.opening
+        ]
         return Ledger(
             contract_price=self.schedule.contract_price,
             variation_totals={variation.id: variation.total for variation in self.approved_variations},
             claims=[build_ledger_claim(claim) for claim in self.invoiced_claims],
-            payments=[LedgerPayment(payment.claim_id, payment.signed_amount) for payment in self.payments],
+            payments=payments,
         )
 
 
@@ -54,7 +60,9 @@ async def load_job_account(context: Context, job_id: UUID) -> JobAccount:
         .order_by(Variation.number)
     )
     claims = await context.session.scalars(
-        select_invoiced_claims(context.actor).where(Claim.job_id == job_id).order_by(Claim.number)
+        select_invoiced_claims(context.actor)
+        .where(Claim.job_id == job_id)
+        .order_by(Claim.number.nulls_first())
     )
     payments = await context.session.scalars(select(Payment).where(Payment.job_id == job_id))
     variations = [ClaimVariation.model_validate(row) for row in variation_rows]

@@ -16,6 +16,8 @@ class ClaimKind(StrEnum):
     DEPOSIT = "deposit"
     STAGE = "stage"
     ADJUSTMENT = "adjustment"
+    # What a backfilled job was billed elsewhere. It is issued from the start, and has no number or PDF.
+    OPENING = "opening"
 
 
 class ClaimStatus(StrEnum):
@@ -52,6 +54,17 @@ class ClaimVariation(ResponseModel):
     number: int
     reason: str
     total: Decimal
+
+
+class OpeningBalance(ResponseModel):
+    """The fields that only an opening claim has. Its invoice's `amount` is what was billed."""
+
+    # The instalments of these stages, and the deposit, get no claim of their own.
+    stage_ids: list[UUID]
+    paid_amount: Decimal
+
+    def covers(self, instalment: Instalment) -> bool:
+        return instalment.stage_id is None or instalment.stage_id in self.stage_ids
 
 
 class Invoice(ResponseModel):
@@ -117,7 +130,10 @@ class Claim(JobOwnedRecord):
             unique=True,
             postgresql_where=text("kind = 'deposit' AND status <> 'void'"),
         ),
-        CheckConstraint("(status = 'draft') = (number IS NULL)", name="numbered_at_issue"),
+        Index("uq_claim_opening", "job_id", unique=True, postgresql_where=text("kind = 'opening'")),
+        CheckConstraint(
+            "(status = 'draft' OR kind = 'opening') = (number IS NULL)", name="numbered_at_issue"
+        ),
         CheckConstraint("(status = 'draft') = (invoice IS NULL)", name="invoiced_at_issue"),
     )
     record_type = RecordType.CLAIM
@@ -130,6 +146,7 @@ class Claim(JobOwnedRecord):
     invoice: Mapped[Invoice | None] = mapped_column(PydanticJson(Invoice))
     # The lines of the invoice. A void claim keeps them, and loses its BilledVariation rows.
     variations: Mapped[list[ClaimVariation]] = mapped_column(PydanticJson(list[ClaimVariation]), default=list)
+    opening: Mapped[OpeningBalance | None] = mapped_column(PydanticJson(OpeningBalance))
     voided_on: Mapped[date | None]
     void_reason: Mapped[str | None]
     reissue_id: Mapped[UUID | None] = mapped_column(create_foreign_key("claim.id"))
@@ -139,6 +156,11 @@ class Claim(JobOwnedRecord):
         if self.invoice is None:
             raise ValueError(f"claim {self.id} has status={self.status} and no invoice")
         return self.invoice
+
+    def get_opening(self) -> OpeningBalance:
+        if self.opening is None:
+            raise ValueError(f"claim {self.id} has kind={self.kind}, expected opening")
+        return self.opening
 
 
 class BilledVariation(Base):

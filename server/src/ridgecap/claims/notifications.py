@@ -7,9 +7,9 @@ from ridgecap.claims.job_account import build_statement
 from ridgecap.claims.models import Claim
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.events.recording import record_event
+from ridgecap.jobs.email_hold import enqueue_job_email
 from ridgecap.jobs.models import Job
 from ridgecap.mail.models import InvoiceAttachment
-from ridgecap.mail.outbox import enqueue_email
 from ridgecap.members.models import Member
 from ridgecap.pdf.formatting import format_amount, format_date
 from ridgecap.transactions.context import WriteContext
@@ -56,9 +56,10 @@ async def enqueue_claim_email(
         customer = await context.session.get_one(Member, owner_id)
         if customer.is_deleted:
             continue
-        enqueue_email(
+        await enqueue_job_email(
             context.session,
-            recipient=customer.email,
+            customer,
+            job_id=job.id,
             subject=subject,
             template_name="claim",
             variables={

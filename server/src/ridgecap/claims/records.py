@@ -4,7 +4,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ridgecap.claims.models import ClaimKind, ClaimStatus, ClaimVariation, Instalment, Invoice, StageShare
+from ridgecap.claims.models import (
+    ClaimKind,
+    ClaimStatus,
+    ClaimVariation,
+    Instalment,
+    Invoice,
+    OpeningBalance,
+    StageShare,
+)
 from ridgecap.common.fields import Timestamp
 from ridgecap.common.schemas import RecordModel, ResponseModel
 
@@ -38,6 +46,7 @@ class ClaimRecord(RecordModel):
     number: int | None
     invoice: Invoice | None
     variations: list[ClaimVariation]
+    opening: OpeningBalance | None
     voided_on: date | None
     void_reason: str | None
     reissue_id: UUID | None

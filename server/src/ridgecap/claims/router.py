@@ -88,7 +88,7 @@ async def get_claim(context: MemberRead, claim_id: UUID) -> ClaimRecord:
 
 @router.get("/claims/{claim_id}/pdf", response_class=Response, responses=PDF_RESPONSES)
 async def get_claim_pdf(resources: AppResources, token_claims: TokenClaims, claim_id: UUID) -> Response:
-    """A draft has no PDF."""
+    """A draft or an opening balance has no PDF."""
     # A context dependency would hold its database connection during rendering.
     async with open_read_context(resources, token_claims, ALL_ROLES) as context:
         document = await build_invoice_document(context, resources.object_store, claim_id)

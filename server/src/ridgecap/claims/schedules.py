@@ -9,6 +9,7 @@ from sqlalchemy import select
 from ridgecap.claims.billing_settings import get_billing_settings
 from ridgecap.claims.ledger import ZERO, split_price, sum_amounts
 from ridgecap.claims.models import Claim, ClaimKind, ClaimSchedule, ClaimStatus, Instalment
+from ridgecap.claims.opening import find_opening_claim, update_opening_coverage
 from ridgecap.claims.schemas import ScheduleUpdate
 from ridgecap.claims.shares import Shares, read_shares, validate_shares
 from ridgecap.claims.visibility import select_visible_schedules
@@ -26,18 +27,20 @@ async def get_schedule(context: Context, job_id: UUID) -> ClaimSchedule:
 
 async def create_claim_schedule(context: WriteContext, job: Job, contract_price: Decimal) -> None:
     """Copy the company's schedule to a new job that already has its stages, and draft the deposit."""
+    context.session.add(await build_claim_schedule(context, job, contract_price))
+    await refresh_draft_claims(context, job.id)
+
+
+async def build_claim_schedule(context: Context, job: Job, contract_price: Decimal) -> ClaimSchedule:
     stages = await list_stages(context, job.id)
     shares = copy_shares(read_shares(await get_billing_settings(context)), stages)
-    context.session.add(
-        ClaimSchedule(
-            id=job.id,
-            company_id=job.company_id,
-            job_id=job.id,
-            contract_price=contract_price,
-            instalments=build_instalments(contract_price, shares, stages),
-        )
+    return ClaimSchedule(
+        id=job.id,
+        company_id=job.company_id,
+        job_id=job.id,
+        contract_price=contract_price,
+        instalments=build_instalments(contract_price, shares, stages),
     )
-    await refresh_draft_claims(context, job.id)
 
 
 def copy_shares(template_shares: Shares, stages: Sequence[JobStage]) -> Shares:
@@ -66,15 +69,36 @@ def build_instalments(
 async def update_schedule(context: WriteContext, job_id: UUID, body: ScheduleUpdate) -> ClaimSchedule:
     schedule = await get_schedule(context, job_id)
     stages = await list_stages(context, job_id)
-    current_shares = {instalment.stage_id: instalment.percent for instalment in schedule.instalments}
+    current_shares = read_schedule_shares(schedule)
     shares = validate_shares(body, current_shares=current_shares, stage_ids={stage.id for stage in stages})
     if shares == current_shares:
         return schedule
+    await replace_instalments(context, schedule, shares)
+    return schedule
+
+
+def read_schedule_shares(schedule: ClaimSchedule) -> Shares:
+    return {instalment.stage_id: instalment.percent for instalment in schedule.instalments}
+
+
+async def replace_instalments(context: WriteContext, schedule: ClaimSchedule, shares: Shares) -> None:
+    """Split `schedule.contract_price` again, and update the opening claim and the drafts to match."""
+    job_id = schedule.job_id
     if any(claim.status is ClaimStatus.ISSUED for claim in await list_instalment_claims(context, job_id)):
         raise RuleError("schedule_locked", f"job {job_id} has a claim with status=issued")
+    stages = await list_stages(context, job_id)
     schedule.instalments = build_instalments(schedule.contract_price, shares, stages)
+    if opening_claim := await find_opening_claim(context, job_id):
+        update_opening_coverage(opening_claim, schedule)
     await refresh_draft_claims(context, job_id)
-    return schedule
+
+
+async def list_claimable_instalments(context: Context, schedule: ClaimSchedule) -> list[Instalment]:
+    """Return the instalments that the job's opening balance, if it has one, does not cover."""
+    opening_claim = await find_opening_claim(context, schedule.job_id)
+    if opening_claim is None:
+        return schedule.instalments
+    return [item for item in schedule.instalments if not opening_claim.get_opening().covers(item)]
 
 
 async def refresh_draft_claims(context: WriteContext, job_id: UUID) -> None:
@@ -85,7 +109,7 @@ async def refresh_draft_claims(context: WriteContext, job_id: UUID) -> None:
     claims_by_stage_id = {claim.stage_id: claim for claim in await list_instalment_claims(context, job_id)}
     stages = await list_stages(context, job_id)
     claimable_ids = {None, *(stage.id for stage in stages if stage.state is StageState.COMPLETE)}
-    for instalment in schedule.instalments:
+    for instalment in await list_claimable_instalments(context, schedule):
         claim = claims_by_stage_id.pop(instalment.stage_id, None)
         if claim is None and instalment.stage_id in claimable_ids:
             context.session.add(build_draft(context, job_id, instalment))
@@ -113,6 +137,8 @@ async def list_stages(context: Context, job_id: UUID) -> Sequence[JobStage]:
 async def list_instalment_claims(context: Context, job_id: UUID) -> Sequence[Claim]:
     """Return the draft or issued claim of each instalment that has one."""
     query = select(Claim).where(
-        Claim.job_id == job_id, Claim.kind != ClaimKind.ADJUSTMENT, Claim.status != ClaimStatus.VOID
+        Claim.job_id == job_id,
+        Claim.kind.in_([ClaimKind.DEPOSIT, ClaimKind.STAGE]),
+        Claim.status != ClaimStatus.VOID,
     )
     return (await context.session.scalars(query)).all()

@@ -10,7 +10,7 @@ from ridgecap.claims.job_account import load_job_account
 from ridgecap.claims.ledger import calculate_adjustment, calculate_progress_claim
 from ridgecap.claims.models import BilledVariation, Claim, ClaimKind, ClaimSchedule, ClaimStatus
 from ridgecap.claims.notifications import announce_issue, announce_void
-from ridgecap.claims.schedules import list_instalment_claims, refresh_draft_claims
+from ridgecap.claims.schedules import list_claimable_instalments, list_instalment_claims, refresh_draft_claims
 from ridgecap.claims.schemas import AdjustmentCreate, ClaimIssue, ClaimVoid
 from ridgecap.claims.visibility import select_visible_claims
 from ridgecap.common.errors import RuleError
@@ -80,6 +80,8 @@ async def issue_adjustment(context: WriteContext, job_id: UUID, body: Adjustment
 async def void_claim(context: WriteContext, claim_id: UUID, body: ClaimVoid) -> Claim:
     """Release the claim's variations and draft its reissue. Its payments move when that is issued."""
     claim = await get_invoiced_claim(context, claim_id)
+    if claim.kind is ClaimKind.OPENING:
+        raise RuleError("claim_is_opening", f"claim {claim_id} has kind=opening; correct it instead")
     check_expected_amount(claim.get_invoice().amount, body.expected_amount)
     if claim.status is ClaimStatus.VOID:
         return claim
@@ -102,8 +104,7 @@ def check_expected_amount(amount: Decimal, expected_amount: Decimal) -> None:
 async def check_schedule_fully_issued(context: Context, schedule: ClaimSchedule) -> None:
     claims = await list_instalment_claims(context, schedule.job_id)
     issued_count = sum(claim.status is ClaimStatus.ISSUED for claim in claims)
-    if not issued_count or issued_count < len(schedule.instalments):
-        message = (
-            f"job {schedule.job_id} has issued {issued_count} of {len(schedule.instalments)} instalments"
-        )
+    instalment_count = len(await list_claimable_instalments(context, schedule))
+    if not schedule.instalments or issued_count < instalment_count:
+        message = f"job {schedule.job_id} has issued {issued_count} of {instalment_count} instalments"
         raise RuleError("instalments_unissued", message)

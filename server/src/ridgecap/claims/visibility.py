@@ -18,6 +18,11 @@ def select_invoiced_claims(actor: Member) -> Select[Claim]:
     return select_records_of_visible_jobs(Claim, actor).where(Claim.status != ClaimStatus.DRAFT)
 
 
+def select_numbered_claims(actor: Member) -> Select[Claim]:
+    """These have a PDF: the invoiced claims, except opening balances."""
+    return select_invoiced_claims(actor).where(Claim.number.is_not(None))
+
+
 def select_visible_claims(actor: Member) -> Select[Claim]:
     return (
         select_invoiced_claims(actor) if actor.is_customer else select_records_of_visible_jobs(Claim, actor)

@@ -10,7 +10,7 @@ from ridgecap.companies.models import Company
 from ridgecap.events.email_content import build_email_content
 from ridgecap.events.models import Event, EventKind
 from ridgecap.events.recipients import Party, list_party_members
-from ridgecap.mail.outbox import enqueue_email
+from ridgecap.jobs.email_hold import enqueue_job_email
 from ridgecap.maintenance.models import MaintenanceRequest, RequestStatus
 from ridgecap.members.models import Invite, Member
 
@@ -56,9 +56,10 @@ async def enqueue_event_emails(
         )
         if member.email_notifications and not is_duplicate:
             emailed_records.add((member.id, subject.id))
-            enqueue_email(
+            await enqueue_job_email(
                 session,
-                recipient=member.email,
+                member,
+                job_id=event.job_id,
                 subject=content.wording.heading,
                 template_name="event",
                 variables={

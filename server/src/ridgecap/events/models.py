@@ -35,6 +35,7 @@ class EventKind(StrEnum):
     VARIATION_WITHDRAWN = "variation_withdrawn"
     CLAIM_ISSUED = "claim_issued"
     CLAIM_VOIDED = "claim_voided"
+    OPENING_BALANCE_CORRECTED = "opening_balance_corrected"
     PAYMENT_RECORDED = "payment_recorded"
     PAYMENT_CORRECTED = "payment_corrected"
     PAYMENT_DELETED = "payment_deleted"

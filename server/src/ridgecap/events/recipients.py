@@ -46,6 +46,7 @@ PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.VARIATION_WITHDRAWN: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.CLAIM_ISSUED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.CLAIM_VOIDED: {Party.CUSTOMER, Party.ADMINS},
+    EventKind.OPENING_BALANCE_CORRECTED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.PAYMENT_RECORDED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.PAYMENT_CORRECTED: {Party.CUSTOMER, Party.ADMINS},
     EventKind.PAYMENT_DELETED: {Party.CUSTOMER, Party.ADMINS},

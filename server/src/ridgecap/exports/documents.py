@@ -9,7 +9,7 @@ from obstore.store import ObjectStore
 from sqlalchemy import Select
 
 from ridgecap.claims.document import build_invoice_document
-from ridgecap.claims.visibility import select_invoiced_claims
+from ridgecap.claims.visibility import select_numbered_claims
 from ridgecap.members.models import Member
 from ridgecap.pdf.rendering import render_pdf
 from ridgecap.quotes.document import build_quote_document
@@ -53,7 +53,7 @@ async def render_invoice(context: Context, object_store: ObjectStore, claim_id: 
 DOCUMENT_RENDERERS: list[tuple[Callable[[Member], Select[Any]], DocumentRenderer]] = [
     (select_visible_quotes, render_quote),
     (select_approved_variations, render_variation),
-    (select_invoiced_claims, render_invoice),
+    (select_numbered_claims, render_invoice),
 ]
 
 

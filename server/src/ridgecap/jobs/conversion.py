@@ -34,6 +34,16 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
     if existing_job:
         raise RuleError("job_already_exists", f"lead {lead_id} was converted to job {existing_job.id}")
     quote = await get_accepted_quote(context, lead)
+    job = await create_job(context, quote, body)
+    await replan_job(context, job.id)
+    await open_selections(context, job)
+    await create_claim_schedule(context, job, quote.total)
+    await record_event(context, EventKind.JOB_CREATED, subject=job, subject_name=job.address, job_id=job.id)
+    return job
+
+
+async def create_job(context: WriteContext, quote: Quote, body: LeadConvert) -> Job:
+    """Add the job of an accepted `quote`, with its stages and handover."""
     templates = await list_active_templates(context)
     if not templates:
         raise RuleError("no_stage_template", "the company has no stage template with archived=false")
@@ -44,7 +54,7 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
         **body.model_dump(),
         company_id=context.company.id,
         number=await get_next_job_number(context),
-        lead_id=lead.id,
+        lead_id=quote.lead_id,
         quote_id=quote.id,
         customer_member_id=quote.customer_member_id,
         joint_owner_id=quote.joint_owner_id,
@@ -55,10 +65,6 @@ async def convert_lead(context: WriteContext, lead_id: UUID, body: LeadConvert) 
     context.session.add(job)
     context.session.add_all(build_stages(job, templates))
     context.session.add(build_handover(job, context.company.handover_checklist))
-    await replan_job(context, job.id)
-    await open_selections(context, job)
-    await create_claim_schedule(context, job, quote.total)
-    await record_event(context, EventKind.JOB_CREATED, subject=job, subject_name=job.address, job_id=job.id)
     return job
 
 

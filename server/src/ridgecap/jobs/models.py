@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import CompanyOwnedRecord, create_foreign_key
@@ -41,6 +41,10 @@ class Job(CompanyOwnedRecord):
     maintenance_ends_on: Mapped[date | None]
     # The latest submission. An unlock does not clear it.
     colours_submitted_at: Mapped[datetime | None]
+    # The home was already under way when it was added.
+    is_backfilled: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # See `jobs/email_hold.py`.
+    is_email_held: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[datetime]
 
     @property

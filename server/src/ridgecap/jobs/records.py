@@ -2,7 +2,7 @@ from datetime import date
 from typing import Self
 from uuid import UUID
 
-from pydantic import ValidationInfo, model_validator
+from pydantic import Field, ValidationInfo, model_validator
 
 from ridgecap.common.fields import Timestamp
 from ridgecap.common.schemas import RecordModel
@@ -21,6 +21,7 @@ class PortalJob(RecordModel):
     contract_date: date
     handover_date: date | None
     maintenance_ends_on: date | None
+    is_backfilled: bool = Field(description="The home was already under way when it was added.")
 
     @model_validator(mode="after")
     def derive_closed_status(self, info: ValidationInfo) -> Self:
@@ -36,4 +37,5 @@ class JobRecord(PortalJob):
     start_date: date | None
     original_finish: date | None
     due_finish: date | None
+    is_email_held: bool = Field(description="Its customers get no e-mail until an admin invites them.")
     created_at: Timestamp

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from pydantic import Field
-from sqlalchemy import Index, event
+from sqlalchemy import Index, event, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.fields import Timestamp
@@ -76,6 +76,8 @@ class Lead(CompanyOwnedRecord):
         PydanticJson(list[LeadHistoryEntry]), default=list
     )
     search_text: Mapped[str] = mapped_column(deferred=True)
+    # Created with a home that was already under way, so it is not a sale made in the app.
+    is_backfilled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]

@@ -18,6 +18,7 @@ class LeadSummary(RecordModel):
     joint_owner_id: UUID | None
     follow_up_on: date | None
     lost_reason: str | None
+    is_backfilled: bool
     created_by: UUID
     created_at: Timestamp
     updated_at: Timestamp

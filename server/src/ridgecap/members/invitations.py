@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ridgecap.accounts.codes import generate_code, hash_code
 from ridgecap.attempts.counters import CODE_EMAIL_WINDOW, AttemptLimit, hash_key, increment_counter
 from ridgecap.common.errors import RuleError
+from ridgecap.jobs.email_hold import is_invite_held
 from ridgecap.leads.models import Lead
 from ridgecap.members.invite_email import enqueue_invite_email
 from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
@@ -30,14 +31,6 @@ async def invite_staff(context: WriteContext, body: InviteCreate) -> Invite:
     previous_invite = await find_unused_invite(context, body.email)
     name = body.name or (previous_invite.name if previous_invite else "")
     return await issue_invite(context, invite_id=body.id, email=body.email, name=name, role=body.role)
-
-
-async def get_or_invite_customer(
-    context: WriteContext, *, email: str, name: str, phone: str | None
-) -> Member:
-    member = await get_or_create_customer(context, email=email, name=name, phone=phone)
-    await invite_pending_customer(context, member)
-    return member
 
 
 async def get_or_create_customer(
@@ -67,8 +60,8 @@ async def get_or_create_customer(
 
 
 async def invite_pending_customer(context: WriteContext, member: Member) -> None:
-    """Invite `member` unless they are inactive, have redeemed, or hold a valid invite."""
-    if member.active and member.auth_uid is None:
+    """Call it after giving `member` a quote. It skips one who is inactive, joined, invited or held."""
+    if member.active and member.auth_uid is None and not await is_invite_held(context.session, member):
         invite = await find_unused_invite(context, member.email)
         if invite is None or invite.is_expired(context.now):
             await resend_invite(context, member)
@@ -79,6 +72,8 @@ async def resend_invite(context: WriteContext, member: Member) -> Invite:
     if member.auth_uid is not None:
         raise RuleError("already_member", f"member {member.id} already has an account")
     check_customer_is_active(member)
+    if await is_invite_held(context.session, member):
+        raise RuleError("customer_email_held", f"every job of member {member.id} has isEmailHeld=true")
     return await issue_invite(
         context, invite_id=uuid4(), email=member.email, name=member.name, role=member.role
     )

@@ -44,8 +44,8 @@ async def add_joint_owner(context: WriteContext, lead_id: UUID, body: JointOwner
     lead.updated_at = context.now
     # Until a quote is sent, the portal would be empty. Sending it invites both owners.
     if first_owner:
-        await invite_pending_customer(context, joint_owner)
         await copy_owners(context, lead, sent_quotes, first_owner)
+        await invite_pending_customer(context, joint_owner)
         await record_owner_event(context, EventKind.OWNER_ADDED, sent_quotes[-1], joint_owner)
     return lead
 

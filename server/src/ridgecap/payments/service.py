@@ -9,7 +9,7 @@ from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.events.models import EventDetails, EventKind
 from ridgecap.jobs.schemas import JobOwnedQuery
-from ridgecap.payments.models import Payment
+from ridgecap.payments.models import Payment, ReversedPayment
 from ridgecap.payments.schemas import PaymentCreate, PaymentUpdate
 from ridgecap.payments.visibility import select_visible_payments
 from ridgecap.transactions.context import Context, WriteContext
@@ -45,10 +45,13 @@ async def create_payment(context: WriteContext, body: PaymentCreate) -> Payment:
 
 async def update_payment(context: WriteContext, payment_id: UUID, body: PaymentUpdate) -> Payment:
     payment = await get_payment(context, payment_id)
-    previous_amount = payment.amount
+    previous = build_reversed_payment(context, payment)
     apply_patch(payment, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
     check_payment(context, payment)
-    if payment.amount != previous_amount:
+    if (payment.amount, payment.paid_on) != (previous.amount, previous.paid_on):
+        context.session.add(previous)
+        payment.corrected_on = context.today
+    if payment.amount != previous.amount:
         await record_payment_event(context, EventKind.PAYMENT_CORRECTED, payment)
     return payment
 
@@ -56,7 +59,21 @@ async def update_payment(context: WriteContext, payment_id: UUID, body: PaymentU
 async def delete_payment(context: WriteContext, payment_id: UUID) -> None:
     payment = await get_payment(context, payment_id)
     await record_payment_event(context, EventKind.PAYMENT_DELETED, payment)
+    context.session.add(build_reversed_payment(context, payment))
     await context.session.delete(payment)
+
+
+def build_reversed_payment(context: Context, payment: Payment) -> ReversedPayment:
+    return ReversedPayment(
+        company_id=payment.company_id,
+        claim_id=payment.claim_id,
+        amount=payment.amount,
+        is_refund=payment.is_refund,
+        paid_on=payment.paid_on,
+        reference=payment.reference,
+        corrected_on=payment.corrected_on,
+        reversed_on=context.today,
+    )
 
 
 def check_payment(context: Context, payment: Payment) -> None:

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import Index, Numeric, UniqueConstraint, text
+from sqlalchemy import Index, Numeric, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ridgecap.common.models import (
@@ -131,6 +131,8 @@ class Quote(CompanyOwnedRecord):
     paper_recorded_by: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"))
     customer_member_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     joint_owner_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
+    # Created with a home that was already under way, so it is not a sale made in the app.
+    is_backfilled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
 

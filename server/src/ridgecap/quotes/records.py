@@ -71,6 +71,7 @@ class PortalQuote(QuoteHeader):
 class QuoteSummary(QuoteHeader):
     lead_id: UUID
     paper_recorded_by: UUID | None
+    is_backfilled: bool
     created_by: UUID
     created_at: Timestamp
 

@@ -14,7 +14,7 @@ from ridgecap.leads.history import set_lead_status
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.leads.service import get_lead, list_lead_quotes
 from ridgecap.members.invitations import (
-    get_or_invite_customer,
+    get_or_create_customer,
     invite_pending_customer,
     revoke_invite_without_quote,
 )
@@ -42,8 +42,10 @@ async def send_quote(context: WriteContext, quote_id: UUID, body: QuoteSend) -> 
     email = previous_recipient.email if previous_recipient else lead.email
     if email is None:
         raise RuleError("lead_email_required", f"lead {lead.id} has email=null", field="email")
-    recipient = await get_or_invite_customer(context, email=email, name=lead.name, phone=lead.phone)
-    await invite_joint_owner(context, lead, recipient)
+    recipient = await get_or_create_customer(context, email=email, name=lead.name, phone=lead.phone)
+    # The lead's e-mail was edited to the joint owner's before the first send, so there is one owner.
+    if lead.joint_owner_id == recipient.id:
+        lead.joint_owner_id = None
 
     await supersede_other_versions(context, quote, versions)
     quote.status = QuoteStatus.SENT
@@ -51,17 +53,11 @@ async def send_quote(context: WriteContext, quote_id: UUID, body: QuoteSend) -> 
     quote.customer_member_id = recipient.id
     quote.joint_owner_id = lead.joint_owner_id
     quote.snapshot = await build_snapshot(context, lead, recipient.email)
+    for owner_id in filter(None, [recipient.id, lead.joint_owner_id]):
+        await invite_pending_customer(context, await context.session.get_one(Member, owner_id))
     set_lead_status(context, lead, LeadStatus.QUOTED)
     await record_quote_event(context, EventKind.QUOTE_SENT, quote)
     return quote
-
-
-async def invite_joint_owner(context: WriteContext, lead: Lead, recipient: Member) -> None:
-    # The lead's e-mail was edited to the joint owner's before the first send, so there is one owner.
-    if lead.joint_owner_id == recipient.id:
-        lead.joint_owner_id = None
-    if lead.joint_owner_id:
-        await invite_pending_customer(context, await context.session.get_one(Member, lead.joint_owner_id))
 
 
 async def change_recipient(context: WriteContext, quote_id: UUID, email: str) -> Quote:
@@ -71,11 +67,14 @@ async def change_recipient(context: WriteContext, quote_id: UUID, email: str) ->
     previous_recipient = await find_recipient(context, sent_versions)
     if previous_recipient is None:
         raise RuleError("quote_not_sent", f"no version of quote {quote_id} has been sent")
-    recipient = await get_or_invite_customer(context, email=email, name=lead.name, phone=lead.phone)
+    recipient = await get_or_create_customer(context, email=email, name=lead.name, phone=lead.phone)
     if recipient.id == lead.joint_owner_id:
         raise RuleError("already_owner", f"email belongs to the joint owner of lead {lead.id}", field="email")
     lead.email = email
     lead.updated_at = context.now
+    for version in sent_versions:
+        version.customer_member_id = recipient.id
+    await invite_pending_customer(context, recipient)
     if recipient.id == previous_recipient.id:
         return quote
 
@@ -88,7 +87,6 @@ async def change_recipient(context: WriteContext, quote_id: UUID, email: str) ->
 
 
 async def readdress_quote(context: WriteContext, quote: Quote, recipient: Member) -> None:
-    quote.customer_member_id = recipient.id
     # An accepted or declined quote keeps the e-mail of the person who responded.
     if quote.snapshot and quote.responded_at is None:
         quote.snapshot = quote.snapshot.model_copy(update={"customer_email": recipient.email})

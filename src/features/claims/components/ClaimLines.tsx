@@ -8,7 +8,7 @@ import { TotalBanner } from '../../lineItems';
 import { listClaimLines } from '../domain/claimLabels';
 import { type ClaimView, isUnpaid } from '../domain/claimViews';
 import { getSignedAmount } from '../domain/jobAccount';
-import { isNegative, isPositive, subtractMoney } from '../domain/ledger';
+import { isNegative, isPositive, subtractMoney, ZERO } from '../domain/ledger';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { FigureRow } from './AmountBar';
 import { AmountText } from './AmountText';
@@ -24,7 +24,7 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
   const { t } = useTranslation('claims');
   const formatAmount = useAmountFormatter();
   const settledAmount = subtractMoney(claim.amount, claim.balance);
-  const paidAmount = sumMoney(payments.map(getSignedAmount));
+  const paidAmount = sumMoney([claim.opening?.paidAmount ?? ZERO, ...payments.map(getSignedAmount)]);
   const appliedCredit = subtractMoney(settledAmount, paidAmount);
   const hasSettlement = claim.invoice !== null && claim.state !== 'void' && isPositive(settledAmount);
   const isOverRefunded = isUnpaid(claim) && isNegative(paidAmount);

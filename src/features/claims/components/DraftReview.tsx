@@ -49,7 +49,7 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
         </Notice>
       )}
       {customer?.email === '' && <Notice tone="warning" message={t('issue.noRecipient')} />}
-      {customer?.email ? (
+      {customer?.email && !job?.isEmailHeld ? (
         <ListGroup>
           <DetailRow label={t('issue.recipient')} value={customer.email} />
         </ListGroup>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField } from '../../../shared/forms';
 import { Text } from '../../../shared/ui';
+import { useIsEmailHeld } from '../../emailHold';
 import type { ClaimView } from '../domain/claimViews';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { useVoidForm } from '../hooks/useVoidForm';
@@ -9,6 +10,7 @@ import { useVoidForm } from '../hooks/useVoidForm';
 export function VoidSheet({ claim, onClose }: { claim: ClaimView; onClose(): void }): ReactNode {
   const { t } = useTranslation('claims');
   const formatAmount = useAmountFormatter();
+  const isEmailHeld = useIsEmailHeld(claim.jobId);
   const form = useVoidForm(claim, onClose);
   return (
     <FormSheet
@@ -18,7 +20,9 @@ export function VoidSheet({ claim, onClose }: { claim: ClaimView; onClose(): voi
       isDestructive
       onClose={onClose}
     >
-      <Text color="muted-foreground">{t('void.explanation', { amount: formatAmount(claim.amount) })}</Text>
+      <Text color="muted-foreground">
+        {t(isEmailHeld ? 'void.heldExplanation' : 'void.explanation', { amount: formatAmount(claim.amount) })}
+      </Text>
       <TextField form={form} name="reason" label={t('void.reason')} hint={t('customerCanSee')} multiline />
     </FormSheet>
   );

@@ -30,6 +30,13 @@ export function listClaimLines(
   formatMoney: MoneyFormatter,
 ): ClaimLine[] {
   const lines: ClaimLine[] = [];
+  if (claim.opening) {
+    lines.push({
+      title: t('claims:opening.billed'),
+      description: t('claims:opening.billedHint'),
+      amount: claim.amount,
+    });
+  }
   if (claim.percent) {
     const values = { percent: formatPercent(claim.percent), price: formatMoney(contractPrice) };
     lines.push({

@@ -10,7 +10,9 @@ export type ClaimState = 'draft' | 'due' | 'overdue' | 'paid' | 'nothingToPay' |
 
 /** A claim with its figures: those of its invoice, or for a draft those that issuing it now would fix. */
 export interface ClaimView
-  extends Omit<ClaimAmounts, 'variationIds'>, Pick<Claim, 'id' | 'jobId' | 'stageId' | 'kind' | 'name'> {
+  extends
+    Omit<ClaimAmounts, 'variationIds'>,
+    Pick<Claim, 'id' | 'jobId' | 'stageId' | 'kind' | 'name' | 'opening'> {
   state: ClaimState;
   invoice: Invoice | null;
   percent: string | null;
@@ -28,7 +30,16 @@ export function buildDraftView(
   approvedVariations: readonly ClaimVariation[],
 ): ClaimView {
   const variations = approvedVariations.filter(({ id }) => variationIds.includes(id));
-  return { ...fields, ...amounts, variations, state: 'draft', invoice: null, balance: ZERO, ageDays: 0 };
+  return {
+    ...fields,
+    ...amounts,
+    variations,
+    state: 'draft',
+    invoice: null,
+    opening: null,
+    balance: ZERO,
+    ageDays: 0,
+  };
 }
 
 function deriveIssuedState(amount: string, balance: string, ageDays: number): ClaimState {

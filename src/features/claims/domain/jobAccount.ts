@@ -21,6 +21,7 @@ import {
   negateMoney,
   ZERO,
 } from './ledger';
+import { coversInstalment } from './openingBalance';
 
 export interface JobMoneyRecords {
   schedule: ClaimSchedule;
@@ -36,7 +37,7 @@ export interface JobAccount {
   drafts: ClaimView[];
   /** Issued and void claims, newest first. */
   invoicedClaims: ClaimView[];
-  /** The instalments with neither a draft nor an issued claim. */
+  /** The instalments with no draft, issued claim or opening balance. */
   upcomingInstalments: ClaimSchedule['instalments'];
   /** Newest first. */
   payments: Payment[];
@@ -70,13 +71,21 @@ function buildLedger(
       variationIds: variations.map(variation => variation.id),
       amount: invoice.amount,
     })),
-    payments: payments.map(payment => ({ claimId: payment.claimId, amount: getSignedAmount(payment) })),
+    payments: [
+      ...payments.map(payment => ({ claimId: payment.claimId, amount: getSignedAmount(payment) })),
+      ...invoicedClaims.flatMap(({ id, opening }) =>
+        opening ? [{ claimId: id, amount: opening.paidAmount }] : [],
+      ),
+    ],
   };
 }
 
 function findInstalmentClaim({ claims }: JobMoneyRecords, stageId: string | null): Claim | undefined {
   return claims.find(
-    claim => claim.stageId === stageId && claim.kind !== 'adjustment' && claim.status !== 'void',
+    claim =>
+      claim.stageId === stageId &&
+      (claim.kind === 'deposit' || claim.kind === 'stage') &&
+      claim.status !== 'void',
   );
 }
 
@@ -109,10 +118,14 @@ export function buildJobAccount(records: JobMoneyRecords, today: string): JobAcc
   const ledger = buildLedger(records, invoicedClaims, variations);
   const totals = calculateTotals(ledger);
   const balances = calculateBalances(ledger);
-  const issuedCount = schedule.instalments.filter(
+  const opening = invoicedClaims.find(claim => claim.opening)?.opening;
+  const claimableInstalments = schedule.instalments.filter(
+    instalment => !opening || !coversInstalment(opening, instalment),
+  );
+  const issuedCount = claimableInstalments.filter(
     ({ stageId }) => findInstalmentClaim(records, stageId)?.status === 'issued',
   ).length;
-  const isFullyIssued = issuedCount > 0 && issuedCount === schedule.instalments.length;
+  const isFullyIssued = schedule.instalments.length > 0 && issuedCount === claimableInstalments.length;
   const creditedClaim = ledger.claims.find(claim => isNegative(calculateRemainder(ledger, claim)));
   return {
     schedule,
@@ -123,7 +136,7 @@ export function buildJobAccount(records: JobMoneyRecords, today: string): JobAcc
     invoicedClaims: invoicedClaims
       .map(claim => buildInvoicedView(claim, balances[claim.id] ?? ZERO, today))
       .reverse(),
-    upcomingInstalments: schedule.instalments.filter(({ stageId }) => !findInstalmentClaim(records, stageId)),
+    upcomingInstalments: claimableInstalments.filter(({ stageId }) => !findInstalmentClaim(records, stageId)),
     payments: sortBy(records.payments, payment => payment.paidOn + payment.createdAt, 'descending'),
     isScheduleLocked: issuedCount > 0,
     refundClaimId: isNegative(totals.owing) ? creditedClaim?.id : undefined,

@@ -9,6 +9,7 @@ import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosur
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, usePermission, useRecord, useToday, useWorkspace } from '../../../shared/sync';
 import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } from '../../../shared/ui';
+import { useIsEmailHeld } from '../../emailHold';
 import type { ClaimView } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
 import { isNegative, isPositive } from '../domain/ledger';
@@ -17,6 +18,7 @@ import { useJobParties } from './useJobParties';
 
 interface ClaimViewModel {
   subtitle: string;
+  issuedOnLabel: string;
   issuedOn: string;
   /** For a draft, the due date if it is issued today. Undefined if nothing is payable. */
   dueOn: string | undefined;
@@ -41,16 +43,18 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
   const canEdit = usePermission('manageClaims');
   const settings = useRecord('billingSettings', useCompany().id);
   const { street, customerName } = useJobParties(claim.jobId);
+  const wording = useIsEmailHeld(claim.jobId) ? 'heldIssue' : 'issue';
   const voidSheet = useDisclosure();
   const { id: claimId, jobId, amount: expectedAmount, invoice } = claim;
   const issueLabel = t(isNegative(claim.amount) ? 'issue.creditNote' : 'issue.claim');
+  const isPayable = isPositive(claim.opening ? claim.balance : claim.amount) && claim.state !== 'void';
   const draftDueOn = settings && addDays(today, settings.paymentTermsDays);
 
   const issueClaim = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('issue.title', { amount: formatAmount(expectedAmount) }),
-      message: t('issue.message', { name: customerName }),
-      confirmLabel: t('issue.confirm'),
+      message: t(`${wording}.message`, { name: customerName }),
+      confirmLabel: t(`${wording}.confirm`),
     });
     if (!isConfirmed) {
       return;
@@ -66,7 +70,7 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
             body: { expectedAmount },
           }),
     );
-    showToast(t('issue.done', { reference: issuedClaim.invoice?.reference }));
+    showToast(t(`${wording}.done`, { reference: issuedClaim.invoice?.reference }));
   });
 
   const recordPayment = (): void => navigate('PaymentForm', { jobId, claimId });
@@ -74,14 +78,15 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
   if (claim.state === 'paid') {
     menuActions.push({ label: t('payment.record'), icon: Banknote, onPress: recordPayment });
   }
-  if (invoice && claim.state !== 'void') {
+  if (invoice && !claim.opening && claim.state !== 'void') {
     menuActions.push({ label: t('void.action'), icon: Ban, isDestructive: true, onPress: voidSheet.open });
   }
 
   return {
     subtitle: joinDetails(street, customerName),
+    issuedOnLabel: claim.opening ? t('opening.addedOn') : t(invoice ? 'claim.issued' : 'claim.ifIssued'),
     issuedOn: invoice?.issuedOn ?? today,
-    dueOn: isPositive(claim.amount) && claim.state !== 'void' ? (invoice?.dueOn ?? draftDueOn) : undefined,
+    dueOn: isPayable ? (invoice?.dueOn ?? draftDueOn) : undefined,
     payments: account.payments.filter(payment => payment.claimId === claimId),
     canEdit,
     issueLabel,

@@ -1,4 +1,5 @@
 import Banknote from 'lucide-react-native/icons/banknote';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -54,6 +55,13 @@ export function useJobMoneyScreen(account: JobAccount): JobMoneyViewModel {
   }
 
   const menuActions: Action[] = isScheduleLocked ? [] : [scheduleAction];
+  if (invoicedClaims.some(claim => claim.opening)) {
+    menuActions.push({
+      label: t('opening.correct'),
+      icon: Pencil,
+      onPress: () => navigate('OpeningBalance', { jobId }),
+    });
+  }
   if (refundClaimId) {
     menuActions.push({
       label: t('refund.record'),

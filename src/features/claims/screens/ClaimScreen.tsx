@@ -19,10 +19,12 @@ import {
   Screen,
   StatusPill,
 } from '../../../shared/ui';
+import { EmailHoldNotice } from '../../emailHold';
 import { BankDetailsSection } from '../components/BankDetailsSection';
 import { CLAIM_TONES } from '../components/ClaimCard';
 import { ClaimLines } from '../components/ClaimLines';
 import { DraftReview } from '../components/DraftReview';
+import { OpeningNotice } from '../components/OpeningNotice';
 import { PaymentsSection } from '../components/PaymentsSection';
 import { VoidNotice } from '../components/VoidNotice';
 import { VoidSheet } from '../components/VoidSheet';
@@ -35,7 +37,7 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
   const { t } = useTranslation('claims');
   const viewModel = useClaimScreen(account, claim);
   const { dueOn, payments, canEdit, issueClaim, voidSheet } = viewModel;
-  const { invoice, state } = claim;
+  const { invoice, state, opening } = claim;
   const footer = invoice ? (
     isUnpaid(claim) && (
       <Button label={t('payment.record')} icon={Banknote} onPress={viewModel.recordPayment} />
@@ -56,16 +58,15 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
         subtitle={viewModel.subtitle}
         action={<StatusPill label={t(`states.${state}`)} tone={CLAIM_TONES[state]} />}
       />
+      {!opening && <EmailHoldNotice jobId={claim.jobId} subject="invoice" />}
       <VoidNotice account={account} claimId={claim.id} />
       <InfoTileRow>
-        <InfoTile
-          label={t(invoice ? 'claim.issued' : 'claim.ifIssued')}
-          value={formatFullDate(viewModel.issuedOn)}
-        />
+        <InfoTile label={viewModel.issuedOnLabel} value={formatFullDate(viewModel.issuedOn)} />
         {dueOn ? <InfoTile label={t('claim.dueDate')} value={formatFullDate(dueOn)} /> : null}
       </InfoTileRow>
       <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
-      {invoice ? (
+      {opening && <OpeningNotice jobId={claim.jobId} />}
+      {invoice && !opening && (
         <ListGroup>
           <ListRow
             title={t('claim.viewPdf')}
@@ -74,11 +75,10 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
             onPress={viewModel.openPdf}
           />
         </ListGroup>
-      ) : (
-        <DraftReview claim={claim} />
       )}
+      {!invoice && <DraftReview claim={claim} />}
       <PaymentsSection payments={payments} />
-      {invoice && isUnpaid(claim) && (
+      {invoice && !opening && isUnpaid(claim) && (
         <BankDetailsSection details={invoice.bankDetails}>
           <DetailRow label={t('bank.reference')} value={invoice.reference} />
         </BankDetailsSection>

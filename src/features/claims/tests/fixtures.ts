@@ -54,6 +54,7 @@ export const DRAFT_DEPOSIT: Claim = {
   number: null,
   invoice: null,
   variations: [],
+  opening: null,
   voidedOn: null,
   voidReason: null,
   reissueId: null,

@@ -8,7 +8,7 @@ import { ColourPicker } from '../components/ColourPicker';
 import { SubmittedColours } from '../components/SubmittedColours';
 import { useSelectionSummary } from '../hooks/selectionHooks';
 
-function EmptyColours({ reason }: { reason: 'noJob' | 'noCategories' }): ReactNode {
+function EmptyColours({ reason }: { reason: 'noJob' | 'noCategories' | 'chosenEarlier' }): ReactNode {
   const { t } = useTranslation('colours');
   const builder = useCompany().name;
   return (
@@ -26,7 +26,7 @@ function EmptyColours({ reason }: { reason: 'noJob' | 'noCategories' }): ReactNo
 function JobColours({ job }: { job: PortalJob }): ReactNode {
   const summary = useSelectionSummary(job);
   if (summary.totalCount === 0) {
-    return <EmptyColours reason="noCategories" />;
+    return <EmptyColours reason={job.isBackfilled ? 'chosenEarlier' : 'noCategories'} />;
   }
   return summary.isOpen ? <ColourPicker jobId={job.id} summary={summary} /> : <SubmittedColours job={job} />;
 }

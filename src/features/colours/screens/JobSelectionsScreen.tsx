@@ -55,7 +55,11 @@ function JobSelections({ job }: { job: Job }): ReactNode {
       sections={[{ key: 'selections', data: selections }]}
       renderItem={renderSelection}
       emptyState={
-        <EmptyState icon={Palette} title={t('staff.emptyTitle')} message={t('staff.emptyMessage')}>
+        <EmptyState
+          icon={Palette}
+          title={t('staff.emptyTitle')}
+          message={t(job.isBackfilled ? 'staff.chosenEarlier' : 'staff.emptyMessage')}
+        >
           <Button
             label={t('staff.openCatalogue')}
             variant="secondary"

@@ -4,7 +4,7 @@ import { isOwnJob } from '../../../shared/domain/jobs';
 import type { Job } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { useOpenRoute } from '../../../shared/navigation';
-import { useCompany, useCurrentMember, useRecords, useToday } from '../../../shared/sync';
+import { useCompany, useCurrentMember, usePermission, useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
 import { createJobSearch, getJobGroup, JOB_GROUPS, sortJobs } from '../domain/jobList';
 import { countStageDaysLate } from '../domain/schedule';
@@ -23,6 +23,8 @@ interface JobsViewModel {
   setQuery(query: string | null): void;
   setFilter(filter: JobFilter): void;
   openLeads(): void;
+  /** Undefined for a member who may not add one. */
+  addRunningJob: (() => void) | undefined;
 }
 
 export function useJobsScreen(): JobsViewModel {
@@ -30,6 +32,7 @@ export function useJobsScreen(): JobsViewModel {
   const openRoute = useOpenRoute();
   const company = useCompany();
   const member = useCurrentMember();
+  const canAddRunningJob = usePermission('manageClaims');
   const today = useToday();
   const jobs = useRecords('job');
   const leads = useRecords('lead');
@@ -75,6 +78,7 @@ export function useJobsScreen(): JobsViewModel {
     isClosed: job => getJobGroup(job, today) === 'closed',
     setQuery,
     setFilter,
+    addRunningJob: canAddRunningJob ? () => openRoute({ name: 'RunningJob', params: undefined }) : undefined,
     openLeads: () => openRoute({ name: 'Tabs', params: { screen: 'Leads' } }),
   };
 }

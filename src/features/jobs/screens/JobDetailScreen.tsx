@@ -17,6 +17,7 @@ import {
   ShortcutGrid,
   Skeleton,
 } from '../../../shared/ui';
+import { EmailHoldNotice } from '../../emailHold';
 import { NoteListLayout } from '../../notes';
 import { JobFacts } from '../components/JobFacts';
 import { JobSchedulePill } from '../components/JobSchedulePill';
@@ -40,6 +41,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
         subtitle={subtitle}
         action={callAction && <IconButton {...callAction} variant="tinted" />}
       />
+      <EmailHoldNotice jobId={job.id} subject="job" />
       <ShortcutGrid shortcuts={shortcuts} />
       <Section
         title={t('detail.stages')}

@@ -1,4 +1,5 @@
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -33,12 +34,18 @@ export function JobsScreen(): ReactNode {
     setQuery,
     setFilter,
     openLeads,
+    addRunningJob,
   } = useJobsScreen();
 
   if (!hasJobs) {
     return (
       <Screen header={<TabHeader title={t('list.title')} subtitle={subtitle} />} isRefreshable>
-        <EmptyState housePhase="slab" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+        <EmptyState
+          housePhase="slab"
+          title={t('list.emptyTitle')}
+          message={t(addRunningJob ? 'list.emptyAdminMessage' : 'list.emptyMessage')}
+        >
+          {addRunningJob && <Button label={t('list.addRunningJob')} icon={Plus} onPress={addRunningJob} />}
           <Button label={t('list.openLeads')} variant="secondary" onPress={openLeads} />
         </EmptyState>
       </Screen>
@@ -60,6 +67,14 @@ export function JobsScreen(): ReactNode {
           <View className="flex-row gap-2">
             <InboxButton />
             {searchButton}
+            {addRunningJob && (
+              <IconButton
+                icon={Plus}
+                variant="primary"
+                label={t('list.addRunningJob')}
+                onPress={addRunningJob}
+              />
+            )}
           </View>
         }
       />

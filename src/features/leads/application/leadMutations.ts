@@ -42,6 +42,7 @@ export const createLead: MutationDefinition<{ id: string; fields: LeadFields }> 
       lostReason: null,
       history: [],
       jointOwnerId: null,
+      isBackfilled: false,
       createdBy: memberId,
       createdAt,
       updatedAt: createdAt,

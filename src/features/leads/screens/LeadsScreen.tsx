@@ -14,6 +14,7 @@ import {
   SearchField,
   TabHeader,
 } from '../../../shared/ui';
+import { SetupChecklistLink } from '../../setupChecklist';
 import { LeadRow } from '../components/LeadRow';
 import { useLeadsScreen } from '../hooks/useLeadsScreen';
 
@@ -54,6 +55,7 @@ export function LeadsScreen(): ReactNode {
   if (!hasLeads) {
     return (
       <Screen header={header} isRefreshable>
+        <SetupChecklistLink />
         <EmptyState
           housePhase="frame"
           title={t('list.emptyTitle')}

@@ -4,6 +4,7 @@ import { useCompany } from '../../../shared/sync';
 import { ListGroup, Screen, TabHeader } from '../../../shared/ui';
 import { AccountSection } from '../../account';
 import { ReceivablesRow } from '../../claims';
+import { SetupChecklistCard } from '../../setupChecklist';
 import { CompanySection } from '../components/CompanySection';
 import { DeviceSection } from '../components/DeviceSection';
 import { NotificationsSection } from '../components/NotificationsSection';
@@ -15,6 +16,7 @@ export function MoreScreen(): ReactNode {
   const company = useCompany();
   return (
     <Screen isRefreshable header={<TabHeader title={t('tabs.More')} subtitle={company.name} />}>
+      <SetupChecklistCard />
       <ProfileCard />
       <ListGroup>
         <UpdatesRow />

@@ -46,6 +46,7 @@ export const createQuote: MutationDefinition<CreatePayload> = {
       paperRecordedBy: null,
       customerMemberId: null,
       jointOwnerId: null,
+      isBackfilled: false,
       respondedBy: null,
       createdBy: memberId,
       createdAt,

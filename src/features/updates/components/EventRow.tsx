@@ -48,6 +48,7 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   claim_issued: { icon: Receipt, tone: 'warning' },
   claim_voided: { icon: Receipt, tone: 'neutral' },
   payment_recorded: { icon: Banknote, tone: 'success' },
+  opening_balance_corrected: { icon: Banknote, tone: 'info' },
   payment_corrected: { icon: Banknote, tone: 'info' },
   payment_deleted: { icon: Banknote, tone: 'warning' },
   handover_ready: { icon: KeyRound, tone: 'warning' },

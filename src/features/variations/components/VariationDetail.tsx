@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { usePermission } from '../../../shared/sync';
 import { Button, DetailHeader, Section } from '../../../shared/ui';
 import { SignatureImage } from '../../../shared/ui/signature';
+import { EmailHoldNotice } from '../../emailHold';
 import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { useContract } from '../hooks/contractHooks';
 import { useWithdrawActions } from '../hooks/useWithdrawActions';
@@ -60,6 +61,7 @@ export function VariationDetail({ variation }: { variation: Variation }): ReactN
           sentAt && t('detail.sentOn', { date: formatShortDate(sentAt) }),
         )}
       />
+      {status === 'sent' && <EmailHoldNotice jobId={variation.jobId} subject="variation" />}
       <VariationOutcome variation={variation} />
       <ContractEffectCard variation={variation} />
     </ReadOnlyLineList>

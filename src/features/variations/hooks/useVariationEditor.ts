@@ -7,6 +7,7 @@ import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, useMoneyFormatter, useMutate, useWorkspace } from '../../../shared/sync';
 import { useConfirm, useToast } from '../../../shared/ui';
+import { useIsEmailHeld } from '../../emailHold';
 import { calculateSubtotal, type LineItem } from '../../lineItems';
 import {
   collectRejectedFields,
@@ -43,6 +44,7 @@ export function useVariationEditor(
   const confirm = useConfirm();
   const showToast = useToast();
   const formatMoney = useMoneyFormatter();
+  const isEmailHeld = useIsEmailHeld(jobId);
   const shouldSendRef = useRef(false);
   const [original] = useState(variation);
   const [rejectedFields] = useState(() =>
@@ -66,11 +68,11 @@ export function useVariationEditor(
   function confirmSend({ items, extraWorkingDays }: VariationFields): Promise<boolean> {
     return confirm({
       title: t('editor.sendTitle'),
-      message: t('editor.sendMessage', {
+      message: t(isEmailHeld ? 'editor.heldSendMessage' : 'editor.sendMessage', {
         amount: formatPriceChange(calculateSubtotal(items), formatMoney),
         days: t('dayCount', { count: extraWorkingDays }),
       }),
-      confirmLabel: t('editor.sendConfirm'),
+      confirmLabel: t(isEmailHeld ? 'editor.heldSendConfirm' : 'editor.sendConfirm'),
     });
   }
 

@@ -1,0 +1,2 @@
+export { runningJobScreens } from './routes';
+export { default as runningJobStrings } from './strings.en.json';

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MoneyField, SubmitButton } from '../../../shared/forms';
+import type { ScreenProps } from '../../../shared/navigation';
+import { DetailHeader, MissingRecordScreen, Notice, Screen, Section, Text } from '../../../shared/ui';
+import { type JobAccount, OpeningPreviewCard, useJobAccount } from '../../claims';
+import { AmountFields } from '../components/AmountFields';
+import { StagesField } from '../components/StagesField';
+import type { OpeningFields } from '../domain/runningJobSchemas';
+import { useOpeningBalanceForm } from '../hooks/useOpeningBalanceForm';
+
+function OpeningBalanceForm({ account, stored }: { account: JobAccount; stored: OpeningFields }): ReactNode {
+  const { t } = useTranslation(['runningJobs', 'common']);
+  const { form, rows, stageIds, preview, setStageIds } = useOpeningBalanceForm(account, stored);
+  return (
+    <Screen
+      header={<DetailHeader title={t('correction.title')} />}
+      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
+    >
+      <Text color="muted-foreground">{t('correction.explanation')}</Text>
+      <AmountFields form={form} hasDueDate={preview?.isOwing ?? true} />
+      {account.isScheduleLocked ? (
+        <Notice tone="neutral" message={t('correction.locked')} />
+      ) : (
+        <>
+          <MoneyField form={form} name="contractPrice" label={t('form.contractPrice')} />
+          <Section title={t('correction.stages')}>
+            <Text variant="secondary">{t('correction.stagesHint')}</Text>
+            <StagesField rows={rows} stageIds={stageIds} onChange={setStageIds} />
+          </Section>
+        </>
+      )}
+      {preview && <OpeningPreviewCard preview={preview} />}
+    </Screen>
+  );
+}
+
+export function OpeningBalanceScreen({ route }: ScreenProps<'OpeningBalance'>): ReactNode {
+  const { t } = useTranslation('runningJobs');
+  const account = useJobAccount(route.params.jobId);
+  const { opening, invoice } = account?.invoicedClaims.find(claim => claim.opening) ?? {};
+  if (!account || !opening || !invoice) {
+    return <MissingRecordScreen title={t('correction.title')} />;
+  }
+  const stored = {
+    contractPrice: invoice.contractPrice,
+    stageIds: opening.stageIds,
+    billedAmount: invoice.amount,
+    paidAmount: opening.paidAmount,
+    dueOn: invoice.dueOn,
+  };
+  return <OpeningBalanceForm account={account} stored={stored} />;
+}
