@@ -60,7 +60,14 @@ test('registration and company setup', async ({ openApp, server }) => {
   await captureScreen(app, 'onboarding-welcome');
 
   await app.pressButton('Continue to Leads');
+  await captureScreen(app, 'setup-leads');
+
+  await app.openTab('Jobs');
+  await captureScreen(app, 'setup-jobs');
+
   await app.openTab('More');
+  await captureScreen(app, 'setup-checklist');
+
   await app.pressButton(/^Staff/);
   await captureScreen(app, 'staff-empty');
 

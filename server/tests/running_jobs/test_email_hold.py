@@ -1,7 +1,11 @@
-from uuid import uuid4
+from pathlib import Path
+from uuid import UUID, uuid4
 
 import pytest
 
+import ridgecap
+from ridgecap.messages.emails import enqueue_thread_emails
+from tests.claims.support import open_context
 from tests.mail.support import pop_subjects
 from tests.support.factory import generate_email
 from tests.support.responses import get_error
@@ -32,6 +36,32 @@ async def test_customer_gets_no_email(resources, admin_client, create_job, custo
     await job.complete_stage(2)
 
     assert await pop_subjects(resources, recipient) == []
+
+
+@pytest.mark.parametrize(("is_invited", "expected_count"), [(False, 0), (True, 1)])
+async def test_message_is_emailed_only_after_the_invite(
+    resources, admin, admin_client, create_job, customer, is_invited, expected_count
+):
+    job = await create_job(email=customer.email)
+    if is_invited:
+        await job.invite_to_portal()
+        await pop_subjects(resources, customer.email)
+    (
+        await admin_client.post("/messages", json={"jobId": job.id, "text": "Bricks arrive Monday"})
+    ).raise_for_status()
+
+    async with open_context(resources, admin) as context:
+        await enqueue_thread_emails(context.session, context.company, UUID(job.id), context.now)
+
+    assert len(await pop_subjects(resources, customer.email)) == expected_count
+
+
+def test_only_emails_about_no_job_bypass_the_hold():
+    paths = Path(ridgecap.__file__).parent.rglob("*.py")
+
+    packages = {path.parent.name for path in paths if "import enqueue_email" in path.read_text()}
+
+    assert packages == {"accounts", "exports", "jobs", "members"}
 
 
 async def test_staff_are_still_emailed(resources, create_job, supervisor):

@@ -11,7 +11,7 @@ from ridgecap.companies.models import Company
 from ridgecap.events.email_content import Wording
 from ridgecap.jobs.models import Job
 from ridgecap.jobs.visibility import select_visible_job_ids
-from ridgecap.mail.outbox import enqueue_email
+from ridgecap.jobs.email_hold import enqueue_job_email
 from ridgecap.members.models import Member
 from ridgecap.messages.models import Message, ReadMarker
 from ridgecap.messages.visibility import select_visible_read_markers
@@ -29,9 +29,10 @@ async def enqueue_thread_emails(session: AsyncSession, company: Company, job_id:
     for member in (await session.scalars(recipients)).all():
         if unread_messages := await list_unread_messages(session, member, job, messages):
             wording = await build_wording(session, job, unread_messages)
-            enqueue_email(
+            await enqueue_job_email(
                 session,
-                recipient=member.email,
+                member,
+                job_id=job.id,
                 subject=wording.heading,
                 template_name="event",
                 variables={"company": company, "member": member, "wording": wording, "details": {}},

@@ -42,7 +42,8 @@ export function EmailHoldNotice({ jobId, subject }: EmailHoldNoticeProps): React
   ];
   return (
     <Notice tone="warning" icon={MailX} title={t('title')} message={sentences.filter(Boolean).join(' ')}>
-      {canInvite && <InviteButton job={job} />}
+      {/* A thread's notice does not scroll, so it leaves room for the keyboard. */}
+      {canInvite && subject !== 'message' && <InviteButton job={job} />}
     </Notice>
   );
 }

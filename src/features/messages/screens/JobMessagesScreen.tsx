@@ -16,6 +16,7 @@ import {
   ScreenFrame,
   Skeleton,
 } from '../../../shared/ui';
+import { EmailHoldNotice, useIsEmailHeld } from '../../emailHold';
 import { MessageComposer } from '../components/MessageComposer';
 import { ThreadList } from '../components/ThreadList';
 import { buildThreadRows } from '../domain/threadRows';
@@ -65,12 +66,18 @@ function JobMessages({ job }: { job: PortalJob }): ReactNode {
   const { messages, earlier } = useThreadMessages(job.id);
   const firstUnreadId = useMarkThreadRead(job.id, messages);
   const rows = useMemo(() => buildThreadRows(messages, firstUnreadId), [messages, firstUnreadId]);
+  const isEmailHeld = useIsEmailHeld(job.id);
   const scroll = useThreadScroll(rows);
   return (
     <ScreenFrame
       header={<ThreadHeader job={job} />}
       footer={<MessageComposer jobId={job.id} onSend={scroll.scrollToNewest} />}
     >
+      {isEmailHeld && (
+        <View className="px-5 pt-3">
+          <EmailHoldNotice jobId={job.id} subject="message" />
+        </View>
+      )}
       {rows.length > 0 ? (
         <ThreadList rows={rows} earlier={earlier} scroll={scroll} />
       ) : (
