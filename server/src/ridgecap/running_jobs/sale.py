@@ -11,7 +11,7 @@ from ridgecap.leads.service import create_lead
 from ridgecap.members.invitations import get_or_create_customer
 from ridgecap.quotes.models import Quote, QuoteStatus
 from ridgecap.quotes.schemas import QuoteItemCreate
-from ridgecap.quotes.service import allocate_quote_number, build_items, update_totals
+from ridgecap.quotes.service import allocate_quote_number, insert_items, update_totals
 from ridgecap.quotes.workflow import build_snapshot
 from ridgecap.running_jobs.schemas import RunningJobCreate
 from ridgecap.transactions.context import WriteContext
@@ -42,7 +42,6 @@ async def create_accepted_quote(context: WriteContext, lead: Lead, body: Running
         number=await allocate_quote_number(context),
         version=1,
         status=QuoteStatus.ACCEPTED,
-        items=build_items(context, [item]),
         discount=Decimal("0.00"),
         snapshot=await build_snapshot(context, lead, customer.email),
         sent_at=lead.created_at,
@@ -53,13 +52,13 @@ async def create_accepted_quote(context: WriteContext, lead: Lead, body: Running
         created_by=context.actor.id,
         created_at=lead.created_at,
     )
-    update_totals(quote)
+    update_totals(quote, [item])
     context.session.add(quote)
-    await context.session.flush()
+    await insert_items(context, quote, [item])
     return quote
 
 
 def update_quote_price(quote: Quote, contract_price: Decimal) -> None:
     [item] = quote.items
     item.unit_price = contract_price
-    update_totals(quote)
+    update_totals(quote, [item])
