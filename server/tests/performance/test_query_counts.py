@@ -1,18 +1,17 @@
 """The number of SQL statements of a request does not grow with the rows that it reads or writes."""
 
-from dataclasses import replace
-
 import pytest
 from sqlalchemy import event
 
 from tests.permissions.discovery import ENTRIES
+from tests.permissions.operations import remove_optional_params
 from tests.permissions.scenario import Scenario
 from tests.permissions.table import PUBLIC, Caller
 from tests.support.factory import Factory
 
 # Every member's read without an id in its path: the lists, the pulls and the accountant's CSV.
 COLLECTION_READS = [
-    pytest.param(replace(entry, params=None), caller, id=f"{entry.route} {caller}")
+    pytest.param(remove_optional_params(entry), caller, id=f"{entry.route} {caller}")
     for entry in ENTRIES
     for caller in (Caller.ADMIN, Caller.CUSTOMER)
     if entry.method == "GET" and "{" not in entry.path and entry.allowed_callers != PUBLIC

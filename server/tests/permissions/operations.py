@@ -1,5 +1,7 @@
 """Reading the OpenAPI document."""
 
+from dataclasses import replace
+
 from ridgecap.app import create_app
 from ridgecap.settings import Settings
 from tests.permissions.entry import PLACEHOLDER_PATTERN
@@ -17,6 +19,14 @@ OPERATIONS = {
     for path, operations in DOCUMENT["paths"].items()
     for method, operation in operations.items()
 }
+
+
+def remove_optional_params(entry):
+    """Return `entry` without its filters."""
+    parameters = OPERATIONS[normalize_route(entry.route)].get("parameters", [])
+    required_names = {parameter["name"] for parameter in parameters if parameter["required"]}
+    params = {name: value for name, value in (entry.params or {}).items() if name in required_names}
+    return replace(entry, params=params or None)
 
 
 def list_id_fields(entry):
