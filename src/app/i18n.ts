@@ -13,6 +13,7 @@ import { crashReportStrings } from '../features/crashReports';
 import { customerJobStrings } from '../features/customerJob';
 import { dataExportStrings } from '../features/dataExport';
 import { emailHoldStrings } from '../features/emailHold';
+import { galleryStrings } from '../features/gallery';
 import { handoverStrings } from '../features/handover';
 import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
@@ -48,6 +49,7 @@ const ENGLISH_STRINGS = {
   customerJob: customerJobStrings,
   dataExport: dataExportStrings,
   emailHold: emailHoldStrings,
+  gallery: galleryStrings,
   handover: handoverStrings,
   houseTemplates: houseTemplateStrings,
   home: homeStrings,

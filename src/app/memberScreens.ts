@@ -5,6 +5,7 @@ import { claimScreens } from '../features/claims';
 import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
+import { galleryScreens } from '../features/gallery';
 import { handoverScreens } from '../features/handover';
 import { houseTemplateScreens } from '../features/houseTemplates';
 import { importScreens } from '../features/imports';
@@ -33,6 +34,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...colourScreens,
   ...companyScreens,
   ...dataExportScreens,
+  ...galleryScreens,
   ...handoverScreens,
   ...houseTemplateScreens,
   ...inviteScreens,

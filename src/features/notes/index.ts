@@ -1,4 +1,5 @@
 export { noteMutations } from './application/noteMutations';
+export { NoteActions } from './components/NoteActions';
 export { NoteListLayout } from './components/NoteListLayout';
 export { SharedNote } from './components/SharedNote';
 export { noteScreens } from './routes';

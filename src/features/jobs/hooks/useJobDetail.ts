@@ -22,7 +22,6 @@ interface JobDetailViewModel {
   shortcuts: Shortcut[];
   menuActions: MenuAction[];
   retryLoad(): void;
-  addNote(): void;
 }
 
 export function useJobDetail(job: Job): JobDetailViewModel {
@@ -57,6 +56,5 @@ export function useJobDetail(job: Job): JobDetailViewModel {
       ...contactActions,
     ],
     retryLoad: closedJobRecords.refetch,
-    addNote: () => navigate('NoteForm', { jobId, stageId: progress.currentStage?.id }),
   };
 }

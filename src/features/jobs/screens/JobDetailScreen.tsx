@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../shared/domain/records';
@@ -6,7 +5,6 @@ import { splitAddress } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import {
-  Button,
   DetailHeader,
   ErrorState,
   IconButton,
@@ -18,7 +16,7 @@ import {
   Skeleton,
 } from '../../../shared/ui';
 import { EmailHoldNotice } from '../../emailHold';
-import { NoteListLayout } from '../../notes';
+import { NoteActions, NoteListLayout } from '../../notes';
 import { JobFacts } from '../components/JobFacts';
 import { JobSchedulePill } from '../components/JobSchedulePill';
 import { StageTimeline } from '../components/StageTimeline';
@@ -26,14 +24,14 @@ import { useJobDetail } from '../hooks/useJobDetail';
 
 function JobDetail({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('jobs');
-  const { title, subtitle, progress, loadFailure, callAction, shortcuts, menuActions, retryLoad, addNote } =
+  const { title, subtitle, progress, loadFailure, callAction, shortcuts, menuActions, retryLoad } =
     useJobDetail(job);
   const loadingState = loadFailure ? <ErrorState message={loadFailure} onRetry={retryLoad} /> : <Skeleton />;
   return (
     <NoteListLayout
       jobId={job.id}
       header={<DetailHeader title={title} menuActions={menuActions} />}
-      footer={<Button label={t('detail.addNote')} icon={Camera} onPress={addNote} />}
+      footer={<NoteActions jobId={job.id} stageId={progress.currentStage?.id} />}
       trailingContent={<JobFacts job={job} />}
     >
       <RecordHeading

@@ -1,6 +1,8 @@
+import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, ListScreen, Screen, TabHeader } from '../../../shared/ui';
+import { useAppNavigation } from '../../../shared/navigation';
+import { Card, EmptyState, IconButton, ListScreen, Screen, TabHeader } from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
 import { SharedNote } from '../../notes';
 import { CustomerStage } from '../components/CustomerStage';
@@ -10,7 +12,16 @@ import { useProgressScreen } from '../hooks/useProgressScreen';
 export function ProgressScreen(): ReactNode {
   const { t } = useTranslation('jobs');
   const { job, subtitle, progress, sections } = useProgressScreen();
-  const header = <TabHeader title={t('progress.title')} subtitle={subtitle} />;
+  const navigation = useAppNavigation();
+  const galleryButton = job && (
+    <IconButton
+      icon={Images}
+      variant="tinted"
+      label={t('progress.allPhotos')}
+      onPress={() => navigation.navigate('JobGallery', { jobId: job.id })}
+    />
+  );
+  const header = <TabHeader title={t('progress.title')} subtitle={subtitle} action={galleryButton} />;
 
   if (!job) {
     return (

@@ -8,6 +8,7 @@ import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { useMutate, useRecord, useRecordsBy, useRejectedPayload } from '../../../shared/sync';
 import { type SelectOption, useToast } from '../../../shared/ui';
 import { createNote } from '../application/noteMutations';
+import { buildEmptyNote, getNoteDraftKey } from '../domain/noteDraft';
 import { createNoteSchema, type NoteFields } from '../domain/noteSchema';
 import { useCoordinates } from './useCoordinates';
 
@@ -15,6 +16,7 @@ interface NewNoteViewModel {
   form: AppForm<NoteFields>;
   stageOptions: SelectOption<string | null>[];
   stageHint: string | undefined;
+  hasPhotos: boolean;
   hasLocation: boolean;
 }
 
@@ -42,15 +44,10 @@ export function useNewNoteForm({ jobId, stageId, rejectionId }: RouteParams['Not
 
   const form = useAppForm({
     schema: createNoteSchema(),
-    defaultValues: rejectedNote?.fields ?? {
-      text: '',
-      photoPaths: [],
-      stageId: stageId ?? null,
-      sharedWithCustomer: false,
-    },
+    defaultValues: rejectedNote?.fields ?? buildEmptyNote(stageId),
     onSubmit: saveNote,
   });
-  useUnsavedChangesGuard(form, rejectionId ? undefined : `newNote/${jobId}`);
+  useUnsavedChangesGuard(form, rejectionId ? undefined : getNoteDraftKey(jobId));
   const { control, getValues, setValue } = form;
   const selectedStage = useRecord('jobStage', useWatch({ control, name: 'stageId' }));
   const hasPhotos = useWatch({ control, name: 'photoPaths' }).length > 0;
@@ -69,6 +66,7 @@ export function useNewNoteForm({ jobId, stageId, rejectionId }: RouteParams['Not
       ...stages.map(stage => ({ value: stage.id, label: stage.name })),
     ],
     stageHint: selectedStage?.state === 'not_started' ? t('form.startsStage') : undefined,
+    hasPhotos,
     hasLocation: Boolean(rejectedNote?.coordinates ?? coordinates),
   };
 }

@@ -1,35 +1,34 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhotoField, SelectField, SubmitButton, TextField } from '../../../shared/forms';
+import { PhotoField, SelectField, TextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
 import { DetailHeader, Screen } from '../../../shared/ui';
 import { NoteAttribute } from '../components/NoteAttribute';
+import { NoteFormFooter } from '../components/NoteFormFooter';
 import { SharingField } from '../components/SharingField';
 import { MAX_NOTE_PHOTO_COUNT } from '../domain/noteSchema';
 import { useNewNoteForm } from '../hooks/useNewNoteForm';
 
 export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): ReactNode {
-  const { t } = useTranslation(['notes', 'common']);
-  const { form, stageOptions, stageHint, hasLocation } = useNewNoteForm(route.params);
+  const { t } = useTranslation('notes');
+  const { form, stageOptions, stageHint, hasPhotos, hasLocation } = useNewNoteForm(route.params);
   return (
-    <Screen
-      header={<DetailHeader title={t('form.newTitle')} />}
-      footer={<SubmitButton form={form} label={t('common:actions.save')} />}
-    >
-      <TextField
-        form={form}
-        name="text"
-        label={t('fields.text')}
-        placeholder={t('form.textPlaceholder')}
-        multiline
-      />
+    <Screen header={<DetailHeader title={t('form.newTitle')} />} footer={<NoteFormFooter form={form} />}>
       <PhotoField
         form={form}
         name="photoPaths"
         label={t('fields.photoPaths')}
         hint={t('form.photoLimit', { limit: MAX_NOTE_PHOTO_COUNT })}
         maxCount={MAX_NOTE_PHOTO_COUNT}
+      />
+      <TextField
+        form={form}
+        name="text"
+        label={t('fields.text')}
+        placeholder={t('form.textPlaceholder')}
+        isOptional={hasPhotos}
+        multiline
       />
       <SelectField
         form={form}

@@ -25,7 +25,7 @@ async function openJob(notes: Note[] = [], role: Role = 'supervisor') {
 }
 
 async function writeNote(text: string) {
-  await pressButton('Add photo or note');
+  await pressButton('Write note');
   await fillField('Note', text);
 }
 
@@ -153,7 +153,7 @@ describe('new note', () => {
 
     restartApp(phone);
     await navigateToJob();
-    await pressButton('Add photo or note');
+    await pressButton('Finish note');
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Slab is down');
   });

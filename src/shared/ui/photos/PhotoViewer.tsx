@@ -17,6 +17,8 @@ import type { Size } from './zoomTransform';
 interface PhotoViewerProps {
   paths: readonly string[];
   initialIndex: number;
+  /** Drawn over the bottom of the photo at `index`, unless it is zoomed. */
+  renderCaption?(index: number): ReactNode;
   onClose(): void;
 }
 
@@ -38,7 +40,7 @@ function PhotoPage({ path, ...zoomProps }: { path: string } & Omit<ZoomableImage
   return <ActivityIndicator aria-label={t('states.loading')} />;
 }
 
-export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ paths, initialIndex, renderCaption, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { shareFile } = useServices();
@@ -111,6 +113,12 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
                 </View>
               )}
             />
+          )}
+          {renderCaption && !isZoomed && (
+            <View className="pointer-events-none absolute inset-x-0 bottom-0 gap-1 px-5 py-4">
+              <View className="absolute inset-0 bg-scrim opacity-70" />
+              {renderCaption(index)}
+            </View>
           )}
         </View>
       </View>

@@ -1,0 +1,2 @@
+export { galleryScreens } from './routes';
+export { default as galleryStrings } from './strings.en.json';
