@@ -2,13 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { ColoursScreen } from '../features/colours';
 import { HomeScreen } from '../features/home';
-import { JobsScreen, ProgressScreen } from '../features/jobs';
+import { ProgressScreen } from '../features/jobs';
 import { LeadsScreen } from '../features/leads';
 import { CustomerRequestsScreen, MaintenanceScreen } from '../features/maintenance';
 import { MoreScreen } from '../features/more';
 import { CustomerQuotesScreen, QuotesScreen } from '../features/quotes';
 import type { TabParams } from '../shared/navigation';
 import { usePermission } from '../shared/sync';
+import { JobsTab } from './JobsTab';
 import { TabBar } from './TabBar';
 
 type TabDefinition = [name: keyof TabParams, screen: ComponentType];
@@ -16,7 +17,7 @@ type TabDefinition = [name: keyof TabParams, screen: ComponentType];
 const STAFF_TABS: TabDefinition[] = [
   ['Leads', LeadsScreen],
   ['Quotes', QuotesScreen],
-  ['Jobs', JobsScreen],
+  ['Jobs', JobsTab],
   ['Maintenance', MaintenanceScreen],
   ['More', MoreScreen],
 ];

@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { accountStrings } from '../features/account';
+import { attentionStrings } from '../features/attention';
 import { authStrings } from '../features/auth';
 import { catalogueStrings } from '../features/catalogue';
 import { checklistStrings } from '../features/checklists';
@@ -39,6 +40,7 @@ import commonStrings from '../shared/i18n/strings.en.json';
 const ENGLISH_STRINGS = {
   common: commonStrings,
   account: accountStrings,
+  attention: attentionStrings,
   auth: authStrings,
   catalogue: catalogueStrings,
   checklists: checklistStrings,

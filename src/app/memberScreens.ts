@@ -1,4 +1,5 @@
 import { accountScreens } from '../features/account';
+import { attentionScreens } from '../features/attention';
 import { inviteScreens } from '../features/auth';
 import { catalogueScreens } from '../features/catalogue';
 import { claimScreens } from '../features/claims';
@@ -29,6 +30,7 @@ import { RoleTabs } from './RoleTabs';
 export const MEMBER_SCREENS: ScreenMap = {
   Tabs: RoleTabs,
   ...accountScreens,
+  ...attentionScreens,
   ...catalogueScreens,
   ...claimScreens,
   ...colourScreens,

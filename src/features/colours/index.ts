@@ -1,6 +1,7 @@
 export { colourMutations } from './application/selectionMutations';
 export type { SelectionSummary } from './domain/summarizeSelections';
 export { useHouseColors, useSelectionSummary } from './hooks/selectionHooks';
+export { useOverdueSelections } from './hooks/useOverdueSelections';
 export { colourScreens } from './routes';
 export { ColoursScreen } from './screens/ColoursScreen';
 export { default as colourStrings } from './strings.en.json';

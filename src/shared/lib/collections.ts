@@ -26,3 +26,13 @@ export function countBy<Item, Key extends string>(
   }
   return counts;
 }
+
+export function groupByJob<Row extends { jobId: string }>(rows: readonly Row[]): Map<string, Row[]> {
+  const rowsByJob = new Map<string, Row[]>();
+  for (const row of rows) {
+    const jobRows = rowsByJob.get(row.jobId) ?? [];
+    jobRows.push(row);
+    rowsByJob.set(row.jobId, jobRows);
+  }
+  return rowsByJob;
+}

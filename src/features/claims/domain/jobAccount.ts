@@ -56,6 +56,24 @@ export function sumBalances(claims: readonly ClaimView[]): string {
   return sumMoney(claims.map(claim => claim.balance));
 }
 
+/**
+ * Whether the job certainly has no draft and nothing unpaid. It uses no decimal arithmetic, so a list
+ * across all jobs can skip most of them. False is inconclusive.
+ */
+export function isSettled({ claims, payments, variations }: JobMoneyRecords): boolean {
+  const billedIds = claims.flatMap(claim => claim.variations.map(({ id }) => id));
+  const isPaidExactly = ({ id, status, invoice }: Claim): boolean =>
+    status === 'issued' &&
+    invoice?.carriedForward === ZERO &&
+    invoice.broughtForward === ZERO &&
+    payments.some(payment => payment.claimId === id && payment.amount === invoice.amount);
+  return (
+    claims.every(isPaidExactly) &&
+    !payments.some(payment => payment.isRefund) &&
+    variations.every(({ id, status }) => status !== 'approved' || billedIds.includes(id))
+  );
+}
+
 function buildLedger(
   { schedule, payments }: JobMoneyRecords,
   invoicedClaims: InvoicedClaim[],

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+import { groupByJob } from '../../../shared/lib/collections';
 import { useRecords, useToday } from '../../../shared/sync';
 import type { ClaimView } from '../domain/claimViews';
-import { buildJobAccount, sumBalances } from '../domain/jobAccount';
+import { buildJobAccount, isSettled, sumBalances } from '../domain/jobAccount';
 import { type AgeGroup, groupByAge } from '../domain/receivables';
 
 export interface Receivables {
@@ -12,15 +13,8 @@ export interface Receivables {
   overdueCount: number;
 }
 
-function groupByJob<Row extends { jobId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const rowsByJob = new Map<string, Row[]>();
-  for (const row of rows) {
-    rowsByJob.set(row.jobId, [...(rowsByJob.get(row.jobId) ?? []), row]);
-  }
-  return rowsByJob;
-}
-
-export function useReceivables(): Receivables {
+/** Without `isEnabled`, no account is calculated and the result is empty. */
+export function useReceivables(isEnabled = true): Receivables {
   const schedules = useRecords('claimSchedule');
   const claims = useRecords('claim');
   const payments = useRecords('payment');
@@ -30,14 +24,14 @@ export function useReceivables(): Receivables {
     const claimsByJob = groupByJob(claims);
     const paymentsByJob = groupByJob(payments);
     const variationsByJob = groupByJob(variations);
-    const accounts = schedules.map(schedule => {
+    const accounts = (isEnabled ? schedules : []).flatMap(schedule => {
       const records = {
         schedule,
         claims: claimsByJob.get(schedule.jobId) ?? [],
         payments: paymentsByJob.get(schedule.jobId) ?? [],
         variations: variationsByJob.get(schedule.jobId) ?? [],
       };
-      return buildJobAccount(records, today);
+      return isSettled(records) ? [] : buildJobAccount(records, today);
     });
     const invoicedClaims = accounts.flatMap(account => account.invoicedClaims);
     const overdueClaims = invoicedClaims.filter(claim => claim.state === 'overdue');
@@ -48,5 +42,5 @@ export function useReceivables(): Receivables {
       overdueTotal: sumBalances(overdueClaims),
       overdueCount: overdueClaims.length,
     };
-  }, [schedules, claims, payments, variations, today]);
+  }, [isEnabled, schedules, claims, payments, variations, today]);
 }

@@ -7,18 +7,21 @@ import { useOpenRoute } from '../../../shared/navigation';
 import { useRecordsBy, useToday } from '../../../shared/sync';
 import { Card, InfoTile, InfoTileRow, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
 import { MoneyCard } from '../../claims';
+import { useCustomerJob } from '../../customerJob';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { MessagesCard } from '../../messages';
 import { summarizeJob } from '../domain/summarizeJob';
-import { useClaimTasks, useJobTasks, useQuoteTasks, useVariationTasks } from '../hooks/customerTaskHooks';
+import { useJobTasks, useQuoteTasks } from '../hooks/customerTaskHooks';
 import { NeedsYouSection } from './NeedsYouSection';
+import { OtherJobTasksRow } from './OtherJobTasksRow';
 
 export function JobOverview({ job }: { job: PortalJob }): ReactNode {
   const openRoute = useOpenRoute();
   const stages = useRecordsBy('portalJobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
   const { subtitle, facts } = summarizeJob(job, progress, useToday());
-  const tasks = [...useQuoteTasks(), ...useClaimTasks(job), ...useVariationTasks(job), ...useJobTasks(job)];
+  const tasks = [...useQuoteTasks(), ...useJobTasks(job)];
+  const otherJobs = useCustomerJob().jobs.filter(({ id }) => id !== job.id);
   return (
     <>
       <Card isFlush onPress={() => openRoute({ name: 'Tabs', params: { screen: 'Progress' } })}>
@@ -47,6 +50,9 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
       </Card>
       <NeedsYouSection tasks={tasks} />
       <MessagesCard jobId={job.id} />
+      {otherJobs.map(otherJob => (
+        <OtherJobTasksRow key={otherJob.id} job={otherJob} />
+      ))}
       <MoneyCard jobId={job.id} />
     </>
   );

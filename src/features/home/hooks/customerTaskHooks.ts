@@ -36,7 +36,7 @@ export function useQuoteTasks(): CustomerTask[] {
   }));
 }
 
-export function useVariationTasks(job: PortalJob): CustomerTask[] {
+function useVariationTasks(job: PortalJob): CustomerTask[] {
   const { t } = useTranslation('home');
   const formatMoney = useMoneyFormatter();
   return useRecordsBy('variation', 'jobId', job.id)
@@ -51,7 +51,7 @@ export function useVariationTasks(job: PortalJob): CustomerTask[] {
     }));
 }
 
-export function useClaimTasks(job: PortalJob): CustomerTask[] {
+function useClaimTasks(job: PortalJob): CustomerTask[] {
   const { t } = useTranslation('home');
   const formatMoney = useMoneyFormatter();
   const unpaidClaims = useJobAccount(job.id)?.invoicedClaims.filter(isUnpaid) ?? [];
@@ -65,7 +65,7 @@ export function useClaimTasks(job: PortalJob): CustomerTask[] {
   }));
 }
 
-export function useJobTasks(job: PortalJob): CustomerTask[] {
+function useMilestoneTasks(job: PortalJob): CustomerTask[] {
   const { t } = useTranslation('home');
   const { isOpen, isOverdue, chosenCount, totalCount, dueDate } = useSelectionSummary(job);
   const tasks: CustomerTask[] = [];
@@ -92,4 +92,8 @@ export function useJobTasks(job: PortalJob): CustomerTask[] {
     });
   }
   return tasks;
+}
+
+export function useJobTasks(job: PortalJob): CustomerTask[] {
+  return [...useClaimTasks(job), ...useVariationTasks(job), ...useMilestoneTasks(job)];
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectOption } from '../../../../dev/testing/interactions';
+import { pressButton, selectOption } from '../../../../dev/testing/interactions';
 import {
   buildColourCategory,
   buildColourOption,
@@ -54,4 +54,13 @@ test('switches between several jobs', async () => {
   await selectOption('9 Myrtle Lane');
 
   expect(await screen.findByText('Sign your handover')).toBeOnTheScreen();
+});
+
+test('leads to a task on a job that is not selected', async () => {
+  const olderJob = buildJob({ number: 0, address: '21 Kurrajong Street, Tarneit', status: 'handover' });
+  await renderHome({ portalJob: [JOB, olderJob] });
+
+  await pressButton(/21 Kurrajong Street needs you/);
+
+  expect(await screen.findByRole('button', { name: 'Your home is ready' })).toBeOnTheScreen();
 });

@@ -21,7 +21,12 @@ import { ClosedJobCard } from '../components/ClosedJobCard';
 import { JobCard } from '../components/JobCard';
 import { useJobsScreen } from '../hooks/useJobsScreen';
 
-export function JobsScreen(): ReactNode {
+interface JobsScreenProps {
+  /** Drawn above the jobs, except during a search. */
+  renderSummary(isOwnOnly: boolean): ReactNode;
+}
+
+export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
   const { t } = useTranslation('jobs');
   const {
     subtitle,
@@ -97,6 +102,7 @@ export function JobsScreen(): ReactNode {
       emptyState={query ? <NoMatchesState /> : noOwnJobsState}
     >
       <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+      {query === null && <View className="-mt-3 pb-1">{renderSummary(filter === 'own')}</View>}
     </ListScreen>
   );
 }
