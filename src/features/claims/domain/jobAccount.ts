@@ -62,13 +62,15 @@ export function sumBalances(claims: readonly ClaimView[]): string {
  */
 export function isSettled({ claims, payments, variations }: JobMoneyRecords): boolean {
   const billedIds = claims.flatMap(claim => claim.variations.map(({ id }) => id));
-  const isPaidExactly = ({ id, status, invoice }: Claim): boolean =>
-    status === 'issued' &&
+  const leavesNoDifference = ({ invoice, variations: billedVariations }: Claim): boolean =>
     invoice?.carriedForward === ZERO &&
     invoice.broughtForward === ZERO &&
-    payments.some(payment => payment.claimId === id && payment.amount === invoice.amount);
+    (billedVariations.length > 0 || invoice.amount === invoice.contractAmount);
+  const isPaidExactly = ({ id, status, invoice }: Claim): boolean =>
+    status === 'issued' &&
+    payments.some(payment => payment.claimId === id && payment.amount === invoice?.amount);
   return (
-    claims.every(isPaidExactly) &&
+    claims.every(claim => leavesNoDifference(claim) && isPaidExactly(claim)) &&
     !payments.some(payment => payment.isRefund) &&
     variations.every(({ id, status }) => status !== 'approved' || billedIds.includes(id))
   );
