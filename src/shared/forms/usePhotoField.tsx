@@ -14,6 +14,7 @@ interface PhotoFieldState {
   /** The choice of camera or library, which the caller renders. */
   sourceSheet: ReactNode;
   openSourceSheet(): void;
+  takePhoto(): void;
   removePhoto(path: string): void;
 }
 
@@ -55,6 +56,7 @@ export function usePhotoField<Values extends FieldValues>(
       />
     ),
     openSourceSheet: sheet.open,
+    takePhoto: () => addPhotos.run('camera'),
     removePhoto: removedPath => field.onChange(paths.filter(path => path !== removedPath)),
   };
 }

@@ -49,10 +49,10 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
         </View>
       </Card>
       <NeedsYouSection tasks={tasks} />
-      <MessagesCard jobId={job.id} />
       {otherJobs.map(otherJob => (
         <OtherJobTasksRow key={otherJob.id} job={otherJob} />
       ))}
+      <MessagesCard jobId={job.id} />
       <MoneyCard jobId={job.id} />
     </>
   );

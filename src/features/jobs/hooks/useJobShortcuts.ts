@@ -1,4 +1,5 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Palette from 'lucide-react-native/icons/palette';
@@ -27,6 +28,7 @@ export function useJobShortcuts(job: Job): Shortcut[] {
       badgeCount: unreadMessageCount,
       onPress: () => navigate('JobMessages', { jobId }),
     },
+    { label: t('detail.photos'), icon: Images, onPress: () => navigate('JobGallery', { jobId }) },
   ];
   const constructionShortcuts: Shortcut[] = [];
   const maintenanceShortcuts: Shortcut[] = [
