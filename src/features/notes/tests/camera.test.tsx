@@ -28,6 +28,7 @@ async function takePhotoAndRestart() {
 
 test('files a photo under the current stage, unshared', async () => {
   const { network } = await openJob();
+  network.stubResponse('POST /files', { status: 201, body: {} });
 
   await pressButton('Take photo');
   await pressButton('Save');
