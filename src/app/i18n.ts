@@ -26,6 +26,7 @@ import { maintenanceStrings } from '../features/maintenance';
 import { messageStrings } from '../features/messages';
 import { moreStrings } from '../features/more';
 import { noteStrings } from '../features/notes';
+import { ownerStrings } from '../features/owners';
 import { priceListStrings } from '../features/priceList';
 import { quoteStrings } from '../features/quotes';
 import { runningJobStrings } from '../features/runningJobs';
@@ -63,6 +64,7 @@ const ENGLISH_STRINGS = {
   messages: messageStrings,
   more: moreStrings,
   notes: noteStrings,
+  owners: ownerStrings,
   priceList: priceListStrings,
   quotes: quoteStrings,
   runningJobs: runningJobStrings,

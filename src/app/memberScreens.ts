@@ -16,6 +16,7 @@ import { maintenanceScreens } from '../features/maintenance';
 import { messageScreens } from '../features/messages';
 import { moreScreens } from '../features/more';
 import { noteScreens } from '../features/notes';
+import { ownerScreens } from '../features/owners';
 import { priceListScreens } from '../features/priceList';
 import { quoteScreens } from '../features/quotes';
 import { runningJobScreens } from '../features/runningJobs';
@@ -47,6 +48,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...messageScreens,
   ...moreScreens,
   ...noteScreens,
+  ...ownerScreens,
   ...priceListScreens,
   ...quoteScreens,
   ...runningJobScreens,

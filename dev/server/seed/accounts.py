@@ -7,6 +7,7 @@ from dev.server.seed.outbox import read_latest_code
 from dev.server.seed.timeline import Process
 from ridgecap.accounts.access_tokens import decode_access_token
 
+FIRST_UNREAD_DAY = -13
 DEMO_ACCOUNTS: list[dict[str, str]] = json.loads(
     (PROJECT_DIRECTORY / "dev" / "demo-accounts.json").read_bytes()
 )

@@ -16,10 +16,12 @@ async def simulate_colours(context: SeedContext, job: SeededJob, spec: ColoursSp
     selection_ids = {selection["categoryId"]: UUID(selection["id"]) for selection in selections}
     scheme = DEMO_DATA.colour_schemes[spec.scheme]
     options = {category: context.options[category, name] for category, name in scheme.items()}
-    async with job.customer.open_batch() as batch:
-        for option in options.values():
-            selection_id = selection_ids[option["categoryId"]]
-            await update_selection(batch, selection_id, SelectionUpdate(option_id=option["id"]))
+    owners = [job.customer, job.joint_owner] if job.joint_owner else [job.customer]
+    for index, owner in enumerate(owners):
+        async with owner.open_batch() as batch:
+            for option in list(options.values())[index :: len(owners)]:
+                selection_id = selection_ids[option["categoryId"]]
+                await update_selection(batch, selection_id, SelectionUpdate(option_id=option["id"]))
 
     if len(options) == len(selections):
         total = sum(Decimal(option["upgradePrice"]) for option in options.values())

@@ -89,3 +89,4 @@ class SeededJob:
     customer_name: str
     customer: ApiClient
     supervisor: ApiClient
+    joint_owner: ApiClient | None = None

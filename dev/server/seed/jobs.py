@@ -6,6 +6,7 @@ from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJo
 from dev.server.seed.handover import simulate_handover
 from dev.server.seed.maintenance import simulate_request
 from dev.server.seed.messages import simulate_thread
+from dev.server.seed.owners import add_joint_owner
 from dev.server.seed.specs import DEMO_DATA, JobSpec
 from dev.server.seed.timeline import Process
 from dev.server.seed.variations import simulate_variation
@@ -24,7 +25,12 @@ async def simulate_job(
         "supervisorId": supervisor.member_id,
     }
     record = await consultant.send("POST", f"/leads/{lead['id']}/convert", body)
-    job = SeededJob(record["id"], spec, lead["name"], context.customers[lead["email"]], supervisor)
+    joint_owner = (
+        await add_joint_owner(context, spec.joint_owner, lead["id"], consultant) if spec.joint_owner else None
+    )
+    job = SeededJob(
+        record["id"], spec, lead["name"], context.customers[lead["email"]], supervisor, joint_owner
+    )
 
     timeline.add_process(simulate_claim(context, job, "Deposit", spec.contract_day))
     timeline.add_process(simulate_construction(context, job))

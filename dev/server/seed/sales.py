@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 
-from dev.server.seed.accounts import redeem_invite, simulate_reading_updates
+from dev.server.seed.accounts import FIRST_UNREAD_DAY, redeem_invite, simulate_reading_updates
 from dev.server.seed.calls import simulate_calls
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext
 from dev.server.seed.jobs import simulate_job
@@ -8,8 +8,6 @@ from dev.server.seed.photos.signature import render_signature
 from dev.server.seed.pricing import build_quote_lines
 from dev.server.seed.specs import LeadSpec, QuoteSpec
 from dev.server.seed.timeline import Process
-
-FIRST_UNREAD_DAY = -13
 
 
 async def simulate_lead(context: SeedContext, spec: LeadSpec) -> Process:

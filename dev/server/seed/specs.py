@@ -140,7 +140,13 @@ class RequestSpec(Spec):
     updates: list[RequestUpdateSpec] = []
 
 
+class JointOwnerSpec(Spec):
+    name: str
+    email: str
+
+
 class JobSpec(Spec):
+    joint_owner: JointOwnerSpec | None = None
     supervisor: str
     coordinates: tuple[float, float]
     contract_day: int

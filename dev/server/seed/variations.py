@@ -48,7 +48,9 @@ async def simulate_outcome(
         body = {"signerName": job.customer_name, "signaturePath": signature_path}
         await job.customer.send("POST", f"{path}/approve", body)
     elif spec.status is VariationStatus.DECLINED:
-        await job.customer.send("POST", f"{path}/decline", {"reason": spec.decline_reason})
+        await (job.joint_owner or job.customer).send(
+            "POST", f"{path}/decline", {"reason": spec.decline_reason}
+        )
     elif spec.status is VariationStatus.WITHDRAWN:
         await job.supervisor.send("POST", f"{path}/withdraw")
 

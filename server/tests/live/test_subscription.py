@@ -4,6 +4,7 @@ from ridgecap.live.subscription import Subscription
 from ridgecap.live.topics import build_notification, list_topics
 from ridgecap.members.models import ALL_ROLES, Role
 from ridgecap.transactions.authorization import open_read_context
+from tests.owners.support import add_owner, remove_owner
 from tests.support.authentication import MemberAuth
 
 
@@ -43,3 +44,19 @@ async def test_customer_is_not_signalled_about_drafts(is_signalled, factory, cus
     await factory.create_sent_quote(lead, customer)
 
     assert not await is_signalled(customer, await factory.create_quote(lead, version=2))
+
+
+async def test_joint_owner_is_signalled_about_their_job(is_signalled, factory, company, job):
+    joint_owner = await factory.create_member(company, Role.CUSTOMER)
+    await factory.update_row(job, joint_owner_id=joint_owner.id)
+
+    assert await is_signalled(joint_owner, await factory.create_stage(job))
+
+
+async def test_removed_owner_is_not_signalled(is_signalled, factory, company, sales_client, job):
+    joint_owner = await factory.create_member(company, Role.CUSTOMER)
+    await add_owner(sales_client, job.lead_id, joint_owner.email)
+
+    (await remove_owner(sales_client, job.lead_id, joint_owner.id)).raise_for_status()
+
+    assert not await is_signalled(joint_owner, await factory.create_stage(job))

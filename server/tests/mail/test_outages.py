@@ -79,7 +79,7 @@ async def test_worker_process_delivers_an_email_through_redis(redis_server, reso
         await accept_quote()
         await wait_for_tasks(worker, 1)
 
-    assert list_subjects(mailbox) == ["Test Buyer accepted quote Q-7"]
+    assert list_subjects(mailbox) == ["Test Customer accepted quote Q-7"]
 
 
 async def test_email_is_delivered_once_the_broker_is_back(
@@ -92,7 +92,7 @@ async def test_email_is_delivered_once_the_broker_is_back(
         resources.celery.send_task("mail.retry_due_emails")
         await wait_for_tasks(worker, 2)
 
-    assert list_subjects(mailbox) == ["Test Buyer accepted quote Q-7"]
+    assert list_subjects(mailbox) == ["Test Customer accepted quote Q-7"]
 
 
 async def test_email_is_delivered_once_smtp_is_back(
@@ -107,4 +107,4 @@ async def test_email_is_delivered_once_smtp_is_back(
     async with serve_smtp(mailbox, smtp_socket):
         await deliver_email(resources, email.id)
 
-    assert list_subjects(mailbox) == ["Test Buyer accepted quote Q-7"]
+    assert list_subjects(mailbox) == ["Test Customer accepted quote Q-7"]

@@ -2,6 +2,7 @@ import pytest
 
 from ridgecap.members.models import Role
 from tests.quotes.builders import list_statuses, pull_records, send_new_version
+from tests.quotes.pdf_text import download_text
 from tests.support.responses import get_error
 
 
@@ -57,6 +58,21 @@ async def test_accepted_quote_keeps_its_snapshot(sales_client, customer_client, 
     response = await change_recipient(sales_client, sent_quote["id"], "new@example.com")
 
     assert response.json()["snapshot"] == sent_quote["snapshot"]
+
+
+async def test_new_recipient_gets_nothing_of_the_previous_answer(
+    create_client, sales_client, customer_client, customer, new_recipient, sent_quote
+):
+    await customer_client.post(f"/quotes/{sent_quote['id']}/decline", json={"reason": "We are separating"})
+
+    await change_recipient(sales_client, sent_quote["id"], new_recipient.email)
+
+    client = create_client(new_recipient)
+    texts = [(await client.get(url)).text for url in ("/portal", "/quotes", "/events")]
+    for text in [*texts, await download_text(client, sent_quote)]:
+        assert "Q-1001" in text or sent_quote["id"] in text
+        assert customer.email not in text
+        assert "We are separating" not in text
 
 
 async def test_previous_invite_is_revoked(factory, sales, sales_client):

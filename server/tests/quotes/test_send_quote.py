@@ -1,3 +1,4 @@
+import pytest
 from uuid import UUID
 
 from tests.quotes.builders import create_draft, list_statuses, pull_records, send_new_version
@@ -171,3 +172,24 @@ async def test_lead_with_staff_email_is_refused(factory, sales, sales_client):
     response = await sales_client.post(f"/quotes/{quote['id']}/send")
 
     assert get_error(response) == (422, "email_belongs_to_staff")
+
+
+@pytest.mark.parametrize(
+    "change", [{"terms": "No deposit"}, {"exclusions": "Fences"}, {"validUntil": "2027-06-01"}]
+)
+async def test_send_is_refused_after_a_colleague_changes_the_terms(sales_client, admin_client, draft, change):
+    seen_terms = {name: draft[name] for name in ("inclusions", "exclusions", "terms", "validUntil")}
+    await admin_client.patch(f"/quotes/{draft['id']}", json=change)
+
+    response = await sales_client.post(f"/quotes/{draft['id']}/send", json={"expectedTerms": seen_terms})
+
+    assert get_error(response) == (422, "quote_terms_changed")
+
+
+async def test_send_accepts_the_terms_as_they_were_typed(sales_client, draft):
+    terms = {"inclusions": "Driveway\n", "exclusions": "", "terms": " 5% deposit", "validUntil": "2027-06-01"}
+    await sales_client.patch(f"/quotes/{draft['id']}", json=terms)
+
+    response = await sales_client.post(f"/quotes/{draft['id']}/send", json={"expectedTerms": terms})
+
+    assert response.json()["status"] == "sent"

@@ -5,9 +5,10 @@ import pytest
 from ridgecap.quotes.models import LineKind
 from ridgecap.quotes.totals import calculate_subtotal
 from ridgecap.variations.allowances import build_adjustment_lines
+from tests.selections.builders import list_events
 from tests.support.responses import get_error
 from tests.support.vectors import load_vectors
-from tests.variations.builders import insert_allowance, list_outcomes
+from tests.variations.builders import insert_allowance, list_outcomes, list_variations, patch_variation
 
 
 @pytest.fixture
@@ -107,3 +108,40 @@ async def test_correction_keeps_the_margin_of_the_first_save(admin_client, save_
     await save_cost("3810")
 
     assert await list_outcomes(admin_client) == [("withdrawn", "960.00"), ("draft", "972.00")]
+
+
+async def test_replacement_keeps_the_typed_reason_and_days(sales_client, save_cost):
+    await save_cost("3800")
+    [draft] = await list_variations(sales_client)
+    await patch_variation(sales_client, draft, reason="Italian tiles", extraWorkingDays=4)
+
+    await save_cost("4000")
+
+    replacement = (await list_variations(sales_client))[-1]
+    assert (replacement["number"], replacement["reason"], replacement["extraWorkingDays"]) == (
+        2,
+        "Italian tiles",
+        4,
+    )
+
+
+async def test_approved_days_are_not_added_again(sales_client, save_cost, approve_latest):
+    await save_cost("3800")
+    [draft] = await list_variations(sales_client)
+    await patch_variation(sales_client, draft, extraWorkingDays=4)
+    await approve_latest()
+
+    await save_cost("4000")
+
+    assert [variation["extraWorkingDays"] for variation in await list_variations(sales_client)] == [4, 0]
+
+
+async def test_customer_is_told_when_a_new_cost_withdraws_a_sent_variation(
+    customer_client, save_cost, send_latest
+):
+    await save_cost("3800")
+    await send_latest()
+
+    await save_cost("4000")
+
+    assert len(await list_events(customer_client, "variation_withdrawn")) == 1

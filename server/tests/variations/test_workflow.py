@@ -1,5 +1,7 @@
 from tests.files.builders import build_photo, expire_unreferenced_files, upload_file
 from tests.mail.support import pop_subjects
+from tests.mail.support import pop_subjects
+from tests.selections.builders import list_events
 from tests.support.responses import get_error
 from tests.variations.builders import POWER_POINTS, approve_variation, create_draft, post_action
 
@@ -92,3 +94,21 @@ async def test_decline_emails_seller(resources, customer_client, sales, sent_var
     await post_action(customer_client, sent_variation, "decline", reason="Too dear")
 
     assert await pop_subjects(resources, sales.email) == ["Variation 1 for 1 Test Street was declined"]
+
+
+async def test_customer_is_told_once_of_a_withdrawal(
+    resources, sales_client, customer, customer_client, sent_variation
+):
+    await post_action(sales_client, sent_variation, "withdraw")
+    await post_action(sales_client, sent_variation, "withdraw")
+
+    assert [event["isRecipient"] for event in await list_events(customer_client, "variation_withdrawn")] == [
+        True
+    ]
+    assert "Variation 1 was withdrawn" in await pop_subjects(resources, customer.email)
+
+
+async def test_customer_is_not_told_of_a_withdrawn_draft(sales_client, customer_client, draft):
+    await post_action(sales_client, draft, "withdraw")
+
+    assert await list_events(customer_client, "variation_withdrawn") == []

@@ -24,6 +24,10 @@ function getFileId(path: string): string {
   return path.slice(FILE_PATH_PREFIX.length);
 }
 
+function getFileName({ name }: FileInfo): string {
+  return name.slice(name.lastIndexOf('/') + 1);
+}
+
 /**
  * One member's files. The phone chooses a file's id, so its server path is final from the start.
  * A file stays in `outbox` until it is uploaded, and then moves to `cache` beside the downloads.
@@ -113,9 +117,7 @@ export class MemberFiles {
   async trimFiles(): Promise<void> {
     const cachedFiles = await this.fileStore.listFiles(`${this.memberId}/cache`);
     const outboxFiles = await this.fileStore.listFiles(`${this.memberId}/outbox`);
-    const unsentJson = JSON.stringify(this.listUnsentWork());
-    const isUnsent = ({ name }: FileInfo): boolean =>
-      unsentJson.includes(name.slice(name.lastIndexOf('/') + 1).slice(0, FILE_ID_LENGTH));
+    const isUnsent = this.createUnsentMatcher();
     const unsavedFiles = outboxFiles.filter(
       file => file.modifiedAtMs < Date.now() - UNSAVED_PHOTO_LIFETIME_MS && !isUnsent(file),
     );
@@ -126,9 +128,25 @@ export class MemberFiles {
     this.evictionCount.setValue(this.evictionCount.getValue() + evictedFiles.length);
   }
 
+  /** Deletes the cached files whose name satisfies `shouldDelete`, except those of unsent work. */
+  async deleteCachedFiles(shouldDelete: (fileName: string) => boolean): Promise<void> {
+    const cachedFiles = await this.fileStore.listFiles(`${this.memberId}/cache`);
+    const isUnsent = this.createUnsentMatcher();
+    const deletedFiles = cachedFiles.filter(file => shouldDelete(getFileName(file)) && !isUnsent(file));
+    for (const file of deletedFiles) {
+      await this.fileStore.deletePath(file.name);
+    }
+    this.evictionCount.setValue(this.evictionCount.getValue() + deletedFiles.length);
+  }
+
   deleteAllFiles(): Promise<void> {
     this.isDeleted = true;
     return this.fileStore.deletePath(this.memberId);
+  }
+
+  private createUnsentMatcher(): (file: FileInfo) => boolean {
+    const unsentJson = JSON.stringify(this.listUnsentWork());
+    return file => unsentJson.includes(getFileName(file).slice(0, FILE_ID_LENGTH));
   }
 
   private async trimFilesPeriodically(): Promise<void> {

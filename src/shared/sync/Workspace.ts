@@ -16,6 +16,7 @@ import { pullPortalRecords, pullStaffRecords } from './pullRecords';
 import { queryKeys } from './queryKeys';
 import { RecordStore } from './RecordStore';
 import type { RecordEditor, RecordReader } from './RecordTables';
+import { RevokedFiles } from './RevokedFiles';
 import { SyncEngine } from './SyncEngine';
 
 /** One member's data on this phone: replica, queue and files, and the engine that syncs them. */
@@ -31,6 +32,7 @@ export class Workspace {
   readonly liveConnection: LiveConnection;
   readonly records: RecordReader;
   private readonly offlinePhotos: OfflinePhotos;
+  private readonly revokedFiles: RevokedFiles;
   private readonly view: LocalView;
   private readonly storages: KeyValueStorage[] = [];
   private readonly failedEffectEntryIds = new Set<string>();
@@ -53,6 +55,7 @@ export class Workspace {
     this.view = new LocalView(this.store, records => this.applyQueuedMutations(records));
     this.records = this.view.records;
     this.offlinePhotos = new OfflinePhotos(this.records, this.files, membership.memberId);
+    this.revokedFiles = new RevokedFiles(this.store, this.files);
     this.engine = new SyncEngine({
       api,
       files: this.files,
@@ -149,6 +152,7 @@ export class Workspace {
     const pull = this.membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
     // A long pull must not show the previous cycle's failure until its last page.
     await pull(this.api, this.store, () => this.engine.failure.setValue(null));
+    await this.revokedFiles.deleteFiles();
     void this.offlinePhotos.downloadThumbnails();
   }
 

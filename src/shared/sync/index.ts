@@ -4,6 +4,7 @@ export {
   useCurrentMember,
   useMemberName,
   useMoneyFormatter,
+  useOtherMemberName,
   usePermission,
   useToday,
 } from './hooks/companyHooks';

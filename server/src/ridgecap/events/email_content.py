@@ -57,7 +57,7 @@ async def build_email_content(
 def build_owner_content(company: Company, event: Event) -> EmailContent:
     wording = Wording(
         heading=f"{event.details.owner_name} is now a joint owner",
-        message=f"{company.name} has added a second owner. You each have your own login, and either can answer.",
+        message=f"{company.name} has added a second owner. Each has their own login, and can answer.",
         next_step="see where things are up to",
     )
     return EmailContent(wording, {"Address" if event.job_id else "Quote": event.subject_name})

@@ -4,6 +4,7 @@ import { isZero } from '../../../shared/domain/money';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, usePermission, useRecord } from '../../../shared/sync';
 import { Button, DetailRow, ListGroup, Notice } from '../../../shared/ui';
+import { useOwners } from '../../owners';
 import type { ClaimView } from '../domain/claimViews';
 import { isPositive } from '../domain/ledger';
 import { BankDetailsSection } from './BankDetailsSection';
@@ -17,7 +18,8 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
   const settings = useRecord('billingSettings', companyId);
   const stage = useRecord('jobStage', claim.stageId);
   const job = useRecord('job', claim.jobId);
-  const customer = useRecord('member', job?.customerMemberId);
+  const owners = useOwners(job);
+  const recipientEmails = owners.map(owner => owner.email).filter(Boolean);
   const hasBankDetails = Boolean(settings?.accountNumber || settings?.paymentInstructions);
   const canEdit = usePermission('manageClaims');
   if (!canEdit) {
@@ -48,10 +50,12 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
           />
         </Notice>
       )}
-      {customer?.email === '' && <Notice tone="warning" message={t('issue.noRecipient')} />}
-      {customer?.email && !job?.isEmailHeld ? (
+      {owners.length > 0 && recipientEmails.length === 0 && (
+        <Notice tone="warning" message={t('issue.noRecipient')} />
+      )}
+      {recipientEmails.length > 0 && !job?.isEmailHeld ? (
         <ListGroup>
-          <DetailRow label={t('issue.recipient')} value={customer.email} />
+          <DetailRow label={t('issue.recipient')} value={recipientEmails.join('\n')} />
         </ListGroup>
       ) : null}
       {settings && hasBankDetails && isPositive(claim.amount) && <BankDetailsSection details={settings} />}

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { buildRequest } from '../../../shared/api';
+import { buildRequest, type Schemas } from '../../../shared/api';
 import type { MutationDefinition, RecordReader } from '../../../shared/sync';
 
 function getCategoryName(records: RecordReader, selectionId: string): string {
@@ -22,8 +22,8 @@ export const chooseOption: MutationDefinition<{
       path: { selection_id: id },
       body: { optionId, expectedValues: { optionId: expectedOptionId } },
     }),
-  applyLocally(records, { id, optionId }) {
-    records.updateRecord('selection', id, { optionId });
+  applyLocally(records, { id, optionId }, { memberId }) {
+    records.updateRecord('selection', id, { optionId, chosenBy: memberId });
   },
   describeChange: (records, { id, optionId }) => ({
     title: t('colours:changes.choose', {
@@ -33,7 +33,7 @@ export const chooseOption: MutationDefinition<{
   }),
 };
 
-export const submitSelections: MutationDefinition<{ jobId: string; expectedTotal: string }> = {
+export const submitSelections: MutationDefinition<Schemas['SelectionSubmit']> = {
   type: 'selection.submit',
   getTargetId: ({ jobId }) => jobId,
   buildRequest: body => buildRequest('post', '/selections/submit', { body }),
@@ -61,6 +61,7 @@ export const unlockSelection: MutationDefinition<{ id: string; reason: string }>
       status: 'open',
       lockedOption: null,
       lockedAt: null,
+      submittedBy: null,
       unlockReason: reason,
     });
   },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, Text } from '../../../shared/ui';
 import { Swatch, useUpgradeFormatter } from '../../catalogue';
 import type { SelectionDetail } from '../domain/selectionDetails';
+import { useChosenByText } from '../hooks/attributionHooks';
 
 interface SelectionRowProps {
   selection: SelectionDetail;
@@ -17,11 +18,14 @@ export function SelectionRow({ selection, statusPill, hasError, onPress }: Selec
   const { t } = useTranslation('colours');
   const formatUpgrade = useUpgradeFormatter();
   const { category, choice, isMissing } = selection;
+  const chosenByText = useChosenByText(selection);
+  const choiceText = choice && [choice.name, chosenByText].filter(Boolean).join('\n');
   return (
     <ListRow
       title={category.name}
       titleColor={hasError ? 'error' : 'foreground'}
-      subtitle={choice?.name ?? t(isMissing ? 'notChosen' : 'nothingToChoose')}
+      subtitle={choiceText ?? t(isMissing ? 'notChosen' : 'nothingToChoose')}
+      maxLineCount={chosenByText ? 4 : 2}
       leading={
         choice ? (
           <Swatch

@@ -8,6 +8,7 @@ import { useCompany, useMoneyFormatter } from '../../../shared/sync';
 import { ListScreen, Notice, TabHeader } from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
 import { isApplicable } from '../domain/selectionDetails';
+import { useSubmittedByText } from '../hooks/attributionHooks';
 import { useSelectionDetails, useUpgradeTotal } from '../hooks/selectionHooks';
 import { HousePreview } from './HousePreview';
 import { SelectionRow } from './SelectionRow';
@@ -20,6 +21,7 @@ export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
   const formatMoney = useMoneyFormatter();
   const selections = useSelectionDetails(job.id).filter(isApplicable);
   const upgradeTotal = useUpgradeTotal(job.id);
+  const submittedByText = useSubmittedByText(selections);
   const isQueued = selections.some(selection => selection.status === 'submitted');
   return (
     <ListScreen
@@ -44,7 +46,7 @@ export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
           tone="success"
           icon={Lock}
           title={t('locked.title')}
-          message={t('locked.message', { builder })}
+          message={[submittedByText, t('locked.message', { builder })].filter(Boolean).join(' ')}
         />
       )}
     </ListScreen>

@@ -67,7 +67,11 @@ export function useColourPicker(jobId: string): ColourPickerViewModel {
     if (isConfirmed) {
       await mutate(
         submitSelections,
-        { jobId, expectedTotal: upgradeTotal },
+        {
+          jobId,
+          expectedTotal: upgradeTotal,
+          expectedOptionIds: selections.flatMap(({ optionId }) => optionId ?? []),
+        },
         { rejectionId: refusedSubmission?.id },
       );
     }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Job } from '../../../shared/domain/records';
-import { useMemberName, useMoneyFormatter } from '../../../shared/sync';
+import { useMoneyFormatter } from '../../../shared/sync';
+import { useOwnerNames } from '../../owners';
 import type { SelectionDetail } from '../domain/selectionDetails';
 import type { SelectionSummary } from '../domain/summarizeSelections';
 import { useSelectionDetails, useSelectionSummary, useUpgradeTotal } from './selectionHooks';
@@ -20,7 +21,7 @@ export function useJobSelections(job: Job): JobSelectionsViewModel {
   const selections = useSelectionDetails(job.id);
   const summary = useSelectionSummary(job);
   const upgradeTotal = useUpgradeTotal(job.id);
-  const customerName = useMemberName(job.customerMemberId);
+  const customerName = useOwnerNames(job);
   const [unlockTarget, setUnlockTarget] = useState<SelectionDetail | null>(null);
   return {
     selections,

@@ -23,6 +23,7 @@ import { SelectionRow } from '../components/SelectionRow';
 import { SelectionStatusPill } from '../components/SelectionStatusPill';
 import { UnlockSheet } from '../components/UnlockSheet';
 import type { SelectionDetail } from '../domain/selectionDetails';
+import { useSubmittedByText } from '../hooks/attributionHooks';
 import { useJobSelections } from '../hooks/useJobSelections';
 
 function JobSelections({ job }: { job: Job }): ReactNode {
@@ -31,6 +32,7 @@ function JobSelections({ job }: { job: Job }): ReactNode {
   const { selections, summary, customerName, totalText, canUnlock, unlockTarget, setUnlockTarget } =
     useJobSelections(job);
   const { chosenCount, totalCount, dueDate, isOverdue } = summary;
+  const submittedByText = useSubmittedByText(selections);
 
   function renderSelection(selection: SelectionDetail): ReactNode {
     return (
@@ -82,6 +84,7 @@ function JobSelections({ job }: { job: Job }): ReactNode {
           </InfoTileRow>
         </>
       )}
+      {submittedByText ? <Text variant="secondaryStrong">{submittedByText}</Text> : null}
       {canUnlock && <Text variant="secondary">{t('staff.unlockHint')}</Text>}
       {unlockTarget && <UnlockSheet selection={unlockTarget} onClose={() => setUnlockTarget(null)} />}
     </ListScreen>

@@ -126,6 +126,7 @@ describe('submitting', () => {
     expect(await network.waitForRequestBody('POST /selections/submit')).toEqual({
       jobId: JOB.id,
       expectedTotal: '3250.50',
+      expectedOptionIds: [CHOSEN_ROOF.optionId, CHOSEN_BRICKS.optionId],
     });
   });
 

@@ -7,7 +7,6 @@ import { useOpenRoute } from '../../../shared/navigation';
 import {
   useCompany,
   useCurrentMember,
-  useMemberName,
   useMutate,
   usePermission,
   useRecord,
@@ -15,6 +14,7 @@ import {
   useToday,
 } from '../../../shared/sync';
 import { useCustomerJob } from '../../customerJob';
+import { useOwnerNames, useOwners } from '../../owners';
 import { setHandoverItem } from '../application/handoverMutations';
 
 export interface HandoverViewModel {
@@ -24,7 +24,9 @@ export interface HandoverViewModel {
   handover: Handover;
   stages: PortalJobStage[];
   defects: Defect[];
-  customerName: string;
+  customerName: string | undefined;
+  /** Who may sign on this phone: a customer themselves, or either owner on a staff phone. */
+  ownerNames: string[];
   /** Until the handover is signed, the date that signing today would give. */
   maintenanceEndsOn: string;
   isCustomer: boolean;
@@ -49,7 +51,8 @@ export function useHandover(jobId: string): HandoverViewModel | null {
   const stages = useRecordsBy(isCustomer ? 'portalJobStage' : 'jobStage', 'jobId', jobId);
   const [handover] = useRecordsBy('handover', 'jobId', jobId);
   const defects = useRecordsBy('defect', 'jobId', jobId);
-  const customerName = useMemberName(isCustomer ? member.id : staffJob?.customerMemberId) ?? '';
+  const customerName = useOwnerNames(staffJob);
+  const owners = useOwners(staffJob).filter(owner => owner.email);
   if (!job || !handover) {
     return null;
   }
@@ -72,6 +75,7 @@ export function useHandover(jobId: string): HandoverViewModel | null {
     stages: sortBy(stages, stage => stage.order),
     defects: sortBy(defects, defect => defect.createdAt + defect.id),
     customerName,
+    ownerNames: (isCustomer ? [member] : owners).map(owner => owner.name),
     maintenanceEndsOn: job.maintenanceEndsOn ?? addDays(today, maintenancePeriodDays),
     isCustomer,
     canEdit: canManageSite && !handover.signedAt,

@@ -20,7 +20,7 @@ interface SigningViewModel extends Pick<SignatureUpload, 'svgRef'> {
   missingSummary: string | null;
 }
 
-export function useSigningForm({ handover, customerName, isCustomer }: HandoverViewModel): SigningViewModel {
+export function useSigningForm({ handover, ownerNames, isCustomer }: HandoverViewModel): SigningViewModel {
   const { t } = useTranslation('handover');
   const workspace = useWorkspace();
   const showToast = useToast();
@@ -38,7 +38,7 @@ export function useSigningForm({ handover, customerName, isCustomer }: HandoverV
 
   const form = useAppForm({
     schema: createSigningSchema(),
-    defaultValues: { signerName: customerName, strokes: [] },
+    defaultValues: { signerName: ownerNames[0] ?? '', strokes: [] },
     onSubmit: signHandover,
   });
   useUnsavedChangesGuard(form);

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SignatureSection, SubmitButton } from '../../../shared/forms';
+import { ChipsField, SignatureSection, SubmitButton } from '../../../shared/forms';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button, DetailHeader, MissingRecordScreen, Notice, Screen, Text } from '../../../shared/ui';
@@ -29,7 +29,7 @@ function HandoverChecklist({ viewModel }: { viewModel: HandoverViewModel }): Rea
 
 function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
   const { t } = useTranslation('handover');
-  const { handover, maintenanceEndsOn, isCustomer, canEdit } = viewModel;
+  const { handover, maintenanceEndsOn, ownerNames, isCustomer, canEdit } = viewModel;
   const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
   const footer = (
     <>
@@ -53,6 +53,14 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
       <HandoverChecklist viewModel={viewModel} />
       {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
       <DefectsSection viewModel={viewModel} />
+      {ownerNames.length > 1 && (
+        <ChipsField
+          form={form}
+          name="signerName"
+          label={t('signerChoice')}
+          options={ownerNames.map(name => ({ value: name, label: name }))}
+        />
+      )}
       <SignatureSection form={form} svgRef={svgRef} />
     </Screen>
   );

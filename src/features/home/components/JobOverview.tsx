@@ -10,6 +10,7 @@ import { MoneyCard } from '../../claims';
 import { useCustomerJob } from '../../customerJob';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { MessagesCard } from '../../messages';
+import { JointOwnerRow } from '../../owners';
 import { summarizeJob } from '../domain/summarizeJob';
 import { useJobTasks, useQuoteTasks } from '../hooks/customerTaskHooks';
 import { NeedsYouSection } from './NeedsYouSection';
@@ -54,6 +55,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
       ))}
       <MessagesCard jobId={job.id} />
       <MoneyCard jobId={job.id} />
+      <JointOwnerRow job={job} />
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
   Text,
   useContactActions,
 } from '../../../shared/ui';
+import { useOwnerNames } from '../../owners';
 import { getJobStatus } from '../domain/jobStatus';
 
 function LinkedDetailRow({ label, value, icon, onPress }: Action & { value: string }): ReactNode {
@@ -41,6 +42,7 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
   const canEdit = usePermission('manageSite');
   const lead = useRecord('lead', job.leadId);
   const quote = useRecord('quote', job.quoteId);
+  const ownerNames = useOwnerNames(job);
   const supervisorName = useMemberName(job.supervisorId);
   const [mapAction] = useContactActions({ address: job.address });
   const isClosed = getJobStatus(job, useToday()) === 'closed';
@@ -67,6 +69,14 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
             onPress={() => navigate('LeadDetail', { leadId: lead.id })}
           />
         )}
+        {job.jointOwnerId && ownerNames ? (
+          <LinkedDetailRow
+            label={t('detail.owners')}
+            value={ownerNames}
+            icon={ChevronRight}
+            onPress={() => navigate('Owners', { leadId: job.leadId })}
+          />
+        ) : null}
         <DetailRow label={t('fields.supervisorId')} value={supervisorName ?? t('unassigned')} />
         <DetailRow label={t('fields.contractDate')} value={formatFullDate(job.contractDate)} />
         {quote && (

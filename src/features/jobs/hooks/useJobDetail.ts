@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { calculateJobProgress, type JobProgress } from '../../../shared/domain/jobs';
 import type { Job, JobStage } from '../../../shared/domain/records';
@@ -52,6 +53,7 @@ export function useJobDetail(job: Job): JobDetailViewModel {
     shortcuts,
     menuActions: [
       ...(canEdit ? [editAction] : []),
+      { label: t('detail.owners'), icon: Users, onPress: () => navigate('Owners', { leadId: job.leadId }) },
       { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },
       ...contactActions,
     ],

@@ -17,6 +17,7 @@ import {
   Screen,
   Section,
 } from '../../../shared/ui';
+import { LeadOwnersRow } from '../../owners';
 import { LeadQuotesSection } from '../../quotes';
 import { DuplicateNotice } from '../components/DuplicateNotice';
 import { FollowUpCard } from '../components/FollowUpCard';
@@ -72,6 +73,7 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
           {lead.email && <DetailRow label={t('fields.email')} value={lead.email} />}
           {lead.notes && <DetailRow label={t('fields.notes')} value={lead.notes} />}
           <DetailRow label={t('fields.source')} value={t(`source.${lead.source}`)} />
+          {(canEdit || lead.jointOwnerId) && <LeadOwnersRow lead={lead} />}
         </ListGroup>
       </Section>
       {statusSheet.isOpen && (

@@ -6,13 +6,15 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import { ActionTiles, IconTile, ListGroup, ListRow, Section, useContactActions } from '../../../shared/ui';
 
-export function CustomerSection({ job }: { job: Job }): ReactNode {
+/** The contact actions reach the owner who raised the request, or else the first owner. */
+export function CustomerSection({ job, raisedBy }: { job: Job; raisedBy: string }): ReactNode {
   const { t } = useTranslation('maintenance');
   const navigation = useAppNavigation();
-  const customer = useRecord('member', job.customerMemberId);
+  const isJointOwner = raisedBy === job.jointOwnerId;
+  const customer = useRecord('member', isJointOwner ? raisedBy : job.customerMemberId);
   const lead = useRecord('lead', job.leadId);
   const contactActions = useContactActions({
-    phone: lead?.phone ?? customer?.phone,
+    phone: isJointOwner ? customer?.phone : (lead?.phone ?? customer?.phone),
     email: customer?.email,
     address: job.address,
   });

@@ -37,7 +37,9 @@ function describeEntry(entry: HistoryEntry): { icon: LucideIcon; tone: Tone; tex
 
 export function HistoryRow({ entry, isLast }: { entry: HistoryEntry; isLast: boolean }): ReactNode {
   const company = useCompany();
-  const actorName = useMemberName(entry.actorId) ?? company.name;
+  // A customer has the name of every staff member who acted, and of their current joint owner only.
+  const actorName =
+    useMemberName(entry.actorId) ?? (entry.actorId ? t('states.previousOwner') : company.name);
   const isOwnEntry = useCurrentMember().id === entry.actorId;
   const byline = joinDetails(isOwnEntry ? t('states.you') : actorName, formatRelativeTime(entry.occurredAt));
   const { icon, tone, text } = describeEntry(entry);

@@ -41,7 +41,7 @@ export function RequestSummary({ request, rejectionId }: RequestSummaryProps): R
       ) : (
         <RequestProgress request={request} />
       )}
-      {job && <CustomerSection job={job} />}
+      {job && <CustomerSection job={job} raisedBy={request.raisedBy} />}
     </>
   );
 }

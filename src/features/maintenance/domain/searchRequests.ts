@@ -14,7 +14,12 @@ export function createRequestSearch(
   function buildSearchIndex(): NonNullable<typeof searchIndex> {
     const memberNames = new Map(members.map(member => [member.id, member.name]));
     const jobTexts = new Map(
-      jobs.map(job => [job.id, [job.address, memberNames.get(job.customerMemberId)].join(' ')]),
+      jobs.map(job => [
+        job.id,
+        [job.address, memberNames.get(job.customerMemberId), memberNames.get(job.jointOwnerId ?? '')].join(
+          ' ',
+        ),
+      ]),
     );
     return requests.map(request => ({
       request,

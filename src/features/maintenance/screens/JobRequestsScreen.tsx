@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { useMemberName, useRecord } from '../../../shared/sync';
+import { useRecord } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -15,6 +15,7 @@ import {
   MissingRecordScreen,
   RecordHeading,
 } from '../../../shared/ui';
+import { useOwnerNames } from '../../owners';
 import { CoverCard } from '../components/CoverCard';
 import { CoverEndedSheet } from '../components/CoverEndedSheet';
 import { RequestRow } from '../components/RequestRow';
@@ -23,7 +24,7 @@ import { useJobRequests } from '../hooks/useJobRequests';
 function JobRequests({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('maintenance');
   const navigation = useAppNavigation();
-  const customerName = useMemberName(job.customerMemberId);
+  const customerName = useOwnerNames(job);
   const { cover, sections, coverEndedSheet, raiseRequest } = useJobRequests(job.id);
   const emptyState = cover ? (
     <EmptyState

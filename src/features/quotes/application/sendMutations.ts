@@ -29,10 +29,10 @@ export const sendQuote: MutationDefinition<QuoteTarget & Schemas['QuoteSend']> =
   getTargetId: ({ id }) => id,
   // After a refused correction of the lead's e-mail, the quote would go to the old address.
   getDependencyIds: ({ leadId }) => [leadId],
-  buildRequest: ({ id, expectedTotal, expectedHideLinePrices }) =>
+  buildRequest: ({ id, expectedTotal, expectedHideLinePrices, expectedTerms }) =>
     buildRequest('post', '/quotes/{quote_id}/send', {
       path: { quote_id: id },
-      body: { expectedTotal, expectedHideLinePrices },
+      body: { expectedTotal, expectedHideLinePrices, expectedTerms },
     }),
   applyLocally(records, { id, leadId }, { companyId, createdAt }) {
     const lead = records.getRecord('lead', leadId);
@@ -56,7 +56,13 @@ export const sendQuote: MutationDefinition<QuoteTarget & Schemas['QuoteSend']> =
     versions
       .filter(({ status }) => status === 'draft' || status === 'sent')
       .forEach(version => records.updateRecord('quote', version.id, { status: 'superseded' }));
-    records.updateRecord('quote', id, { status: 'sent', sentAt: createdAt, customerMemberId, snapshot });
+    records.updateRecord('quote', id, {
+      status: 'sent',
+      sentAt: createdAt,
+      customerMemberId,
+      jointOwnerId: lead.jointOwnerId,
+      snapshot,
+    });
     records.updateRecord('lead', leadId, { status: 'quoted', updatedAt: createdAt });
   },
   describeChange: (records, payload) => ({

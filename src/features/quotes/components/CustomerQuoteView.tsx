@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PortalQuote } from '../../../shared/domain/records';
+import { DeclineSheet } from '../../../shared/forms';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useToday } from '../../../shared/sync';
 import {
@@ -21,7 +22,6 @@ import { useCustomerQuote } from '../hooks/useCustomerQuote';
 import { ConditionsRow } from './ConditionsRow';
 import { ConditionsSheet } from './ConditionsSheet';
 import { CustomerQuoteCard } from './CustomerQuoteCard';
-import { DeclineSheet } from './DeclineSheet';
 import { DocumentLinks } from './DocumentLinks';
 import { ExpiryNotice } from './ExpiryNotice';
 import { OutcomeNotice } from './OutcomeNotice';
@@ -118,7 +118,13 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
       </ReadOnlyLineList>
       {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       {declineSheet.isOpen && (
-        <DeclineSheet companyName={companyName} onDecline={declineQuote} onClose={declineSheet.close} />
+        <DeclineSheet
+          title={t('customer.declineTitle')}
+          submitLabel={t('customer.declineConfirm')}
+          hint={t('customer.reasonHint', { company: companyName })}
+          onDecline={declineQuote}
+          onClose={declineSheet.close}
+        />
       )}
     </>
   );

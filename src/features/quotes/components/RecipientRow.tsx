@@ -2,13 +2,15 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Lead } from '../../../shared/domain/records';
+import type { Lead, Member } from '../../../shared/domain/records';
+import { useRecord } from '../../../shared/sync';
 import { Button, IconTile, ListRow } from '../../../shared/ui';
-import { useRecipientRow } from '../hooks/useRecipientRow';
+import { usePortalAccess } from '../hooks/usePortalAccess';
+import { useRecipient } from '../hooks/useRecipient';
 
-export function RecipientRow({ lead }: { lead: Lead }): ReactNode {
+function AccessRow({ email, member }: { email: string | null; member: Member | undefined }): ReactNode {
   const { t } = useTranslation('quotes');
-  const { email, access, canResendInvite, resendInvite } = useRecipientRow(lead);
+  const { access, canResendInvite, resendInvite } = usePortalAccess(member);
   return (
     <View>
       <ListRow
@@ -27,5 +29,16 @@ export function RecipientRow({ lead }: { lead: Lead }): ReactNode {
         />
       )}
     </View>
+  );
+}
+
+export function RecipientRow({ lead }: { lead: Lead }): ReactNode {
+  const recipient = useRecipient(lead);
+  const jointOwner = useRecord('member', lead.jointOwnerId);
+  return (
+    <>
+      <AccessRow {...recipient} />
+      {jointOwner && <AccessRow email={jointOwner.email} member={recipient.member && jointOwner} />}
+    </>
   );
 }

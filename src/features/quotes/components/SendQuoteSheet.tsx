@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Lead } from '../../../shared/domain/records';
 import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
-import { useRecordsBy } from '../../../shared/sync';
+import { useRecord, useRecordsBy } from '../../../shared/sync';
 import { Avatar, IconTile, ListGroup, ListRow, Notice, Text } from '../../../shared/ui';
 import { TotalBanner } from '../../lineItems';
 import type { QuoteFields } from '../domain/quoteFields';
@@ -22,6 +22,7 @@ interface SendQuoteSheetProps {
 export function SendQuoteSheet({ lead, fields, total, onSend, onClose }: SendQuoteSheetProps): ReactNode {
   const { t } = useTranslation(['quotes', 'lineItems']);
   const recipient = useRecipient(lead);
+  const jointOwner = useRecord('member', lead.jointOwnerId);
   const sentVersion = useRecordsBy('quote', 'leadId', lead.id).find(({ status }) => status === 'sent');
   const form = useAppForm({
     schema: z.object({ email: recipient.email ? z.string() : createEmailSchema() }),
@@ -37,6 +38,14 @@ export function SendQuoteSheet({ lead, fields, total, onSend, onClose }: SendQuo
           maxLineCount={0}
           leading={<Avatar name={lead.name} tone="info" />}
         />
+        {jointOwner?.active && (
+          <ListRow
+            title={jointOwner.name}
+            subtitle={jointOwner.email}
+            maxLineCount={0}
+            leading={<Avatar name={jointOwner.name} tone="info" />}
+          />
+        )}
         <ListRow
           title={t('lineItems:itemCount', { count: fields.items.length })}
           subtitle={summarizeConditions(fields)}

@@ -12,6 +12,7 @@ import { useMutate, useRecordsBy, useToday } from '../../../shared/sync';
 import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } from '../../../shared/ui';
 import { deleteQuote } from '../application/draftMutations';
 import { addLeadEmail, sendQuote } from '../application/sendMutations';
+import { toQuoteConditions } from '../domain/quoteFields';
 import { findSaveError, findSendError, hasNewerVersion, type QuoteErrorCode } from '../domain/quoteRules';
 import { calculateQuoteTotals, type QuoteTotals } from '../domain/quoteTotals';
 import { findAcceptedVersion, findPreviousSentVersion, predictNextVersion } from '../domain/quoteVersions';
@@ -134,11 +135,13 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
     if (newEmail) {
       await mutate(addLeadEmail, { id, leadId, email: newEmail });
     }
+    const { hideLinePrices, ...expectedTerms } = toQuoteConditions(fields);
     await mutate(sendQuote, {
       id,
       leadId,
       expectedTotal: totals.total,
-      expectedHideLinePrices: fields.hideLinePrices,
+      expectedHideLinePrices: hideLinePrices,
+      expectedTerms,
     });
     navigation.replace('Quote', { quoteId: id });
   }

@@ -15,7 +15,7 @@ export function useQuotePdf(quote: Quote | PortalQuote): PdfSource {
   const fingerprint = useMemo(() => calculatePdfFingerprint(quote, company, lead), [quote, company, lead]);
   return {
     url: buildRequest('get', '/quotes/{quote_id}/pdf', { path: { quote_id: quote.id } }).url,
-    cacheKey: `quote-${fingerprint}`,
+    cacheKey: `quote-${quote.id}-${fingerprint}`,
     sharedFileName: `${formatReference(quote.number)}-v${quote.version}.pdf`,
     hasUnsentChanges,
   };

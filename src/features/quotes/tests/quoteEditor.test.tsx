@@ -123,6 +123,18 @@ describe('sending', () => {
     expect(await network.waitForRequestBody(`POST /quotes/${DRAFT.id}/send`)).toEqual({
       expectedTotal: '800.00',
       expectedHideLinePrices: false,
+      expectedTerms: { inclusions: '', exclusions: '', terms: '', validUntil: null },
+    });
+  });
+
+  test('expects the terms that the sender saw', async () => {
+    const { network } = await openCurrentQuote({ quote: [{ ...DRAFT, terms: 'Deposit of 5%' }] });
+
+    await pressButton('Send to customer');
+    await pressButton('Send quote');
+
+    expect(await network.waitForRequestBody(`POST /quotes/${DRAFT.id}/send`)).toMatchObject({
+      expectedTerms: { terms: 'Deposit of 5%' },
     });
   });
 

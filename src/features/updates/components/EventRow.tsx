@@ -19,10 +19,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import type { EventRecord } from '../../../shared/domain/records';
-import { usePermission } from '../../../shared/sync';
 import { IconTile, ListRow, type Tone } from '../../../shared/ui';
-import { formatEventTitle } from '../domain/formatEventTitle';
 import { useEventSubtitle } from '../hooks/useEventSubtitle';
+import { useEventTitle } from '../hooks/useEventTitle';
 import { useOpenEvent } from '../hooks/useOpenEvent';
 
 const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }> = {
@@ -66,12 +65,12 @@ export function EventRow({
   event: EventRecord;
   isInJobHistory?: boolean;
 }): ReactNode {
-  const isStaff = usePermission('actAsStaff');
+  const title = useEventTitle(event);
   const subtitle = useEventSubtitle(event, isInJobHistory);
   const openEvent = useOpenEvent();
   return (
     <ListRow
-      title={formatEventTitle(event, isStaff)}
+      title={title}
       subtitle={subtitle}
       leading={<IconTile {...EVENT_ICONS[event.kind]} />}
       onPress={() => openEvent(event)}

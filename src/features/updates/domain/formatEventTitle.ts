@@ -1,14 +1,27 @@
 import { t } from 'i18next';
 import type { EventRecord } from '../../../shared/domain/records';
 import { formatWeekdayDate } from '../../../shared/i18n/formatDates';
+import strings from '../strings.en.json';
 
-export function formatEventTitle({ kind, subjectName, details }: EventRecord, isStaff: boolean): string {
+function isOwnerAction(kind: string): kind is keyof typeof strings.ownerActions {
+  return kind in strings.ownerActions;
+}
+
+/** `actingOwnerName` is set if one of two owners acted. */
+export function formatEventTitle(
+  { kind, subjectName, details }: EventRecord,
+  isStaff: boolean,
+  actingOwnerName?: string,
+): string {
   const values = {
     name: subjectName,
     assignee: details.assigneeName,
     owner: details.ownerName,
     date: details.dueDate && formatWeekdayDate(details.dueDate),
   };
+  if (actingOwnerName && isOwnerAction(kind)) {
+    return t(`updates:ownerActions.${kind}`, { ...values, actor: actingOwnerName });
+  }
   if (kind === 'request_status_changed') {
     return t(`updates:requestStatus.${details.requestStatus ?? 'open'}`, values);
   }

@@ -2,18 +2,32 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { buildRequest } from '../../../shared/api';
+import { DeclineSheet } from '../../../shared/forms';
 import { useObservable } from '../../../shared/lib/Observable';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useWorkspace } from '../../../shared/sync';
-import { Button, Notice } from '../../../shared/ui';
-import { DeclineVariationSheet } from './DeclineVariationSheet';
+import { useCompany, useWorkspace } from '../../../shared/sync';
+import { Button, Notice, useToast } from '../../../shared/ui';
 
 export function ResponseButtons({ variationId }: { variationId: string }): ReactNode {
   const { t } = useTranslation('variations');
   const { navigate } = useAppNavigation();
   const declineSheet = useDisclosure();
-  const isOffline = useObservable(useWorkspace().engine.failure) === 'offline';
+  const workspace = useWorkspace();
+  const company = useCompany();
+  const showToast = useToast();
+  const isOffline = useObservable(workspace.engine.failure) === 'offline';
+
+  async function declineVariation(reason: string): Promise<void> {
+    const path = { variation_id: variationId };
+    await workspace.sendOnline(
+      buildRequest('post', '/variations/{variation_id}/decline', { path, body: { reason } }),
+    );
+    declineSheet.close();
+    showToast(t('response.declined'));
+  }
+
   return (
     <>
       {isOffline && <Notice tone="warning" message={t('response.offline')} />}
@@ -32,7 +46,13 @@ export function ResponseButtons({ variationId }: { variationId: string }): React
         />
       </View>
       {declineSheet.isOpen && (
-        <DeclineVariationSheet variationId={variationId} onClose={declineSheet.close} />
+        <DeclineSheet
+          title={t('response.declineTitle')}
+          submitLabel={t('response.declineConfirm')}
+          hint={t('response.reasonHint', { company: company.name })}
+          onDecline={declineVariation}
+          onClose={declineSheet.close}
+        />
       )}
     </>
   );

@@ -34,6 +34,12 @@ export function useMemberName(memberId: string | null | undefined): string | und
   return (staffView ?? customerView)?.name;
 }
 
+/** Undefined for the signed-in member, whose own actions need no name. */
+export function useOtherMemberName(memberId: string | null): string | undefined {
+  const { membership } = useWorkspace();
+  return useMemberName(memberId === membership.memberId ? null : memberId);
+}
+
 export function usePermission(permission: Permission): boolean {
   return hasPermission(useCurrentMember().role, permission);
 }

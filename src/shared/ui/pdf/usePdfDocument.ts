@@ -10,7 +10,7 @@ import { type AsyncAction, useAction } from '../hooks/useAction';
 
 export interface PdfSource {
   url: string;
-  /** Names the cached file, so it must change whenever the content at `url` does. */
+  /** Names the cached file. It must hold the record's id, and change whenever the content at `url` does. */
   cacheKey: string;
   /** The name that the recipient of a shared copy sees. */
   sharedFileName: string;

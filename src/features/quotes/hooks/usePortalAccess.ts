@@ -1,15 +1,13 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
-import type { Invite, Lead, Member } from '../../../shared/domain/records';
+import type { Invite, Member } from '../../../shared/domain/records';
 import { usePermission, useRecordsBy, useWorkspace } from '../../../shared/sync';
 import { type AsyncAction, useAction, useToast } from '../../../shared/ui';
-import { useRecipient } from './useRecipient';
 
-type PortalAccess = 'pending' | 'deactivated' | 'joined' | 'invited' | 'expired';
+export type PortalAccess = 'pending' | 'deleted' | 'deactivated' | 'joined' | 'invited' | 'expired';
 
-interface RecipientRowViewModel {
-  email: string | null;
+interface PortalAccessViewModel {
   access: PortalAccess;
   canResendInvite: boolean;
   resendInvite: AsyncAction;
@@ -20,7 +18,7 @@ function getPortalAccess(member: Member | undefined, invites: readonly Invite[])
     return 'pending';
   }
   if (!member.active) {
-    return 'deactivated';
+    return member.email ? 'deactivated' : 'deleted';
   }
   if (member.authUid) {
     return 'joined';
@@ -28,12 +26,12 @@ function getPortalAccess(member: Member | undefined, invites: readonly Invite[])
   return invites.some(invite => !invite.usedAt && dayjs().isBefore(invite.expiresAt)) ? 'invited' : 'expired';
 }
 
-export function useRecipientRow(lead: Lead): RecipientRowViewModel {
+/** `member` is undefined for an owner to whom no quote has been sent yet. */
+export function usePortalAccess(member: Member | undefined): PortalAccessViewModel {
   const { t } = useTranslation('quotes');
   const workspace = useWorkspace();
   const showToast = useToast();
   const canManageSales = usePermission('manageSales');
-  const { email, member } = useRecipient(lead);
   const access = getPortalAccess(member, useRecordsBy('invite', 'email', member?.email));
 
   const resendInvite = useAction(async () => {
@@ -45,7 +43,6 @@ export function useRecipientRow(lead: Lead): RecipientRowViewModel {
   });
 
   return {
-    email,
     access,
     canResendInvite: canManageSales && (access === 'invited' || access === 'expired'),
     resendInvite,

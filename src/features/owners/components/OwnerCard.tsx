@@ -1,0 +1,51 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Member } from '../../../shared/domain/records';
+import { Avatar, Button, Card, IconButton, Text } from '../../../shared/ui';
+import { usePortalAccess } from '../../quotes';
+import { AccessLine } from './AccessLine';
+
+interface OwnerCardProps {
+  name: string;
+  email: string | null;
+  /** Undefined until a quote has been sent. */
+  member: Member | undefined;
+  onRemove?(): void;
+}
+
+export function OwnerCard({ name, email, member, onRemove }: OwnerCardProps): ReactNode {
+  const { t } = useTranslation(['owners', 'quotes']);
+  const { access, canResendInvite, resendInvite } = usePortalAccess(member);
+  return (
+    <Card isFlush>
+      <View className="flex-row items-center gap-3 py-3.5 pl-4 pr-2">
+        <Avatar name={name} tone="info" />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{name}</Text>
+          {email !== '' && <Text variant="secondary">{email ?? t('noEmail')}</Text>}
+        </View>
+        {onRemove && (
+          <IconButton
+            icon={UserMinus}
+            label={t('remove.label', { name })}
+            variant="subtle"
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border px-4">
+        <AccessLine access={access} />
+        {canResendInvite && (
+          <Button
+            label={t('quotes:recipient.resendInvite')}
+            variant="link"
+            isBusy={resendInvite.isRunning}
+            onPress={resendInvite.run}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export { JointOwnerRow } from './components/JointOwnerRow';
+export { LeadOwnersRow } from './components/LeadOwnersRow';
+export { useOwnerNames, useOwners } from './hooks/ownerHooks';
+export { ownerScreens } from './routes';
+export { default as ownerStrings } from './strings.en.json';

@@ -1,0 +1,69 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Lead, Member } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
+import type { ScreenProps } from '../../../shared/navigation';
+import { useRecord, useRecordsBy } from '../../../shared/sync';
+import { Button, DetailHeader, MissingRecordScreen, Notice, RecordHeading, Screen } from '../../../shared/ui';
+import { AddOwnerSheet } from '../components/AddOwnerSheet';
+import { OwnerCard } from '../components/OwnerCard';
+import { useOwnersScreen } from '../hooks/useOwnersScreen';
+
+function Owners({ lead }: { lead: Lead }): ReactNode {
+  const { t } = useTranslation('owners');
+  const { firstOwner, firstOwnerEmail, jointOwner, canEdit, isOffline, addSheet, addOwner, removeOwner } =
+    useOwnersScreen(lead);
+  const [job] = useRecordsBy('job', 'leadId', lead.id);
+  const address = job?.address ?? lead.siteAddress;
+
+  function getRemoveHandler(owner: Member | undefined): (() => void) | undefined {
+    return canEdit && jointOwner && owner ? () => removeOwner.run(owner) : undefined;
+  }
+
+  return (
+    <Screen
+      isRefreshable
+      header={<DetailHeader title={t('title')} />}
+      footer={
+        canEdit && !jointOwner && <Button label={t('addLink')} icon={UserPlus} onPress={addSheet.open} />
+      }
+    >
+      <RecordHeading
+        title={address ? splitAddress(address).street : lead.name}
+        subtitle={firstOwner ? null : t('beforeQuote')}
+      />
+      {canEdit && isOffline && <Notice tone="warning" message={t('offline')} />}
+      <OwnerCard
+        name={firstOwner?.name ?? lead.name}
+        email={firstOwnerEmail}
+        member={firstOwner}
+        onRemove={getRemoveHandler(firstOwner)}
+      />
+      {jointOwner && (
+        <OwnerCard
+          name={jointOwner.name}
+          email={jointOwner.email}
+          member={firstOwner && jointOwner}
+          onRemove={getRemoveHandler(jointOwner)}
+        />
+      )}
+      {jointOwner ? (
+        <Notice tone="neutral" icon={Users} message={t('joint')} />
+      ) : (
+        <Notice tone="info" icon={Users} title={t('single.title')} message={t('single.message')} />
+      )}
+      {!canEdit && <Notice tone="neutral" message={t('readOnly')} />}
+      {addSheet.isOpen && (
+        <AddOwnerSheet firstOwnerName={firstOwner?.name} onAdd={addOwner} onClose={addSheet.close} />
+      )}
+    </Screen>
+  );
+}
+
+export function OwnersScreen({ route }: ScreenProps<'Owners'>): ReactNode {
+  const { t } = useTranslation('owners');
+  const lead = useRecord('lead', route.params.leadId);
+  return lead ? <Owners lead={lead} /> : <MissingRecordScreen title={t('title')} />;
+}
