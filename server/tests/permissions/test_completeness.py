@@ -8,6 +8,9 @@ from tests.permissions.discovery import ENTRIES
 from tests.permissions.entry import list_references
 from tests.permissions.operations import OPERATIONS, list_id_fields, normalize_route
 
+# Their ids are only compared with stored values, and never looked up.
+COMPARED_FIELDS = {"expectedValues", "expectedOptionIds"}
+
 
 def has_reference(entry, location):
     try:
@@ -27,8 +30,10 @@ def test_every_id_field_has_a_placeholder():
         f"{entry}: {location}"
         for entry in ENTRIES
         for location in list_id_fields(entry)
-        # `id` names a new record, and `expectedValues` is only compared.
-        if location[-1] != "id" and "expectedValues" not in location and not has_reference(entry, location)
+        # `id` names a new record.
+        if location[-1] != "id"
+        and COMPARED_FIELDS.isdisjoint(location)
+        and not has_reference(entry, location)
     ]
 
     assert not missing_fields, "\n".join(missing_fields)
