@@ -2,6 +2,7 @@
 
 from datetime import datetime, time
 from decimal import Decimal
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from ridgecap.leads.history import set_lead_status
@@ -37,6 +38,7 @@ async def create_accepted_quote(context: WriteContext, lead: Lead, body: Running
         description=CONTRACT_ITEM_DESCRIPTION, qty=Decimal(1), unit="", unit_price=body.contract_price
     )
     quote = Quote(
+        id=uuid4(),
         company_id=context.company.id,
         lead_id=lead.id,
         number=await allocate_quote_number(context),
