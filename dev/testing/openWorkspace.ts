@@ -24,5 +24,6 @@ export async function openWorkspace(phone: FakePhone, sessionManager: SessionMan
   );
   openWorkspaces.push(workspace);
   await workspace.open();
+  await workspace.loading;
   return workspace;
 }

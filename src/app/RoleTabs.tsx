@@ -7,7 +7,7 @@ import { LeadsScreen } from '../features/leads';
 import { CustomerRequestsScreen, MaintenanceScreen } from '../features/maintenance';
 import { MoreScreen } from '../features/more';
 import { CustomerQuotesScreen, QuotesScreen } from '../features/quotes';
-import type { TabParams } from '../shared/navigation';
+import { renderScreenLayout, type TabParams } from '../shared/navigation';
 import { usePermission } from '../shared/sync';
 import { JobsTab } from './JobsTab';
 import { TabBar } from './TabBar';
@@ -35,7 +35,11 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function RoleTabs(): ReactNode {
   const tabs = usePermission('actAsStaff') ? STAFF_TABS : CUSTOMER_TABS;
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={props => <TabBar {...props} />}
+    >
       {tabs.map(([name, screen]) => (
         <Tabs.Screen key={name} name={name} component={screen} />
       ))}

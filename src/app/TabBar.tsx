@@ -8,7 +8,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, Suspense, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { UnreadBadge } from '../features/updates';
@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <View>
               <Icon icon={TAB_ICONS[name]} color={color} size={24} />
-              {name === 'More' && <UnreadBadge className="-right-3 -top-1.5" />}
+              <Suspense>{name === 'More' && <UnreadBadge className="-right-3 -top-1.5" />}</Suspense>
             </View>
             <Text
               variant="caption"

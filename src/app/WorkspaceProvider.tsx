@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportUnexpectedError } from '../shared/lib/reportUnexpectedError';
 import { useServices } from '../shared/ports';
@@ -23,13 +23,16 @@ export function WorkspaceProvider(
 
   useEffect(() => {
     const newWorkspace = new Workspace(services, sessionManager.createApiClient(), membership, MUTATIONS);
-    sessionManager.workspaces.openWorkspace(newWorkspace, account).then(
-      () => setWorkspace(newWorkspace),
-      error => {
+    sessionManager.workspaces
+      .openWorkspace(newWorkspace, account)
+      .then(() => {
+        setWorkspace(newWorkspace);
+        return newWorkspace.loading;
+      })
+      .catch(error => {
         reportUnexpectedError(services.crashReporter, error);
         setWorkspace('failed');
-      },
-    );
+      });
     return () => sessionManager.workspaces.closeWorkspace(newWorkspace);
   }, [services, sessionManager, account, membership, attemptCount]);
 
@@ -41,7 +44,9 @@ export function WorkspaceProvider(
   }
   return (
     <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={workspace.queryClient}>{props.children}</QueryClientProvider>
+      <QueryClientProvider client={workspace.queryClient}>
+        <Suspense>{props.children}</Suspense>
+      </QueryClientProvider>
     </WorkspaceContext>
   );
 }

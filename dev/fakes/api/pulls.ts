@@ -69,6 +69,7 @@ export const pullRoutes = [
       latestCursor: changeLog.length,
       records: listChangedRecords(context, Number(query?.cursor ?? 0)) as Schemas['StaffRecords'],
       deleted: [],
+      snapshot: null,
     };
   }),
 

@@ -1,3 +1,3 @@
 export type { RouteName, RouteParams, RouteTarget, ScreenMap, ScreenProps, TabParams } from './routeTypes';
-export { StackNavigator } from './StackNavigator';
+export { renderScreenLayout, StackNavigator } from './StackNavigator';
 export { useAppNavigation, useOpenRoute } from './useAppNavigation';

@@ -56,7 +56,6 @@ export class WorkspaceRegistry {
       }
       this.openMemberId = membership.memberId;
       await workspace.open();
-      workspace.drafts.deleteQueuedDrafts(workspace.queue.entries.getValue());
     });
   }
 

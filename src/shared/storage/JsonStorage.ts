@@ -3,6 +3,8 @@ import { throwStorageError } from './StorageError';
 
 // Android cannot read a row over 2 MB, and one UTF-16 code unit takes up to 3 bytes.
 const MAX_CHUNK_LENGTH = 400_000;
+// Below SQLite's limit of 999 parameters, and small enough not to stall the JavaScript thread.
+const MAX_KEYS_PER_READ = 200;
 
 function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
@@ -23,26 +25,30 @@ function splitIntoChunks(text: string): string[] {
 export class JsonStorage<Value> {
   constructor(private readonly storage: KeyValueStorage) {}
 
-  async readValues(keyPrefix = ''): Promise<Map<string, Value>> {
-    const rowKeys = (await this.storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
-    const rows = await this.storage.getMany(rowKeys);
-    const values = new Map<string, Value>();
-    for (const [key, firstRow] of Object.entries(rows)) {
-      if (firstRow === null || key.includes('#')) {
-        continue;
-      }
-      const chunkCount = parseInt(firstRow, 10);
-      let json = firstRow.slice(firstRow.indexOf(':') + 1);
-      for (let index = 1; index < chunkCount; index++) {
-        json += rows[`${key}#${index}`];
-      }
-      values.set(key, JSON.parse(json));
-    }
-    return values;
+  async readValues(): Promise<Map<string, Value>> {
+    const keys = (await this.storage.getAllKeys()).filter(key => !key.includes('#'));
+    return new Map([...(await this.readTexts(keys))].map(([key, json]) => [key, JSON.parse(json)]));
   }
 
   async readValue(key: string): Promise<Value | undefined> {
-    return (await this.readValues(key)).get(key);
+    const json = (await this.readTexts([key])).get(key);
+    return json === undefined ? undefined : JSON.parse(json);
+  }
+
+  /** Returns the unparsed JSON of each key that exists. */
+  async readTexts(keys: readonly string[]): Promise<Map<string, string>> {
+    const texts = new Map<string, string>();
+    for (let start = 0; start < keys.length; start += MAX_KEYS_PER_READ) {
+      const rows = await this.storage.getMany(keys.slice(start, start + MAX_KEYS_PER_READ));
+      for (const [key, firstRow] of Object.entries(rows)) {
+        if (firstRow !== null) {
+          const chunkCount = parseInt(firstRow, 10);
+          const laterChunks = chunkCount > 1 ? await this.readLaterChunks(key, chunkCount) : '';
+          texts.set(key, firstRow.slice(firstRow.indexOf(':') + 1) + laterChunks);
+        }
+      }
+    }
+    return texts;
   }
 
   /** Writes every value or none. */
@@ -63,5 +69,11 @@ export class JsonStorage<Value> {
     await this.storage
       .removeMany(rowKeys.filter(rowKey => keySet.has(rowKey.replace(/#\d+$/, ''))))
       .catch(throwStorageError);
+  }
+
+  private async readLaterChunks(key: string, chunkCount: number): Promise<string> {
+    const rowKeys = Array.from({ length: chunkCount - 1 }, (_, index) => `${key}#${index + 1}`);
+    const rows = await this.storage.getMany(rowKeys);
+    return rowKeys.map(rowKey => rows[rowKey]).join('');
   }
 }

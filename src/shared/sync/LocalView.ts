@@ -1,17 +1,26 @@
 import type { RecordKey, RecordType } from '../domain/records';
+import type { AnyRecord } from './RecordBuckets';
 import type { RecordStore } from './RecordStore';
 import { type RecordEditor, type RecordReader, RecordTables } from './RecordTables';
 
 /** What screens read: the replica with the queued mutations applied on top. */
 export class LocalView {
   private writtenKeys: RecordKey[] = [];
-  private readonly tables = new RecordTables(key => this.writtenKeys.push(key));
+  private readonly tables = new RecordTables(
+    key => this.writtenKeys.push(key),
+    (type, key) => this.store.parseRecords(type, key),
+  );
   readonly records: RecordReader = this.tables;
 
   constructor(
     private readonly store: RecordStore,
     private readonly applyMutations: (records: RecordEditor) => void,
   ) {}
+
+  /** A mutation reads a record before it writes it, so none of these has been mutated. */
+  addParsedRecords(type: RecordType, records: readonly AnyRecord[]): void {
+    this.tables.loadRecords(type, records);
+  }
 
   /**
    * Copies `changedKeys` and every mutated record from the replica, then applies the mutations again.

@@ -27,7 +27,8 @@ function listPhotoPaths(records: RecordReader, memberId: string): string[] {
       ...records.listRecordsBy('defect', 'jobId', job.id),
       ...records.listRecordsBy('maintenanceRequest', 'jobId', job.id),
       ...records.listRecordsBy('message', 'jobId', job.id),
-    ]);
+    ])
+    .filter(record => record.photoPaths.length > 0);
   return [
     ...records.listRecords('colourOption').flatMap(option => option.imagePath ?? []),
     ...sortBy(photoRecords, record => record.createdAt, 'descending').flatMap(record => record.photoPaths),
@@ -37,7 +38,7 @@ function listPhotoPaths(records: RecordReader, memberId: string): string[] {
 /** Downloads thumbnails in the background, so that they are on the phone before the signal goes. */
 export class OfflinePhotos {
   private readonly settledPaths = new Set<string>();
-  private hasSourceChanges = false;
+  private hasSourceChanges = true;
   private isDownloading = false;
 
   constructor(

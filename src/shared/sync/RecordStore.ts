@@ -1,154 +1,144 @@
-import type { RecordKey, RecordOf, RecordSet, RecordType, Role } from '../domain/records';
-import { generateId } from '../lib/generateId';
+import type { RecordKey, RecordOf, RecordSet, RecordType } from '../domain/records';
 import { Mutex } from '../lib/Mutex';
 import { Observable } from '../lib/Observable';
 import type { KeyValueStorage } from '../ports';
-import { JsonStorage } from '../storage/JsonStorage';
+import { type AnyRecord, RecordBuckets, type StoredBucket } from './RecordBuckets';
+import { type Checkpoint, ReplicaStorage } from './ReplicaStorage';
 
-/** Increase it when a record schema changes: phones then discard the replica and keep the queue. */
-const STORAGE_VERSION = 2;
-const CHECKPOINT_KEY = `v${STORAGE_VERSION}/checkpoint`;
-const BUCKET_KEY_PREFIX = `v${STORAGE_VERSION}/bucket/`;
-const DEFAULT_BUCKET_CAPACITY = 200;
-// A quote carries its items, so it is about 50 times the size of another record.
-const BUCKET_CAPACITIES: Partial<Record<RecordType, number>> = { quote: 10 };
+/** The first tab cannot render without these, so they are never deferred. */
+const FIRST_TAB_TYPES: RecordType[] = ['member', 'lead'];
+const MAX_UNDEFERRED_BUCKET_COUNT = 2;
 
-/** Where the next pull resumes. */
-export type Checkpoint =
-  | { kind: 'staff'; epoch: string; role: Role; cursor: number; latestCursor: number }
-  | { kind: 'portal'; etag: string };
-
-type AnyRecord = RecordOf<RecordType>;
-
-interface StoredBucket {
-  type: RecordType;
-  records: AnyRecord[];
+export interface ReplicaChanges {
+  records: RecordSet;
+  deleted?: readonly RecordKey[];
+  checkpoint?: Checkpoint;
+  /** Replaces the current list. */
+  cachedDetailIds?: string[];
 }
 
-interface Bucket {
-  storageKey: string;
-  type: RecordType;
-  records: Map<string, AnyRecord>;
+interface StoreListener {
+  /** Stored records were parsed, which is not a change. */
+  onParse(type: RecordType, records: AnyRecord[]): void;
+  onChange(changedKeys: RecordKey[]): void;
 }
 
-/** The server's copy of each record, persisted in buckets so that a change rewrites one bucket. */
+/** The server's copy of each record. Reads are synchronous, and parse the stored JSON as they need it. */
 export class RecordStore {
   /** Null until the first pull is stored. */
   readonly checkpoint = new Observable<Checkpoint | null>(null);
-  private readonly bucketsByRecord = new Map<RecordType, Map<string, Bucket>>();
-  private readonly newestBuckets = new Map<RecordType, Bucket>();
-  private readonly unsavedBuckets = new Set<Bucket>();
+  readonly cachedDetailIds = new Observable<string[]>([]);
+  private readonly bucketsByType = new Map<RecordType, RecordBuckets>();
+  private readonly deferredBucketCounts = new Map<RecordType, number>();
+  private readonly storage: ReplicaStorage;
   private readonly mutex = new Mutex();
 
   constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly onChange: (changedKeys: RecordKey[]) => void,
-  ) {}
+    storage: KeyValueStorage,
+    private readonly listener: StoreListener,
+  ) {
+    this.storage = new ReplicaStorage(storage);
+  }
 
-  async loadRecords(): Promise<void> {
-    const checkpoint = await new JsonStorage<Checkpoint | null>(this.storage).readValue(CHECKPOINT_KEY);
-    if (!checkpoint) {
-      // Whatever is stored belongs to another storage version or to an interrupted first pull.
-      await this.storage.clear();
+  /** Leaves the large types that the first tab does not need to `readDeferredTypes`. */
+  async readInitialTypes(): Promise<void> {
+    const state = await this.storage.readState();
+    if (!state) {
       return;
     }
-    const storedBuckets = await new JsonStorage<StoredBucket>(this.storage).readValues(BUCKET_KEY_PREFIX);
-    for (const [storageKey, { type, records }] of storedBuckets) {
-      const bucket = { storageKey, type, records: new Map(records.map(record => [record.id, record])) };
-      records.forEach(record => this.getBucketsById(type).set(record.id, bucket));
-      if (!isBucketFull(bucket)) {
-        this.newestBuckets.set(type, bucket);
+    const bucketCounts = Object.entries(state.bucketCounts) as [RecordType, number][];
+    await Promise.all(
+      bucketCounts.map(async ([type, bucketCount]) => {
+        if (bucketCount > MAX_UNDEFERRED_BUCKET_COUNT && !FIRST_TAB_TYPES.includes(type)) {
+          this.deferredBucketCounts.set(type, bucketCount);
+        } else {
+          this.addType(type, await this.storage.readBuckets(type, bucketCount));
+        }
+      }),
+    );
+    this.cachedDetailIds.setValue(state.cachedDetailIds);
+    this.checkpoint.setValue(state.checkpoint);
+  }
+
+  readDeferredTypes(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      for (const [type, bucketCount] of this.deferredBucketCounts) {
+        this.addType(type, await this.storage.readBuckets(type, bucketCount));
+        this.deferredBucketCounts.delete(type);
       }
-    }
-    this.onChange(this.listKeys());
-    this.checkpoint.setValue(checkpoint);
+    });
+  }
+
+  hasDeferredTypes(): boolean {
+    return this.deferredBucketCounts.size > 0;
+  }
+
+  isDeferred(type: RecordType): boolean {
+    return this.deferredBucketCounts.has(type);
+  }
+
+  parseRecords(type: RecordType, key: string | null): void {
+    this.getBuckets(type).parseBuckets(key);
   }
 
   getRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
-    return this.getBucketsById(type).get(id)?.records.get(id);
+    return this.getBuckets(type).getRecord(id);
+  }
+
+  /** With `jobId`, only the keys of that job's records. */
+  listKeys(types: readonly RecordType[] = [...this.bucketsByType.keys()], jobId?: string): RecordKey[] {
+    return types.flatMap(recordType =>
+      this.getBuckets(recordType)
+        .listRecords(jobId ?? null)
+        .map(record => ({ recordType, recordId: record.id })),
+    );
   }
 
   /** Whether a failed write has left the records in memory ahead of `checkpoint`. */
   hasUnsavedChanges(): boolean {
-    return this.unsavedBuckets.size > 0;
+    return [...this.bucketsByType.values()].some(buckets => buckets.hasUnsavedBuckets());
   }
 
-  listKeys(): RecordKey[] {
-    return [...this.bucketsByRecord].flatMap(([recordType, bucketsById]) =>
-      [...bucketsById.keys()].map(recordId => ({ recordType, recordId })),
-    );
-  }
-
-  applyChanges(
-    records: RecordSet,
-    deletedKeys: readonly RecordKey[],
-    checkpoint?: Checkpoint,
-  ): Promise<void> {
+  applyChanges({ records, deleted = [], checkpoint, cachedDetailIds }: ReplicaChanges): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const changedKeys = [...deletedKeys];
-      deletedKeys.forEach(key => this.deleteRecord(key));
+      const changedKeys = [...deleted];
+      deleted.forEach(({ recordType, recordId }) => this.getBuckets(recordType).deleteRecord(recordId));
       for (const recordType of Object.keys(records) as RecordType[]) {
         for (const record of records[recordType] ?? []) {
-          this.putRecord(recordType, record);
+          this.getBuckets(recordType).putRecord(record);
           changedKeys.push({ recordType, recordId: record.id });
         }
       }
       if (changedKeys.length > 0) {
-        this.onChange(changedKeys);
+        this.listener.onChange(changedKeys);
+      }
+      if (cachedDetailIds) {
+        this.cachedDetailIds.setValue(cachedDetailIds);
       }
       if (checkpoint && JSON.stringify(checkpoint) !== JSON.stringify(this.checkpoint.getValue())) {
         await this.saveChanges(checkpoint);
         this.checkpoint.setValue(checkpoint);
-      } else if (this.hasUnsavedChanges()) {
+      } else if (cachedDetailIds || this.hasUnsavedChanges()) {
         await this.saveChanges(this.checkpoint.getValue());
       }
     });
   }
 
-  /** One atomic write: newer records under an older ETag would survive a 304 if the change were undone. */
-  private async saveChanges(checkpoint: Checkpoint | null): Promise<void> {
-    const values = new Map<string, StoredBucket | Checkpoint | null>([[CHECKPOINT_KEY, checkpoint]]);
-    for (const { storageKey, type, records } of this.unsavedBuckets) {
-      values.set(storageKey, { type, records: [...records.values()] });
+  private saveChanges(checkpoint: Checkpoint | null): Promise<void> {
+    const state = { checkpoint, cachedDetailIds: this.cachedDetailIds.getValue() };
+    return this.storage.writeChanges(state, this.bucketsByType);
+  }
+
+  private addType(type: RecordType, storedBuckets: StoredBucket[]): RecordBuckets {
+    const buckets = new RecordBuckets(storedBuckets, records => this.listener.onParse(type, records));
+    this.bucketsByType.set(type, buckets);
+    return buckets;
+  }
+
+  private getBuckets(type: RecordType): RecordBuckets {
+    if (this.isDeferred(type)) {
+      throw new Error(`records of type=${type} were accessed before readDeferredTypes had finished`);
     }
-    await new JsonStorage(this.storage).writeValues(values);
-    this.unsavedBuckets.clear();
+    return this.bucketsByType.get(type) ?? this.addType(type, []);
   }
-
-  private putRecord(type: RecordType, record: AnyRecord): void {
-    const bucketsById = this.getBucketsById(type);
-    const bucket = bucketsById.get(record.id) ?? this.getBucketWithSpace(type);
-    bucket.records.set(record.id, record);
-    bucketsById.set(record.id, bucket);
-    this.unsavedBuckets.add(bucket);
-  }
-
-  private deleteRecord({ recordType, recordId }: RecordKey): void {
-    const bucketsById = this.getBucketsById(recordType);
-    const bucket = bucketsById.get(recordId);
-    if (bucket) {
-      bucket.records.delete(recordId);
-      bucketsById.delete(recordId);
-      this.unsavedBuckets.add(bucket);
-    }
-  }
-
-  private getBucketWithSpace(type: RecordType): Bucket {
-    let bucket = this.newestBuckets.get(type);
-    if (!bucket || isBucketFull(bucket)) {
-      bucket = { storageKey: `${BUCKET_KEY_PREFIX}${type}/${generateId()}`, type, records: new Map() };
-      this.newestBuckets.set(type, bucket);
-    }
-    return bucket;
-  }
-
-  private getBucketsById(type: RecordType): Map<string, Bucket> {
-    const bucketsById = this.bucketsByRecord.get(type) ?? new Map<string, Bucket>();
-    this.bucketsByRecord.set(type, bucketsById);
-    return bucketsById;
-  }
-}
-
-function isBucketFull(bucket: Bucket): boolean {
-  return bucket.records.size >= (BUCKET_CAPACITIES[bucket.type] ?? DEFAULT_BUCKET_CAPACITY);
 }

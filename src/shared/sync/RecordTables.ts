@@ -1,4 +1,5 @@
 import type { RecordKey, RecordOf, RecordType } from '../domain/records';
+import { isKeyField } from './RecordBuckets';
 import { RecordTable } from './RecordTable';
 
 /** Lists have no defined order. */
@@ -10,13 +11,19 @@ export type RecordEditor = RecordReader &
 export class RecordTables {
   private readonly tables = new Map<RecordType, unknown>();
 
-  constructor(private readonly onWrite: (key: RecordKey) => void) {}
+  /** `beforeRead` may call `loadRecords`. Its `key` is null if the read needs every record of `type`. */
+  constructor(
+    private readonly onWrite: (key: RecordKey) => void,
+    private readonly beforeRead: (type: RecordType, key: string | null) => void = () => {},
+  ) {}
 
   getRecord<Type extends RecordType>(type: Type, id: string): RecordOf<Type> | undefined {
+    this.beforeRead(type, id);
     return this.getTable(type).getRecord(id);
   }
 
   listRecords<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
+    this.beforeRead(type, null);
     return this.getTable(type).listRecords();
   }
 
@@ -25,6 +32,10 @@ export class RecordTables {
     field: Field,
     value: RecordOf<Type>[Field] | undefined,
   ): readonly RecordOf<Type>[] {
+    // No record has an undefined field.
+    if (value !== undefined) {
+      this.beforeRead(type, isKeyField(field) && typeof value === 'string' ? value : null);
+    }
     return this.getTable(type).listRecordsBy(field, value);
   }
 
@@ -45,7 +56,14 @@ export class RecordTables {
   }
 
   deleteRecord(type: RecordType, id: string): void {
+    this.beforeRead(type, id);
     this.setRecord(type, id, undefined);
+  }
+
+  /** Adds records without reporting them as writes. */
+  loadRecords<Type extends RecordType>(type: Type, records: readonly RecordOf<Type>[]): void {
+    const table = this.getTable(type);
+    records.forEach(record => table.setRecord(record.id, record));
   }
 
   setRecord<Type extends RecordType>(type: Type, id: string, record: RecordOf<Type> | undefined): void {

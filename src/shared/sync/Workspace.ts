@@ -12,8 +12,8 @@ import { LocalView } from './LocalView';
 import type { MutationContext, MutationDefinition } from './MutationDefinition';
 import { MutationQueue } from './MutationQueue';
 import { OfflinePhotos } from './OfflinePhotos';
-import { pullPortalRecords, pullStaffRecords } from './pullRecords';
 import { queryKeys } from './queryKeys';
+import { RecordPuller } from './RecordPuller';
 import { RecordStore } from './RecordStore';
 import type { RecordEditor, RecordReader } from './RecordTables';
 import { RevokedFiles } from './RevokedFiles';
@@ -25,12 +25,15 @@ export class Workspace {
     defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 0 } },
   });
   readonly store: RecordStore;
+  readonly puller: RecordPuller;
   readonly queue: MutationQueue;
   readonly drafts: DraftStore;
   readonly files: MemberFiles;
   readonly engine: SyncEngine;
   readonly liveConnection: LiveConnection;
   readonly records: RecordReader;
+  /** Resolves once `records` can read every type. The record hooks wait for it themselves. */
+  loading = Promise.resolve();
   private readonly offlinePhotos: OfflinePhotos;
   private readonly revokedFiles: RevokedFiles;
   private readonly view: LocalView;
@@ -38,6 +41,7 @@ export class Workspace {
   private readonly failedEffectEntryIds = new Set<string>();
   private unconfirmedRequest: { json: string; idempotencyKey: string } | undefined;
   private subscriptions: (() => void)[] = [];
+  private isClosed = false;
 
   constructor(
     private readonly services: Services,
@@ -45,7 +49,11 @@ export class Workspace {
     readonly membership: Membership,
     private readonly mutations: readonly MutationDefinition<unknown>[],
   ) {
-    this.store = new RecordStore(this.openStorage('replica'), changedKeys => this.rebuildView(changedKeys));
+    this.store = new RecordStore(this.openStorage('replica'), {
+      onParse: (type, records) => this.view.addParsedRecords(type, records),
+      onChange: changedKeys => this.rebuildView(changedKeys),
+    });
+    this.puller = new RecordPuller(api, this.store);
     this.queue = new MutationQueue(this.openStorage('queue'));
     this.drafts = new DraftStore(this.openStorage('drafts'));
     this.files = new MemberFiles(services.fileStore, api, membership.memberId, () => [
@@ -66,20 +74,22 @@ export class Workspace {
     this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
   }
 
-  /** Resolves once the stored data is readable. It does not wait for the network. */
+  /** Resolves once the first tab can render, which may be before `loading`. It waits for no request. */
   async open(): Promise<void> {
     await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts()]);
-    await this.store.loadRecords();
-    this.subscriptions = [
-      this.queue.entries.subscribe(() => this.rebuildView([])),
-      this.services.appLifecycle.onForeground(() => this.resumeSync()),
-      // On a disconnect, the cycle's failure is what shows the offline banner.
-      this.services.connectivity.onChange(() => this.resumeSync()),
-    ];
-    this.resumeSync();
+    const entries = this.queue.entries.getValue();
+    this.drafts.deleteQueuedDrafts(entries);
+    await this.store.readInitialTypes();
+    // The local effect of a queued entry may read any type.
+    const canRenderEarly = this.store.hasDeferredTypes() && entries.length === 0;
+    this.loading = this.store.readDeferredTypes().then(() => this.startSync());
+    if (!canRenderEarly) {
+      await this.loading;
+    }
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.liveConnection.disconnect();
     this.api.abortRequests();
@@ -106,6 +116,7 @@ export class Workspace {
     options: { rejectionId?: string } = {},
   ): Promise<void> => {
     const createdAt = new Date().toISOString();
+    await this.loading;
     const entry = {
       id: generateId(),
       // Throws for an unregistered definition, whose entry could not be applied.
@@ -149,11 +160,29 @@ export class Workspace {
   }
 
   private async pullRecords(): Promise<void> {
-    const pull = this.membership.role === 'customer' ? pullPortalRecords : pullStaffRecords;
-    // A long pull must not show the previous cycle's failure until its last page.
-    await pull(this.api, this.store, () => this.engine.failure.setValue(null));
+    await this.loading;
+    if (this.membership.role === 'customer') {
+      await this.puller.pullPortalRecords();
+    } else {
+      // A long pull must not show the previous cycle's failure until its last page.
+      await this.puller.pullStaffRecords(() => this.engine.failure.setValue(null));
+    }
     await this.revokedFiles.deleteFiles();
     void this.offlinePhotos.downloadThumbnails();
+  }
+
+  private startSync(): void {
+    if (this.isClosed) {
+      return;
+    }
+    this.rebuildView([]);
+    this.subscriptions = [
+      this.queue.entries.subscribe(() => this.rebuildView([])),
+      this.services.appLifecycle.onForeground(() => this.resumeSync()),
+      // On a disconnect, the cycle's failure is what shows the offline banner.
+      this.services.connectivity.onChange(() => this.resumeSync()),
+    ];
+    this.resumeSync();
   }
 
   private resumeSync(): void {

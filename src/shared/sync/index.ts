@@ -9,7 +9,8 @@ export {
   useToday,
 } from './hooks/companyHooks';
 export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './hooks/queueHooks';
-export { useOnDemandRecords } from './hooks/useOnDemandRecords';
+export { useClosedJobRecords, useOnDemandRecords } from './hooks/useOnDemandRecords';
+export { useIsFirstSyncRunning, usePulledPercent } from './hooks/progressHooks';
 export { useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
 export { useWorkingDays } from './hooks/useWorkingDays';
 export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';

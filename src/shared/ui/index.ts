@@ -42,7 +42,7 @@ export { Photo } from './photos/Photo';
 export { PhotoGrid } from './photos/PhotoGrid';
 export { PhotoViewer } from './photos/PhotoViewer';
 export { type PhotoSource, usePickPhotos } from './photos/usePickPhotos';
-export { EmptyState, NoMatchesState } from './states/EmptyState';
+export { EmptyState, NoMatchesState, StateMessage } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { MissingRecordScreen } from './states/MissingRecordScreen';
 export { Skeleton } from './states/Skeleton';

@@ -78,5 +78,5 @@ class QuoteSummary(QuoteHeader):
 
 class QuoteRecord(QuoteSummary):
     items: list[QuoteItemRecord] | None = Field(
-        default=None, description="Null in a sync page if the quote is superseded or declined."
+        default=None, description="Null in a sync page if the quote is no longer in play."
     )

@@ -27,10 +27,20 @@ from ridgecap.stage_templates.records import StageTemplateRecord
 from ridgecap.stages.records import JobStageRecord, PortalJobStage
 from ridgecap.variations.records import AllowanceCostRecord, VariationRecord
 
+SNAPSHOT_START = "start"
+
 
 class SyncQuery(RequestModel):
     cursor: int = Field(default=0, ge=0, le=2**53)
     limit: int = Field(default=1000, ge=1, le=5000)
+    snapshot: str | None = Field(
+        default=None,
+        max_length=300,
+        description="`start` begins a first sync and ignores `cursor`. The returned position continues it.",
+    )
+    include_closed_jobs: bool = Field(
+        default=False, description="Whether changes after `cursor` include the detail of closed jobs."
+    )
 
 
 class StaffRecords(ResponseModel):
@@ -71,11 +81,17 @@ class DeletedRecord(ResponseModel):
     record_id: UUID
 
 
+class SnapshotProgress(ResponseModel):
+    position: str = Field(description="The `snapshot` of the next request.")
+    percent: int
+
+
 class SyncPage(ResponseModel):
     epoch: UUID = Field(description="If it differs from the previous page's, restart from cursor 0.")
     role: Role = Field(description="If it differs from the previous page's, restart from cursor 0.")
     cursor: int = Field(description="The cursor of the next request.")
     latest_cursor: int = Field(description="More pages follow while `cursor` is below it.")
+    snapshot: SnapshotProgress | None = Field(description="Null unless a first sync has pages left.")
     records: StaffRecords
     deleted: list[DeletedRecord]
 

@@ -6,7 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../../shared/lib/Observable';
-import { useQueueEntries, useWorkspace } from '../../../shared/sync';
+import { usePulledPercent, useQueueEntries, useWorkspace } from '../../../shared/sync';
 import type { Tone } from '../../../shared/ui';
 
 // Most changes are sent sooner, and a banner for each would make the screen jump.
@@ -32,17 +32,13 @@ function useIsTrueForDuration(condition: boolean, durationMs: number): boolean {
 /** Returns null while there is nothing to report. */
 export function useSyncBanner(): SyncBannerViewModel | null {
   const { t } = useTranslation('syncStatus');
-  const { engine, store } = useWorkspace();
+  const { engine } = useWorkspace();
   const failure = useObservable(engine.failure);
-  const checkpoint = useObservable(store.checkpoint);
+  const percent = usePulledPercent();
   const entries = useQueueEntries();
   const pendingCount = entries.filter(entry => entry.status === 'pending').length;
   const rejectedCount = entries.filter(entry => entry.status === 'rejected').length;
   const isSendingSlowly = useIsTrueForDuration(pendingCount > 0, SENDING_BANNER_DELAY_MS);
-  const percent =
-    checkpoint?.kind === 'staff' && checkpoint.cursor < checkpoint.latestCursor
-      ? Math.floor((100 * checkpoint.cursor) / checkpoint.latestCursor)
-      : 100;
 
   if (failure === 'storage') {
     return { message: t('banner.storage'), tone: 'danger', icon: CircleAlert, pendingCount };

@@ -1,7 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DetailHeader, EmptyState, ListScreen, Section } from '../../../shared/ui';
+import { Button, DetailHeader, StateMessage, ListScreen, Section } from '../../../shared/ui';
 import { PendingEntryRow } from '../components/PendingEntryRow';
 import { RejectionCard } from '../components/RejectionCard';
 import { usePendingChangesScreen } from '../hooks/usePendingChangesScreen';
@@ -41,7 +41,11 @@ export function PendingChangesScreen(): ReactNode {
       )}
       emptyState={
         rejections.length === 0 && (
-          <EmptyState icon={CloudCheck} title={t('changes.emptyTitle')} message={t('changes.emptyMessage')} />
+          <StateMessage
+            icon={CloudCheck}
+            title={t('changes.emptyTitle')}
+            message={t('changes.emptyMessage')}
+          />
         )
       }
     >

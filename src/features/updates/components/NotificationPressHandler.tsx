@@ -8,7 +8,7 @@ import { useOpenEvent } from '../hooks/useOpenEvent';
 /** Render it after the member's navigator, which has to be mounted when the launching press is delivered. */
 export function NotificationPressHandler(): null {
   const { notifier } = useServices();
-  const { records } = useWorkspace();
+  const { loading, records } = useWorkspace();
   const navigation = useAppNavigation();
   const openEvent = useOpenEvent();
   const hasOpenOverlay = useHasOpenOverlay();
@@ -18,7 +18,8 @@ export function NotificationPressHandler(): null {
     if (hasOpenOverlay) {
       return;
     }
-    return notifier.onPress(notificationId => {
+    return notifier.onPress(async notificationId => {
+      await loading;
       const event = records.getRecord('event', notificationId);
       // A message's notification has the id of its job.
       const job = records.getRecord('job', notificationId) ?? records.getRecord('portalJob', notificationId);
@@ -30,7 +31,7 @@ export function NotificationPressHandler(): null {
         navigation.navigate('Updates');
       }
     });
-  }, [notifier, records, navigation, openEvent, hasOpenOverlay]);
+  }, [notifier, loading, records, navigation, openEvent, hasOpenOverlay]);
 
   return null;
 }

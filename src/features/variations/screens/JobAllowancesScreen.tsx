@@ -1,9 +1,18 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateError } from '../../../shared/i18n/translateError';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useCompany, useRecord, useRejectedPayload } from '../../../shared/sync';
-import { DetailHeader, EmptyState, ListScreen, MissingRecordScreen, Text } from '../../../shared/ui';
+import { useClosedJobRecords, useCompany, useRecord, useRejectedPayload } from '../../../shared/sync';
+import {
+  DetailHeader,
+  EmptyState,
+  ErrorState,
+  ListScreen,
+  MissingRecordScreen,
+  Skeleton,
+  Text,
+} from '../../../shared/ui';
 import { saveAllowanceCost } from '../application/variationMutations';
 import { AllowanceCostSheet } from '../components/AllowanceCostSheet';
 import { AllowanceRow } from '../components/AllowanceRow';
@@ -19,6 +28,13 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
   const { t } = useTranslation('variations');
   const marginPercent = useRecord('company', useCompany().id)?.allowanceMarginPercent;
   const allowances = useAllowances(jobId);
+  const hasItems = Boolean(useRecord('quote', useRecord('job', jobId)?.quoteId)?.items);
+  const { error, refetch } = useClosedJobRecords(jobId);
+  const loadingState = error ? (
+    <ErrorState message={translateError(error)} onRetry={refetch} />
+  ) : (
+    <Skeleton />
+  );
   const rejectedCost = useRejectedPayload(saveAllowanceCost, rejectionId);
   const [sheet, setSheet] = useState<SheetState | null>(
     rejectionId && rejectedCost
@@ -42,11 +58,15 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
           <AllowanceRow allowance={allowance} onPress={() => setSheet({ itemId: allowance.id })} />
         )}
         emptyState={
-          <EmptyState
-            icon={Scale}
-            title={t('allowances.emptyTitle')}
-            message={t('allowances.emptyMessage')}
-          />
+          hasItems ? (
+            <EmptyState
+              icon={Scale}
+              title={t('allowances.emptyTitle')}
+              message={t('allowances.emptyMessage')}
+            />
+          ) : (
+            loadingState
+          )
         }
       >
         <Text variant="secondary">{t('allowances.intro', { margin: Number(marginPercent) })}</Text>

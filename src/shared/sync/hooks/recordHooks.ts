@@ -1,14 +1,22 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { use, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { RecordOf, RecordType } from '../../domain/records';
 import { queryKeys } from '../queryKeys';
 import type { RecordReader } from '../RecordTables';
 import { useWorkspace } from './useWorkspace';
 
 /** `read` must return the same reference while its records are unchanged. */
-function useLocalQuery<Result>(queryKey: QueryKey, read: (records: RecordReader) => Result): Result {
-  const { records } = useWorkspace();
+function useLocalQuery<Result>(
+  type: RecordType,
+  queryKey: QueryKey,
+  read: (records: RecordReader) => Result,
+): Result {
+  const { loading, records, store } = useWorkspace();
+  if (store.isDeferred(type)) {
+    // Only just after start-up. The screen suspends, so that it cannot mistake the type for empty.
+    use(loading);
+  }
   const navigation = useContext(NavigationContext);
   const queryFn = (): Result | null => read(records) ?? null;
   useQuery({
@@ -32,11 +40,13 @@ export function useRecord<Type extends RecordType>(
   type: Type,
   id: string | null | undefined,
 ): RecordOf<Type> | undefined {
-  return useLocalQuery(queryKeys.record(type, id), records => (id ? records.getRecord(type, id) : undefined));
+  return useLocalQuery(type, queryKeys.record(type, id), records =>
+    id ? records.getRecord(type, id) : undefined,
+  );
 }
 
 export function useRecords<Type extends RecordType>(type: Type): readonly RecordOf<Type>[] {
-  return useLocalQuery(queryKeys.allRecords(type), records => records.listRecords(type));
+  return useLocalQuery(type, queryKeys.allRecords(type), records => records.listRecords(type));
 }
 
 export function useRecordsBy<Type extends RecordType, Field extends keyof RecordOf<Type>>(
@@ -44,7 +54,7 @@ export function useRecordsBy<Type extends RecordType, Field extends keyof Record
   field: Field,
   value: RecordOf<Type>[Field] | undefined,
 ): readonly RecordOf<Type>[] {
-  return useLocalQuery(queryKeys.recordsBy(type, field, value), records =>
+  return useLocalQuery(type, queryKeys.recordsBy(type, field, value), records =>
     records.listRecordsBy(type, field, value),
   );
 }

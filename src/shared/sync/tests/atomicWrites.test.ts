@@ -40,15 +40,16 @@ test('a kill cannot leave both a refused entry and its replacement', async () =>
 test('a kill cannot leave records without their ETag', async () => {
   const beforeWrite = jest.fn();
   const storage = new MemoryStorage(beforeWrite);
+  const listener = { onParse: () => {}, onChange: () => {} };
   killAfterNextWrite(beforeWrite);
 
-  await new RecordStore(storage, () => {}).applyChanges({ portalNote: [buildNote()] }, [], {
-    kind: 'portal',
-    etag: '"2"',
+  await new RecordStore(storage, listener).applyChanges({
+    records: { portalNote: [buildNote()] },
+    checkpoint: { kind: 'portal', etag: '"2"' },
   });
 
-  const restartedStore = new RecordStore(storage, () => {});
-  await restartedStore.loadRecords();
+  const restartedStore = new RecordStore(storage, listener);
+  await restartedStore.readInitialTypes();
   expect(restartedStore.listKeys()).toHaveLength(1);
   expect(restartedStore.checkpoint.getValue()).toEqual({ kind: 'portal', etag: '"2"' });
 });

@@ -8,7 +8,7 @@ import { Button } from '../buttons/Button';
 import { DetailHeader } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { ScreenFrame } from '../layout/ScreenFrame';
-import { EmptyState } from '../states/EmptyState';
+import { StateMessage } from '../states/EmptyState';
 import { ErrorState } from '../states/ErrorState';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
@@ -49,13 +49,13 @@ export function PdfScreen({ title, source }: { title: string; source: PdfSource 
       )}
       {state.status === 'failed' && <ErrorState message={state.message} onRetry={retryLoad} />}
       {(state.status === 'offline' || state.status === 'unsent') && (
-        <EmptyState
+        <StateMessage
           icon={CloudOff}
           title={t(`pdf.${state.status}.title`)}
           message={t(`pdf.${state.status}.message`)}
         >
           <Button label={t('actions.retry')} onPress={retryLoad} />
-        </EmptyState>
+        </StateMessage>
       )}
     </Screen>
   );

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsFirstSyncRunning } from '../../sync';
 import { House, type HousePhase } from '../house/House';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -16,7 +18,8 @@ interface EmptyStateProps extends PropsWithChildren {
   icon?: LucideIcon;
 }
 
-export function EmptyState({ title, message, housePhase, icon, children }: EmptyStateProps): ReactNode {
+/** For a state that does not depend on which records the phone holds. */
+export function StateMessage({ title, message, housePhase, icon, children }: EmptyStateProps): ReactNode {
   return (
     <View className="w-full max-w-[400px] grow justify-center gap-5 self-center px-5 pb-12 pt-6">
       {housePhase && (
@@ -40,6 +43,21 @@ export function EmptyState({ title, message, housePhase, icon, children }: Empty
       {children ? <View className="gap-3">{children}</View> : null}
     </View>
   );
+}
+
+/** Says that there is nothing to show, unless the first sync may still deliver it. */
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  const { t } = useTranslation();
+  if (useIsFirstSyncRunning()) {
+    return (
+      <StateMessage
+        icon={CloudDownload}
+        title={t('states.syncingTitle')}
+        message={t('states.syncingMessage')}
+      />
+    );
+  }
+  return <StateMessage {...props} />;
 }
 
 export function NoMatchesState(): ReactNode {

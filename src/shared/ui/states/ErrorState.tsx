@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons/Button';
-import { EmptyState } from './EmptyState';
+import { StateMessage } from './EmptyState';
 
 interface ErrorStateProps extends PropsWithChildren {
   message: string;
@@ -12,9 +12,9 @@ interface ErrorStateProps extends PropsWithChildren {
 export function ErrorState({ message, onRetry, children }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={CloudAlert} title={t('states.errorTitle')} message={message}>
+    <StateMessage icon={CloudAlert} title={t('states.errorTitle')} message={message}>
       <Button label={t('actions.retry')} onPress={onRetry} />
       {children}
-    </EmptyState>
+    </StateMessage>
   );
 }

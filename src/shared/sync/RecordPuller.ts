@@ -1,0 +1,79 @@
+import { type ApiClient, buildRequest, type Schemas } from '../api';
+import type { RecordKey, RecordSet } from '../domain/records';
+import { Mutex } from '../lib/Mutex';
+import type { RecordStore } from './RecordStore';
+import type { Checkpoint } from './ReplicaStorage';
+import { applyWorkingSetRules } from './workingSet';
+
+type SyncPage = Schemas['SyncPage'];
+
+function toCheckpoint({ epoch, role, cursor, latestCursor, snapshot }: SyncPage): Checkpoint {
+  return { kind: 'staff', epoch, role, cursor, latestCursor, snapshot };
+}
+
+/** Fetches records from the server into the replica. */
+export class RecordPuller {
+  // Responses are stored in the order that the server built them, so that none overwrites a newer one.
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly store: RecordStore,
+  ) {}
+
+  /** Calls `onProgress` after each page but the last. */
+  async pullStaffRecords(onProgress: () => void): Promise<void> {
+    let page = await this.mutex.runExclusive(() => this.pullNextPage());
+    while (page.snapshot || page.cursor < page.latestCursor) {
+      onProgress();
+      page = await this.mutex.runExclusive(() => this.pullNextPage());
+    }
+  }
+
+  async pullPortalRecords(): Promise<void> {
+    const checkpoint = this.store.checkpoint.getValue();
+    const isEtagCurrent = checkpoint?.kind === 'portal' && !this.store.hasUnsavedChanges();
+    const headers = isEtagCurrent ? { 'If-None-Match': checkpoint.etag } : undefined;
+    const response = await this.api.fetchResponse(buildRequest('get', '/portal', {}), { headers });
+    if (response.status !== 304) {
+      await this.replaceRecords(response.data, { kind: 'portal', etag: String(response.headers.etag) });
+    }
+  }
+
+  /** Caches the detail of the job or quote `id`, which later pulls then keep up to date. */
+  pullDetail(id: string, fetchRecords: (api: ApiClient) => Promise<RecordSet>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const records = await fetchRecords(this.api);
+      const cachedDetailIds = [...new Set([...this.store.cachedDetailIds.getValue(), id])];
+      await this.store.applyChanges({ records, cachedDetailIds });
+    });
+  }
+
+  private async pullNextPage(): Promise<SyncPage> {
+    const checkpoint = this.store.checkpoint.getValue();
+    if (checkpoint?.kind === 'staff') {
+      const page = await this.fetchPage(checkpoint.cursor, checkpoint.snapshot?.position);
+      const isCursorValid = page.epoch === checkpoint.epoch && page.latestCursor >= checkpoint.cursor;
+      if (isCursorValid && page.role === checkpoint.role) {
+        const changes = { records: page.records, deleted: page.deleted, checkpoint: toCheckpoint(page) };
+        await this.store.applyChanges(applyWorkingSetRules(this.store, changes));
+        return page;
+      }
+    }
+    const firstPage = await this.fetchPage(0, 'start');
+    await this.replaceRecords(firstPage.records, toCheckpoint(firstPage));
+    return firstPage;
+  }
+
+  private fetchPage(cursor: number, snapshot: string | undefined): Promise<SyncPage> {
+    const query = { cursor, snapshot, includeClosedJobs: true };
+    return this.api.sendRequest(buildRequest('get', '/sync', { query }));
+  }
+
+  /** One change, so that there is no empty state in between. */
+  private replaceRecords(records: RecordSet, checkpoint: Checkpoint): Promise<void> {
+    const presentIds = new Set(Object.values(records).flatMap(list => list.map(record => record.id)));
+    const deleted: RecordKey[] = this.store.listKeys().filter(key => !presentIds.has(key.recordId));
+    return this.store.applyChanges({ records, deleted, checkpoint, cachedDetailIds: [] });
+  }
+}
