@@ -143,10 +143,7 @@ describe('closed job', () => {
     await pressButton(/Wattlebird/);
     await screen.findByText('Base');
 
-    network.stubResponse(DETAIL_ROUTE, {
-      body: { note: [buildNote({ jobId: JOB.id, text: 'House was sold' })] },
-    });
-    receiveChanges({});
+    receiveChanges({ note: [buildNote({ jobId: JOB.id, text: 'House was sold' })] });
 
     expect(await screen.findByText('House was sold')).toBeOnTheScreen();
   });

@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+import type { FakePhone } from '../../../../dev/fakes/FakePhone';
+import { openTab } from '../../../../dev/testing/interactions';
+import { openWorkspace } from '../../../../dev/testing/openWorkspace';
+import {
+  buildJob,
+  buildLead,
+  buildNote,
+  buildSession,
+  CURRENT_MEMBER_ID,
+} from '../../../../dev/testing/recordBuilders';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { storeSession } from '../../../../dev/testing/storeSession';
+import { updateNote } from '../../../features/notes/application/noteMutations';
+
+const LEAD = buildLead({ name: 'Amara Okafor' });
+// Enough records for each type to be deferred.
+const JOBS = Array.from({ length: 300 }, (_, index) =>
+  buildJob({ number: index, status: 'closed', address: '14 Wattlebird Rise, Clyde North' }),
+);
+const NOTES = Array.from({ length: 700 }, () => buildNote());
+
+/** Returns a function that lets the reads of stored jobs finish. */
+function blockJobReads(phone: FakePhone) {
+  const storage = phone.storages.get(`replica-${CURRENT_MEMBER_ID}`)!;
+  const getMany = storage.getMany.bind(storage);
+  let unblockReads = () => {};
+  const unblocked = new Promise<void>(resolve => (unblockReads = resolve));
+  storage.getMany = async keys => {
+    if (keys.some(key => key.includes('/job/'))) {
+      await unblocked;
+    }
+    return getMany(keys);
+  };
+  return unblockReads;
+}
+
+async function restartWithBlockedJobs() {
+  const { phone } = await renderApp({ role: 'admin', records: { lead: [LEAD], job: JOBS } });
+  phone.network.setConnected(false);
+  const unblockReads = blockJobReads(phone);
+  restartApp(phone);
+  return unblockReads;
+}
+
+test('shows the leads before a large type has been read', async () => {
+  await restartWithBlockedJobs();
+
+  expect(await screen.findByText('Amara Okafor')).toBeOnTheScreen();
+});
+
+test('a tab waits for its records instead of showing its empty state', async () => {
+  const unblockReads = await restartWithBlockedJobs();
+  await screen.findByText('Amara Okafor');
+
+  await act(() => openTab('Jobs'));
+
+  expect(screen.queryByRole('heading', { name: 'Jobs' })).not.toBeOnTheScreen();
+  await act(async () => unblockReads());
+  expect(await screen.findAllByText(/Wattlebird/)).not.toHaveLength(0);
+});
+
+test('applies a queued edit to a record of a large type after a restart', async () => {
+  const { phone } = await renderApp({ role: 'admin', records: { note: NOTES } });
+  screen.unmount();
+  phone.network.setConnected(false);
+  const sessionManager = await storeSession(phone, buildSession('admin'));
+  const workspace = await openWorkspace(phone, sessionManager);
+  const { id } = NOTES[0]!;
+  await workspace.enqueueMutation(updateNote, {
+    id,
+    patch: { changes: { text: 'Edited' }, expectedValues: {} },
+  });
+  await workspace.close();
+
+  const { records } = await openWorkspace(phone, sessionManager);
+
+  expect(records.listRecords('note').find(note => note.id === id)?.text).toBe('Edited');
+});
+
+test('an empty tab says that records are loading during the first sync', async () => {
+  const { phone, network } = await renderApp({ role: 'admin' });
+  const snapshot = { position: 'next', percent: 40 };
+  const page = { epoch: 'epoch-1', role: 'admin', cursor: 99, latestCursor: 99, records: {}, deleted: [] };
+  network.stubResponse('GET /sync', ({ query }) =>
+    query.has('snapshot') ? { status: 503 } : { body: { ...page, snapshot } },
+  );
+
+  phone.moveToForeground();
+
+  expect(await screen.findByText('Still loading your records')).toBeOnTheScreen();
+});
