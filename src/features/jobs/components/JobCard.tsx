@@ -24,7 +24,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactNode {
   return (
     <Card isFlush onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}>
       <View aria-hidden>
-        <JobCover job={job} stages={stages} aspectRatio={COVER_ASPECT_RATIO} />
+        <JobCover job={job} stages={stages} aspectRatio={COVER_ASPECT_RATIO} photoSize="thumbnail" />
       </View>
       <View className="gap-2.5 px-4 py-3.5">
         <View>

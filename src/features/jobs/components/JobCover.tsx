@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { PortalJob, PortalJobStage } from '../../../shared/domain/records';
+import type { PhotoSize } from '../../../shared/files/MemberFiles';
 import { usePhotoUri } from '../../../shared/files/usePhotoUri';
 import { sortBy } from '../../../shared/lib/collections';
 import { useRecordsBy } from '../../../shared/sync';
@@ -16,18 +17,20 @@ interface JobCoverProps {
   stages: readonly PortalJobStage[];
   /** Width over height. */
   aspectRatio?: number;
+  photoSize?: PhotoSize;
 }
 
 /** Renders `children` while the photo cannot be downloaded. */
 function CoverPhoto({
   path,
+  size,
   aspectRatio,
   children,
-}: PropsWithChildren<{ path: string; aspectRatio: number }>): ReactNode {
+}: PropsWithChildren<{ path: string; size: PhotoSize; aspectRatio: number }>): ReactNode {
   const { t } = useTranslation('jobs');
   const thumbnail = usePhotoUri(path, 'thumbnail');
-  // The thumbnail arrives first, but has too few pixels for the width of a screen.
-  const uri = usePhotoUri(path, 'full').data ?? thumbnail.data;
+  // The thumbnail arrives first.
+  const uri = usePhotoUri(path, size).data ?? thumbnail.data;
   if (!uri && thumbnail.errorUpdateCount > 0) {
     return children;
   }
@@ -47,7 +50,12 @@ function CoverPhoto({
 }
 
 /** The newest site photo that the member can read, or else the house in the job's phase and colours. */
-export function JobCover({ job, stages, aspectRatio = DEFAULT_ASPECT_RATIO }: JobCoverProps): ReactNode {
+export function JobCover({
+  job,
+  stages,
+  aspectRatio = DEFAULT_ASPECT_RATIO,
+  photoSize = 'full',
+}: JobCoverProps): ReactNode {
   const colors = useHouseColors(job.id);
   const staffNotes = useRecordsBy('note', 'jobId', job.id);
   const customerNotes = useRecordsBy('portalNote', 'jobId', job.id);
@@ -58,7 +66,7 @@ export function JobCover({ job, stages, aspectRatio = DEFAULT_ASPECT_RATIO }: Jo
     return house;
   }
   return (
-    <CoverPhoto path={photoPath} aspectRatio={aspectRatio}>
+    <CoverPhoto path={photoPath} size={photoSize} aspectRatio={aspectRatio}>
       {house}
     </CoverPhoto>
   );

@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakePhone } from '../../../../dev/fakes/FakePhone';
-import { openTab } from '../../../../dev/testing/interactions';
 import { openWorkspace } from '../../../../dev/testing/openWorkspace';
 import {
   buildJob,
@@ -53,7 +52,7 @@ test('a tab waits for its records instead of showing its empty state', async () 
   const unblockReads = await restartWithBlockedJobs();
   await screen.findByText('Amara Okafor');
 
-  await act(() => openTab('Jobs'));
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Jobs' })));
 
   expect(screen.queryByRole('heading', { name: 'Jobs' })).not.toBeOnTheScreen();
   await act(async () => unblockReads());
