@@ -4,7 +4,7 @@ export { JobStatusPill } from './components/JobStatusPill';
 export { NoStagesState } from './components/NoStagesState';
 export { formatJobNumber } from './domain/jobText';
 export { useSupervisorOptions } from './hooks/useSupervisorOptions';
-export { useClosedJobRecords } from './hooks/useClosedJobRecords';
+export { useClosedJobRecords } from '../../shared/sync';
 export { jobScreens } from './routes';
 export { JobsScreen } from './screens/JobsScreen';
 export { ProgressScreen } from './screens/ProgressScreen';

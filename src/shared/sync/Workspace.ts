@@ -3,6 +3,7 @@ import { type ApiClient, type ApiRequest, isRefusal } from '../api';
 import type { RecordKey } from '../domain/records';
 import { MemberFiles } from '../files/MemberFiles';
 import { generateId } from '../lib/generateId';
+import { Observable } from '../lib/Observable';
 import { reportUnexpectedError } from '../lib/reportUnexpectedError';
 import type { KeyValueStorage, Services } from '../ports';
 import type { Membership } from '../session';
@@ -34,6 +35,7 @@ export class Workspace {
   readonly records: RecordReader;
   /** Resolves once `records` can read every type. The record hooks wait for it themselves. */
   loading = Promise.resolve();
+  readonly isLoaded = new Observable(false);
   private readonly offlinePhotos: OfflinePhotos;
   private readonly revokedFiles: RevokedFiles;
   private readonly view: LocalView;
@@ -176,6 +178,7 @@ export class Workspace {
       return;
     }
     this.rebuildView([]);
+    this.isLoaded.setValue(true);
     this.subscriptions = [
       this.queue.entries.subscribe(() => this.rebuildView([])),
       this.services.appLifecycle.onForeground(() => this.resumeSync()),

@@ -10,7 +10,7 @@ export {
 } from './hooks/companyHooks';
 export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './hooks/queueHooks';
 export { useClosedJobRecords, useOnDemandRecords } from './hooks/useOnDemandRecords';
-export { useIsFirstSyncRunning, usePulledPercent } from './hooks/progressHooks';
+export { useIsFirstSyncRunning, useIsReplicaLoaded, usePulledPercent } from './hooks/progressHooks';
 export { useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
 export { useWorkingDays } from './hooks/useWorkingDays';
 export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';

@@ -7,10 +7,9 @@ import type { Job, JobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { translateError } from '../../../shared/i18n/translateError';
 import { useAppNavigation } from '../../../shared/navigation';
-import { usePermission, useRecord, useRecordsBy } from '../../../shared/sync';
+import { useClosedJobRecords, usePermission, useRecord, useRecordsBy } from '../../../shared/sync';
 import { type Action, type MenuAction, type Shortcut, useContactActions } from '../../../shared/ui';
 import { formatJobNumber } from '../domain/jobText';
-import { useClosedJobRecords } from './useClosedJobRecords';
 import { useJobShortcuts } from './useJobShortcuts';
 
 interface JobDetailViewModel {

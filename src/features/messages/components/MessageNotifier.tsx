@@ -2,16 +2,21 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { reportUnexpectedError } from '../../../shared/lib/reportUnexpectedError';
 import { useServices } from '../../../shared/ports';
-import { useWorkspace } from '../../../shared/sync';
+import { useIsReplicaLoaded, useWorkspace } from '../../../shared/sync';
 import { buildMessageNotification, watchIncomingMessages } from '../application/watchIncomingMessages';
 
 /** Shows a notification for a new message, unless its thread is on screen. Render it once for each workspace. */
 export function MessageNotifier(): null {
   const { appLifecycle, crashReporter, notifier } = useServices();
   const workspace = useWorkspace();
+  const isReplicaLoaded = useIsReplicaLoaded();
   const navigationRoot = useContext(NavigationContainerRefContext);
 
   useEffect(() => {
+    if (!isReplicaLoaded) {
+      return;
+    }
+
     function isThreadVisible(jobId: string): boolean {
       const route = navigationRoot?.getCurrentRoute();
       const params: { jobId?: string } | undefined = route?.params;
@@ -25,7 +30,7 @@ export function MessageNotifier(): null {
           .catch(error => reportUnexpectedError(crashReporter, error));
       }
     });
-  }, [appLifecycle, crashReporter, navigationRoot, notifier, workspace]);
+  }, [appLifecycle, crashReporter, isReplicaLoaded, navigationRoot, notifier, workspace]);
 
   return null;
 }

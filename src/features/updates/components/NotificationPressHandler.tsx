@@ -1,25 +1,25 @@
 import { useEffect } from 'react';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useServices } from '../../../shared/ports';
-import { useWorkspace } from '../../../shared/sync';
+import { useIsReplicaLoaded, useWorkspace } from '../../../shared/sync';
 import { useHasOpenOverlay } from '../../../shared/ui';
 import { useOpenEvent } from '../hooks/useOpenEvent';
 
 /** Render it after the member's navigator, which has to be mounted when the launching press is delivered. */
 export function NotificationPressHandler(): null {
   const { notifier } = useServices();
-  const { loading, records } = useWorkspace();
+  const { records } = useWorkspace();
+  const isReplicaLoaded = useIsReplicaLoaded();
   const navigation = useAppNavigation();
   const openEvent = useOpenEvent();
   const hasOpenOverlay = useHasOpenOverlay();
 
   useEffect(() => {
     // Navigating could unmount a sheet with typed text. `notifier` buffers the press until the sheet closes.
-    if (hasOpenOverlay) {
+    if (hasOpenOverlay || !isReplicaLoaded) {
       return;
     }
-    return notifier.onPress(async notificationId => {
-      await loading;
+    return notifier.onPress(notificationId => {
       const event = records.getRecord('event', notificationId);
       // A message's notification has the id of its job.
       const job = records.getRecord('job', notificationId) ?? records.getRecord('portalJob', notificationId);
@@ -31,7 +31,7 @@ export function NotificationPressHandler(): null {
         navigation.navigate('Updates');
       }
     });
-  }, [notifier, loading, records, navigation, openEvent, hasOpenOverlay]);
+  }, [notifier, isReplicaLoaded, records, navigation, openEvent, hasOpenOverlay]);
 
   return null;
 }

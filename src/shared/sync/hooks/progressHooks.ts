@@ -1,4 +1,5 @@
 import { useContext, useSyncExternalStore } from 'react';
+import { useObservable } from '../../lib/Observable';
 import type { Checkpoint } from '../ReplicaStorage';
 import { useWorkspace, WorkspaceContext } from './useWorkspace';
 
@@ -10,6 +11,11 @@ function calculatePulledPercent(checkpoint: Checkpoint | null): number {
   }
   const { cursor, latestCursor, snapshot } = checkpoint;
   return snapshot?.percent ?? (cursor < latestCursor ? Math.floor((100 * cursor) / latestCursor) : 100);
+}
+
+/** An effect must wait for this before it reads `Workspace.records`. */
+export function useIsReplicaLoaded(): boolean {
+  return useObservable(useWorkspace().isLoaded);
 }
 
 /** Below 100 while a pull has pages left. */

@@ -1,1 +1,0 @@
-export { useClosedJobRecords } from '../../../shared/sync';
