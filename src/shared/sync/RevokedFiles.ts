@@ -1,5 +1,6 @@
 import type { MemberFiles } from '../files/MemberFiles';
-import type { Checkpoint, RecordStore } from './RecordStore';
+import type { RecordStore } from './RecordStore';
+import type { Checkpoint } from './ReplicaStorage';
 
 const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
