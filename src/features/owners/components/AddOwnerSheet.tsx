@@ -13,13 +13,13 @@ import {
 import { Text } from '../../../shared/ui';
 
 interface AddOwnerSheetProps {
-  /** Undefined until a quote has been sent. */
-  firstOwnerName: string | undefined;
+  /** Says when the owner will be e-mailed. */
+  message: string;
   onAdd(owner: Schemas['JointOwnerCreate']): Promise<void>;
   onClose(): void;
 }
 
-export function AddOwnerSheet({ firstOwnerName, onAdd, onClose }: AddOwnerSheetProps): ReactNode {
+export function AddOwnerSheet({ message, onAdd, onClose }: AddOwnerSheetProps): ReactNode {
   const { t } = useTranslation('owners');
   const form = useAppForm({
     schema: z.object({ name: createRequiredTextSchema(t('add.nameRequired')), email: createEmailSchema() }),
@@ -38,9 +38,7 @@ export function AddOwnerSheet({ firstOwnerName, onAdd, onClose }: AddOwnerSheetP
         autoFocus
       />
       <EmailField form={form} name="email" label={t('add.email')} hint={t('add.emailHint')} />
-      <Text variant="secondary">
-        {firstOwnerName ? t('add.nowMessage', { name: firstOwnerName }) : t('add.laterMessage')}
-      </Text>
+      <Text variant="secondary">{message}</Text>
     </FormSheet>
   );
 }

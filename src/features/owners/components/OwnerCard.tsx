@@ -8,6 +8,7 @@ import { usePortalAccess } from '../../quotes';
 import { AccessLine } from './AccessLine';
 
 interface OwnerCardProps {
+  leadId: string;
   name: string;
   email: string | null;
   /** Undefined until a quote has been sent. */
@@ -15,9 +16,9 @@ interface OwnerCardProps {
   onRemove?(): void;
 }
 
-export function OwnerCard({ name, email, member, onRemove }: OwnerCardProps): ReactNode {
+export function OwnerCard({ leadId, name, email, member, onRemove }: OwnerCardProps): ReactNode {
   const { t } = useTranslation(['owners', 'quotes']);
-  const { access, canResendInvite, resendInvite } = usePortalAccess(member);
+  const { access, canResendInvite, resendInvite } = usePortalAccess(leadId, member);
   return (
     <Card isFlush>
       <View className="flex-row items-center gap-3 py-3.5 pl-4 pr-2">

@@ -18,6 +18,13 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
   const [job] = useRecordsBy('job', 'leadId', lead.id);
   const address = job?.address ?? lead.siteAddress;
 
+  function describeInvite(): string {
+    if (!firstOwner) {
+      return t('add.laterMessage');
+    }
+    return job?.isEmailHeld ? t('add.heldMessage') : t('add.nowMessage', { name: firstOwner.name });
+  }
+
   function getRemoveHandler(owner: Member | undefined): (() => void) | undefined {
     return canEdit && jointOwner && owner ? () => removeOwner.run(owner) : undefined;
   }
@@ -36,6 +43,7 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
       />
       {canEdit && isOffline && <Notice tone="warning" message={t('offline')} />}
       <OwnerCard
+        leadId={lead.id}
         name={firstOwner?.name ?? lead.name}
         email={firstOwnerEmail}
         member={firstOwner}
@@ -43,6 +51,7 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
       />
       {jointOwner && (
         <OwnerCard
+          leadId={lead.id}
           name={jointOwner.name}
           email={jointOwner.email}
           member={firstOwner && jointOwner}
@@ -56,7 +65,7 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
       )}
       {!canEdit && <Notice tone="neutral" message={t('readOnly')} />}
       {addSheet.isOpen && (
-        <AddOwnerSheet firstOwnerName={firstOwner?.name} onAdd={addOwner} onClose={addSheet.close} />
+        <AddOwnerSheet message={describeInvite()} onAdd={addOwner} onClose={addSheet.close} />
       )}
     </Screen>
   );

@@ -8,9 +8,15 @@ import { Button, IconTile, ListRow } from '../../../shared/ui';
 import { usePortalAccess } from '../hooks/usePortalAccess';
 import { useRecipient } from '../hooks/useRecipient';
 
-function AccessRow({ email, member }: { email: string | null; member: Member | undefined }): ReactNode {
+interface AccessRowProps {
+  leadId: string;
+  email: string | null;
+  member: Member | undefined;
+}
+
+function AccessRow({ leadId, email, member }: AccessRowProps): ReactNode {
   const { t } = useTranslation('quotes');
-  const { access, canResendInvite, resendInvite } = usePortalAccess(member);
+  const { access, canResendInvite, resendInvite } = usePortalAccess(leadId, member);
   return (
     <View>
       <ListRow
@@ -37,8 +43,10 @@ export function RecipientRow({ lead }: { lead: Lead }): ReactNode {
   const jointOwner = useRecord('member', lead.jointOwnerId);
   return (
     <>
-      <AccessRow {...recipient} />
-      {jointOwner && <AccessRow email={jointOwner.email} member={recipient.member && jointOwner} />}
+      <AccessRow leadId={lead.id} {...recipient} />
+      {jointOwner && (
+        <AccessRow leadId={lead.id} email={jointOwner.email} member={recipient.member && jointOwner} />
+      )}
     </>
   );
 }

@@ -13,7 +13,11 @@ interface PortalAccessViewModel {
   resendInvite: AsyncAction;
 }
 
-function getPortalAccess(member: Member | undefined, invites: readonly Invite[]): PortalAccess {
+function getPortalAccess(
+  member: Member | undefined,
+  invites: readonly Invite[],
+  isEmailHeld: boolean,
+): PortalAccess {
   if (!member) {
     return 'pending';
   }
@@ -23,16 +27,20 @@ function getPortalAccess(member: Member | undefined, invites: readonly Invite[])
   if (member.authUid) {
     return 'joined';
   }
-  return invites.some(invite => !invite.usedAt && dayjs().isBefore(invite.expiresAt)) ? 'invited' : 'expired';
+  if (invites.some(invite => !invite.usedAt && dayjs().isBefore(invite.expiresAt))) {
+    return 'invited';
+  }
+  return isEmailHeld ? 'pending' : 'expired';
 }
 
 /** `member` is undefined for an owner to whom no quote has been sent yet. */
-export function usePortalAccess(member: Member | undefined): PortalAccessViewModel {
+export function usePortalAccess(leadId: string, member: Member | undefined): PortalAccessViewModel {
   const { t } = useTranslation('quotes');
   const workspace = useWorkspace();
   const showToast = useToast();
   const canManageSales = usePermission('manageSales');
-  const access = getPortalAccess(member, useRecordsBy('invite', 'email', member?.email));
+  const isEmailHeld = useRecordsBy('job', 'leadId', leadId).some(job => job.isEmailHeld);
+  const access = getPortalAccess(member, useRecordsBy('invite', 'email', member?.email), isEmailHeld);
 
   const resendInvite = useAction(async () => {
     if (member) {
