@@ -110,7 +110,8 @@ export function OwnMessageBubble(props: MessageBubbleProps): ReactNode {
 }
 
 export function ReceivedMessageBubble(props: MessageBubbleProps): ReactNode {
-  const authorName = useMemberName(props.message.authorId) ?? '';
+  const { t } = useTranslation();
+  const authorName = useMemberName(props.message.authorId) ?? t('states.previousOwner');
   return (
     <>
       {props.isFirstOfGroup && <AuthorLabel memberId={props.message.authorId} />}

@@ -26,7 +26,8 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
   const navigation = useAppNavigation();
   const { memberId } = useWorkspace().membership;
   const { lastMessage, unreadCount = 0 } = thread ?? {};
-  const authorName = getFirstName(useMemberName(lastMessage?.authorId) ?? '');
+  const fullName = useMemberName(lastMessage?.authorId);
+  const authorName = fullName ? getFirstName(fullName) : t('common:states.previousOwner');
   const author = lastMessage?.authorId === memberId ? t('common:states.you') : authorName;
   const preview = lastMessage ? t('preview', { author, text: formatPreview(lastMessage) }) : placeholder;
   const time = lastMessage && formatRelativeTime(lastMessage.createdAt);
