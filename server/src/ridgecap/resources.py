@@ -42,8 +42,10 @@ async def open_resources(settings: Settings, clock: Clock) -> AsyncIterator[Reso
                 object_store=create_object_store(settings.storage_url),
                 engine=engine,
                 create_write_session=create_session_factory(engine),
-                create_read_session=create_session_factory(engine, "AUTOCOMMIT"),
-                create_snapshot_session=create_session_factory(engine, "REPEATABLE READ"),
+                create_read_session=create_session_factory(engine, isolation_level="AUTOCOMMIT"),
+                create_snapshot_session=create_session_factory(
+                    engine, isolation_level="REPEATABLE READ", postgresql_readonly=True
+                ),
             )
     finally:
         await engine.dispose()

@@ -1,6 +1,5 @@
 from pydantic_core import from_json
 from sqlalchemy import URL, make_url
-from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 
@@ -32,8 +31,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 def create_session_factory(
-    engine: AsyncEngine, isolation_level: IsolationLevel | None = None
+    engine: AsyncEngine, **execution_options: object
 ) -> async_sessionmaker[AsyncSession]:
-    """An `isolation_level` overrides the engine's, and is set and reset on each use of a connection."""
-    bind = engine.execution_options(isolation_level=isolation_level) if isolation_level else engine
+    """`execution_options` are set and reset on each use of a connection."""
+    bind = engine.execution_options(**execution_options) if execution_options else engine
     return async_sessionmaker(bind, expire_on_commit=False)

@@ -25,7 +25,7 @@ FIRST_QUOTE_NUMBER = 1001
 
 
 def select_quotes(context: Context, filters: QuoteQuery) -> Select[Quote]:
-    query = select_visible_quotes(context.actor).options(selectinload(Quote.items))
+    query = select_visible_quotes(context.actor)
     if filters.lead_id:
         query = query.where(Quote.lead_id == filters.lead_id)
     if filters.status:

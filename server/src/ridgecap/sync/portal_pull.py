@@ -1,7 +1,9 @@
-from typing import Any
+from functools import cache
+from types import SimpleNamespace
+from typing import Any, cast
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select, union
+from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, select, union
 from sqlalchemy.orm import selectinload
 
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
@@ -47,8 +49,11 @@ def select_referenced_members(customer: Member) -> Select[Member]:
     return select(Member).where(Member.id.in_(named_ids))
 
 
-async def build_portal_records(context: Context) -> PortalRecords:
-    customer = context.actor
+@cache
+def build_portal_queries() -> dict[str, Select[Any]]:
+    """Built once, for a customer whose ids are parameters: building them costs more than running them."""
+    ids = {name: bindparam(f"customer_{name}", type_=Uuid) for name in ("id", "company_id")}
+    customer = cast(Member, SimpleNamespace(**ids, is_customer=True))
     queries: dict[str, Select[Any]] = {
         "portal_member": select_referenced_members(customer),
         "portal_quote": select_visible_quotes(customer).options(selectinload(Quote.items)),
@@ -71,9 +76,14 @@ async def build_portal_records(context: Context) -> PortalRecords:
         "read_marker": select_visible_read_markers(customer),
         "event": select_visible_events(customer),
     }
+    # A stable order keeps the ETag stable.
+    return {field_name: query.order_by(query.selected_columns.id) for field_name, query in queries.items()}
+
+
+async def build_portal_records(context: Context) -> PortalRecords:
+    customer = context.actor
+    parameters = {"customer_id": customer.id, "customer_company_id": customer.company_id}
     rows_by_field: dict[str, object] = {"portal_company": [context.company], "member": [customer]}
-    for field_name, query in queries.items():
-        # A stable order keeps the ETag stable.
-        rows = await context.session.scalars(query.order_by(query.selected_columns.id))
-        rows_by_field[field_name] = rows.all()
+    for field_name, query in build_portal_queries().items():
+        rows_by_field[field_name] = (await context.session.scalars(query, parameters)).all()
     return context.serialize(PortalRecords, rows_by_field)

@@ -53,6 +53,9 @@ async def open_read_context(
     async with create_session() as session:
         actor, company = await authorize_actor(session, ACTOR_QUERY, claims, roles)
         yield Context(session, resources.settings, company, actor, resources.clock())
+        if is_snapshot:
+            # The transaction is read-only. A rollback would make psycopg discard its prepared statements.
+            await session.commit()
 
 
 @asynccontextmanager
