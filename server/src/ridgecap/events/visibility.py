@@ -1,4 +1,5 @@
 from sqlalchemy import Select, select
+from sqlalchemy.dialects.postgresql import array
 
 from ridgecap.common.record_type import RecordType
 from ridgecap.delays.models import Delay
@@ -31,7 +32,7 @@ def select_visible_events(actor: Member) -> Select[Event]:
         .where((Event.subject_type != RecordType.DELAY) | is_of_visible_delay)
         .union_all(select(Event.id).where(is_of_visible_quote))
     )
-    was_involved = (Event.actor_id == actor.id) | Event.recipient_ids.contains([actor.id])
+    was_involved = (Event.actor_id == actor.id) | Event.recipient_ids.contains(array([actor.id]))
     return query.where(
         Event.audience == EventAudience.EVERYONE,
         Event.id.in_(event_ids),

@@ -1,7 +1,9 @@
 import hashlib
+from functools import cache
 from uuid import UUID, uuid5
 
 from anyio import CapacityLimiter, to_thread
+from sqlalchemy import Select, bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from ridgecap.common.errors import NotFoundError, RuleError
@@ -10,7 +12,8 @@ from ridgecap.files.models import StoredContent, StoredFile
 from ridgecap.files.schemas import ImageSize
 from ridgecap.files.storage import get_image_key, read_object
 from ridgecap.files.visibility import select_visible_files
-from ridgecap.members.models import Member
+from ridgecap.members.actor_parameters import create_actor_placeholder, get_actor_parameters
+from ridgecap.members.models import Member, Role
 from ridgecap.resources import Resources
 from ridgecap.transactions.context import Context, WriteContext
 from ridgecap.transactions.transaction import open_transaction
@@ -19,8 +22,17 @@ from ridgecap.transactions.transaction import open_transaction
 IMAGE_LIMITER = CapacityLimiter(2)
 
 
+@cache
+def build_file_query(role: Role) -> Select[StoredFile]:
+    return select_visible_files(create_actor_placeholder(role)).where(StoredFile.id == bindparam("file_id"))
+
+
 async def get_file(context: Context, file_id: UUID) -> StoredFile:
-    return await context.fetch_by_id(select_visible_files(context.actor), file_id)
+    parameters = get_actor_parameters(context.actor) | {"file_id": file_id}
+    file = await context.session.scalar(build_file_query(context.actor.role), parameters)
+    if file is None:
+        raise NotFoundError(f"file {file_id} does not exist or is not visible to the caller")
+    return file
 
 
 async def store_image(resources: Resources, uploader: Member, file_id: UUID, upload: bytes) -> StoredFile:

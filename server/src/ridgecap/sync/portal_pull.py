@@ -1,9 +1,8 @@
 from functools import cache
-from types import SimpleNamespace
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, select, union
+from sqlalchemy import CompoundSelect, Select, select, union
 from sqlalchemy.orm import selectinload
 
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
@@ -16,7 +15,8 @@ from ridgecap.jobs.models import Job
 from ridgecap.jobs.visibility import select_visible_jobs
 from ridgecap.maintenance.models import Comment, MaintenanceRequest
 from ridgecap.maintenance.visibility import select_visible_comments, select_visible_requests
-from ridgecap.members.models import STAFF_ROLES, Member
+from ridgecap.members.actor_parameters import create_actor_placeholder, get_actor_parameters
+from ridgecap.members.models import STAFF_ROLES, Member, Role
 from ridgecap.messages.visibility import (
     select_newest_messages,
     select_other_author_ids,
@@ -51,9 +51,7 @@ def select_referenced_members(customer: Member) -> Select[Member]:
 
 @cache
 def build_portal_queries() -> dict[str, Select[Any]]:
-    """Built once, for a customer whose ids are parameters: building them costs more than running them."""
-    ids = {name: bindparam(f"customer_{name}", type_=Uuid) for name in ("id", "company_id")}
-    customer = cast(Member, SimpleNamespace(**ids, is_customer=True))
+    customer = create_actor_placeholder(Role.CUSTOMER)
     queries: dict[str, Select[Any]] = {
         "portal_member": select_referenced_members(customer),
         "portal_quote": select_visible_quotes(customer).options(selectinload(Quote.items)),
@@ -82,7 +80,7 @@ def build_portal_queries() -> dict[str, Select[Any]]:
 
 async def build_portal_records(context: Context) -> PortalRecords:
     customer = context.actor
-    parameters = {"customer_id": customer.id, "customer_company_id": customer.company_id}
+    parameters = get_actor_parameters(customer)
     rows_by_field: dict[str, object] = {"portal_company": [context.company], "member": [customer]}
     for field_name, query in build_portal_queries().items():
         rows_by_field[field_name] = (await context.session.scalars(query, parameters)).all()
