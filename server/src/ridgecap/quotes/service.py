@@ -110,11 +110,11 @@ def get_default_fields(context: Context) -> dict[str, object]:
 
 async def insert_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> QuoteRecord:
     """Return `quote` with its new items. They bypass the ORM, whose inserts cost several times more."""
+    await context.session.flush()
     rows = [
         vars(item) | {"quote_id": quote.id, "company_id": quote.company_id, "sort": index}
         for index, item in enumerate(normalize_lines(items))
     ]
-    await context.session.flush()
     await insert_rows(context.session, QuoteItem, rows)
     return context.serialize(QuoteRecord, dict(context.serialize(QuoteSummary, quote), items=rows))
 
