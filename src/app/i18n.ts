@@ -26,6 +26,7 @@ import { maintenanceStrings } from '../features/maintenance';
 import { messageStrings } from '../features/messages';
 import { moreStrings } from '../features/more';
 import { noteStrings } from '../features/notes';
+import { overviewStrings } from '../features/overview';
 import { ownerStrings } from '../features/owners';
 import { priceListStrings } from '../features/priceList';
 import { quoteStrings } from '../features/quotes';
@@ -64,6 +65,7 @@ const ENGLISH_STRINGS = {
   messages: messageStrings,
   more: moreStrings,
   notes: noteStrings,
+  overview: overviewStrings,
   owners: ownerStrings,
   priceList: priceListStrings,
   quotes: quoteStrings,

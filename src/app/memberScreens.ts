@@ -16,6 +16,7 @@ import { maintenanceScreens } from '../features/maintenance';
 import { messageScreens } from '../features/messages';
 import { moreScreens } from '../features/more';
 import { noteScreens } from '../features/notes';
+import { overviewScreens } from '../features/overview';
 import { ownerScreens } from '../features/owners';
 import { priceListScreens } from '../features/priceList';
 import { quoteScreens } from '../features/quotes';
@@ -48,6 +49,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...messageScreens,
   ...moreScreens,
   ...noteScreens,
+  ...overviewScreens,
   ...ownerScreens,
   ...priceListScreens,
   ...quoteScreens,

@@ -1,4 +1,5 @@
 export { jobMutations } from './application/jobMutations';
+export { JobCard } from './components/JobCard';
 export { JobCover } from './components/JobCover';
 export { JobStatusPill } from './components/JobStatusPill';
 export { NoStagesState } from './components/NoStagesState';

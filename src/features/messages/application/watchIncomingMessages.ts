@@ -6,9 +6,6 @@ import { formatPreview } from '../domain/messageText';
 import { getReadNumber, orderMessages } from '../domain/threads';
 import { getJobStreet } from './messageMutations';
 
-// An older message comes from a first pull or a long gap in signal. It is only counted as unread.
-const MAX_NOTIFIED_AGE_MS = 60 * 60_000;
-
 /** The notification has the job's id, so that a thread's next message replaces it. */
 export function buildMessageNotification(message: Message, records: RecordReader): LocalNotification {
   const { authorId, jobId } = message;
@@ -21,22 +18,24 @@ export function buildMessageNotification(message: Message, records: RecordReader
 }
 
 /**
- * After each pull, calls `listener` with each thread's newest unread message for this member, if the pull
- * delivered it. Returns a function that removes the listener.
+ * After each pull, calls `listener` with each thread's newest unread message for this member, once. Messages
+ * from before this call are only counted as unread. Returns a function that removes the listener.
  */
 export function watchIncomingMessages(
   { records, store }: Workspace,
   listener: (message: Message) => void,
 ): () => void {
-  const listMessages = (): readonly Message[] => records.listRecordsBy('message', 'isRecipient', true);
-  const knownIds = new Set(listMessages().map(message => message.id));
+  const startTime = new Date().toISOString();
+  const handledIds = new Set<string>();
 
   return store.checkpoint.subscribe(() => {
-    const newMessages = orderMessages(listMessages().filter(message => !knownIds.has(message.id)));
-    newMessages.forEach(message => knownIds.add(message.id));
-    for (const message of new Map(newMessages.map(message => [message.jobId, message])).values()) {
-      const readNumber = getReadNumber(records.listRecordsBy('readMarker', 'jobId', message.jobId));
-      if (message.number > readNumber && Date.now() - Date.parse(message.createdAt) < MAX_NOTIFIED_AGE_MS) {
+    const newMessages = records
+      .listRecordsBy('message', 'isRecipient', true)
+      .filter(message => message.createdAt >= startTime && !handledIds.has(message.id));
+    newMessages.forEach(message => handledIds.add(message.id));
+    const newestByJobId = new Map(orderMessages(newMessages).map(message => [message.jobId, message]));
+    for (const [jobId, message] of newestByJobId) {
+      if (message.number > getReadNumber(records.listRecordsBy('readMarker', 'jobId', jobId))) {
         listener(message);
       }
     }
