@@ -1,5 +1,6 @@
 import pytest
 
+from ridgecap.members.models import Role
 from ridgecap.messages.tasks import email_unread_messages
 from tests.mail.support import pop_emails, pop_subjects
 from tests.messages.support import mark_read, send_message
@@ -52,6 +53,29 @@ async def test_active_thread_is_emailed_after_an_hour(
         await run_task_after(9)
 
     assert await pop_subjects(resources, customer.email) == [f"7 new messages about {job.address}"]
+
+
+async def test_both_owners_are_emailed(resources, factory, company, job, supervisor_client, run_task_after):
+    joint_owner = await factory.create_member(company, Role.CUSTOMER)
+    await factory.update_row(job, joint_owner_id=joint_owner.id)
+    await send_message(supervisor_client, job)
+
+    await run_task_after(10)
+
+    assert await pop_subjects(resources, joint_owner.email) == [f"New message about {job.address}"]
+
+
+async def test_removed_owner_is_not_emailed(
+    resources, factory, company, job, supervisor_client, run_task_after
+):
+    joint_owner = await factory.create_member(company, Role.CUSTOMER)
+    await factory.update_row(job, joint_owner_id=joint_owner.id)
+    await send_message(supervisor_client, job)
+    await factory.update_row(job, joint_owner_id=None)
+
+    await run_task_after(10)
+
+    assert await pop_subjects(resources, joint_owner.email) == []
 
 
 async def test_message_is_emailed_once(resources, job, supervisor, customer_client, run_task_after):
