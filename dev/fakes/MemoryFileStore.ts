@@ -1,5 +1,7 @@
 import axios, { type AxiosAdapter } from 'axios';
-import type { DownloadResult, FileInfo, FileStore, UploadPart } from '../../src/shared/ports';
+import type { TransferResult, FileInfo, FileStore, UploadPart } from '../../src/shared/ports';
+
+const URI_PREFIX = 'file:///memory/';
 
 export class MemoryFileStore implements FileStore {
   readonly files = new Map<string, { content: Blob; modifiedAtMs: number }>();
@@ -10,18 +12,22 @@ export class MemoryFileStore implements FileStore {
   ) {}
 
   async getUri(name: string): Promise<string | null> {
-    return this.files.has(name) ? `file:///memory/${name}` : null;
+    return this.files.has(name) ? URI_PREFIX + name : null;
   }
 
   async copyFromUri(sourceUri: string, name: string): Promise<void> {
-    await this.writeBase64(name, sourceUri.slice(sourceUri.indexOf(',') + 1));
+    if (sourceUri.startsWith(URI_PREFIX)) {
+      this.writeFile(name, this.readFile(sourceUri.slice(URI_PREFIX.length)));
+    } else {
+      await this.writeBase64(name, sourceUri.slice(sourceUri.indexOf(',') + 1));
+    }
   }
 
   async writeBase64(name: string, base64: string): Promise<void> {
     this.writeFile(name, new Blob([Buffer.from(base64, 'base64')]));
   }
 
-  async downloadFile(url: string, headers: Record<string, string>, name: string): Promise<DownloadResult> {
+  async downloadFile(url: string, headers: Record<string, string>, name: string): Promise<TransferResult> {
     const { status, data } = await axios.get(url, {
       adapter: this.httpAdapter,
       headers,
@@ -34,6 +40,16 @@ export class MemoryFileStore implements FileStore {
     }
     this.writeFile(name, content);
     return { status };
+  }
+
+  async uploadFile(url: string, headers: Record<string, string>, name: string): Promise<TransferResult> {
+    const { status, data } = await axios.post(url, this.readFile(name), {
+      adapter: this.httpAdapter,
+      headers,
+      responseType: 'text',
+      validateStatus: null,
+    });
+    return { status, errorBody: data };
   }
 
   async createUploadPart(name: string): Promise<UploadPart> {

@@ -6,4 +6,13 @@ export const browserDocumentPicker: DocumentPicker = {
     const [file] = await chooseFiles();
     return file ? { name: file.name, sizeBytes: file.size, uploadPart: file } : null;
   },
+  async pickPdfOrImage(maxSizeBytes) {
+    const [file] = await chooseFiles({ accept: 'application/pdf,image/*' });
+    if (!file) {
+      return { status: 'cancelled' };
+    }
+    return file.size > maxSizeBytes
+      ? { status: 'tooLarge' }
+      : { status: 'picked', uri: URL.createObjectURL(file), name: file.name, mimeType: file.type };
+  },
 };

@@ -60,6 +60,10 @@ export const browserFileStore: FileStore = {
     await writeFile(name, await response.blob());
     return { status: response.status };
   },
+  async uploadFile(url, headers, name) {
+    const response = await fetch(url, { method: 'POST', headers, body: await readExistingFile(name) });
+    return { status: response.status, errorBody: await response.text() };
+  },
   createUploadPart: readExistingFile,
   async moveFile(sourceName, targetName) {
     await writeFile(targetName, await readExistingFile(sourceName));

@@ -219,6 +219,25 @@ export const buildNote = defineBuilder<'note'>({
   createdAt: CREATED_AT,
 });
 
+export const buildDocument = defineBuilder<'document'>({
+  jobId: UNRELATED_ID,
+  title: 'Floor plan',
+  category: 'plans',
+  sharedWithCustomer: false,
+  createdAt: CREATED_AT,
+});
+
+export const buildDocumentRevision = defineBuilder<'documentRevision'>({
+  jobId: UNRELATED_ID,
+  documentId: UNRELATED_ID,
+  number: 1,
+  filePath: `/files/${UNRELATED_ID}`,
+  contentType: 'application/pdf',
+  sizeBytes: 2_400_000,
+  addedBy: CURRENT_MEMBER_ID,
+  createdAt: CREATED_AT,
+});
+
 export const buildColourCategory = defineBuilder<'colourCategory'>({
   name: 'Roof',
   order: 0,

@@ -15,6 +15,7 @@ import { customerJobStrings } from '../features/customerJob';
 import { dataExportStrings } from '../features/dataExport';
 import { emailHoldStrings } from '../features/emailHold';
 import { galleryStrings } from '../features/gallery';
+import { documentStrings } from '../features/documents';
 import { handoverStrings } from '../features/handover';
 import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
@@ -54,6 +55,7 @@ const ENGLISH_STRINGS = {
   dataExport: dataExportStrings,
   emailHold: emailHoldStrings,
   gallery: galleryStrings,
+  documents: documentStrings,
   handover: handoverStrings,
   houseTemplates: houseTemplateStrings,
   home: homeStrings,

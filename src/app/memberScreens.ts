@@ -7,6 +7,7 @@ import { colourScreens } from '../features/colours';
 import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
 import { galleryScreens } from '../features/gallery';
+import { documentScreens } from '../features/documents';
 import { handoverScreens } from '../features/handover';
 import { houseTemplateScreens } from '../features/houseTemplates';
 import { importScreens } from '../features/imports';
@@ -39,6 +40,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...companyScreens,
   ...dataExportScreens,
   ...galleryScreens,
+  ...documentScreens,
   ...handoverScreens,
   ...houseTemplateScreens,
   ...inviteScreens,

@@ -4,6 +4,7 @@ import { checklistMutations } from '../features/checklists';
 import { billingMutations, paymentMutations } from '../features/claims';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
+import { documentMutations } from '../features/documents';
 import { handoverMutations } from '../features/handover';
 import { houseTemplateMutations } from '../features/houseTemplates';
 import { jobMutations } from '../features/jobs';
@@ -25,6 +26,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...checklistMutations,
   ...colourMutations,
   ...companyMutations,
+  ...documentMutations,
   ...handoverMutations,
   ...houseTemplateMutations,
   ...jobMutations,

@@ -6,6 +6,7 @@ from fastapi.middleware import Middleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from ridgecap.common.clock import Clock, get_system_time
 from ridgecap.error_handlers import ErrorResponse, register_error_handlers
@@ -18,6 +19,7 @@ from ridgecap.settings import Settings
 from ridgecap.unexpected_errors import UnexpectedErrorMiddleware
 
 MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
+COMPRESSED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 
 
 def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
@@ -41,7 +43,12 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
             Middleware(UnexpectedErrorMiddleware),
             # FastAPI(max_body_size=...) would answer 413 with no request id. A route may raise the limit.
             Middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES),
-            Middleware(GZipMiddleware, minimum_size=2048, compresslevel=3),
+            Middleware(
+                GZipMiddleware,
+                minimum_size=2048,
+                compresslevel=3,
+                exclude_content_types=COMPRESSED_CONTENT_TYPES,
+            ),
         ],
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: to_camel(route.name),

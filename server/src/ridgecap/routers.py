@@ -4,6 +4,7 @@ from ridgecap.catalogue.router import router as catalogue_router
 from ridgecap.claims.router import router as claims_router
 from ridgecap.companies.router import router as companies_router
 from ridgecap.delays.router import router as delays_router
+from ridgecap.documents.router import router as documents_router
 from ridgecap.events.router import router as events_router
 from ridgecap.exports.router import router as exports_router
 from ridgecap.files.router import router as files_router
@@ -20,6 +21,7 @@ from ridgecap.messages.router import router as messages_router
 from ridgecap.notes.router import router as notes_router
 from ridgecap.owners.router import router as owners_router
 from ridgecap.pages.router import router as pages_router
+from ridgecap.paperwork.router import router as paperwork_router
 from ridgecap.payments.router import router as payments_router
 from ridgecap.price_list.router import router as price_list_router
 from ridgecap.push.router import router as push_router
@@ -38,6 +40,7 @@ ROUTERS = (
     claims_router,
     companies_router,
     delays_router,
+    documents_router,
     events_router,
     exports_router,
     files_router,
@@ -54,6 +57,7 @@ ROUTERS = (
     notes_router,
     owners_router,
     pages_router,
+    paperwork_router,
     payments_router,
     price_list_router,
     push_router,

@@ -23,6 +23,7 @@ class Entry:
     json: dict | None = None
     data: dict | None = None
     files: dict | None = None
+    content: bytes | None = None
     # The answer to an id outside the caller's scope. A list filter answers an empty page instead.
     foreign_status: int = 404
 

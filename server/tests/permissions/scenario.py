@@ -66,7 +66,12 @@ class Scenario:
         headers = {}
         if caller is not Caller.ANONYMOUS:
             headers["Authorization"] = f"Bearer {await self.get_record('access_token', caller)}"
-        return request | {"method": entry.method, "files": entry.files, "headers": headers}
+        return request | {
+            "method": entry.method,
+            "files": entry.files,
+            "content": entry.content,
+            "headers": headers,
+        }
 
     def collect_identifiers(self):
         """Return the id and e-mail of every record that this scenario has created."""

@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import type { FileStore } from '../ports';
+import type { FileStore, ProgressListener, TransferResult } from '../ports';
 import { createResponseError, isUnauthorized, NetworkError } from './errors';
 import type { HttpClient, SendOptions } from './HttpClient';
 import type { ApiRequest } from './requests';
@@ -42,17 +42,21 @@ export class ApiClient {
     return (await this.fetchResponse(request, { headers })).data;
   }
 
-  downloadFile(url: string, fileStore: FileStore, name: string): Promise<void> {
-    return this.runAuthorized(async headers => {
-      const { status, errorBody } = await fileStore
-        .downloadFile(this.http.baseUrl + url, headers, name)
-        .catch((error: Error) => {
-          throw new NetworkError(`the download of ${url} failed: ${error.message}`);
-        });
-      if (status !== 200) {
-        throw createResponseError(status, parseJsonOrNull(errorBody));
-      }
-    });
+  downloadFile(
+    url: string,
+    fileStore: FileStore,
+    name: string,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    return this.runTransfer(url, 200, headers =>
+      fileStore.downloadFile(this.http.baseUrl + url, headers, name, onProgress),
+    );
+  }
+
+  uploadFile(url: string, fileStore: FileStore, name: string, onProgress: ProgressListener): Promise<void> {
+    return this.runTransfer(url, 201, headers =>
+      fileStore.uploadFile(this.http.baseUrl + url, headers, name, onProgress),
+    );
   }
 
   /** Throws once the session has ended. */
@@ -63,6 +67,21 @@ export class ApiClient {
   /** Fails the requests in flight and every later one. */
   abortRequests(): void {
     this.abortController.abort();
+  }
+
+  private runTransfer(
+    url: string,
+    expectedStatus: number,
+    transfer: (headers: Record<string, string>) => Promise<TransferResult>,
+  ): Promise<void> {
+    return this.runAuthorized(async headers => {
+      const { status, errorBody } = await transfer(headers).catch((error: Error) => {
+        throw new NetworkError(`the transfer of ${url} failed: ${error.message}`);
+      });
+      if (status !== expectedStatus) {
+        throw createResponseError(status, parseJsonOrNull(errorBody));
+      }
+    });
   }
 
   private async runAuthorized<Result>(

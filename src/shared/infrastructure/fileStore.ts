@@ -2,7 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 import { generateId } from '../lib/generateId';
 import { Mutex } from '../lib/Mutex';
 import type { FileStore } from '../ports';
-import { downloadToPath } from './downloadToPath';
+import { downloadToPath, uploadFromPath } from './fileTransfers';
 
 const FILE_SCHEME = 'file://';
 
@@ -87,14 +87,18 @@ export const fileStore: FileStore = {
     });
   },
 
-  downloadFile(url, headers, name) {
+  downloadFile(url, headers, name, onProgress) {
     return runWithTemporaryPath(name, async temporaryPath => {
-      const result = await downloadToPath(url, headers, temporaryPath);
+      const result = await downloadToPath(url, headers, temporaryPath, onProgress);
       if (result.status === 200) {
         await replaceFile(temporaryPath, getPath(name));
       }
       return result;
     });
+  },
+
+  uploadFile(url, headers, name, onProgress) {
+    return uploadFromPath(url, headers, getPath(name), onProgress);
   },
 
   async createUploadPart(name) {

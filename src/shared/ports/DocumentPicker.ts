@@ -8,7 +8,13 @@ export interface PickedDocument {
   uploadPart: UploadPart;
 }
 
+/** `uri` is a temporary file. */
+export type FilePickerResult =
+  | { status: 'picked'; uri: string; name: string; mimeType: string | null }
+  | { status: 'cancelled' | 'tooLarge' };
+
 export interface DocumentPicker {
   /** Resolves to null if the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  pickPdfOrImage(maxSizeBytes: number): Promise<FilePickerResult>;
 }

@@ -5,11 +5,14 @@ export interface FileInfo {
   modifiedAtMs: number;
 }
 
-export interface DownloadResult {
+export interface TransferResult {
   status: number;
-  /** The response text, if `status` is not 200. */
+  /** The response text, if the transfer was refused. */
   errorBody?: string;
 }
+
+/** `fraction` is from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
 
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
@@ -23,7 +26,19 @@ export interface FileStore {
   copyFromUri(sourceUri: string, name: string): Promise<void>;
   writeBase64(name: string, base64: string): Promise<void>;
   /** Creates `name` only from a complete 200 response. Rejects if no response arrives. */
-  downloadFile(url: string, headers: Record<string, string>, name: string): Promise<DownloadResult>;
+  downloadFile(
+    url: string,
+    headers: Record<string, string>,
+    name: string,
+    onProgress?: ProgressListener,
+  ): Promise<TransferResult>;
+  /** Posts the file as the whole request body. Rejects if no response arrives. */
+  uploadFile(
+    url: string,
+    headers: Record<string, string>,
+    name: string,
+    onProgress: ProgressListener,
+  ): Promise<TransferResult>;
   createUploadPart(name: string): Promise<UploadPart>;
   moveFile(sourceName: string, targetName: string): Promise<void>;
   /** Returns an empty list if `directory` does not exist. */

@@ -1,8 +1,8 @@
 export type { AppLifecycle } from './AppLifecycle';
 export type { Connectivity } from './Connectivity';
 export type { CrashReporter } from './CrashReporter';
-export type { DocumentPicker, PickedDocument } from './DocumentPicker';
-export type { DownloadResult, FileInfo, FileStore, UploadPart } from './FileStore';
+export type { DocumentPicker, FilePickerResult, PickedDocument } from './DocumentPicker';
+export type { FileInfo, FileStore, ProgressListener, TransferResult, UploadPart } from './FileStore';
 export type { KeyValueStorage } from './KeyValueStorage';
 export type { Coordinates, LocationProvider } from './LocationProvider';
 export type { DatePickerProps, GradientProps, PdfViewProps } from './nativeComponents';

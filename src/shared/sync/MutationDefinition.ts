@@ -1,4 +1,5 @@
 import type { ApiRequest } from '../api';
+import type { DocumentUpload } from '../files/DocumentFiles';
 import type { RouteTarget } from '../navigation';
 import type { RecordEditor, RecordReader } from './RecordTables';
 
@@ -27,6 +28,8 @@ export interface MutationDefinition<Payload> {
   getDependencyIds?(payload: Payload): string[];
   /** Files from `MemberFiles` to upload before the request. */
   getFilePaths?(payload: Payload): string[];
+  /** A file from `DocumentFiles`. Entries that do not depend on this one are sent during its upload. */
+  getDocumentUpload?(payload: Payload): DocumentUpload;
   buildRequest(payload: Payload, context: MutationContext): ApiRequest;
   /** Runs again on every change, possibly on records that already include it: it must only set values. */
   applyLocally(records: RecordEditor, payload: Payload, context: MutationContext): void;

@@ -1,4 +1,5 @@
 import type { ApiRequest } from '../api';
+import type { DocumentUpload } from '../files/DocumentFiles';
 import { sortBy } from '../lib/collections';
 import { Mutex } from '../lib/Mutex';
 import { Observable } from '../lib/Observable';
@@ -22,6 +23,7 @@ export interface NewQueueEntry {
   dependencyIds: string[];
   isCreate: boolean;
   filePaths: string[];
+  documentUpload?: DocumentUpload;
   description: MutationDescription;
   createdAt: string;
 }
@@ -62,6 +64,18 @@ export class MutationQueue {
 
   listEntries(status: QueueEntry['status']): QueueEntry[] {
     return this.entries.getValue().filter(entry => entry.status === status);
+  }
+
+  /** Returns the first pending entry that is not deferred, and does not depend on one that is. */
+  findNextEntry(deferredIds: ReadonlySet<string>): QueueEntry | undefined {
+    const skippedEntries: QueueEntry[] = [];
+    for (const entry of this.listEntries('pending')) {
+      if (!deferredIds.has(entry.id) && !skippedEntries.some(skipped => dependsOn(entry, skipped))) {
+        return entry;
+      }
+      skippedEntries.push(entry);
+    }
+    return undefined;
   }
 
   /** With `rejectionId`, the entry replaces that refused entry, and its dependants are queued behind it. */

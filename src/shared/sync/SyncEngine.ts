@@ -1,4 +1,5 @@
 import { type ApiClient, ApiError, isRefusal, NetworkError } from '../api';
+import type { DocumentFiles, DocumentUpload } from '../files/DocumentFiles';
 import type { MemberFiles } from '../files/MemberFiles';
 import { calculateBackoffMs } from '../lib/calculateBackoffMs';
 import { Mutex } from '../lib/Mutex';
@@ -13,6 +14,7 @@ export type SyncFailure = 'offline' | 'server' | 'storage';
 interface SyncEngineDependencies {
   api: ApiClient;
   files: MemberFiles;
+  documents: DocumentFiles;
   queue: MutationQueue;
   pullRecords(): Promise<void>;
   /** Not called again for retries that end in the same kind of failure. */
@@ -34,6 +36,7 @@ export class SyncEngine {
   private nextCycle: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private isUploadingDocument = false;
   private isStopped = false;
 
   constructor(private readonly dependencies: SyncEngineDependencies) {}
@@ -79,10 +82,16 @@ export class SyncEngine {
   }
 
   private async sendAndPull(): Promise<void> {
-    const { queue, pullRecords } = this.dependencies;
+    const { documents, queue, pullRecords } = this.dependencies;
+    const deferredIds = new Set<string>();
     try {
-      for (let [entry] = queue.listEntries('pending'); entry; [entry] = queue.listEntries('pending')) {
-        await this.sendEntry(entry);
+      for (let entry = queue.findNextEntry(deferredIds); entry; entry = queue.findNextEntry(deferredIds)) {
+        if (entry.documentUpload && (await documents.isInOutbox(entry.documentUpload.name))) {
+          deferredIds.add(entry.id);
+          void this.uploadDocument(entry, entry.documentUpload);
+        } else {
+          await this.sendEntry(entry, deferredIds);
+        }
       }
     } finally {
       // An entry that keeps failing must not stop other members' changes from arriving.
@@ -91,27 +100,49 @@ export class SyncEngine {
     }
   }
 
-  private async sendEntry(entry: QueueEntry): Promise<void> {
+  /** Runs outside the cycle, which a large file would hold up for minutes. A later cycle retries a failure. */
+  private async uploadDocument(entry: QueueEntry, upload: DocumentUpload): Promise<void> {
+    if (this.isUploadingDocument) {
+      return;
+    }
+    this.isUploadingDocument = true;
+    try {
+      await this.dependencies.documents.uploadFile(upload).catch(error => this.rejectIfRefused(entry, error));
+      void this.requestCycle();
+    } catch (error) {
+      this.dependencies.onFailure(error);
+    } finally {
+      this.isUploadingDocument = false;
+    }
+  }
+
+  private async sendEntry(entry: QueueEntry, deferredIds: ReadonlySet<string>): Promise<void> {
     const { api, files, queue } = this.dependencies;
     try {
       for (const path of entry.filePaths) {
         await files.uploadFile(path);
         // An upload can take minutes, in which the member may set the entry aside or discard it.
-        if (queue.listEntries('pending')[0]?.id !== entry.id) {
+        if (queue.findNextEntry(deferredIds)?.id !== entry.id) {
           return;
         }
       }
       await api.sendRequest(entry.request, entry.id);
       await queue.markSent(entry.id);
     } catch (error) {
-      if (!isRefusal(error)) {
-        throw error;
-      }
-      await Promise.all(entry.filePaths.map(path => files.returnToOutbox(path)));
-      const reason = { code: error.code, message: error.message };
-      await queue.rejectEntry(entry.id, reason);
-      this.latestRejection.setValue(reason);
+      await this.rejectIfRefused(entry, error);
     }
     this.failure.setValue(null);
+  }
+
+  /** Rethrows any other error. */
+  private async rejectIfRefused(entry: QueueEntry, error: unknown): Promise<void> {
+    const { files, queue } = this.dependencies;
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    await Promise.all(entry.filePaths.map(path => files.returnToOutbox(path)));
+    const reason = { code: error.code, message: error.message };
+    await queue.rejectEntry(entry.id, reason);
+    this.latestRejection.setValue(reason);
   }
 }

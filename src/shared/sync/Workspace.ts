@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, type ApiRequest, isRefusal } from '../api';
 import type { RecordKey } from '../domain/records';
+import { DocumentFiles } from '../files/DocumentFiles';
 import { MemberFiles } from '../files/MemberFiles';
 import { generateId } from '../lib/generateId';
 import { Observable } from '../lib/Observable';
@@ -12,6 +13,7 @@ import { LiveConnection } from './LiveConnection';
 import { LocalView } from './LocalView';
 import type { MutationContext, MutationDefinition } from './MutationDefinition';
 import { MutationQueue } from './MutationQueue';
+import { OfflineDocuments } from './OfflineDocuments';
 import { OfflinePhotos } from './OfflinePhotos';
 import { queryKeys } from './queryKeys';
 import { RecordPuller } from './RecordPuller';
@@ -30,6 +32,7 @@ export class Workspace {
   readonly queue: MutationQueue;
   readonly drafts: DraftStore;
   readonly files: MemberFiles;
+  readonly documents: DocumentFiles;
   readonly engine: SyncEngine;
   readonly liveConnection: LiveConnection;
   readonly records: RecordReader;
@@ -38,6 +41,7 @@ export class Workspace {
   readonly isLoaded = new Observable(false);
   private readonly offlinePhotos: OfflinePhotos;
   private readonly revokedFiles: RevokedFiles;
+  private readonly offlineDocuments: OfflineDocuments;
   private readonly view: LocalView;
   private readonly storages: KeyValueStorage[] = [];
   private readonly failedEffectEntryIds = new Set<string>();
@@ -58,27 +62,34 @@ export class Workspace {
     this.puller = new RecordPuller(api, this.store);
     this.queue = new MutationQueue(this.openStorage('queue'));
     this.drafts = new DraftStore(this.openStorage('drafts'));
-    this.files = new MemberFiles(services.fileStore, api, membership.memberId, () => [
-      ...this.queue.entries.getValue().map(entry => entry.filePaths),
+    const listUnsentWork = (): unknown[] => [
+      ...this.queue.entries.getValue().map(entry => [entry.filePaths, entry.documentUpload]),
       ...this.drafts.listDrafts(),
-    ]);
+    ];
+    this.files = new MemberFiles(services.fileStore, api, membership.memberId, listUnsentWork);
+    this.documents = new DocumentFiles(services.fileStore, api, membership.memberId, listUnsentWork);
     this.view = new LocalView(this.store, records => this.applyQueuedMutations(records));
     this.records = this.view.records;
     this.offlinePhotos = new OfflinePhotos(this.records, this.files, membership.memberId);
     this.revokedFiles = new RevokedFiles(this.store, this.files);
+    const syncDependencies = {
+      documents: this.documents,
+      queue: this.queue,
+      onFailure: (error: unknown) => reportUnexpectedError(services.crashReporter, error),
+    };
+    this.offlineDocuments = new OfflineDocuments({ ...syncDependencies, records: this.records, membership });
     this.engine = new SyncEngine({
+      ...syncDependencies,
       api,
       files: this.files,
-      queue: this.queue,
       pullRecords: () => this.pullRecords(),
-      onFailure: error => reportUnexpectedError(services.crashReporter, error),
     });
     this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
   }
 
   /** Resolves once the first tab can render, which may be before `loading`. It waits for no request. */
   async open(): Promise<void> {
-    await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts()]);
+    await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts(), this.documents.loadLocalNames()]);
     const entries = this.queue.entries.getValue();
     this.drafts.deleteQueuedDrafts(entries);
     await this.store.readInitialTypes();
@@ -94,13 +105,18 @@ export class Workspace {
     this.isClosed = true;
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.liveConnection.disconnect();
+    this.offlineDocuments.stopDownloads();
     this.api.abortRequests();
     await this.engine.stopCycles();
   }
 
   /** Call it after `close`. */
   async deleteLocalData(): Promise<void> {
-    await Promise.all([...this.storages.map(storage => storage.clear()), this.files.deleteAllFiles()]);
+    await Promise.all([
+      ...this.storages.map(storage => storage.clear()),
+      this.documents.deleteAllFiles(),
+      this.files.deleteAllFiles(),
+    ]);
   }
 
   getMutationDefinition(type: string): MutationDefinition<unknown> {
@@ -129,6 +145,7 @@ export class Workspace {
       dependencyIds: definition.getDependencyIds?.(payload) ?? [],
       isCreate: definition.isCreate ?? false,
       filePaths: definition.getFilePaths?.(payload) ?? [],
+      documentUpload: definition.getDocumentUpload?.(payload),
       description: definition.describeChange(this.records, payload),
       createdAt,
     };
@@ -171,6 +188,7 @@ export class Workspace {
     }
     await this.revokedFiles.deleteFiles();
     void this.offlinePhotos.downloadThumbnails();
+    void this.offlineDocuments.syncFiles();
   }
 
   private startSync(): void {
@@ -224,6 +242,7 @@ export class Workspace {
 
   private rebuildView(changedKeys: readonly RecordKey[]): void {
     this.offlinePhotos.trackChanges(changedKeys);
+    this.offlineDocuments.trackChanges(changedKeys);
     for (const type of this.view.rebuildRecords(changedKeys)) {
       void this.queryClient.invalidateQueries({ queryKey: queryKeys.recordType(type) });
     }

@@ -43,6 +43,7 @@ export { PhotoGrid } from './photos/PhotoGrid';
 export { PhotoViewer } from './photos/PhotoViewer';
 export { type PhotoSource, usePickPhotos } from './photos/usePickPhotos';
 export { EmptyState, NoMatchesState, StateMessage } from './states/EmptyState';
+export { ZoomableImage } from './photos/ZoomableImage';
 export { ErrorState } from './states/ErrorState';
 export { MissingRecordScreen } from './states/MissingRecordScreen';
 export { Skeleton } from './states/Skeleton';

@@ -18,6 +18,8 @@ class RecordType(StrEnum):
     HOLIDAY_CALENDAR = "holidayCalendar"
     SHUTDOWN = "shutdown"
     NOTE = "note"
+    DOCUMENT = "document"
+    DOCUMENT_REVISION = "documentRevision"
     COLOUR_CATEGORY = "colourCategory"
     COLOUR_OPTION = "colourOption"
     SELECTION = "selection"

@@ -25,6 +25,8 @@ class EventKind(StrEnum):
     STAGE_REOPENED = "stage_reopened"
     DELAY_SHARED = "delay_shared"
     NOTE_SHARED = "note_shared"
+    DOCUMENT_SHARED = "document_shared"
+    DOCUMENT_REVISED = "document_revised"
     COLOURS_DUE = "colours_due"
     COLOURS_OVERDUE = "colours_overdue"
     COLOURS_SUBMITTED = "colours_submitted"

@@ -36,6 +36,8 @@ PARTIES_BY_KIND: dict[EventKind, set[Party]] = {
     EventKind.STAGE_REOPENED: {Party.SUPERVISOR, Party.ADMINS},
     EventKind.DELAY_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.NOTE_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.DOCUMENT_SHARED: {Party.CUSTOMER, Party.SUPERVISOR},
+    EventKind.DOCUMENT_REVISED: {Party.CUSTOMER, Party.SUPERVISOR},
     EventKind.COLOURS_DUE: {Party.CUSTOMER},
     EventKind.COLOURS_OVERDUE: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR},
     EventKind.COLOURS_SUBMITTED: {Party.CUSTOMER, Party.SELLER, Party.SUPERVISOR, Party.ADMINS},

@@ -7,7 +7,7 @@ from ridgecap.common.models import Record
 from ridgecap.companies.models import Company
 from ridgecap.events.emails import enqueue_event_emails
 from ridgecap.events.models import Event, EventAudience, EventDetails, EventKind
-from ridgecap.events.recipients import PARTIES_BY_KIND, list_party_members
+from ridgecap.events.recipients import PARTIES_BY_KIND, Party, list_party_members
 from ridgecap.jobs.models import Job
 from ridgecap.transactions.context import WriteContext
 
@@ -23,12 +23,13 @@ async def record_event(
     job_id: UUID | None = None,
     details: EventDetails | None = None,
     occurred_at: datetime | None = None,
+    is_staff_only: bool = False,
 ) -> None:
     """Append an event about `subject`, which must already have its id."""
     event = Event(
         company_id=context.company.id,
         kind=kind,
-        audience=EventAudience.STAFF if kind in STAFF_ONLY_KINDS else EventAudience.EVERYONE,
+        audience=EventAudience.STAFF if is_staff_only or kind in STAFF_ONLY_KINDS else EventAudience.EVERYONE,
         actor_id=context.actor.id,
         job_id=job_id,
         subject_type=subject.record_type,
@@ -67,7 +68,10 @@ async def record_reminder(
 
 
 async def add_event(session: AsyncSession, company: Company, event: Event, subject: Record) -> None:
-    recipients = await list_party_members(session, event, subject, PARTIES_BY_KIND[event.kind])
+    parties = PARTIES_BY_KIND[event.kind]
+    if event.audience is EventAudience.STAFF:
+        parties = parties - {Party.CUSTOMER}
+    recipients = await list_party_members(session, event, subject, parties)
     event.recipient_ids = [member.id for member in recipients]
     session.add(event)
     await enqueue_event_emails(session, company, event, subject)

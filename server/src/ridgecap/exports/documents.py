@@ -10,7 +10,10 @@ from sqlalchemy import Select
 
 from ridgecap.claims.document import build_invoice_document
 from ridgecap.claims.visibility import select_numbered_claims
+from ridgecap.handover.visibility import select_signed_handovers
 from ridgecap.members.models import Member
+from ridgecap.paperwork.colour_schedule import build_colour_schedule, select_jobs_with_choices
+from ridgecap.paperwork.handover_certificate import build_handover_certificate
 from ridgecap.pdf.rendering import render_pdf
 from ridgecap.quotes.document import build_quote_document
 from ridgecap.quotes.visibility import select_visible_quotes
@@ -49,11 +52,29 @@ async def render_invoice(context: Context, object_store: ObjectStore, claim_id: 
     return RenderedDocument(f"invoices/{invoice.reference}.pdf", content)
 
 
+async def render_colour_schedule(
+    context: Context, object_store: ObjectStore, job_id: UUID
+) -> RenderedDocument:
+    schedule = await build_colour_schedule(context, object_store, job_id)
+    content = await render_pdf("colour_schedule.typ", asdict(schedule))
+    return RenderedDocument(f"paperwork/{schedule.filename}", content)
+
+
+async def render_certificate(
+    context: Context, object_store: ObjectStore, handover_id: UUID
+) -> RenderedDocument:
+    certificate = await build_handover_certificate(context, object_store, handover_id)
+    content = await render_pdf("handover_certificate.typ", asdict(certificate))
+    return RenderedDocument(f"paperwork/{certificate.filename}", content)
+
+
 # Each query selects the records that have a PDF.
 DOCUMENT_RENDERERS: list[tuple[Callable[[Member], Select[Any]], DocumentRenderer]] = [
     (select_visible_quotes, render_quote),
     (select_approved_variations, render_variation),
     (select_numbered_claims, render_invoice),
+    (select_jobs_with_choices, render_colour_schedule),
+    (select_signed_handovers, render_certificate),
 ]
 
 

@@ -3,13 +3,15 @@ from dataclasses import dataclass
 
 from sqlalchemy import null, select
 
-from ridgecap.files.models import StoredFile
+from ridgecap.files.models import FileKind, StoredFile
 from ridgecap.files.references import FILE_REFERENCES
 from ridgecap.files.schemas import ImageSize
 from ridgecap.files.storage import get_image_key
 from ridgecap.jobs.models import Job, JobOwnedRecord
 from ridgecap.pdf.formatting import format_job_number
 from ridgecap.transactions.context import Context
+
+ROOT_DIRECTORIES = {FileKind.PHOTO: "photos", FileKind.DOCUMENT: "documents"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,7 +41,7 @@ async def index_photos(context: Context) -> dict[str, Photo]:
             extension = mimetypes.guess_extension(file.content_type)
             photo = Photo(
                 object_key=get_image_key(company.id, file.storage_id, ImageSize.FULL),
-                archive_name=f"photos/{directory}/{upload_date}-{file.id}{extension}",
+                archive_name=f"{ROOT_DIRECTORIES[file.kind]}/{directory}/{upload_date}-{file.id}{extension}",
             )
             photos_by_path.setdefault(file.path, photo)
     return photos_by_path

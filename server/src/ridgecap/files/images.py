@@ -1,9 +1,11 @@
 """Decoding an upload and re-encoding its pixels, so that no other part of it is stored."""
 
 import struct
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from io import BytesIO
+from typing import IO
 
 from PIL import Image, ImageCms, ImageOps, ImageStat
 
@@ -31,19 +33,30 @@ class ProcessedImage:
     is_blank: bool
 
 
-def process_image(upload: bytes) -> ProcessedImage:
-    """CPU-bound: call it in a worker thread."""
+@contextmanager
+def open_image(upload: IO[bytes], *, invalid_code: str = "unsupported_file") -> Iterator[Image.Image]:
+    """Raise RuleError for any decoding failure inside the block."""
     try:
-        with Image.open(BytesIO(upload), formats=SUPPORTED_FORMATS) as source:
-            # Signatures and screenshots arrive as PNG, and JPEG would blur their lines.
-            output_format = "PNG" if source.format == "PNG" else "JPEG"
-            image = decode_image(source)
+        with Image.open(upload, formats=SUPPORTED_FORMATS) as source:
+            yield source
     except Image.DecompressionBombError as error:
         message = f"file has more than {MAX_PIXEL_COUNT} pixels"
         raise RuleError("image_too_large", message, field="file") from error
     except DECODING_ERRORS as error:
         message = f"file does not decode as one of {', '.join(SUPPORTED_FORMATS)}"
-        raise RuleError("unsupported_file", message, field="file") from error
+        raise RuleError(invalid_code, message, field="file") from error
+
+
+def choose_output_format(source: Image.Image) -> str:
+    # Signatures and screenshots arrive as PNG, and JPEG would blur their lines.
+    return "PNG" if source.format == "PNG" else "JPEG"
+
+
+def process_image(upload: bytes) -> ProcessedImage:
+    """CPU-bound: call it in a worker thread."""
+    with open_image(BytesIO(upload)) as source:
+        output_format = choose_output_format(source)
+        image = decode_image(source, max_long_side=MAX_LONG_SIDE)
 
     thumbnail = downscale_image(image, THUMBNAIL_LONG_SIDE)
     return ProcessedImage(
@@ -54,17 +67,17 @@ def process_image(upload: bytes) -> ProcessedImage:
     )
 
 
-def decode_image(source: Image.Image) -> Image.Image:
-    """Return upright, opaque sRGB pixels that fit MAX_LONG_SIDE, with no metadata."""
+def decode_image(source: Image.Image, *, max_long_side: int) -> Image.Image:
+    """Return upright, opaque sRGB pixels that fit `max_long_side`, with no metadata."""
     if source.width * source.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError
-    source.draft(None, (MAX_LONG_SIDE, MAX_LONG_SIDE))
+    source.draft(None, (max_long_side, max_long_side))
     source.load()
     # A malformed EXIF tag does not make the pixels unusable.
     with suppress(*DECODING_ERRORS):
         ImageOps.exif_transpose(source, in_place=True)
     icc_profile = source.info.get("icc_profile")
-    image = downscale_image(convert_to_rgb(source), MAX_LONG_SIDE)
+    image = downscale_image(convert_to_rgb(source), max_long_side)
     if icc_profile:
         apply_colour_profile(image, icc_profile)
     # Encoders copy some entries of `info`, such as a JPEG comment, into their output.

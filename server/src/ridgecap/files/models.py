@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -6,8 +7,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 from ridgecap.common.models import Base, create_foreign_key
 
 
+class FileKind(StrEnum):
+    PHOTO = "photo"
+    DOCUMENT = "document"
+
+
 class StoredContent(Base):
-    """An image and its thumbnail in the object store. It is committed before they are written."""
+    """A document, or a photo and its thumbnail, in the object store. It is committed before they are."""
 
     __tablename__ = "stored_content"
 
@@ -26,7 +32,10 @@ class StoredFile(Base):
     uploader_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     # The id of its StoredContent. One member's uploads of the same image share it.
     storage_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
+    kind: Mapped[FileKind] = mapped_column(default=FileKind.PHOTO, server_default=FileKind.PHOTO)
     content_type: Mapped[str]
+    # None for a photo.
+    size_bytes: Mapped[int | None]
     # True for an image of one uniform colour, which cannot serve as a signature.
     is_blank: Mapped[bool]
     created_at: Mapped[datetime]

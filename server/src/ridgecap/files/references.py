@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import array
 from ridgecap.catalogue.models import ColourOption
 from ridgecap.common.models import Record
 from ridgecap.companies.models import Company
+from ridgecap.documents.models import DocumentRevision
 from ridgecap.files.models import StoredFile
 from ridgecap.handover.models import Defect, Handover
 from ridgecap.maintenance.models import MaintenanceRequest
@@ -22,6 +23,7 @@ FILE_REFERENCES: dict[type[Record], ColumnElement[bool]] = {
     Company: Company.logo_path == FILE_PATH,
     Quote: Quote.paper_photo_path == FILE_PATH,
     Note: Note.photo_paths.contains(array([FILE_PATH])),
+    DocumentRevision: DocumentRevision.file_path == FILE_PATH,
     Defect: Defect.photo_paths.contains(array([FILE_PATH])),
     MaintenanceRequest: MaintenanceRequest.photo_paths.contains(array([FILE_PATH])),
     Message: Message.photo_paths.contains(array([FILE_PATH])),

@@ -7,8 +7,8 @@ from sqlalchemy import Select, bindparam
 from sqlalchemy.dialects.postgresql import insert
 
 from ridgecap.common.errors import NotFoundError, RuleError
-from ridgecap.files.images import ProcessedImage, process_image
-from ridgecap.files.models import StoredContent, StoredFile
+from ridgecap.files.images import process_image
+from ridgecap.files.models import FileKind, StoredContent, StoredFile
 from ridgecap.files.schemas import ImageSize
 from ridgecap.files.storage import get_image_key, read_object
 from ridgecap.files.visibility import select_visible_files
@@ -24,7 +24,9 @@ IMAGE_LIMITER = CapacityLimiter(2)
 
 @cache
 def build_file_query(role: Role) -> Select[StoredFile]:
-    return select_visible_files(create_actor_placeholder(role)).where(StoredFile.id == bindparam("file_id"))
+    """A document is downloaded through its revision instead."""
+    files = select_visible_files(create_actor_placeholder(role))
+    return files.where(StoredFile.id == bindparam("file_id"), StoredFile.kind == FileKind.PHOTO)
 
 
 async def get_file(context: Context, file_id: UUID) -> StoredFile:
@@ -48,11 +50,14 @@ async def store_image(resources: Resources, uploader: Member, file_id: UUID, upl
         is_blank=image.is_blank,
         created_at=resources.clock(),
     )
-    await write_content(resources, file, image)
+    await reserve_content(resources, file)
+    for size, content in [(ImageSize.FULL, image.content), (ImageSize.THUMBNAIL, image.thumbnail)]:
+        await resources.object_store.put_async(get_image_key(file.company_id, file.storage_id, size), content)
     return file
 
 
-async def write_content(resources: Resources, file: StoredFile, image: ProcessedImage) -> None:
+async def reserve_content(resources: Resources, file: StoredFile) -> None:
+    """Call it before writing the objects of `file`."""
     # A recent `written_at` protects the objects from the clean-up task until `file` is committed,
     # and lets that task find them if it never is.
     async with open_transaction(resources) as session:
@@ -61,8 +66,6 @@ async def write_content(resources: Resources, file: StoredFile, image: Processed
             .values(id=file.storage_id, company_id=file.company_id, written_at=file.created_at)
             .on_conflict_do_update(index_elements=[StoredContent.id], set_={"written_at": file.created_at})
         )
-    for size, content in [(ImageSize.FULL, image.content), (ImageSize.THUMBNAIL, image.thumbnail)]:
-        await resources.object_store.put_async(get_image_key(file.company_id, file.storage_id, size), content)
 
 
 async def register_file(context: WriteContext, file: StoredFile) -> None:

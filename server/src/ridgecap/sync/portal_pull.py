@@ -8,6 +8,8 @@ from sqlalchemy.orm import selectinload
 from ridgecap.catalogue.visibility import select_visible_categories, select_visible_options
 from ridgecap.claims.visibility import select_visible_claims, select_visible_schedules
 from ridgecap.delays.visibility import select_visible_delays
+from ridgecap.documents.models import DocumentRevision
+from ridgecap.documents.visibility import select_visible_documents, select_visible_revisions
 from ridgecap.events.models import Event
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
@@ -39,6 +41,7 @@ def select_referenced_members(customer: Member) -> Select[Member]:
     member_ids: CompoundSelect[UUID | None] = union(
         select_visible_jobs(customer).with_only_columns(Job.supervisor_id),
         select_visible_notes(customer).with_only_columns(Note.author_id),
+        select_visible_revisions(customer).with_only_columns(DocumentRevision.added_by),
         select_visible_requests(customer).with_only_columns(MaintenanceRequest.raised_by),
         select_visible_requests(customer).with_only_columns(MaintenanceRequest.assignee_id),
         select_visible_comments(customer).with_only_columns(Comment.author_id),
@@ -59,6 +62,8 @@ def build_portal_queries() -> dict[str, Select[Any]]:
         "portal_job_stage": select_visible_stages(customer),
         "portal_delay": select_visible_delays(customer),
         "portal_note": select_visible_notes(customer),
+        "document": select_visible_documents(customer),
+        "document_revision": select_visible_revisions(customer),
         "colour_category": select_visible_categories(customer),
         "colour_option": select_visible_options(customer),
         "selection": select_visible_selections(customer),

@@ -9,6 +9,7 @@ from ridgecap.common.record_type import RecordType
 from ridgecap.common.schemas import RequestModel, ResponseModel
 from ridgecap.companies.records import CompanyRecord, PortalCompany
 from ridgecap.delays.records import DelayRecord, PortalDelay
+from ridgecap.documents.records import DocumentRecord, DocumentRevisionRecord
 from ridgecap.events.records import EventRecord
 from ridgecap.handover.records import DefectRecord, HandoverRecord
 from ridgecap.house_templates.records import HouseTemplateRecord
@@ -58,6 +59,8 @@ class StaffRecords(ResponseModel):
     holiday_calendar: list[HolidayCalendarRecord] = Field(default_factory=list)
     shutdown: list[ShutdownRecord] = Field(default_factory=list)
     note: list[NoteRecord] = Field(default_factory=list)
+    document: list[DocumentRecord] = Field(default_factory=list)
+    document_revision: list[DocumentRevisionRecord] = Field(default_factory=list)
     colour_category: list[ColourCategoryRecord] = Field(default_factory=list)
     colour_option: list[ColourOptionRecord] = Field(default_factory=list)
     selection: list[SelectionRecord] = Field(default_factory=list)
@@ -107,6 +110,8 @@ class PortalRecords(ResponseModel):
     portal_job_stage: list[PortalJobStage]
     portal_delay: list[PortalDelay]
     portal_note: list[PortalNote]
+    document: list[DocumentRecord]
+    document_revision: list[DocumentRevisionRecord]
     colour_category: list[ColourCategoryRecord]
     colour_option: list[ColourOptionRecord]
     selection: list[SelectionRecord]

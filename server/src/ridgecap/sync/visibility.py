@@ -13,6 +13,7 @@ from ridgecap.claims.visibility import (
 from ridgecap.common.record_type import RecordType
 from ridgecap.companies.visibility import select_visible_companies
 from ridgecap.delays.visibility import select_visible_delays
+from ridgecap.documents.visibility import select_visible_documents, select_visible_revisions
 from ridgecap.events.visibility import select_visible_events
 from ridgecap.handover.visibility import select_visible_defects, select_visible_handovers
 from ridgecap.house_templates.visibility import select_visible_house_templates
@@ -46,6 +47,8 @@ VISIBILITY_QUERIES: dict[RecordType, Callable[[Member], Select[Any]]] = {
     RecordType.HOLIDAY_CALENDAR: select_visible_holiday_calendars,
     RecordType.SHUTDOWN: select_visible_shutdowns,
     RecordType.NOTE: select_visible_notes,
+    RecordType.DOCUMENT: select_visible_documents,
+    RecordType.DOCUMENT_REVISION: select_visible_revisions,
     RecordType.COLOUR_CATEGORY: select_visible_categories,
     RecordType.COLOUR_OPTION: select_visible_options,
     RecordType.SELECTION: select_visible_selections,

@@ -7,6 +7,7 @@ import { splitAddress } from '../../../shared/domain/text';
 import { useCompany, useMoneyFormatter } from '../../../shared/sync';
 import { ListScreen, Notice, TabHeader } from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
+import { PaperworkLink } from '../../documents';
 import { isApplicable } from '../domain/selectionDetails';
 import { useSubmittedByText } from '../hooks/attributionHooks';
 import { useSelectionDetails, useUpgradeTotal } from '../hooks/selectionHooks';
@@ -49,6 +50,7 @@ export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
           message={[submittedByText, t('locked.message', { builder })].filter(Boolean).join(' ')}
         />
       )}
+      <PaperworkLink jobId={job.id} kind="colourSchedule" />
     </ListScreen>
   );
 }

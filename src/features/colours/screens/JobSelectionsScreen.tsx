@@ -18,6 +18,7 @@ import {
   StatusPill,
   Text,
 } from '../../../shared/ui';
+import { PaperworkLink } from '../../documents';
 import { HousePreview } from '../components/HousePreview';
 import { SelectionRow } from '../components/SelectionRow';
 import { SelectionStatusPill } from '../components/SelectionStatusPill';
@@ -85,6 +86,7 @@ function JobSelections({ job }: { job: Job }): ReactNode {
         </>
       )}
       {submittedByText ? <Text variant="secondaryStrong">{submittedByText}</Text> : null}
+      <PaperworkLink jobId={job.id} kind="colourSchedule" />
       {canUnlock && <Text variant="secondary">{t('staff.unlockHint')}</Text>}
       {unlockTarget && <UnlockSheet selection={unlockTarget} onClose={() => setUnlockTarget(null)} />}
     </ListScreen>

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { Button, DetailHeader, MissingRecordScreen, Notice, Screen, Text } from '../../../shared/ui';
 import { ChecklistSection } from '../../checklists';
 import { UnpaidBalanceNotice } from '../../claims';
+import { PaperworkLink } from '../../documents';
 import { DefectsSection } from '../components/DefectsSection';
 import { HandoverHeading } from '../components/HandoverHeading';
 import { RemainingStagesCard } from '../components/RemainingStagesCard';
@@ -84,6 +85,7 @@ function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): Reac
     >
       <HandoverHeading viewModel={viewModel} />
       <SignedSummary viewModel={viewModel} />
+      <PaperworkLink jobId={handover.jobId} kind="handoverCertificate" />
       {jobStatus === 'handover' && <UnpaidBalanceNotice jobId={handover.jobId} />}
       {!isSigned && jobStatus !== 'handover' && <RemainingStagesCard viewModel={viewModel} />}
       {!isSigned && !canEdit && !isCustomer && <Notice tone="neutral" message={t('readOnly')} />}

@@ -8,6 +8,7 @@ import { useRecordsBy, useToday } from '../../../shared/sync';
 import { Card, InfoTile, InfoTileRow, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
 import { MoneyCard } from '../../claims';
 import { useCustomerJob } from '../../customerJob';
+import { DocumentsCard } from '../../documents';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { MessagesCard } from '../../messages';
 import { JointOwnerRow } from '../../owners';
@@ -54,6 +55,7 @@ export function JobOverview({ job }: { job: PortalJob }): ReactNode {
         <OtherJobTasksRow key={otherJob.id} job={otherJob} />
       ))}
       <MessagesCard jobId={job.id} />
+      <DocumentsCard jobId={job.id} />
       <MoneyCard jobId={job.id} />
       <JointOwnerRow job={job} />
     </>

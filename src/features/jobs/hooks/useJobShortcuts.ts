@@ -1,5 +1,6 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Images from 'lucide-react-native/icons/images';
+import Folder from 'lucide-react-native/icons/folder';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Palette from 'lucide-react-native/icons/palette';
@@ -29,6 +30,7 @@ export function useJobShortcuts(job: Job): Shortcut[] {
       onPress: () => navigate('JobMessages', { jobId }),
     },
     { label: t('detail.photos'), icon: Images, onPress: () => navigate('JobGallery', { jobId }) },
+    { label: t('detail.documents'), icon: Folder, onPress: () => navigate('JobDocuments', { jobId }) },
   ];
   const constructionShortcuts: Shortcut[] = [];
   const maintenanceShortcuts: Shortcut[] = [

@@ -36,7 +36,9 @@ export function PendingChangesScreen(): ReactNode {
       renderItem={entry => (
         <PendingEntryRow
           entry={entry}
-          onSetAside={entry === blockingEntry ? () => setEntryAside.run(entry) : undefined}
+          onSetAside={
+            entry === blockingEntry || entry.documentUpload ? () => setEntryAside.run(entry) : undefined
+          }
         />
       )}
       emptyState={

@@ -36,6 +36,8 @@ const EVENT_ICONS: Record<EventRecord['kind'], { icon: LucideIcon; tone: Tone }>
   stage_reopened: { icon: RotateCcw, tone: 'warning' },
   delay_shared: { icon: CalendarClock, tone: 'warning' },
   note_shared: { icon: Camera, tone: 'info' },
+  document_shared: { icon: FileText, tone: 'info' },
+  document_revised: { icon: FileText, tone: 'warning' },
   colours_due: { icon: Palette, tone: 'warning' },
   colours_overdue: { icon: Palette, tone: 'danger' },
   colours_submitted: { icon: Palette, tone: 'success' },

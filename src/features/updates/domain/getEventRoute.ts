@@ -15,6 +15,9 @@ export function getEventRoute(
   if (subjectType === 'variation') {
     return { name: 'Variation', params: { variationId: subjectId } };
   }
+  if (subjectType === 'document') {
+    return { name: 'Document', params: { documentId: subjectId } };
+  }
   if (!jobId) {
     return { name: 'Updates', params: undefined };
   }

@@ -5,6 +5,7 @@ import type { FakeFileSystem } from './FakeFileSystem';
 jest.mock('react-native-blob-util', () => ({
   fs: new (jest.requireActual('./FakeFileSystem').FakeFileSystem)(),
   config: jest.fn(),
+  wrap: (path: string) => `wrapped:${path}`,
 }));
 
 const API_HEADERS = { 'x-ridgecap-request-id': '1' };
@@ -21,9 +22,18 @@ function writeText(name: string, text: string) {
   return fileStore.writeBase64(name, btoa(text));
 }
 
+let reportProgress: (transferredBytes: number, totalBytes: number) => void;
+
+function addProgressEvents(task: Promise<unknown>) {
+  const setListener = (listener: typeof reportProgress) => {
+    reportProgress = listener;
+  };
+  return Object.assign(task, { progress: setListener, uploadProgress: setListener });
+}
+
 /** Like the library, writes `body` to the configured path before the task settles. */
 function mockTransfer(body: string, createTask: () => Promise<unknown>) {
-  const fetch = jest.fn(createTask);
+  const fetch = jest.fn(() => addProgressEvents(createTask()));
   (BlobUtil.config as jest.Mock).mockImplementation(({ path }) => {
     fileSystem.contentsByPath.set(path, body);
     return { fetch };
@@ -247,6 +257,19 @@ describe.each(['ios', 'android'])('on %s', platform => {
       expect(await errorMessage).toBe('canceled');
     });
 
+    test('lets a slow transfer run while it makes progress', async () => {
+      jest.useFakeTimers();
+      mockTransfer('pd', createStalledTask);
+      const onFailure = jest.fn();
+
+      downloadQuote().catch(onFailure);
+      await jest.advanceTimersByTimeAsync(100_000);
+      reportProgress(1, 2);
+      await jest.advanceTimersByTimeAsync(100_000);
+
+      expect(onFailure).not.toHaveBeenCalled();
+    });
+
     test('leaves one file after concurrent downloads of one name', async () => {
       mockResponse(200, 'pdf');
 
@@ -268,5 +291,23 @@ describe.each(['ios', 'android'])('on %s', platform => {
 
       expect(await uriDuringReplacement).toBe('file:///documents/members/m1/cache/quote.pdf');
     });
+  });
+});
+
+describe('uploadFile', () => {
+  const uploadQuote = () => fileStore.uploadFile('https://api.example.com/files', {}, QUOTE_NAME, () => {});
+
+  test('hands native code the path instead of the content', async () => {
+    const fetch = mockResponse(201, '');
+
+    await uploadQuote();
+
+    expect(fetch).toHaveBeenCalledWith('POST', expect.anything(), expect.anything(), `wrapped:${QUOTE_PATH}`);
+  });
+
+  test("rejects a captive portal's success", async () => {
+    mockResponse(201, '', {});
+
+    await expect(uploadQuote()).rejects.toThrow('x-ridgecap-request-id');
   });
 });

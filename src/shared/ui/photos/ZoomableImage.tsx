@@ -13,6 +13,14 @@ import { clampTransform, IDENTITY_TRANSFORM, scaleTransform, type Size } from '.
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 24;
+// Android downsamples a longer side than this unless told not to, and refuses to draw a larger bitmap.
+const ANDROID_DOWNSAMPLED_SIDE = 2048;
+const ANDROID_MAX_PIXEL_COUNT = 25_000_000;
+
+function getResizeMethod({ width, height }: Size): 'none' | 'scale' {
+  const needsFullSize = Math.max(width, height) > ANDROID_DOWNSAMPLED_SIDE;
+  return needsFullSize && width * height <= ANDROID_MAX_PIXEL_COUNT ? 'none' : 'scale';
+}
 
 export interface ZoomableImageProps {
   uri: string;
@@ -73,7 +81,12 @@ export function ZoomableImage({ uri, viewport, isZoomed, onZoomChange }: Zoomabl
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="flex-1 overflow-hidden">
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-          <Image source={{ uri }} resizeMode="contain" resizeMethod="scale" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri }}
+            resizeMode="contain"
+            resizeMethod={getResizeMethod(imageSize)}
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -120,3 +120,24 @@
     ..sections.pos().map(((label, body)) => stack(spacing: 9pt, section-label(label), body)),
   ),
 )
+
+// `statement` precedes the signer's name.
+#let signature-panel(statement, signer-name, signed-at, signature) = block(
+  width: 100%,
+  breakable: false,
+  stroke: 0.75pt + colours.border,
+  radius: 8pt,
+  inset: (x: 14pt, y: 8pt),
+  grid(
+    columns: (1fr, 160pt),
+    column-gutter: 24pt,
+    align: horizon,
+    [
+      #statement #strong-text(wrappable-text(signer-name)) \
+      #muted-text[in the Ridgecap app on #signed-at.]
+    ],
+    if signature != none {
+      image(bytes(signature), width: 100%, height: 64pt, fit: "contain", alt: "Signature")
+    },
+  ),
+)

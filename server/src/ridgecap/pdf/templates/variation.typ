@@ -44,16 +44,5 @@
     ("Contract price after", strong-text(figure-text[#data.currency #data.price_after])),
     ("Extra working days", if data.extra_working_days == 0 [None] else [#data.extra_working_days]),
   )
-  block(width: 100%, stroke: 0.75pt + colours.border, radius: 8pt, inset: (x: 14pt, y: 8pt), grid(
-    columns: (1fr, 160pt),
-    column-gutter: 24pt,
-    align: horizon,
-    [
-      Approved and signed by #strong-text(wrappable-text(data.signer_name)) \
-      #muted-text[in the Ridgecap app on #data.signed_at.]
-    ],
-    if data.signature != none {
-      image(bytes(data.signature), width: 100%, height: 64pt, fit: "contain", alt: "Signature")
-    },
-  ))
+  signature-panel("Approved and signed by", data.signer_name, data.signed_at, data.signature)
 })

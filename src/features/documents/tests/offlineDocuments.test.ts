@@ -1,0 +1,129 @@
+import { waitFor } from '@testing-library/react-native';
+import { FakePhone } from '../../../../dev/fakes/FakePhone';
+import { openWorkspace } from '../../../../dev/testing/openWorkspace';
+import {
+  buildCompany,
+  buildDocument,
+  buildDocumentRevision,
+  buildHandover,
+  buildJob,
+  buildSession,
+  CURRENT_MEMBER_ID,
+} from '../../../../dev/testing/recordBuilders';
+import { storeSession } from '../../../../dev/testing/storeSession';
+import { stubPulls } from '../../../../dev/testing/stubPulls';
+import { getRevisionFile } from '../../../shared/domain/documents';
+import type { RecordSet, Role } from '../../../shared/domain/records';
+import { SessionManager } from '../../../shared/session';
+import { createRevision, updateDocument } from '../application/documentMutations';
+
+const JOB = buildJob({ supervisorId: CURRENT_MEMBER_ID });
+const DOCUMENT = buildDocument({ jobId: JOB.id });
+const REVISION = buildDocumentRevision({ jobId: JOB.id, documentId: DOCUMENT.id });
+const HANDOVER = buildHandover({ jobId: JOB.id, signedAt: '2026-11-02T00:00:00.000000Z' });
+const PLAN_RECORDS = { document: [DOCUMENT], documentRevision: [REVISION] };
+const DOWNLOAD_ROUTE = `GET /document-revisions/${REVISION.id}/file`;
+
+async function openPhone(role: Role, records: RecordSet) {
+  const phone = new FakePhone();
+  phone.network.stubResponse(DOWNLOAD_ROUTE, { body: '%PDF-' });
+  phone.network.stubResponse(`GET /handovers/${HANDOVER.id}/certificate`, { body: '%PDF-' });
+  stubPulls(phone.network, role, records);
+  await storeSession(phone, buildSession(role));
+  const sessionManager = new SessionManager(phone.services);
+  await sessionManager.restoreSession();
+  const workspace = await openWorkspace(phone, sessionManager);
+  await workspace.engine.runCycle();
+  const waitForFileCount = (count: number) => waitFor(() => expect(phone.fileStore.files.size).toBe(count));
+  return { phone, network: phone.network, workspace, waitForFileCount };
+}
+
+describe('downloading ahead of time', () => {
+  test("fetches only the current revisions of the member's own jobs", async () => {
+    const otherJob = buildJob({ supervisorId: null, soldBy: DOCUMENT.id });
+    const superseded = buildDocumentRevision({ jobId: JOB.id, documentId: DOCUMENT.id, number: 0, sizeBytes: 1 });
+    const ofOtherJob = buildDocumentRevision({ jobId: otherJob.id, sizeBytes: 1 });
+
+    const { network, waitForFileCount } = await openPhone('supervisor', {
+      job: [JOB, otherJob],
+      documentRevision: [REVISION, superseded, ofOtherJob],
+    });
+
+    await waitForFileCount(1);
+    const routes = new Set(network.requests.map(({ route }) => route).filter(route => route.endsWith('/file')));
+    expect([...routes]).toEqual([DOWNLOAD_ROUTE]);
+  });
+
+  test('keeps a document when the photo cache is emptied', async () => {
+    const { phone, workspace, waitForFileCount } = await openPhone('supervisor', { job: [JOB], ...PLAN_RECORDS });
+    await waitForFileCount(1);
+
+    await workspace.files.deleteCachedFiles(() => true);
+
+    expect(phone.fileStore.files.size).toBe(1);
+  });
+});
+
+describe('the file leaves the phone', () => {
+  test('when its document is unshared', async () => {
+    const { network, workspace, waitForFileCount } = await openPhone('customer', { portalJob: [JOB], ...PLAN_RECORDS });
+    await waitForFileCount(1);
+
+    stubPulls(network, 'customer', { portalJob: [JOB] });
+    await workspace.engine.runCycle();
+
+    await waitForFileCount(0);
+  });
+
+  test('when its document is deleted', async () => {
+    const { network, workspace, waitForFileCount } = await openPhone('supervisor', { job: [JOB], ...PLAN_RECORDS });
+    await waitForFileCount(1);
+
+    stubPulls(network, 'supervisor', {}, [{ recordType: 'documentRevision', recordId: REVISION.id }]);
+    await workspace.engine.runCycle();
+
+    await waitForFileCount(0);
+  });
+
+  test('with the paperwork, when the customer loses a closed job', async () => {
+    const { network, workspace, waitForFileCount } = await openPhone('customer', {
+      portalCompany: [buildCompany()],
+      portalJob: [{ ...JOB, status: 'closed' }],
+      handover: [HANDOVER],
+      ...PLAN_RECORDS,
+    });
+    await waitForFileCount(2);
+
+    stubPulls(network, 'customer', { portalCompany: [buildCompany()] });
+    await workspace.engine.runCycle();
+
+    await waitForFileCount(0);
+  });
+});
+
+describe('during a slow upload', () => {
+  async function startUpload() {
+    const opened = await openPhone('supervisor', { job: [JOB], document: [DOCUMENT] });
+    const { network, workspace } = opened;
+    network.stubResponse('POST /document-files', () => new Promise(() => {}));
+    const { name } = getRevisionFile(REVISION);
+    const sizeBytes = await workspace.documents.importFile('data:;base64,AA==', name);
+    const file = { id: REVISION.id, name, label: 'plan.pdf', contentType: REVISION.contentType, sizeBytes };
+    await workspace.enqueueMutation(createRevision, { documentId: DOCUMENT.id, jobId: JOB.id, fields: DOCUMENT, file });
+    await network.waitForRequestBody('POST /document-files');
+    return opened;
+  }
+
+  test.each([
+    ['an unrelated change is sent', HANDOVER.id, 1],
+    ['a change to the same document waits', DOCUMENT.id, 0],
+  ])('%s', async (_name, id, expectedCount) => {
+    const { network, workspace } = await startUpload();
+    network.stubResponse(`PATCH /documents/${id}`, { body: {} });
+
+    await workspace.enqueueMutation(updateDocument, { id, patch: { changes: { title: 'A' }, expectedValues: {} } });
+    await workspace.engine.runCycle();
+
+    expect(network.listRequests(`PATCH /documents/${id}`)).toHaveLength(expectedCount);
+  });
+});
