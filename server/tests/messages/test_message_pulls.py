@@ -41,13 +41,15 @@ async def test_portal_omits_another_customers_messages(factory, job, sales, othe
     assert (await other_customer_client.get("/portal")).json()["message"] == []
 
 
-@pytest.mark.parametrize("role", [Role.ADMIN, Role.CUSTOMER])
-async def test_portal_names_the_author_of_a_message(factory, company, job, customer_client, role):
+@pytest.mark.parametrize(("role", "is_named"), [(Role.ADMIN, True), (Role.CUSTOMER, False)])
+async def test_portal_names_a_staff_author_but_not_a_former_owner(
+    factory, company, job, customer_client, role, is_named
+):
     await insert_message(factory, job, await factory.create_member(company, role, name="Arjun Nair"))
 
     members = (await customer_client.get("/portal")).json()["portalMember"]
 
-    assert "Arjun Nair" in [member["name"] for member in members]
+    assert ("Arjun Nair" in [member["name"] for member in members]) is is_named
 
 
 async def test_sync_omits_old_messages_of_a_closed_job(old_message, supervisor_client):

@@ -46,9 +46,10 @@ def select_referenced_members(customer: Member) -> Select[Member]:
         select_visible_requests(customer).with_only_columns(MaintenanceRequest.assignee_id),
         select_visible_comments(customer).with_only_columns(Comment.author_id),
         select_visible_events(customer).with_only_columns(Event.actor_id),
+        select_other_author_ids(customer),
     )
     staff_ids = select(Member.id).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
-    named_ids = union(staff_ids, select_co_owner_ids(customer), select_other_author_ids(customer))
+    named_ids = union(staff_ids, select_co_owner_ids(customer))
     return select(Member).where(Member.id.in_(named_ids))
 
 
