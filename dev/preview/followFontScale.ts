@@ -2,7 +2,7 @@ import { Dimensions } from 'react-native';
 
 /**
  * The browser has no text size setting, and reports a `fontScale` of 1. The screenshot run sets
- * `data-font-scale` on the root element instead, and then resizes the window.
+ * `data-font-scale` on the root element instead, and then dispatches a resize event.
  */
 export function followFontScale(): void {
   Dimensions.addEventListener('change', ({ window }) => {

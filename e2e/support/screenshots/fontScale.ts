@@ -5,10 +5,11 @@ interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
 }
 
-/** Takes effect in `useWindowDimensions` at the next resize. */
+/** Sets the `fontScale` that `useWindowDimensions` reports. */
 export function setWindowFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(scale => {
     document.documentElement.dataset.fontScale = String(scale);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
   }, fontScale);
 }
 
