@@ -38,6 +38,7 @@ export default defineConfig<object, ServerOptions>({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        '--disable-gpu',
         '--disable-sync',
         '--font-render-hinting=none',
       ],

@@ -15,7 +15,7 @@ export function SignedInAccount(): ReactNode {
     return null;
   }
   return (
-    <View className="rounded-xl bg-muted px-3.5 pt-3">
+    <View className="rounded-xl border border-border bg-card px-3.5 pt-3">
       <Text variant="caption">{t('signedInAs')}</Text>
       <Text variant="label" numberOfLines={1}>
         {state.session.account.email}

@@ -78,6 +78,7 @@ export function ListScreen<Item extends { id: string }>({
         stickySectionHeadersEnabled={false}
         initialNumToRender={14}
         windowSize={9}
+        tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
