@@ -16,6 +16,7 @@ import { dataExportStrings } from '../features/dataExport';
 import { emailHoldStrings } from '../features/emailHold';
 import { galleryStrings } from '../features/gallery';
 import { documentStrings } from '../features/documents';
+import { delayStrings } from '../features/delays';
 import { handoverStrings } from '../features/handover';
 import { houseTemplateStrings } from '../features/houseTemplates';
 import { homeStrings } from '../features/home';
@@ -33,6 +34,7 @@ import { priceListStrings } from '../features/priceList';
 import { quoteStrings } from '../features/quotes';
 import { runningJobStrings } from '../features/runningJobs';
 import { setupChecklistStrings } from '../features/setupChecklist';
+import { scheduleStrings } from '../features/schedule';
 import { staffStrings } from '../features/staff';
 import { stageTemplateStrings } from '../features/stageTemplates';
 import { syncStatusStrings } from '../features/syncStatus';
@@ -56,6 +58,7 @@ const ENGLISH_STRINGS = {
   emailHold: emailHoldStrings,
   gallery: galleryStrings,
   documents: documentStrings,
+  delays: delayStrings,
   handover: handoverStrings,
   houseTemplates: houseTemplateStrings,
   home: homeStrings,
@@ -73,6 +76,7 @@ const ENGLISH_STRINGS = {
   quotes: quoteStrings,
   runningJobs: runningJobStrings,
   setupChecklist: setupChecklistStrings,
+  schedule: scheduleStrings,
   staff: staffStrings,
   stageTemplates: stageTemplateStrings,
   syncStatus: syncStatusStrings,

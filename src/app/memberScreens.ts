@@ -8,6 +8,7 @@ import { companyScreens } from '../features/company';
 import { dataExportScreens } from '../features/dataExport';
 import { galleryScreens } from '../features/gallery';
 import { documentScreens } from '../features/documents';
+import { delayScreens } from '../features/delays';
 import { handoverScreens } from '../features/handover';
 import { houseTemplateScreens } from '../features/houseTemplates';
 import { importScreens } from '../features/imports';
@@ -22,6 +23,7 @@ import { ownerScreens } from '../features/owners';
 import { priceListScreens } from '../features/priceList';
 import { quoteScreens } from '../features/quotes';
 import { runningJobScreens } from '../features/runningJobs';
+import { scheduleScreens } from '../features/schedule';
 import { staffScreens } from '../features/staff';
 import { stageTemplateScreens } from '../features/stageTemplates';
 import { syncStatusScreens } from '../features/syncStatus';
@@ -41,6 +43,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...dataExportScreens,
   ...galleryScreens,
   ...documentScreens,
+  ...delayScreens,
   ...handoverScreens,
   ...houseTemplateScreens,
   ...inviteScreens,
@@ -56,6 +59,7 @@ export const MEMBER_SCREENS: ScreenMap = {
   ...priceListScreens,
   ...quoteScreens,
   ...runningJobScreens,
+  ...scheduleScreens,
   ...staffScreens,
   ...stageTemplateScreens,
   ...syncStatusScreens,

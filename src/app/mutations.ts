@@ -5,6 +5,7 @@ import { billingMutations, paymentMutations } from '../features/claims';
 import { colourMutations } from '../features/colours';
 import { companyMutations } from '../features/company';
 import { documentMutations } from '../features/documents';
+import { delayMutations } from '../features/delays';
 import { handoverMutations } from '../features/handover';
 import { houseTemplateMutations } from '../features/houseTemplates';
 import { jobMutations } from '../features/jobs';
@@ -14,6 +15,7 @@ import { messageMutations } from '../features/messages';
 import { noteMutations } from '../features/notes';
 import { priceListMutations } from '../features/priceList';
 import { quoteMutations } from '../features/quotes';
+import { shutdownMutations } from '../features/schedule';
 import { stageTemplateMutations } from '../features/stageTemplates';
 import { updateMutations } from '../features/updates';
 import { variationMutations } from '../features/variations';
@@ -27,6 +29,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...colourMutations,
   ...companyMutations,
   ...documentMutations,
+  ...delayMutations,
   ...handoverMutations,
   ...houseTemplateMutations,
   ...jobMutations,
@@ -37,6 +40,7 @@ export const MUTATIONS: MutationDefinition<unknown>[] = [
   ...paymentMutations,
   ...priceListMutations,
   ...quoteMutations,
+  ...shutdownMutations,
   ...stageTemplateMutations,
   ...updateMutations,
   ...variationMutations,

@@ -8,6 +8,7 @@ from dev.server.seed.catalogue import simulate_catalogue
 from dev.server.seed.context import SeedContext
 from dev.server.seed.photos.logo import render_logo
 from dev.server.seed.pricing import create_house_templates, create_price_list
+from dev.server.seed.schedule import create_shutdown
 from dev.server.seed.specs import DEMO_DATA, StaffSpec
 from dev.server.seed.timeline import Process
 
@@ -26,6 +27,7 @@ async def simulate_company(context: SeedContext) -> Process:
     await admin.send("PATCH", "/billing-settings", DEMO_DATA.billing_settings)
     await create_price_list(admin)
     await create_house_templates(admin)
+    await create_shutdown(admin, timeline.today)
     context.staff[founder.key] = admin
 
     timeline.add_process(simulate_catalogue(context))

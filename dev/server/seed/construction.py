@@ -6,12 +6,12 @@ from uuid import UUID
 
 from dev.server.seed.claims import simulate_claim
 from dev.server.seed.context import JsonObject, SeedContext, SeededJob
+from dev.server.seed.schedule import simulate_delay
 from dev.server.seed.specs import DEMO_DATA, NoteSpec
 from dev.server.seed.timeline import Process
 from dev.server.seed.uploads import upload_photos
 from ridgecap.checklists.schemas import ChecklistItemUpdate
-from ridgecap.stages.schemas import StageUpdate
-from ridgecap.stages.service import update_checklist_item, update_stage
+from ridgecap.stages.service import update_checklist_item
 
 
 class Tick(NamedTuple):
@@ -27,17 +27,15 @@ async def simulate_construction(context: SeedContext, job: SeededJob) -> Process
     yield timeline.to_time(job.spec.contract_day, 15)
     stages = await job.supervisor.list_records(f"/stages?jobId={job.id}")
     start_day = job.spec.start_day
-    async with job.supervisor.open_batch() as batch:
-        for stage in stages:
-            days = range(start_day, start_day + DEMO_DATA.stages[stage["name"]].day_count)
-            plan = StageUpdate(
-                planned_start=timeline.to_date(days[0]), planned_end=timeline.to_date(days[-1])
-            )
-            await update_stage(batch, UUID(stage["id"]), plan)
-            timeline.add_process(simulate_stage(context, job, stage, days))
-            start_day = days.stop
+    await job.supervisor.send("PATCH", f"/jobs/{job.id}", {"startDate": timeline.to_date(start_day)})
+    for stage in stages:
+        days = range(start_day, start_day + stage["durationDays"])
+        timeline.add_process(simulate_stage(context, job, stage, days))
+        start_day = days.stop
 
     stage_ids = {stage["name"]: stage["id"] for stage in stages}
+    for delay in DEMO_DATA.delays.get(job.customer_name, []):
+        timeline.add_process(simulate_delay(context, job, delay, stage_ids[delay.stage]))
     for note in job.spec.notes:
         stage_id = stage_ids[note.stage] if note.stage else None
         timeline.add_process(simulate_note(context, job, note, note.day, stage_id))

@@ -71,8 +71,16 @@ class NoteSpec(Spec):
     author: str | None = None
 
 
-class StageSpec(Spec):
+class DelaySpec(Spec):
+    day: int
+    stage: str
+    cause: str
     day_count: int
+    note: str
+    is_shared: bool = False
+
+
+class StageSpec(Spec):
     # Each note's `day` is an index into the days of the stage.
     notes: list[NoteSpec] = []
 
@@ -228,6 +236,8 @@ class DemoData(Spec):
     house_templates: list[HouseTemplateSpec]
     specification: dict[str, list[str]]
     stages: dict[str, StageSpec]
+    # Keyed by customer name.
+    delays: dict[str, list[DelaySpec]]
     leads: list[LeadSpec]
     converted_leads: list[LeadSpec]
     # Keyed by customer name.

@@ -1,6 +1,6 @@
 """A discrete-event scheduler: it interleaves processes so that the server's clock only moves forward.
 
-A `day` is an offset in weekdays. Negative days are before today; day 0 is today or, on a weekend, Monday.
+A `day` is an offset in working days. Negative days are before today; day 0 is today or the next working day.
 """
 
 import heapq
@@ -10,16 +10,13 @@ from itertools import count
 from random import Random
 from zoneinfo import ZoneInfo
 
+from ridgecap.calendars.non_working_dates import get_regional_holidays
+from ridgecap.schedule.working_days import ONE_DAY, WorkingDays
+
 TIME_ZONE = ZoneInfo("Australia/Melbourne")
 
 # A process yields the time of its next action, and is resumed with the clock at that time.
 Process = AsyncIterator[datetime]
-
-
-def add_weekdays(start_date: date, day_count: int) -> date:
-    """A `start_date` on a weekend counts as the next Monday."""
-    week_count, weekday = divmod(min(start_date.weekday(), 5) + day_count, 5)
-    return start_date + timedelta(weeks=week_count, days=weekday - start_date.weekday())
 
 
 class Timeline:
@@ -27,6 +24,8 @@ class Timeline:
         self.end_time = end_time
         self.current_time = datetime.min.replace(tzinfo=UTC)
         self.today = end_time.astimezone(TIME_ZONE).date()
+        holidays = get_regional_holidays("AU", "VIC", self.today.year).holidays
+        self.working_days = WorkingDays(frozenset(holiday.date for holiday in holidays))
         self.queue: list[tuple[datetime, int, Process]] = []
         self.sequence = count()
         self.random = Random(0)
@@ -35,7 +34,7 @@ class Timeline:
         return self.current_time
 
     def to_date(self, day: int) -> date:
-        return add_weekdays(self.today, day)
+        return self.working_days.add_days(self.working_days.add_days(self.today - ONE_DAY, 1), day)
 
     def to_time(self, day: int, hour: int) -> datetime:
         """Return a random minute of the local `hour`. Day 0 maps to the 3 hours before `end_time`."""

@@ -138,7 +138,7 @@ async def test_main_customer_has_unread_updates(seeded_settings):
            WHERE member.email = 'priya.nair@example.com' AND event.created_at > member.updates_read_at""",
     )
 
-    assert unread_counts == [8]
+    assert unread_counts == [9]
 
 
 async def test_prospective_customer_has_one_sent_quote(client):

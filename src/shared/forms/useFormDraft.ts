@@ -5,7 +5,7 @@ import type { AppForm } from './useAppForm';
 
 /** Restores and then stores the form's values under `draftKey`. Returns a function that deletes them. */
 export function useFormDraft<Values extends FieldValues>(
-  { reset, subscribe, submittingState }: AppForm<Values>,
+  { getValues, reset, subscribe, submittingState }: AppForm<Values>,
   draftKey: string | undefined,
 ): () => void {
   const drafts = useContext(WorkspaceContext)?.drafts;
@@ -16,14 +16,15 @@ export function useFormDraft<Values extends FieldValues>(
     }
     const draft = drafts.getDraft(draftKey);
     if (draft) {
-      reset(draft as Values, { keepDefaultValues: true });
+      // A draft stored by an earlier version lacks the fields that were added since.
+      reset({ ...getValues(), ...(draft as Values) }, { keepDefaultValues: true });
     }
     return subscribe({
       formState: { values: true, isDirty: true },
       callback: ({ values, isDirty }) =>
         isDirty ? drafts.saveDraft(draftKey, values) : drafts.deleteDraft(draftKey),
     });
-  }, [drafts, draftKey, reset, subscribe]);
+  }, [drafts, draftKey, getValues, reset, subscribe]);
 
   useEffect(() => {
     if (drafts && draftKey) {

@@ -1,16 +1,30 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
 import { splitAddress } from '../../../shared/domain/text';
-import { type MutationDefinition, type Patch, toPatchBody } from '../../../shared/sync';
+import {
+  type MutationDefinition,
+  type Patch,
+  replanJobLocally,
+  resetOriginalFinishLocally,
+  toPatchBody,
+} from '../../../shared/sync';
 import type { JobFields } from '../domain/jobSchema';
 import { stageMutations } from './stageMutations';
+import { stagePlanMutations } from './stagePlanMutations';
 
 export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields> }> = {
   type: 'job.update',
   getTargetId: ({ id }) => id,
   buildRequest: ({ id, patch }) =>
     buildRequest('patch', '/jobs/{job_id}', { path: { job_id: id }, body: toPatchBody(patch) }),
-  applyLocally: (records, { id, patch }) => records.updateRecord('job', id, patch.changes),
+  applyLocally(records, { id, patch }) {
+    const previousStartDate = records.getRecord('job', id)?.startDate;
+    records.updateRecord('job', id, patch.changes);
+    if (records.getRecord('job', id)?.startDate !== previousStartDate) {
+      resetOriginalFinishLocally(records, id);
+      replanJobLocally(records, id);
+    }
+  },
   describeChange: (records, { id, patch }) => ({
     title: t('jobs:changes.update', {
       street: splitAddress(records.getRecord('job', id)?.address ?? '').street,
@@ -20,4 +34,4 @@ export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields>
   getRetryRoute: ({ id }, rejectionId) => ({ name: 'EditJob', params: { jobId: id, rejectionId } }),
 };
 
-export const jobMutations = [updateJob, ...stageMutations];
+export const jobMutations = [updateJob, ...stageMutations, ...stagePlanMutations];

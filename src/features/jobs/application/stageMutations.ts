@@ -7,42 +7,16 @@ import {
 } from '../../../shared/domain/checklists';
 import { startStage } from '../../../shared/domain/jobs';
 import { splitAddress } from '../../../shared/domain/text';
-import {
-  type MutationDefinition,
-  type Patch,
-  type RecordReader,
-  toPatchBody,
-  updateStageLocally,
-} from '../../../shared/sync';
+import { type MutationDefinition, type RecordReader, updateStageLocally } from '../../../shared/sync';
 import { describeItemUpdate } from '../../checklists';
-import type { PlannedDates } from '../domain/stageSchemas';
-import { describePlannedDates } from '../domain/stageText';
 
-function getStageLabel(records: RecordReader, stageId: string): string {
+export function getStageLabel(records: RecordReader, stageId: string): string {
   const stage = records.getRecord('jobStage', stageId);
   const job = stage && records.getRecord('job', stage.jobId);
   return job
     ? t('jobs:changes.stageLabel', { name: stage.name, street: splitAddress(job.address).street })
     : '';
 }
-
-/** Differs from `stageId`, so that a conflict on the dates does not move queued ticks to "Not sent". */
-export function getPlannedDatesTargetId(stageId: string): string {
-  return `${stageId}/plannedDates`;
-}
-
-export const updatePlannedDates: MutationDefinition<{ id: string; patch: Patch<PlannedDates> }> = {
-  type: 'stage.updatePlannedDates',
-  getTargetId: ({ id }) => getPlannedDatesTargetId(id),
-  buildRequest: ({ id, patch }) =>
-    buildRequest('patch', '/stages/{stage_id}', { path: { stage_id: id }, body: toPatchBody(patch) }),
-  applyLocally: (records, { id, patch }) => records.updateRecord('jobStage', id, patch.changes),
-  describeChange: (records, { id, patch }) => ({
-    title: t('jobs:changes.plannedDates', { stage: getStageLabel(records, id) }),
-    text: describePlannedDates(patch.changes),
-  }),
-  getRetryRoute: ({ id }, rejectionId) => ({ name: 'StageDetail', params: { stageId: id, rejectionId } }),
-};
 
 export const setStageChecklistItem: MutationDefinition<{ id: string } & ChecklistItemUpdate> = {
   type: 'stage.setChecklistItem',
@@ -105,4 +79,4 @@ export const reopenStage: MutationDefinition<{ id: string; reason: string }> = {
   }),
 };
 
-export const stageMutations = [updatePlannedDates, setStageChecklistItem, completeStage, reopenStage];
+export const stageMutations = [setStageChecklistItem, completeStage, reopenStage];

@@ -25,6 +25,13 @@ export function JobFormFields({ form }: { form: AppForm<JobFields> }): ReactNode
         label={t('fields.contractDate')}
         hint={t('form.contractDateHint', { count: selectionDeadlineDays })}
       />
+      <DateField
+        form={form}
+        name="startDate"
+        label={t('fields.startDate')}
+        hint={t('form.startDateHint')}
+        isOptional
+      />
       <SelectField
         form={form}
         name="supervisorId"

@@ -21,7 +21,13 @@ export function PlannedDatesSheet({ stage, rejectionId, onClose }: PlannedDatesS
       onClose={onClose}
     >
       <DateField form={form} name="plannedStart" label={t('fields.plannedStart')} isOptional />
-      <DateField form={form} name="plannedEnd" label={t('fields.plannedEnd')} isOptional />
+      <DateField
+        form={form}
+        name="plannedEnd"
+        label={t('fields.plannedEnd')}
+        hint={t('stage.datesHint')}
+        isOptional
+      />
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import type { PortalJob } from '../../../shared/domain/records';
 import { useToday } from '../../../shared/sync';
 import { Card, ProgressSteps, Text } from '../../../shared/ui';
 import { describeFinish } from '../domain/jobText';
-import { JobSchedulePill } from './JobSchedulePill';
+import { JobStatusPill } from './JobStatusPill';
 
 export function ProgressSummary({ job, progress }: { job: PortalJob; progress: JobProgress }): ReactNode {
   const { t } = useTranslation('jobs');
@@ -16,7 +16,7 @@ export function ProgressSummary({ job, progress }: { job: PortalJob; progress: J
     <Card className="mb-2 gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="heading">{t('summary.percentComplete', { percent: percentComplete })}</Text>
-        <JobSchedulePill job={job} progress={progress} />
+        <JobStatusPill job={job} />
       </View>
       <ProgressSteps steps={orderedStages.map(stage => stage.state)} />
       <View>

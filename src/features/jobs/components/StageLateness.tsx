@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countStageDaysLate } from '../../../shared/domain/jobTiming';
 import type { JobStage } from '../../../shared/domain/records';
-import { useToday } from '../../../shared/sync';
+import { useToday, useWorkingDays } from '../../../shared/sync';
 import { Text } from '../../../shared/ui';
-import { countStageDaysLate } from '../domain/schedule';
 
 /** Renders nothing unless `stage` is late. */
 export function StageLateness({ stage }: { stage: JobStage }): ReactNode {
   const { t } = useTranslation('jobs');
-  const lateDayCount = countStageDaysLate(stage, useToday());
+  const lateDayCount = countStageDaysLate(stage, useToday(), useWorkingDays());
   if (lateDayCount === 0) {
     return null;
   }

@@ -5,6 +5,7 @@ import type { Job, JobStage } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import { InfoTile, InfoTileRow, Text } from '../../../shared/ui';
+import { isPinned } from '../domain/stageText';
 import { StageLateness } from './StageLateness';
 import { StageStatePill } from './StagePills';
 
@@ -17,7 +18,7 @@ interface StageOverviewProps {
 
 /** The stage's site, state, and actual and planned dates. */
 export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): ReactNode {
-  const { t } = useTranslation('jobs');
+  const { t } = useTranslation(['jobs', 'common']);
   const missingDateText = t(onEditDates ? 'stage.setDate' : 'stage.noDate');
   const actualDatesText = joinDetails(
     stage.actualStart && t('dates.started', { date: formatShortDate(stage.actualStart) }),
@@ -48,6 +49,12 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
           onPress={onEditDates}
         />
       </InfoTileRow>
+      <Text variant="caption">
+        {joinDetails(
+          t('common:dates.workingDays', { count: stage.durationDays }),
+          isPinned(stage) && t('stage.pinned'),
+        )}
+      </Text>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StageState } from '../../../shared/domain/jobs';
 import type { PortalJobStage } from '../../../shared/domain/records';
 import { PendingPill, StatusPill, type Tone } from '../../../shared/ui';
-import { getPlannedDatesTargetId } from '../application/stageMutations';
+import { getPlannedDatesTargetId } from '../application/stagePlanMutations';
 
 const STATE_TONES: Record<StageState, Tone> = {
   not_started: 'neutral',

@@ -1,9 +1,13 @@
 import { t } from 'i18next';
 import { countDoneItems } from '../../../shared/domain/checklists';
-import type { ChecklistItem, PortalJobStage } from '../../../shared/domain/records';
+import type { ChecklistItem, JobStage, PortalJobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatDateRange, formatShortDate } from '../../../shared/i18n/formatDates';
 import type { PlannedDates } from './stageSchemas';
+
+export function isPinned({ pinnedStart, pinnedEnd }: JobStage): boolean {
+  return pinnedStart !== null || pinnedEnd !== null;
+}
 
 export function describePlannedDates({ plannedStart, plannedEnd }: Partial<PlannedDates>): string {
   if (plannedStart && plannedEnd) {

@@ -42,7 +42,12 @@ export function useConvertLeadForm(lead: Lead): ConvertLeadViewModel {
 
   const form = useAppForm({
     schema: createJobSchema(),
-    defaultValues: { address: lead.siteAddress ?? '', contractDate: today, supervisorId: null },
+    defaultValues: {
+      address: lead.siteAddress ?? '',
+      contractDate: today,
+      startDate: null,
+      supervisorId: null,
+    },
     onSubmit: convertLead,
   });
   useUnsavedChangesGuard(form, draftKey);

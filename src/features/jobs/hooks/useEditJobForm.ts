@@ -7,13 +7,13 @@ import { updateJob } from '../application/jobMutations';
 import { createJobSchema, type JobFields } from '../domain/jobSchema';
 
 export function useEditJobForm(
-  { id, address, contractDate, supervisorId }: Job,
+  { id, address, contractDate, startDate, supervisorId }: Job,
   rejectionId: string | undefined,
 ): AppForm<JobFields> {
   const navigation = useAppNavigation();
   const mutate = useMutate();
   // Conflicts are judged against the values that the form opened with.
-  const [originalFields] = useState<JobFields>({ address, contractDate, supervisorId });
+  const [originalFields] = useState<JobFields>({ address, contractDate, startDate, supervisorId });
   const rejectedUpdate = useRejectedPayload(updateJob, rejectionId);
 
   async function saveJob(fields: JobFields): Promise<void> {

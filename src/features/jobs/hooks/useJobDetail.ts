@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ interface JobDetailViewModel {
   callAction: Action | undefined;
   shortcuts: Shortcut[];
   menuActions: MenuAction[];
+  openSchedule(): void;
   retryLoad(): void;
 }
 
@@ -38,6 +40,12 @@ export function useJobDetail(job: Job): JobDetailViewModel {
   const [callAction] = useContactActions({ phone });
   const contactActions = useContactActions({ phone, email: lead?.email, address: job.address });
   const progress = calculateJobProgress(stages);
+  const openSchedule = (): void => navigate('BuildSchedule', { jobId });
+  const delayAction = {
+    label: t('detail.logDelay'),
+    icon: CloudRain,
+    onPress: () => navigate('DelayForm', { jobId }),
+  };
   const editAction = { label: t('detail.edit'), icon: Pencil, onPress: () => navigate('EditJob', { jobId }) };
 
   return {
@@ -51,11 +59,13 @@ export function useJobDetail(job: Job): JobDetailViewModel {
     callAction,
     shortcuts,
     menuActions: [
+      ...(canEdit && progress.currentStage ? [delayAction] : []),
       ...(canEdit ? [editAction] : []),
       { label: t('detail.owners'), icon: Users, onPress: () => navigate('Owners', { leadId: job.leadId }) },
       { label: t('detail.history'), icon: Clock, onPress: () => navigate('JobHistory', { jobId }) },
       ...contactActions,
     ],
+    openSchedule,
     retryLoad: closedJobRecords.refetch,
   };
 }

@@ -1,3 +1,4 @@
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Images from 'lucide-react-native/icons/images';
 import Folder from 'lucide-react-native/icons/folder';
@@ -32,7 +33,9 @@ export function useJobShortcuts(job: Job): Shortcut[] {
     { label: t('detail.photos'), icon: Images, onPress: () => navigate('JobGallery', { jobId }) },
     { label: t('detail.documents'), icon: Folder, onPress: () => navigate('JobDocuments', { jobId }) },
   ];
-  const constructionShortcuts: Shortcut[] = [];
+  const constructionShortcuts: Shortcut[] = [
+    { label: t('detail.schedule'), icon: ChartGantt, onPress: () => navigate('BuildSchedule', { jobId }) },
+  ];
   const maintenanceShortcuts: Shortcut[] = [
     { label: t('detail.requests'), icon: Wrench, onPress: () => navigate('JobRequests', { jobId }) },
   ];

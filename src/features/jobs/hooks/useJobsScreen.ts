@@ -7,7 +7,7 @@ import { useOpenRoute } from '../../../shared/navigation';
 import { useCompany, useCurrentMember, usePermission, useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
 import { createJobSearch, getJobGroup, JOB_GROUPS, sortJobs } from '../domain/jobList';
-import { countStageDaysLate } from '../domain/schedule';
+import { useActiveJobTimings } from './useJobTiming';
 
 type JobFilter = 'own' | 'all';
 
@@ -25,6 +25,7 @@ interface JobsViewModel {
   openLeads(): void;
   /** Undefined for a member who may not add one. */
   addRunningJob: (() => void) | undefined;
+  openChart(): void;
 }
 
 export function useJobsScreen(): JobsViewModel {
@@ -36,7 +37,7 @@ export function useJobsScreen(): JobsViewModel {
   const today = useToday();
   const jobs = useRecords('job');
   const leads = useRecords('lead');
-  const stages = useRecords('jobStage');
+  const timings = useActiveJobTimings();
   const [query, setQuery] = useState<string | null>(null);
   const [filter, setFilter] = useState<JobFilter>(() =>
     member.role !== 'admin' && jobs.some(job => isOwnJob(job, member.id)) ? 'own' : 'all',
@@ -44,8 +45,8 @@ export function useJobsScreen(): JobsViewModel {
   const deferredQuery = useDeferredValue(query ?? '');
 
   const lateJobIds = useMemo(
-    () => new Set(stages.filter(stage => countStageDaysLate(stage, today) > 0).map(stage => stage.jobId)),
-    [stages, today],
+    () => new Set([...timings].filter(([, timing]) => timing.lateDayCount > 0).map(([jobId]) => jobId)),
+    [timings],
   );
   const searchJobs = useMemo(() => createJobSearch(jobs, leads), [jobs, leads]);
   const matches = useMemo(
@@ -79,6 +80,7 @@ export function useJobsScreen(): JobsViewModel {
     setQuery,
     setFilter,
     addRunningJob: canAddRunningJob ? () => openRoute({ name: 'RunningJob', params: undefined }) : undefined,
+    openChart: () => openRoute({ name: 'ScheduleChart', params: undefined }),
     openLeads: () => openRoute({ name: 'Tabs', params: { screen: 'Leads' } }),
   };
 }

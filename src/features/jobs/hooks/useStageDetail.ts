@@ -1,6 +1,5 @@
-import Calendar from 'lucide-react-native/icons/calendar';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChecklistItemUpdate } from '../../../shared/domain/checklists';
 import type { Job, JobStage } from '../../../shared/domain/records';
@@ -8,17 +7,15 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { useMutate, usePermission } from '../../../shared/sync';
 import type { MenuAction } from '../../../shared/ui';
 import { setStageChecklistItem } from '../application/stageMutations';
-
-type StageSheet = 'plannedDates' | 'reopen';
+import { useStagePlanEditor } from './useStagePlanEditor';
 
 interface StageDetailViewModel {
-  canEditDates: boolean;
+  editDates: (() => void) | undefined;
+  planSheet: ReactNode;
   /** Whether the member can tick items and complete the stage. */
   canRecordWork: boolean;
   canReopen: boolean;
   menuActions: MenuAction[];
-  openSheet: StageSheet | null;
-  setOpenSheet(sheet: StageSheet | null): void;
   updateItem(update: ChecklistItemUpdate): Promise<void>;
 }
 
@@ -31,13 +28,8 @@ export function useStageDetail(
   const navigation = useAppNavigation();
   const mutate = useMutate();
   const canEdit = usePermission('manageSite') && !job.handoverDate;
-  const [openSheet, setOpenSheet] = useState<StageSheet | null>(rejectionId ? 'plannedDates' : null);
+  const { actions: planActions, editDates, sheet: planSheet } = useStagePlanEditor(job, stage, rejectionId);
 
-  const editDatesAction = {
-    label: t('stage.editDates'),
-    icon: Calendar,
-    onPress: () => setOpenSheet('plannedDates'),
-  };
   const openJobAction = {
     label: t('stage.openJob'),
     icon: HardHat,
@@ -45,12 +37,11 @@ export function useStageDetail(
   };
 
   return {
-    canEditDates: canEdit,
+    editDates,
+    planSheet,
     canRecordWork: canEdit && stage.state !== 'complete',
     canReopen: canEdit && stage.state === 'complete',
-    menuActions: canEdit ? [editDatesAction, openJobAction] : [openJobAction],
-    openSheet,
-    setOpenSheet,
+    menuActions: [...planActions, openJobAction],
     updateItem: update => mutate(setStageChecklistItem, { id: stage.id, ...update }),
   };
 }

@@ -18,14 +18,24 @@ import {
 import { EmailHoldNotice } from '../../emailHold';
 import { NoteActions, NoteListLayout } from '../../notes';
 import { JobFacts } from '../components/JobFacts';
+import { JobFinishSummary } from '../components/JobFinishSummary';
 import { JobSchedulePill } from '../components/JobSchedulePill';
 import { StageTimeline } from '../components/StageTimeline';
 import { useJobDetail } from '../hooks/useJobDetail';
 
 function JobDetail({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('jobs');
-  const { title, subtitle, progress, loadFailure, callAction, shortcuts, menuActions, retryLoad } =
-    useJobDetail(job);
+  const {
+    title,
+    subtitle,
+    progress,
+    loadFailure,
+    callAction,
+    shortcuts,
+    menuActions,
+    openSchedule,
+    retryLoad,
+  } = useJobDetail(job);
   const loadingState = loadFailure ? <ErrorState message={loadFailure} onRetry={retryLoad} /> : <Skeleton />;
   return (
     <NoteListLayout
@@ -49,6 +59,7 @@ function JobDetail({ job }: { job: Job }): ReactNode {
           </PendingPill>
         }
       >
+        <JobFinishSummary job={job} onPress={openSchedule} />
         {progress.orderedStages.length > 0 ? <StageTimeline progress={progress} /> : loadingState}
       </Section>
     </NoteListLayout>

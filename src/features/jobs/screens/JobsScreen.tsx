@@ -1,3 +1,4 @@
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -40,6 +41,7 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
     setFilter,
     openLeads,
     addRunningJob,
+    openChart,
   } = useJobsScreen();
 
   if (!hasJobs) {
@@ -101,7 +103,12 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
       renderItem={job => (isClosed(job) ? <ClosedJobCard job={job} /> : <JobCard job={job} />)}
       emptyState={query ? <NoMatchesState /> : noOwnJobsState}
     >
-      <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+      <View className="flex-row items-center gap-5">
+        <View className="flex-1">
+          <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+        </View>
+        <IconButton icon={ChartGantt} variant="muted" label={t('list.openChart')} onPress={openChart} />
+      </View>
       {query === null && <View className="-mt-3 pb-1">{renderSummary(filter === 'own')}</View>}
     </ListScreen>
   );

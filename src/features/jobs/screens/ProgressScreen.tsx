@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
 import { Card, EmptyState, IconButton, ListScreen, Screen, TabHeader } from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
+import { SharedDelays } from '../../delays';
 import { SharedNote } from '../../notes';
 import { CustomerStage } from '../components/CustomerStage';
 import { ProgressSummary } from '../components/ProgressSummary';
@@ -39,6 +40,7 @@ export function ProgressScreen(): ReactNode {
       header={header}
       layout="cards"
       sections={sections}
+      trailingContent={<SharedDelays jobId={job.id} />}
       renderItem={item =>
         'state' in item ? (
           <CustomerStage stage={item} progress={progress} />

@@ -2,13 +2,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job, JobStage } from '../../../shared/domain/records';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import { Button, DetailHeader, MissingRecordScreen } from '../../../shared/ui';
 import { ChecklistSection } from '../../checklists';
 import { NoteListLayout } from '../../notes';
 import { CompleteStageButton } from '../components/CompleteStageButton';
-import { PlannedDatesSheet } from '../components/PlannedDatesSheet';
 import { ReopenStageSheet } from '../components/ReopenStageSheet';
 import { StageOverview } from '../components/StageOverview';
 import { useStageDetail } from '../hooks/useStageDetail';
@@ -21,15 +21,14 @@ interface StageDetailProps {
 
 function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
   const { t } = useTranslation('jobs');
-  const { canEditDates, canRecordWork, canReopen, menuActions, openSheet, setOpenSheet, updateItem } =
-    useStageDetail(job, stage, rejectionId);
+  const { editDates, planSheet, canRecordWork, canReopen, menuActions, updateItem } = useStageDetail(
+    job,
+    stage,
+    rejectionId,
+  );
+  const reopenSheet = useDisclosure();
   const reopenButton = canReopen && (
-    <Button
-      label={t('stage.reopen')}
-      icon={RotateCcw}
-      variant="secondary"
-      onPress={() => setOpenSheet('reopen')}
-    />
+    <Button label={t('stage.reopen')} icon={RotateCcw} variant="secondary" onPress={reopenSheet.open} />
   );
   return (
     <>
@@ -39,11 +38,7 @@ function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
         header={<DetailHeader title={stage.name} menuActions={menuActions} />}
         footer={canRecordWork ? <CompleteStageButton stage={stage} /> : reopenButton}
       >
-        <StageOverview
-          job={job}
-          stage={stage}
-          onEditDates={canEditDates ? () => setOpenSheet('plannedDates') : undefined}
-        />
+        <StageOverview job={job} stage={stage} onEditDates={editDates} />
         <ChecklistSection
           parent={{ type: 'jobStage', id: stage.id }}
           checklist={stage.checklist}
@@ -51,10 +46,8 @@ function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
           onUpdateItem={updateItem}
         />
       </NoteListLayout>
-      {openSheet === 'plannedDates' && (
-        <PlannedDatesSheet stage={stage} rejectionId={rejectionId} onClose={() => setOpenSheet(null)} />
-      )}
-      {openSheet === 'reopen' && <ReopenStageSheet stage={stage} onClose={() => setOpenSheet(null)} />}
+      {planSheet}
+      {reopenSheet.isOpen && <ReopenStageSheet stage={stage} onClose={reopenSheet.close} />}
     </>
   );
 }

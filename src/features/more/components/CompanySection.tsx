@@ -1,3 +1,4 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Download from 'lucide-react-native/icons/download';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -17,6 +18,7 @@ const LINKS = [
   { routeName: 'HouseTemplates', icon: House },
   { routeName: 'PriceList', icon: Tags },
   { routeName: 'StageTemplates', icon: ListChecks },
+  { routeName: 'NonWorkingDays', icon: CalendarOff },
   { routeName: 'ColourCatalogue', icon: Palette },
   { routeName: 'BillingSettings', icon: Landmark },
   { routeName: 'CompanySettings', icon: Settings },

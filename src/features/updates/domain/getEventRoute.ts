@@ -35,6 +35,9 @@ export function getEventRoute(
   if (!isStaff) {
     return { name: 'Tabs', params: { screen: 'Progress' } };
   }
+  if (subjectType === 'delay') {
+    return { name: 'BuildSchedule', params: { jobId } };
+  }
   return subjectType === 'jobStage'
     ? { name: 'StageDetail', params: { stageId: subjectId } }
     : { name: 'JobDetail', params: { jobId } };

@@ -1,0 +1,51 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { calculateJobProgress } from '../../../shared/domain/jobs';
+import type { Job } from '../../../shared/domain/records';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { formatShortDate } from '../../../shared/i18n/formatDates';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useRecordsBy, useToday } from '../../../shared/sync';
+import { Text } from '../../../shared/ui';
+import { JobSchedulePill } from '../../jobs';
+import type { TimeScale } from '../domain/timeScale';
+import { StageBars } from './StageBars';
+
+export const JobChartRow = memo(function JobChartRow({
+  job,
+  scale,
+}: {
+  job: Job;
+  scale: TimeScale;
+}): ReactNode {
+  const { t } = useTranslation('schedule');
+  const { navigate } = useAppNavigation();
+  const today = useToday();
+  const stages = useRecordsBy('jobStage', 'jobId', job.id);
+  const progress = calculateJobProgress(stages);
+  const { currentStage, expectedFinish } = progress;
+  const finishText =
+    expectedFinish &&
+    t(currentStage ? 'chart.finishes' : 'chart.finished', { date: formatShortDate(expectedFinish) });
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigate('BuildSchedule', { jobId: job.id })}
+      className="gap-1 px-4 py-3 active:bg-muted"
+    >
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {splitAddress(job.address).street}
+          </Text>
+          <Text variant="secondary">{joinDetails(currentStage?.name, finishText)}</Text>
+        </View>
+        <JobSchedulePill job={job} progress={progress} />
+      </View>
+      {stages.some(stage => stage.plannedEnd ?? stage.actualStart) && (
+        <StageBars scale={scale} stages={stages} dueFinish={job.dueFinish} today={today} />
+      )}
+    </Pressable>
+  );
+});

@@ -1,0 +1,3 @@
+export { shutdownMutations } from './application/shutdownMutations';
+export { scheduleScreens } from './routes';
+export { default as scheduleStrings } from './strings.en.json';

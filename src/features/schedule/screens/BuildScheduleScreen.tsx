@@ -1,0 +1,133 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { countDelayDays, countVariationDays } from '../../../shared/domain/jobInput';
+import { calculateJobProgress } from '../../../shared/domain/jobs';
+import type { Job, JobStage } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
+import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { sortBy } from '../../../shared/lib/collections';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
+import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
+import { usePermission, useRecord, useRecordsBy, useToday } from '../../../shared/sync';
+import {
+  Button,
+  DetailHeader,
+  ListGroup,
+  ListRow,
+  MissingRecordScreen,
+  Notice,
+  RecordHeading,
+  Screen,
+  Section,
+  Text,
+} from '../../../shared/ui';
+import { DelayRow } from '../../delays';
+import { JobFinishSummary, JobSchedulePill, PlanJobSheet, useJobTiming } from '../../jobs';
+import { MonthAxis } from '../components/MonthAxis';
+import { ChartLegend } from '../components/StageBars';
+import { StageChartRow } from '../components/StageChartRow';
+import { createTimeScale } from '../domain/timeScale';
+
+function StageChart({ job, stages }: { job: Job; stages: JobStage[] }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const today = useToday();
+  const scale = createTimeScale(stages, today);
+  return (
+    <Section title={t('job.stages')}>
+      <ListGroup>
+        {stages.some(stage => stage.plannedStart ?? stage.plannedEnd ?? stage.actualStart) && (
+          <View className="gap-2.5 px-4 pb-2 pt-3">
+            <ChartLegend />
+            <MonthAxis scale={scale} />
+          </View>
+        )}
+        {stages.map(stage => (
+          <StageChartRow key={stage.id} job={job} stage={stage} scale={scale} today={today} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function DelayLog({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const delays = useRecordsBy('delay', 'jobId', jobId);
+  return (
+    <Section title={t('job.delays', { count: countDelayDays(delays) })}>
+      <ListGroup>
+        {delays.length === 0 && (
+          <ListRow title={t('job.noDelaysTitle')} subtitle={t('job.noDelaysMessage')} maxLineCount={0} />
+        )}
+        {sortBy(delays, delay => delay.occurredOn + delay.createdAt, 'descending').map(delay => (
+          <DelayRow key={delay.id} delay={delay} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function BuildSchedule({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation(['schedule', 'jobs']);
+  const navigation = useAppNavigation();
+  const jobId = job.id;
+  const progress = calculateJobProgress(useRecordsBy('jobStage', 'jobId', jobId));
+  const variationDays = countVariationDays(useRecordsBy('variation', 'jobId', jobId));
+  const { overdueStage, overdueDayCount } = useJobTiming(job);
+  const canPlan = usePermission('manageSite') && progress.currentStage !== undefined;
+  const startSheet = useDisclosure();
+  const menuActions = [
+    ...(canPlan && job.startDate
+      ? [{ label: t('jobs:plan.changeStart'), icon: Calendar, onPress: startSheet.open }]
+      : []),
+    {
+      label: t('jobs:stage.openJob'),
+      icon: HardHat,
+      onPress: () => navigation.popTo('JobDetail', { jobId }),
+    },
+  ];
+  const logDelayButton = (
+    <Button
+      label={t('jobs:detail.logDelay')}
+      icon={CloudRain}
+      onPress={() => navigation.navigate('DelayForm', { jobId })}
+    />
+  );
+  return (
+    <Screen
+      header={<DetailHeader title={t('job.title')} menuActions={menuActions} />}
+      footer={canPlan && logDelayButton}
+      isRefreshable
+    >
+      <RecordHeading
+        title={splitAddress(job.address).street}
+        subtitle={job.startDate && t('job.starts', { date: formatFullDate(job.startDate) })}
+        action={<JobSchedulePill job={job} progress={progress} />}
+      />
+      <JobFinishSummary job={job} />
+      {job.dueFinish && variationDays > 0 && (
+        <Text variant="secondary">
+          {t('job.variationDays', { count: variationDays, date: formatFullDate(job.dueFinish) })}
+        </Text>
+      )}
+      {overdueStage && (
+        <Notice
+          tone="warning"
+          message={t('job.overdue', { name: overdueStage.name, count: overdueDayCount })}
+        />
+      )}
+      <DelayLog jobId={jobId} />
+      <StageChart job={job} stages={progress.orderedStages} />
+      {startSheet.isOpen && <PlanJobSheet job={job} onClose={startSheet.close} />}
+    </Screen>
+  );
+}
+
+export function BuildScheduleScreen({ route }: ScreenProps<'BuildSchedule'>): ReactNode {
+  const { t } = useTranslation('schedule');
+  const job = useRecord('job', route.params.jobId);
+  return job ? <BuildSchedule job={job} /> : <MissingRecordScreen title={t('job.title')} />;
+}
