@@ -213,10 +213,10 @@ async def test_interrupted_run_leaves_no_account(tmp_path, monkeypatch):
     ("end_time", "day", "expected"),
     [
         ("2027-03-01T00:05+11:00", -1, date(2027, 2, 26)),
-        ("2027-03-03T12:00+11:00", 3, date(2027, 3, 8)),
-        ("2027-03-06T12:00+11:00", 0, date(2027, 3, 8)),
+        ("2027-03-03T12:00+11:00", 3, date(2027, 3, 9)),
+        ("2027-03-06T12:00+11:00", 0, date(2027, 3, 9)),
         ("2027-03-07T12:00+11:00", -1, date(2027, 3, 5)),
     ],
 )
-def test_days_skip_weekends(end_time, day, expected):
+def test_days_skip_weekends_and_holidays(end_time, day, expected):
     assert Timeline(datetime.fromisoformat(end_time)).to_date(day) == expected

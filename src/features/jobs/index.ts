@@ -9,7 +9,6 @@ export { NoStagesState } from './components/NoStagesState';
 export { PlanJobSheet } from './components/PlanJobSheet';
 export { formatJobNumber } from './domain/jobText';
 export { describeActualDates, describePlannedDates, isPinned } from './domain/stageText';
-export { useClosedJobRecords } from './hooks/useClosedJobRecords';
 export { useActiveJobTimings, useJobTiming } from './hooks/useJobTiming';
 export { useStagePlanEditor } from './hooks/useStagePlanEditor';
 export { useSupervisorOptions } from './hooks/useSupervisorOptions';
