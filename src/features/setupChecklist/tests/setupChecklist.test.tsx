@@ -32,7 +32,7 @@ test('progress follows the records', async () => {
 test('a step opens its screen', async () => {
   await openMore();
 
-  await pressButton('To do: Add a buyer');
+  await pressButton('To do: Add a lead');
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
 });
