@@ -22,6 +22,7 @@ async def simulate_running_job(context: SeedContext) -> Process:
         "contractPrice": "412000.00",
         "contractDate": timeline.to_date(-110),
         "completedTemplateIds": [template["id"] for template in templates[:finished_count]],
+        "startDate": timeline.to_date(-2),
         "areColoursChosen": True,
         "billedAmount": "120000.00",
         "paidAmount": "98000.00",
