@@ -4,6 +4,7 @@ from ridgecap.members.models import Role
 from tests.accounts.support import PASSWORD
 from tests.claims.support import create_billed_job
 from tests.mail.support import pop_code, pop_subjects
+from tests.messages.support import insert_message
 from tests.owners.support import add_owner, list_update_kinds, pull_portal
 from tests.quotes.builders import pull_records, send_new_version
 from tests.support.factory import generate_email
@@ -161,3 +162,12 @@ async def test_joint_owner_cannot_also_be_the_recipient(sales_client, partner, j
     )
 
     assert get_error(response) == (422, "already_owner")
+
+
+async def test_earlier_messages_are_not_unread(factory, sales, sales_client, partner, partner_client, job):
+    message = await insert_message(factory, job, sales)
+
+    await add_owner(sales_client, job.lead_id, partner.email)
+
+    [marker] = await pull_portal(partner_client, "readMarker")
+    assert marker["messageNumber"] == message.number

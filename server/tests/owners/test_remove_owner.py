@@ -3,6 +3,7 @@ from PIL import Image
 
 from tests.files.builders import encode_image, upload_file
 from tests.mail.support import pop_subjects
+from tests.messages.support import insert_message
 from tests.owners.support import add_owner, pull_portal, remove_owner
 from tests.quotes.builders import pull_records, send_new_version
 from tests.support.factory import generate_email
@@ -83,7 +84,8 @@ async def test_customer_of_another_home_is_not_found(sales_client, partner, job)
     assert (await remove_owner(sales_client, job.lead_id, partner.id)).status_code == 404
 
 
-async def test_removal_revokes_a_pending_invite(sales_client, job):
+async def test_removal_revokes_a_pending_invite(factory, sales, sales_client, job):
+    await insert_message(factory, job, sales)
     lead = (await add_owner(sales_client, job.lead_id, generate_email())).json()
 
     (await remove_owner(sales_client, job.lead_id, lead["jointOwnerId"])).raise_for_status()

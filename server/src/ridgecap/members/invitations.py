@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.accounts.codes import generate_code, hash_code
@@ -15,6 +15,7 @@ from ridgecap.members.invite_email import enqueue_invite_email
 from ridgecap.members.models import STAFF_ROLES, Invite, Member, Role
 from ridgecap.members.schemas import InviteCreate
 from ridgecap.members.visibility import select_visible_invites
+from ridgecap.messages.models import ReadMarker
 from ridgecap.quotes.models import Quote
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -95,6 +96,7 @@ async def revoke_invite_without_quote(context: WriteContext, customer_id: UUID) 
         await revoke_invites(context, customer.email)
         # A customer who never joined would otherwise stop that e-mail from being invited as staff.
         if customer.active and customer.auth_uid is None:
+            await context.session.execute(delete(ReadMarker).where(ReadMarker.member_id == customer.id))
             await context.session.delete(customer)
 
 

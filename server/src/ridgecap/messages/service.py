@@ -5,6 +5,7 @@ from sqlalchemy import Select, func, select
 from ridgecap.common.errors import RuleError
 from ridgecap.files.attachments import get_own_uploads
 from ridgecap.jobs.service import get_job
+from ridgecap.members.models import Member
 from ridgecap.messages.models import Message, ReadMarker
 from ridgecap.messages.recipients import list_recipient_ids
 from ridgecap.messages.schemas import MessageCreate, MessageQuery
@@ -42,12 +43,22 @@ async def create_message(context: WriteContext, body: MessageCreate) -> Message:
 async def mark_message_read(context: WriteContext, message_id: UUID) -> ReadMarker:
     """The marker only advances, so a replayed or late request changes nothing."""
     message = await context.fetch_by_id(select_visible_messages(context.actor), message_id)
+    return await advance_read_marker(context, context.actor, message)
+
+
+async def mark_thread_read(context: WriteContext, member: Member, job_id: UUID) -> None:
+    query = select_messages(context, MessageQuery(job_id=job_id)).limit(1)
+    if newest_message := await context.session.scalar(query):
+        await advance_read_marker(context, member, newest_message)
+
+
+async def advance_read_marker(context: WriteContext, member: Member, message: Message) -> ReadMarker:
     marker = await context.session.scalar(
-        select_visible_read_markers(context.actor).where(ReadMarker.job_id == message.job_id)
+        select_visible_read_markers(member).where(ReadMarker.job_id == message.job_id)
     )
     if marker is None:
         marker = ReadMarker(
-            company_id=context.company.id, job_id=message.job_id, member_id=context.actor.id, message_number=0
+            company_id=context.company.id, job_id=message.job_id, member_id=member.id, message_number=0
         )
         context.session.add(marker)
     marker.message_number = max(marker.message_number, message.number)

@@ -21,6 +21,7 @@ from ridgecap.members.invitations import (
     revoke_invite_without_quote,
 )
 from ridgecap.members.models import Member
+from ridgecap.messages.service import mark_thread_read
 from ridgecap.owners.names import fetch_buyer_name
 from ridgecap.owners.schemas import JointOwnerCreate
 from ridgecap.quotes.models import Quote
@@ -47,6 +48,8 @@ async def add_joint_owner(context: WriteContext, lead_id: UUID, body: JointOwner
         await copy_owners(context, lead, sent_quotes, first_owner)
         await invite_pending_customer(context, joint_owner)
         await record_owner_event(context, EventKind.OWNER_ADDED, sent_quotes[-1], joint_owner)
+    if job := await find_job(context, lead.id):
+        await mark_thread_read(context, joint_owner, job.id)
     return lead
 
 

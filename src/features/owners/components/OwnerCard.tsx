@@ -21,20 +21,22 @@ export function OwnerCard({ leadId, name, email, member, onRemove }: OwnerCardPr
   const { access, canResendInvite, resendInvite } = usePortalAccess(leadId, member);
   return (
     <Card isFlush>
-      <View className="flex-row items-center gap-3 py-3.5 pl-4 pr-2">
-        <Avatar name={name} tone="info" />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{name}</Text>
-          {email !== '' && <Text variant="secondary">{email ?? t('noEmail')}</Text>}
+      <View className="gap-2 py-3.5 pl-4 pr-2">
+        <View className="flex-row items-center gap-3">
+          <Avatar name={name} tone="info" />
+          <Text variant="cardTitle" className="flex-1">
+            {name}
+          </Text>
+          {onRemove && (
+            <IconButton
+              icon={UserMinus}
+              label={t('remove.label', { name })}
+              variant="subtle"
+              onPress={onRemove}
+            />
+          )}
         </View>
-        {onRemove && (
-          <IconButton
-            icon={UserMinus}
-            label={t('remove.label', { name })}
-            variant="subtle"
-            onPress={onRemove}
-          />
-        )}
+        {email !== '' && <Text variant="secondary">{email ?? t('noEmail')}</Text>}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border px-4">
         <AccessLine access={access} />
