@@ -113,6 +113,7 @@ class ClaimSchedule(JobOwnedRecord):
     """A job has one, whose id is the job's. Its instalments total `contract_price`, or are empty."""
 
     __tablename__ = "claim_schedule"
+    __table_args__ = (Index(None, "company_id", "job_id"),)
     record_type = RecordType.CLAIM_SCHEDULE
 
     contract_price: Mapped[Decimal]

@@ -1,30 +1,38 @@
-"""Pages that PostgreSQL serializes. For 5,000 rows, that is several times faster than Pydantic."""
+"""Pages that go from rows to JSON without Pydantic, which takes several times as long for 5,000 rows."""
 
 from datetime import datetime
 from functools import cache
+from itertools import starmap
 from typing import Any
+from uuid import UUID
 
+import msgspec
 from fastapi import Response
 from pydantic import BaseModel
-from pydantic_core import to_json
 from sqlalchemy import ColumnClause, Select, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.pagination import PageQuery
 
-# The output of `format_timestamp`.
-TIMESTAMP_SQL = """to_char({column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')"""
+# PostgreSQL formats these types, since parsing them into Python objects is most of the cost of a row.
+SQL_FORMATS: dict[object, str] = {
+    UUID: "{column}::text",
+    # The output of `format_timestamp`.
+    datetime: """to_char({column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')""",
+}
 
 
 @cache
-def build_json_column(schema: type[BaseModel]) -> ColumnClause[str]:
-    """Return the expression that serializes a row of the subquery `page` as `schema`."""
-    values = []
-    for name, field in schema.model_fields.items():
-        column = f'page."{name}"'
-        value = TIMESTAMP_SQL.format(column=column) if field.annotation is datetime else column
-        values.append(f'{value} AS "{field.alias}"')
-    return literal_column(f"(SELECT row_to_json(item)::text FROM (SELECT {', '.join(values)}) AS item)")  # noqa: S608
+def build_columns(schema: type[BaseModel]) -> list[ColumnClause[Any]]:
+    return [
+        literal_column(SQL_FORMATS.get(field.annotation, "{column}").format(column=f'page."{name}"'))
+        for name, field in schema.model_fields.items()
+    ]
+
+
+@cache
+def build_struct_type(schema: type[BaseModel]) -> type[msgspec.Struct]:
+    return msgspec.defstruct(schema.__name__, list(schema.model_fields), rename="camel")
 
 
 async def fetch_json_page(
@@ -32,12 +40,12 @@ async def fetch_json_page(
 ) -> Response:
     """Return a `Page[item_schema]`. No validator or serializer of `item_schema` runs.
 
-    Each field must be a column of `query` that holds text, a UUID, a date or a non-null timestamp.
+    Each field must be a column of `query`, and neither a JSON value nor a nullable timestamp.
     """
-    # In a subquery, so that the rows that OFFSET skips are not serialized.
-    rows = page.slice_query(query).subquery("page")
+    # In a subquery, so that the rows that OFFSET skips are not formatted.
+    page_rows = page.slice_query(query).subquery("page")
     connection = await session.connection()
-    items = (await connection.scalars(select(build_json_column(item_schema)).select_from(rows))).all()
-    next_offset = to_json(page.get_next_offset(len(items))).decode()
-    body = f'{{"items":[{",".join(items[: page.limit])}],"nextOffset":{next_offset}}}'
+    rows = (await connection.execute(select(*build_columns(item_schema)).select_from(page_rows))).all()
+    items = list(starmap(build_struct_type(item_schema), rows[: page.limit]))
+    body = msgspec.json.encode({"items": items, "nextOffset": page.get_next_offset(len(rows))})
     return Response(body, media_type="application/json")

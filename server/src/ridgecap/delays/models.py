@@ -2,6 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import create_foreign_key
@@ -34,6 +35,7 @@ CAUSE_LABELS = {
 
 class Delay(JobOwnedRecord):
     __tablename__ = "delay"
+    __table_args__ = (Index(None, "company_id", "occurred_on"),)
     record_type = RecordType.DELAY
 
     # The stage that `day_count` working days are added to.

@@ -12,6 +12,7 @@ from ridgecap.jobs.models import JobOwnedRecord
 
 class Handover(JobOwnedRecord):
     __tablename__ = "handover"
+    __table_args__ = (Index(None, "company_id", "job_id"),)
     record_type = RecordType.HANDOVER
 
     job_id: Mapped[UUID] = mapped_column(create_foreign_key("job.id"), unique=True)
@@ -25,7 +26,10 @@ class Handover(JobOwnedRecord):
 
 class Defect(JobOwnedRecord):
     __tablename__ = "defect"
-    __table_args__ = (Index(None, "photo_paths", postgresql_using="gin"),)
+    __table_args__ = (
+        Index(None, "company_id", "created_at"),
+        Index(None, "photo_paths", postgresql_using="gin"),
+    )
     record_type = RecordType.DEFECT
 
     description: Mapped[str]

@@ -50,6 +50,7 @@ class MaintenanceRequest(JobOwnedRecord):
 
 class Comment(CompanyOwnedRecord):
     __tablename__ = "comment"
+    __table_args__ = (Index(None, "company_id", "created_at"),)
     record_type = RecordType.COMMENT
 
     request_id: Mapped[UUID] = mapped_column(create_foreign_key("maintenance_request.id"), index=True)

@@ -23,7 +23,7 @@ ALL_ROLES = tuple(Role)
 class Member(CompanyOwnedRecord):
     __tablename__ = "member"
     __table_args__ = (
-        Index(None, "company_id"),
+        Index(None, "company_id", "name"),
         Index("uq_member_email", "company_id", "email", unique=True, postgresql_where=text("email <> ''")),
     )
     record_type = RecordType.MEMBER

@@ -11,7 +11,10 @@ from ridgecap.jobs.models import JobOwnedRecord
 
 class Note(JobOwnedRecord):
     __tablename__ = "note"
-    __table_args__ = (Index(None, "photo_paths", postgresql_using="gin"),)
+    __table_args__ = (
+        Index(None, "company_id", "created_at"),
+        Index(None, "photo_paths", postgresql_using="gin"),
+    )
     record_type = RecordType.NOTE
 
     stage_id: Mapped[UUID | None] = mapped_column(create_foreign_key("job_stage.id"))

@@ -26,7 +26,7 @@ class PaymentColumns:
 
 class Payment(PaymentColumns, JobOwnedRecord):
     __tablename__ = "payment"
-    __table_args__ = (Index(None, "company_id"), create_non_negative_check("amount"))
+    __table_args__ = (Index(None, "company_id", "paid_on"), create_non_negative_check("amount"))
     record_type = RecordType.PAYMENT
 
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))

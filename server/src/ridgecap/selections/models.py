@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import PydanticJson, create_foreign_key
@@ -31,7 +31,7 @@ class OptionSnapshot(ResponseModel):
 
 class Selection(JobOwnedRecord):
     __tablename__ = "selection"
-    __table_args__ = (UniqueConstraint("category_id", "job_id"),)
+    __table_args__ = (Index(None, "company_id", "job_id"), UniqueConstraint("category_id", "job_id"))
     record_type = RecordType.SELECTION
 
     category_id: Mapped[UUID] = mapped_column(create_foreign_key("colour_category.id"))

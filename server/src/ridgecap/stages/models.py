@@ -2,6 +2,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.checklists.models import ChecklistItem
@@ -19,6 +20,7 @@ class StageState(StrEnum):
 
 class JobStage(JobOwnedRecord):
     __tablename__ = "job_stage"
+    __table_args__ = (Index(None, "company_id", "job_id"),)
     record_type = RecordType.JOB_STAGE
 
     # Not a foreign key: a template may be deleted once every job that copied it has closed.

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import PydanticJson, create_foreign_key, create_non_negative_check
@@ -34,7 +34,7 @@ class VariationSource(StrEnum):
 
 class Variation(JobOwnedRecord):
     __tablename__ = "variation"
-    __table_args__ = (UniqueConstraint("job_id", "number"),)
+    __table_args__ = (Index(None, "company_id", "job_id"), UniqueConstraint("job_id", "number"))
     record_type = RecordType.VARIATION
 
     number: Mapped[int]
@@ -62,7 +62,11 @@ class AllowanceCost(JobOwnedRecord):
     """The actual cost of a prime cost or provisional sum line of the job's accepted quote."""
 
     __tablename__ = "allowance_cost"
-    __table_args__ = (UniqueConstraint("job_id", "item_id"), create_non_negative_check("actual_cost"))
+    __table_args__ = (
+        Index(None, "company_id"),
+        UniqueConstraint("job_id", "item_id"),
+        create_non_negative_check("actual_cost"),
+    )
     record_type = RecordType.ALLOWANCE_COST
 
     item_id: Mapped[UUID]
