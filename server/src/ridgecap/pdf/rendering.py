@@ -1,5 +1,6 @@
 import json
 from collections.abc import Mapping
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -16,12 +17,16 @@ RENDER_LIMITER = CapacityLimiter(2)
 PDF_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"application/pdf": {}}}}
 
 
+@cache
+def load_fonts() -> typst.Fonts:
+    return typst.Fonts(include_system_fonts=False, font_paths=[FONT_DIRECTORY])
+
+
 def compile_template(template_name: str, data: Mapping[str, object]) -> bytes:
     # `data` travels as JSON, so Typst never evaluates users' text as markup. Bytes become arrays.
     return typst.compile(
         TEMPLATE_DIRECTORY / template_name,
-        font_paths=[FONT_DIRECTORY],
-        ignore_system_fonts=True,
+        font_paths=load_fonts(),
         sys_inputs={"data": json.dumps(data, default=list)},
     )
 
