@@ -1,5 +1,6 @@
-import pytest
 from uuid import UUID
+
+import pytest
 
 from tests.quotes.builders import create_draft, list_statuses, pull_records, send_new_version
 from tests.support.responses import get_error

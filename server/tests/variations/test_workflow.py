@@ -1,6 +1,5 @@
 from tests.files.builders import build_photo, expire_unreferenced_files, upload_file
 from tests.mail.support import pop_subjects
-from tests.mail.support import pop_subjects
 from tests.selections.builders import list_events
 from tests.support.responses import get_error
 from tests.variations.builders import POWER_POINTS, approve_variation, create_draft, post_action
