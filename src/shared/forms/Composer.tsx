@@ -3,7 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { type FieldValues, type Path, useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Icon, IconButton, Input, Notice, Text } from '../ui';
+import { Icon, IconButton, Input, Notice, Text, useTheme } from '../ui';
 import type { AppForm } from './useAppForm';
 
 interface ComposerProps<Values extends FieldValues> {
@@ -32,6 +32,7 @@ export function Composer<Values extends FieldValues>({
 }: ComposerProps<Values>): ReactNode {
   const { field, fieldState, formState } = useController({ control: form.control, name });
   const text: string = field.value;
+  const emptyHeightClass = useTheme().isLargeText ? 'min-h-11' : 'h-11';
   const errorMessage = fieldState.error?.message ?? formState.errors.root?.message;
   return (
     <View className="gap-2">
@@ -47,7 +48,7 @@ export function Composer<Values extends FieldValues>({
             onChangeText={field.onChange}
             hasError={fieldState.invalid}
             multiline
-            className={text ? 'max-h-32 min-h-11' : 'h-11'}
+            className={text ? 'max-h-32 min-h-11' : emptyHeightClass}
           />
         </View>
         <IconButton
@@ -60,7 +61,7 @@ export function Composer<Values extends FieldValues>({
       </View>
       <View className="flex-row items-center gap-1.5">
         <Icon icon={Eye} color="muted-foreground" size={14} />
-        <Text variant="caption" className="flex-1">
+        <Text variant="caption" maxFontSizeMultiplier={1.4} className="flex-1">
           {audienceHint}
         </Text>
       </View>

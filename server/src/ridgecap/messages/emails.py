@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.companies.models import Company
 from ridgecap.events.email_content import Wording
+from ridgecap.jobs.email_hold import enqueue_job_email
 from ridgecap.jobs.models import Job
 from ridgecap.jobs.visibility import select_visible_job_ids
-from ridgecap.jobs.email_hold import enqueue_job_email
 from ridgecap.members.models import Member
 from ridgecap.messages.models import Message, ReadMarker
 from ridgecap.messages.visibility import select_visible_read_markers

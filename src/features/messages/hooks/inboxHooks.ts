@@ -8,7 +8,8 @@ import { useCurrentMember, useRecords } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
 import { summarizeThreads, type ThreadSummary } from '../domain/threads';
 
-type InboxFilter = 'own' | 'all' | 'unread';
+type InboxScope = 'own' | 'all';
+type InboxFilter = InboxScope | 'unread';
 
 export interface InboxEntry {
   id: string;
@@ -27,7 +28,7 @@ interface InboxViewModel {
 }
 
 /** Each job that has a message or is open, with the filter that the inbox opens on. */
-function useInboxEntries(): { entries: InboxEntry[]; defaultFilter: InboxFilter } {
+function useInboxEntries(): { entries: InboxEntry[]; defaultFilter: InboxScope } {
   const { id: memberId, role } = useCurrentMember();
   const jobs = useRecords('job');
   const messages = useRecords('message');
@@ -44,10 +45,8 @@ function useInboxEntries(): { entries: InboxEntry[]; defaultFilter: InboxFilter 
   }, [jobs, messages, markers, memberId, role]);
 }
 
-function filterEntries(entries: readonly InboxEntry[], filter: InboxFilter): InboxEntry[] {
-  return entries.filter(({ thread, isOwn }) =>
-    filter === 'unread' ? thread?.unreadCount : filter === 'all' || isOwn,
-  );
+function filterEntries(entries: readonly InboxEntry[], filter: InboxScope): InboxEntry[] {
+  return entries.filter(entry => filter === 'all' || entry.isOwn);
 }
 
 /** The unread messages of the threads that the inbox opens on. */
@@ -63,7 +62,7 @@ export function useInboxScreen(): InboxViewModel {
   const { t } = useTranslation(['messages', 'common']);
   const { entries, defaultFilter } = useInboxEntries();
   const leads = useRecords('lead');
-  const [filter, setFilter] = useState(defaultFilter);
+  const [filter, setFilter] = useState<InboxFilter>(defaultFilter);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const namesByLeadId = useMemo(() => new Map(leads.map(lead => [lead.id, lead.name])), [leads]);
@@ -72,8 +71,9 @@ export function useInboxScreen(): InboxViewModel {
   const matches = entries.filter(({ job }) =>
     matchesQuery(normalizeForSearch(`${job.address} ${namesByLeadId.get(job.leadId) ?? ''}`)),
   );
+  const unreadMatches = filterEntries(matches, defaultFilter).filter(({ thread }) => thread?.unreadCount);
   const visibleEntries = sortBy(
-    filterEntries(matches, filter),
+    filter === 'unread' ? unreadMatches : filterEntries(matches, filter),
     ({ job, thread }) => thread?.lastMessage.createdAt ?? job.createdAt,
     'descending',
   );
@@ -95,7 +95,7 @@ export function useInboxScreen(): InboxViewModel {
       {
         value: 'unread',
         label: t('inbox.unread'),
-        count: filterEntries(matches, 'unread').length || undefined,
+        count: unreadMatches.length || undefined,
       },
     ],
     setQuery,

@@ -66,7 +66,7 @@ export function DetailHeader({ title, subtitle, menuActions = [], action }: Deta
   return (
     <View className="min-h-[52px] flex-row items-center gap-1 border-b border-border px-2.5">
       <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={navigation.goBack} />
-      <View className="flex-1">
+      <View className="flex-1 py-1">
         <Text
           role="heading"
           variant="cardTitle"
