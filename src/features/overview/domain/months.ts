@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { toBusinessDate } from '../../../shared/domain/dates';
 
-export const PERIODS = ['month', 'quarter', 'year', 'all'] as const;
+export const PERIODS = ['all', 'year', 'quarter', 'month'] as const;
 
 export type Period = (typeof PERIODS)[number];
 
