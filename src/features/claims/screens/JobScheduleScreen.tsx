@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { sortByOrder } from '../../../shared/domain/ordering';
 import { translateError } from '../../../shared/i18n/translateError';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
+import { useClosedJobRecords, useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
 import {
   DetailHeader,
   EmptyState,
@@ -14,7 +14,6 @@ import {
   Screen,
   Skeleton,
 } from '../../../shared/ui';
-import { useClosedJobRecords } from '../../jobs';
 import { updateJobSchedule } from '../application/billingMutations';
 import { ScheduleForm } from '../components/ScheduleForm';
 import { listScheduleRows, toScheduleFields } from '../domain/schedules';

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { calculateJobProgress } from '../../../shared/domain/jobs';
 import { joinDetails } from '../../../shared/domain/text';
 import { translateError } from '../../../shared/i18n/translateError';
-import { usePermission, useRecordsBy } from '../../../shared/sync';
+import { useClosedJobRecords, usePermission, useRecordsBy } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
-import { useClosedJobRecords } from '../../jobs';
 import {
   type GalleryPhoto,
   getSharing,
