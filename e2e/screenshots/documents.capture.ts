@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
-import { SAMPLE_PNG_BASE64 } from '../../dev/fakes/FakePhone';
 import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-async function chooseFile(app: AppPage, name: string, mimeType: string): Promise<void> {
+async function chooseImage(app: AppPage, name: string): Promise<void> {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton('Choose a file')]);
-  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(SAMPLE_PNG_BASE64, 'base64') });
+  await chooser.setFiles({ name, mimeType: 'image/png', buffer: await app.page.screenshot() });
 }
 
 async function openJobDocuments(app: AppPage, role: string, customerName: RegExp): Promise<void> {
@@ -46,7 +45,7 @@ test('documents of a supervisor', async ({ openApp }) => {
   await app.pressButton('Add document');
   await app.pressButton('Save');
   await captureScreen(app, 'documents-form-error');
-  await chooseFile(app, 'Electrical_plan.png', 'image/png');
+  await chooseImage(app, 'Electrical_plan.png');
   await captureScreen(app, 'documents-form');
   await app.pressButton('Save');
   await captureScreen(app, 'documents-pending');

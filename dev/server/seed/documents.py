@@ -64,7 +64,9 @@ async def simulate_documents(context: SeedContext, job: SeededJob, address: str)
 
     await add_notice(CONTRACT)
     await add_notice(SOIL_REPORT)
-    plan = await add_document(admin, job, render_plan(1), "Floor plan", DocumentCategory.PLANS, is_shared=True)
+    plan = await add_document(
+        admin, job, render_plan(1), "Floor plan", DocumentCategory.PLANS, is_shared=True
+    )
 
     revision_day = job.spec.contract_day + REVISION_DELAY_DAYS
     if revision_day < 0:
@@ -87,12 +89,20 @@ def render_drawing(template_name: str, **data: object) -> bytes:
 
 
 async def upload_file(client: ApiClient, content: bytes) -> str:
-    response = await client.http_client.post("/document-files", content=content, headers=client.build_headers())
+    response = await client.http_client.post(
+        "/document-files", content=content, headers=client.build_headers()
+    )
     return str(parse_response(response)["path"])
 
 
 async def add_document(
-    client: ApiClient, job: SeededJob, content: bytes, title: str, category: DocumentCategory, *, is_shared: bool
+    client: ApiClient,
+    job: SeededJob,
+    content: bytes,
+    title: str,
+    category: DocumentCategory,
+    *,
+    is_shared: bool,
 ) -> JsonObject:
     body = {"jobId": job.id, "title": title, "category": category, "sharedWithCustomer": is_shared}
     return await client.send("POST", "/documents", body | {"filePath": await upload_file(client, content)})

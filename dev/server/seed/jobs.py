@@ -3,6 +3,7 @@ from dev.server.seed.claims import simulate_claim
 from dev.server.seed.colours import simulate_colours
 from dev.server.seed.construction import simulate_construction
 from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob
+from dev.server.seed.documents import simulate_documents
 from dev.server.seed.handover import simulate_handover
 from dev.server.seed.maintenance import simulate_request
 from dev.server.seed.messages import simulate_thread
@@ -35,6 +36,7 @@ async def simulate_job(
     timeline.add_process(simulate_claim(context, job, "Deposit", spec.contract_day))
     timeline.add_process(simulate_construction(context, job))
     timeline.add_process(simulate_checklist_changes(context, job))
+    timeline.add_process(simulate_documents(context, job, record["address"]))
     if spec.colours:
         timeline.add_process(simulate_colours(context, job, spec.colours))
     for variation in DEMO_DATA.variations.get(job.customer_name, []):

@@ -12,8 +12,10 @@
 )
 
 #summary-panel(
-  ("Customer", strong-text(wrappable-text(data.heading.customer_name, max-length: 16))),
-  ("Home", wrappable-text(data.heading.site_address, max-length: 16)),
+  ("Customer", strong-text(wrappable-text(data.heading.customer_name))),
+  ("Home", wrappable-text(data.heading.site_address)),
+)
+#summary-panel(
   ("Handed over", data.handover_date),
   ("Maintenance ends", strong-text(data.maintenance_ends_on)),
 )
