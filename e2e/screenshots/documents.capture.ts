@@ -4,7 +4,10 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 async function chooseImage(app: AppPage, name: string): Promise<void> {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton('Choose a file')]);
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('Choose a file'),
+  ]);
   await chooser.setFiles({ name, mimeType: 'image/png', buffer: await app.page.screenshot() });
 }
 
@@ -73,6 +76,7 @@ test('documents of a customer', async ({ openApp }) => {
   await app.signInToDemo('daniel.osei@example.com');
   await captureScreen(app, 'documents-home', app.getByRole('button', /^Documents/));
   await app.pressButton(/^Documents/);
+  await expect(app.getByRole('button', /^Colour schedule.*On this phone/)).toBeVisible();
   await captureScreen(app, 'documents-customer');
   await app.pressButton(/^Floor plan/);
   await captureViewer(app, 'documents-customer-viewer');

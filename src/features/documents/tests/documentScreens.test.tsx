@@ -129,7 +129,12 @@ test('a revision of a document deleted meanwhile can be saved as a new document'
 test('the colour schedule says when choices are not final', async () => {
   const category = buildColourCategory();
   const option = buildColourOption({ categoryId: category.id });
-  const selection = buildSelection({ jobId: JOB.id, categoryId: category.id, optionId: option.id, status: 'open' });
+  const selection = buildSelection({
+    jobId: JOB.id,
+    categoryId: category.id,
+    optionId: option.id,
+    status: 'open',
+  });
 
   await openDocuments({ colourCategory: [category], colourOption: [option], selection: [selection] });
 

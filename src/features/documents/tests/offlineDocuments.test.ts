@@ -41,7 +41,12 @@ async function openPhone(role: Role, records: RecordSet) {
 describe('downloading ahead of time', () => {
   test("fetches only the current revisions of the member's own jobs", async () => {
     const otherJob = buildJob({ supervisorId: null, soldBy: DOCUMENT.id });
-    const superseded = buildDocumentRevision({ jobId: JOB.id, documentId: DOCUMENT.id, number: 0, sizeBytes: 1 });
+    const superseded = buildDocumentRevision({
+      jobId: JOB.id,
+      documentId: DOCUMENT.id,
+      number: 0,
+      sizeBytes: 1,
+    });
     const ofOtherJob = buildDocumentRevision({ jobId: otherJob.id, sizeBytes: 1 });
 
     const { network, waitForFileCount } = await openPhone('supervisor', {
@@ -50,12 +55,17 @@ describe('downloading ahead of time', () => {
     });
 
     await waitForFileCount(1);
-    const routes = new Set(network.requests.map(({ route }) => route).filter(route => route.endsWith('/file')));
+    const routes = new Set(
+      network.requests.map(({ route }) => route).filter(route => route.endsWith('/file')),
+    );
     expect([...routes]).toEqual([DOWNLOAD_ROUTE]);
   });
 
   test('keeps a document when the photo cache is emptied', async () => {
-    const { phone, workspace, waitForFileCount } = await openPhone('supervisor', { job: [JOB], ...PLAN_RECORDS });
+    const { phone, workspace, waitForFileCount } = await openPhone('supervisor', {
+      job: [JOB],
+      ...PLAN_RECORDS,
+    });
     await waitForFileCount(1);
 
     await workspace.files.deleteCachedFiles(() => true);
@@ -66,7 +76,10 @@ describe('downloading ahead of time', () => {
 
 describe('the file leaves the phone', () => {
   test('when its document is unshared', async () => {
-    const { network, workspace, waitForFileCount } = await openPhone('customer', { portalJob: [JOB], ...PLAN_RECORDS });
+    const { network, workspace, waitForFileCount } = await openPhone('customer', {
+      portalJob: [JOB],
+      ...PLAN_RECORDS,
+    });
     await waitForFileCount(1);
 
     stubPulls(network, 'customer', { portalJob: [JOB] });
@@ -76,7 +89,10 @@ describe('the file leaves the phone', () => {
   });
 
   test('when its document is deleted', async () => {
-    const { network, workspace, waitForFileCount } = await openPhone('supervisor', { job: [JOB], ...PLAN_RECORDS });
+    const { network, workspace, waitForFileCount } = await openPhone('supervisor', {
+      job: [JOB],
+      ...PLAN_RECORDS,
+    });
     await waitForFileCount(1);
 
     stubPulls(network, 'supervisor', {}, [{ recordType: 'documentRevision', recordId: REVISION.id }]);
@@ -109,7 +125,12 @@ describe('during a slow upload', () => {
     const { name } = getRevisionFile(REVISION);
     const sizeBytes = await workspace.documents.importFile('data:;base64,AA==', name);
     const file = { id: REVISION.id, name, label: 'plan.pdf', contentType: REVISION.contentType, sizeBytes };
-    await workspace.enqueueMutation(createRevision, { documentId: DOCUMENT.id, jobId: JOB.id, fields: DOCUMENT, file });
+    await workspace.enqueueMutation(createRevision, {
+      documentId: DOCUMENT.id,
+      jobId: JOB.id,
+      fields: DOCUMENT,
+      file,
+    });
     await network.waitForRequestBody('POST /document-files');
     return opened;
   }
@@ -121,7 +142,10 @@ describe('during a slow upload', () => {
     const { network, workspace } = await startUpload();
     network.stubResponse(`PATCH /documents/${id}`, { body: {} });
 
-    await workspace.enqueueMutation(updateDocument, { id, patch: { changes: { title: 'A' }, expectedValues: {} } });
+    await workspace.enqueueMutation(updateDocument, {
+      id,
+      patch: { changes: { title: 'A' }, expectedValues: {} },
+    });
     await workspace.engine.runCycle();
 
     expect(network.listRequests(`PATCH /documents/${id}`)).toHaveLength(expectedCount);
