@@ -17,20 +17,17 @@ export function AttentionTile({ group, onPress }: { group: AttentionGroup; onPre
       role="button"
       aria-label={t('tileLabel', { count, name })}
       onPress={onPress}
-      className={clsx(
-        'min-h-[68px] min-w-24 grow justify-center gap-0.5 rounded-2xl px-3.5 py-2 active:opacity-70',
-        fillClass,
-      )}
+      className="min-h-[68px] min-w-24 grow justify-center gap-0.5 rounded-2xl border border-border bg-card px-3 py-2 active:bg-muted"
     >
       <View className="flex-row items-center gap-2">
-        <Icon icon={icon} color={contentColor} size={18} />
-        <Text variant="heading" color={contentColor} isAmount>
+        <View className={clsx('size-7 items-center justify-center rounded-lg', fillClass)}>
+          <Icon icon={icon} color={contentColor} size={16} />
+        </View>
+        <Text variant="heading" isAmount>
           {count}
         </Text>
       </View>
-      <Text variant="captionStrong" color={contentColor}>
-        {name}
-      </Text>
+      <Text variant="captionStrong">{name}</Text>
     </Pressable>
   );
 }

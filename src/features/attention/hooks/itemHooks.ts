@@ -5,7 +5,7 @@ import { countDaysBetween } from '../../../shared/domain/dates';
 import { calculateJobTiming } from '../../../shared/domain/jobTiming';
 import type { Job, MaintenanceRequest } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
-import { formatRelativeDate, formatShortDate } from '../../../shared/i18n/formatDates';
+import { formatShortDate } from '../../../shared/i18n/formatDates';
 import { groupByJob } from '../../../shared/lib/collections';
 import {
   useCurrentMember,
@@ -127,13 +127,14 @@ export function useRequestItems(
   jobsById: JobsById,
   allJobsById: JobsById,
 ): { urgentRequests: AttentionItem[]; unassignedRequests: AttentionItem[] } {
+  const { t } = useTranslation('attention');
   const memberId = useCurrentMember().id;
   const requests = useRecords('maintenanceRequest');
 
   function buildItems({ id, jobId, assigneeId, title, createdAt }: MaintenanceRequest): AttentionItem[] {
     const job = (assigneeId === memberId ? allJobsById : jobsById).get(jobId);
     const route = { name: 'RequestDetail', params: { requestId: id } } as const;
-    const status = formatRelativeDate(createdAt);
+    const status = t('items.raised', { date: formatShortDate(createdAt) });
     return job ? [{ id, job, description: title, status, waitingSince: createdAt, route }] : [];
   }
 
