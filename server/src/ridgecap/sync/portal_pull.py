@@ -49,7 +49,7 @@ def select_referenced_members(customer: Member) -> Select[Member]:
         select_other_author_ids(customer),
     )
     staff_ids = select(Member.id).where(Member.id.in_(member_ids), Member.role.in_(STAFF_ROLES))
-    named_ids = union(staff_ids, select_co_owner_ids(customer))
+    named_ids: CompoundSelect[UUID | None] = union(staff_ids, select_co_owner_ids(customer))
     return select(Member).where(Member.id.in_(named_ids))
 
 
