@@ -6,6 +6,7 @@ import path from 'node:path';
 const PLATFORMS = ['ios', 'android'];
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
+const MAX_BYTECODE_MEGABYTES = 8;
 const HERMESC_PATH = require.resolve(
   `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`,
 );
@@ -53,7 +54,9 @@ function buildBundle(platform: string): string {
   mkdirSync(outputDirectory, { recursive: true });
   runMetro(platform, bundlePath, sourceMapPath);
   checkNoDevSources(sourceMapPath);
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], {
+  // `-output-source-map` moves the debug information out of the bytecode.
+  const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
+  execFileSync(HERMESC_PATH, [...flags, '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
   });
   return bytecodePath;
@@ -65,4 +68,8 @@ const bytecodePaths = PLATFORMS.map(buildBundle);
 for (const bytecodePath of bytecodePaths) {
   const sizeMegabytes = statSync(bytecodePath).size / 1_000_000;
   console.log(`${path.relative(PROJECT_DIRECTORY, bytecodePath)}: ${sizeMegabytes.toFixed(2)} MB`);
+  if (sizeMegabytes >= MAX_BYTECODE_MEGABYTES) {
+    console.error(`The bytecode must be under ${MAX_BYTECODE_MEGABYTES} MB.`);
+    process.exitCode = 1;
+  }
 }

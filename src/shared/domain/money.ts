@@ -34,8 +34,14 @@ export function calculateIncludedTax(total: string, taxRate: string): string {
 
 export type MoneyFormatter = (amount: string) => string;
 
+// Creating a format takes far longer than using it, above all on Hermes.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
 export function createMoneyFormatter(currency: string, country: string): MoneyFormatter {
-  const numberFormat = new Intl.NumberFormat(`en-${country}`, { style: 'currency', currency });
+  const key = `${currency}/${country}`;
+  const numberFormat =
+    numberFormats.get(key) ?? new Intl.NumberFormat(`en-${country}`, { style: 'currency', currency });
+  numberFormats.set(key, numberFormat);
   // `amount` is already rounded, and a double holds its 15 significant digits exactly.
   return amount => numberFormat.format(Number(amount));
 }

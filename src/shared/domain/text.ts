@@ -1,5 +1,10 @@
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 /** Folds case and accents, so that "nguyen" matches "Nguyễn". */
 export function normalizeForSearch(text: string): string {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -15,6 +20,21 @@ export function normalizeForSearch(text: string): string {
 export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
   const words = normalizeForSearch(query).split(/\s+/);
   return normalizedText => words.every(word => normalizedText.includes(word));
+}
+
+/** Memoizes the normalized text of each record, which is immutable, from the first search that reads it. */
+export function createSearchTextCache<Item extends object>(
+  listParts: (item: Item) => (string | null | undefined)[],
+): (item: Item) => string {
+  const searchTexts = new WeakMap<Item, string>();
+  return item => {
+    let searchText = searchTexts.get(item);
+    if (searchText === undefined) {
+      searchText = normalizeForSearch(listParts(item).join(' '));
+      searchTexts.set(item, searchText);
+    }
+    return searchText;
+  };
 }
 
 export function getFirstName(name: string): string {

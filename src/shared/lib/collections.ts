@@ -5,14 +5,15 @@ export function sortBy<Item>(
   direction: 'ascending' | 'descending' = 'ascending',
 ): Item[] {
   const sign = direction === 'ascending' ? 1 : -1;
-  return [...items].sort((first, second) => {
-    const firstKey = getKey(first);
-    const secondKey = getKey(second);
-    if (firstKey === secondKey) {
-      return 0;
-    }
-    return firstKey < secondKey ? -sign : sign;
-  });
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((first, second) => {
+      if (first.key === second.key) {
+        return 0;
+      }
+      return first.key < second.key ? -sign : sign;
+    })
+    .map(({ item }) => item);
 }
 
 export function countBy<Item, Key extends string>(

@@ -1,6 +1,6 @@
 import type { JobStatus } from '../../../shared/domain/jobs';
 import type { Job, Lead } from '../../../shared/domain/records';
-import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
+import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
 import { getJobStatus } from './jobStatus';
 import { formatJobNumber } from './jobText';
@@ -28,17 +28,19 @@ export function sortJobs(jobs: readonly Job[], lateJobIds: ReadonlySet<string>):
   return sortBy(newestJobs, job => (lateJobIds.has(job.id) ? 0 : 1));
 }
 
-/** Returns a search by address, customer and job number. Text is normalized once, not per keystroke. */
-export function createJobSearch(jobs: readonly Job[], leads: readonly Lead[]): (query: string) => Job[] {
+/** Returns a search by address, customer and job number. */
+export function createJobSearch(
+  jobs: readonly Job[],
+  leads: readonly Lead[],
+): (query: string) => readonly Job[] {
   const namesByLeadId = new Map(leads.map(lead => [lead.id, lead.name]));
-  const entries = jobs.map(job => ({
-    job,
-    text: normalizeForSearch(
-      [job.address, namesByLeadId.get(job.leadId), formatJobNumber(job.number)].join(' '),
-    ),
-  }));
+  const getSearchText = createSearchTextCache<Job>(job => [
+    job.address,
+    namesByLeadId.get(job.leadId),
+    formatJobNumber(job.number),
+  ]);
   return query => {
     const matchesQuery = createSearchMatcher(query);
-    return entries.filter(entry => matchesQuery(entry.text)).map(entry => entry.job);
+    return query ? jobs.filter(job => matchesQuery(getSearchText(job))) : jobs;
   };
 }

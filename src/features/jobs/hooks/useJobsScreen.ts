@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOwnJob } from '../../../shared/domain/jobs';
 import type { Job } from '../../../shared/domain/records';
@@ -42,7 +42,6 @@ export function useJobsScreen(): JobsViewModel {
   const [filter, setFilter] = useState<JobFilter>(() =>
     member.role !== 'admin' && jobs.some(job => isOwnJob(job, member.id)) ? 'own' : 'all',
   );
-  const deferredQuery = useDeferredValue(query ?? '');
 
   const lateJobIds = useMemo(
     () => new Set([...timings].filter(([, timing]) => timing.lateDayCount > 0).map(([jobId]) => jobId)),
@@ -50,8 +49,8 @@ export function useJobsScreen(): JobsViewModel {
   );
   const searchJobs = useMemo(() => createJobSearch(jobs, leads), [jobs, leads]);
   const matches = useMemo(
-    () => sortJobs(searchJobs(deferredQuery), lateJobIds),
-    [searchJobs, deferredQuery, lateJobIds],
+    () => sortJobs(searchJobs(query ?? ''), lateJobIds),
+    [searchJobs, query, lateJobIds],
   );
   const ownMatches = matches.filter(job => isOwnJob(job, member.id));
   const visibleJobs = filter === 'own' ? ownMatches : matches;

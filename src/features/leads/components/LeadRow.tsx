@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -13,13 +13,12 @@ interface LeadRowProps {
 }
 
 export const LeadRow = memo(function LeadRow({ lead, isDue, today }: LeadRowProps): ReactNode {
-  const { t } = useTranslation('leads');
   const navigation = useAppNavigation();
-  const street = lead.siteAddress ? splitAddress(lead.siteAddress).street : t('noAddress');
+  const street = lead.siteAddress ? splitAddress(lead.siteAddress).street : t('leads:noAddress');
   return (
     <ListRow
       title={lead.name}
-      subtitle={joinDetails(isDue && lead.followUpOn !== today && t('followUp.overdue'), street)}
+      subtitle={joinDetails(isDue && lead.followUpOn !== today && t('leads:followUp.overdue'), street)}
       maxLineCount={1}
       leading={<Avatar name={lead.name} tone={isDue ? 'info' : 'neutral'} />}
       summary={<LeadStatusPill lead={lead} />}

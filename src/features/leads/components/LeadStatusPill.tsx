@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
 import { PendingPill, StatusPill, type Tone } from '../../../shared/ui';
 import type { LeadStatus } from '../domain/leadStatus';
@@ -13,10 +13,9 @@ const STATUS_TONES: Record<LeadStatus, Tone> = {
 };
 
 export function LeadStatusPill({ lead }: { lead: Lead }): ReactNode {
-  const { t } = useTranslation('leads');
   return (
     <PendingPill recordId={lead.id}>
-      <StatusPill label={t(`status.${lead.status}`)} tone={STATUS_TONES[lead.status]} />
+      <StatusPill label={t(`leads:status.${lead.status}`)} tone={STATUS_TONES[lead.status]} />
     </PendingPill>
   );
 }

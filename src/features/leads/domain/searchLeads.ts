@@ -1,17 +1,9 @@
 import type { Lead } from '../../../shared/domain/records';
-import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
+import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
 
 const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 
-// Records are immutable, so the text is normalized once per lead instead of once per keystroke.
-const searchTextCache = new WeakMap<Lead, string>();
-
-function getSearchText(lead: Lead): string {
-  const searchText =
-    searchTextCache.get(lead) ?? normalizeForSearch([lead.name, lead.siteAddress, lead.email].join(' '));
-  searchTextCache.set(lead, searchText);
-  return searchText;
-}
+const getSearchText = createSearchTextCache<Lead>(lead => [lead.name, lead.siteAddress, lead.email]);
 
 export function searchLeads(leads: readonly Lead[], query: string): readonly Lead[] {
   if (!query.trim()) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
 import { countBy, sortBy } from '../../../shared/lib/collections';
@@ -37,14 +37,13 @@ export function useLeadsScreen(): LeadsViewModel {
   const leads = useRecords('lead');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LeadFilter>('all');
-  const deferredQuery = useDeferredValue(query);
 
   const sortedLeads = useMemo(() => sortBy(leads, lead => lead.updatedAt, 'descending'), [leads]);
   const dueLeads = useMemo(
     () => new Set(leads.filter(lead => isFollowUpDueFor(member, lead, today))),
     [leads, member, today],
   );
-  const matches = useMemo(() => searchLeads(sortedLeads, deferredQuery), [sortedLeads, deferredQuery]);
+  const matches = useMemo(() => searchLeads(sortedLeads, query), [sortedLeads, query]);
   const matchCounts = useMemo(() => countBy(matches, lead => lead.status), [matches]);
 
   const sections = useMemo(() => {

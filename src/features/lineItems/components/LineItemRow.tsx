@@ -11,7 +11,7 @@ const EDITABLE_LINE_COUNT = 3;
 
 interface LineItemRowProps {
   item: DisplayLine;
-  /** Passed in, because creating a number format for each row is slow. */
+  /** Passed in, so that no row subscribes to the company. */
   formatMoney: MoneyFormatter;
   /** Without it, the row shows the whole description. */
   onPress?(item: LineItem): void;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { PriceListItem } from '../../../shared/domain/records';
 import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
@@ -14,7 +14,6 @@ interface PriceListSearch {
 export function usePriceListSearch(): PriceListSearch {
   const items = useRecords('priceListItem');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const searchIndex = useMemo(() => {
     const entries = items.map(item => ({
@@ -25,9 +24,9 @@ export function usePriceListSearch(): PriceListSearch {
   }, [items]);
 
   const matches = useMemo(() => {
-    const matchesQuery = createSearchMatcher(deferredQuery);
+    const matchesQuery = createSearchMatcher(query);
     return searchIndex.filter(entry => matchesQuery(entry.text)).map(entry => entry.item);
-  }, [searchIndex, deferredQuery]);
+  }, [searchIndex, query]);
 
   return { itemCount: items.length, matches, search: { value: query, onChange: setQuery } };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
@@ -43,7 +43,6 @@ export function useMaintenanceScreen(): MaintenanceViewModel {
   const members = useRecords('member');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<RequestFilter>('all');
-  const deferredQuery = useDeferredValue(query);
 
   const sortedRequests = useMemo(
     () => sortBy(requests, request => request.createdAt, 'descending'),
@@ -53,7 +52,7 @@ export function useMaintenanceScreen(): MaintenanceViewModel {
     () => createRequestSearch(sortedRequests, jobs, members),
     [sortedRequests, jobs, members],
   );
-  const matches = useMemo(() => searchRequests(deferredQuery), [searchRequests, deferredQuery]);
+  const matches = useMemo(() => searchRequests(query), [searchRequests, query]);
   const sections = useMemo(
     () =>
       groupRequests(filterRequests(matches, filter, memberId)).map(group => ({

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOwnJob } from '../../../shared/domain/jobs';
 import type { Job } from '../../../shared/domain/records';
@@ -64,10 +64,9 @@ export function useInboxScreen(): InboxViewModel {
   const leads = useRecords('lead');
   const [filter, setFilter] = useState<InboxFilter>(defaultFilter);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const namesByLeadId = useMemo(() => new Map(leads.map(lead => [lead.id, lead.name])), [leads]);
 
-  const matchesQuery = createSearchMatcher(deferredQuery);
+  const matchesQuery = createSearchMatcher(query);
   const matches = entries.filter(({ job }) =>
     matchesQuery(normalizeForSearch(`${job.address} ${namesByLeadId.get(job.leadId) ?? ''}`)),
   );

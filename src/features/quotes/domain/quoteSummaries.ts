@@ -1,5 +1,5 @@
 import type { Lead, Quote } from '../../../shared/domain/records';
-import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
+import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
 import { type DisplayStatus, findCurrentVersion, formatReference, getDisplayStatus } from './quoteVersions';
 
@@ -9,7 +9,7 @@ export interface QuoteSummary {
   leadName: string;
   quote: Quote;
   status: DisplayStatus;
-  searchText: string;
+  siteAddress: string | null;
 }
 
 export function getLastActivityAt(quote: Quote): string {
@@ -18,23 +18,29 @@ export function getLastActivityAt(quote: Quote): string {
 
 /** One summary for each lead that has a quote, most recently active first. */
 export function listQuoteSummaries(leads: readonly Lead[], quotes: readonly Quote[]): QuoteSummary[] {
-  const versionsByLeadId = new Map<string, Quote[]>(leads.map(lead => [lead.id, []]));
-  quotes.forEach(quote => versionsByLeadId.get(quote.leadId)?.push(quote));
+  const versionsByLeadId = new Map<string, Quote[]>();
+  for (const quote of quotes) {
+    versionsByLeadId.set(quote.leadId, [...(versionsByLeadId.get(quote.leadId) ?? []), quote]);
+  }
 
-  const summaries = leads.flatMap(lead => {
-    const quote = findCurrentVersion(versionsByLeadId.get(lead.id) ?? []);
-    if (!quote) {
-      return [];
-    }
-    const searchText = normalizeForSearch(
-      [lead.name, lead.siteAddress, formatReference(quote.number)].join(' '),
-    );
-    return { id: lead.id, leadName: lead.name, quote, status: getDisplayStatus(quote), searchText };
+  const summaries = leads.flatMap(({ id, name, siteAddress }) => {
+    const versions = versionsByLeadId.get(id);
+    const quote = versions && findCurrentVersion(versions);
+    return quote ? { id, leadName: name, siteAddress, quote, status: getDisplayStatus(quote) } : [];
   });
   return sortBy(summaries, ({ quote }) => getLastActivityAt(quote), 'descending');
 }
 
-export function searchQuoteSummaries(summaries: readonly QuoteSummary[], query: string): QuoteSummary[] {
+const getSearchText = createSearchTextCache<QuoteSummary>(({ leadName, siteAddress, quote }) => [
+  leadName,
+  siteAddress,
+  formatReference(quote.number),
+]);
+
+export function searchQuoteSummaries(
+  summaries: readonly QuoteSummary[],
+  query: string,
+): readonly QuoteSummary[] {
   const matchesQuery = createSearchMatcher(query);
-  return summaries.filter(({ searchText }) => matchesQuery(searchText));
+  return query ? summaries.filter(summary => matchesQuery(getSearchText(summary))) : summaries;
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countBy } from '../../../shared/lib/collections';
 import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
@@ -35,11 +35,10 @@ export function useQuotesScreen(): QuotesViewModel {
   const quotes = useRecords('quote');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<QuoteFilter>('all');
-  const deferredQuery = useDeferredValue(query);
 
   const summaries = useMemo(() => listQuoteSummaries(leads, quotes), [leads, quotes]);
   const sentCount = useMemo(() => summaries.filter(({ status }) => status === 'sent').length, [summaries]);
-  const matches = useMemo(() => searchQuoteSummaries(summaries, deferredQuery), [summaries, deferredQuery]);
+  const matches = useMemo(() => searchQuoteSummaries(summaries, query), [summaries, query]);
   const matchCounts = useMemo(() => countBy(matches, ({ status }) => status), [matches]);
 
   const sections = useMemo(() => {

@@ -9,10 +9,8 @@ import { useWorkspace } from './useWorkspace';
 
 /** The company fields that every role has. Staff read the rest with `useRecord('company', id)`. */
 export function useCompany(): PortalCompany {
-  const { companyId } = useWorkspace().membership;
-  const staffView = useRecord('company', companyId);
-  const customerView = useRecord('portalCompany', companyId);
-  const company = staffView ?? customerView;
+  const { companyId, role } = useWorkspace().membership;
+  const company = useRecord(role === 'customer' ? 'portalCompany' : 'company', companyId);
   if (!company) {
     throw new Error(`company ${companyId} is not in the replica`);
   }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsPending } from '../../sync';
 import { Text } from '../Text';
@@ -23,6 +23,5 @@ export function StatusPill({ label, tone }: { label: string; tone: Tone }): Reac
 
 /** Says "Waiting to send" while a change to the record is queued, and otherwise shows `children`. */
 export function PendingPill({ recordId, children }: { recordId: string; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   return useIsPending(recordId) ? <StatusPill label={t('states.waitingToSend')} tone="warning" /> : children;
 }

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../Icon';
@@ -8,32 +8,41 @@ import { Input } from './Input';
 
 interface SearchFieldProps {
   placeholder: string;
+  /** Read only when the field mounts. */
   value: string;
   onChange(value: string): void;
   autoFocus?: boolean;
 }
 
+/** Paints each keystroke at once. The results follow in a render that the next keystroke can interrupt. */
 export function SearchField({ placeholder, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const [text, setText] = useState(value);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    startTransition(() => onChange(newText));
+  }
+
   return (
     <Input
       role="searchbox"
       aria-label={placeholder}
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChange}
+      value={text}
+      onChangeText={changeText}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon icon={Search} color="muted-foreground" />}
       trailing={
-        value ? (
+        text ? (
           <IconButton
             icon={X}
             variant="subtle"
             label={t('actions.clearSearch')}
-            onPress={() => onChange('')}
+            onPress={() => changeText('')}
           />
         ) : null
       }

@@ -23,6 +23,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   trailingContent?: ReactNode;
 }
 
+// Every further item would delay the first paint.
+const SCREENFUL_COUNTS = { rows: 12, cards: 5 };
+
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 20, paddingTop: 16 } });
 
 /** A virtualised list with pull to refresh. */
@@ -76,9 +79,10 @@ export function ListScreen<Item extends { id: string }>({
         }
         contentContainerStyle={styles.content}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
-        windowSize={9}
         tabIndex={0}
+        initialNumToRender={SCREENFUL_COUNTS[layout]}
+        maxToRenderPerBatch={SCREENFUL_COUNTS[layout]}
+        windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
