@@ -3,7 +3,9 @@ from datetime import timedelta
 from ridgecap.jobs.models import JobStatus
 from ridgecap.leads.models import LeadStatus
 from ridgecap.quotes.models import QuoteStatus
+from ridgecap.sync.working_set import JOB_DETAIL_TYPES
 from tests.support.responses import get_error, list_ids
+from tests.support.vectors import load_vectors
 
 
 async def pull_page(client, previous_page=None, limit=1000):
@@ -26,6 +28,10 @@ async def pull_all_pages(client, limit):
 
 def collect_ids(pages, record_type):
     return [record["id"] for page in pages for record in page["records"][record_type]]
+
+
+def test_job_detail_types_agree_with_app():
+    assert list(JOB_DETAIL_TYPES) == load_vectors("job-detail-types")
 
 
 async def test_pages_hold_every_record_once(factory, sales, sales_client):

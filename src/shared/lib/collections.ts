@@ -16,6 +16,26 @@ export function sortBy<Item>(
     .map(({ item }) => item);
 }
 
+/** Returns the first `count` items in the order of `isBefore`, without sorting the rest. */
+export function selectFirst<Item>(
+  items: readonly Item[],
+  count: number,
+  isBefore: (first: Item, second: Item) => boolean,
+): Item[] {
+  const firstItems: Item[] = [];
+  for (const item of items) {
+    let index = firstItems.length;
+    while (index > 0 && isBefore(item, firstItems[index - 1]!)) {
+      index -= 1;
+    }
+    if (index < count) {
+      firstItems.splice(index, 0, item);
+      firstItems.splice(count);
+    }
+  }
+  return firstItems;
+}
+
 export function countBy<Item, Key extends string>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -8,6 +8,7 @@ const TARGET_WEIGHT = 100;
 // A bucket may exceed the target to keep the records of one job together.
 const MAX_WEIGHT = 200;
 const LINE_ITEM_WEIGHT = 0.25;
+const BUCKETS_PER_SLICE = 10;
 
 /** Stored beside a bucket's records, and about a tenth of their size. */
 export interface BucketIndex {
@@ -73,6 +74,14 @@ export class RecordBuckets {
     }
   }
 
+  /** Parses every bucket, leaving the JavaScript thread free for input between slices. */
+  async parseInSlices(): Promise<void> {
+    while (this.unparsedBuckets.size > 0) {
+      await new Promise<void>(resolve => setTimeout(resolve));
+      [...this.unparsedBuckets].slice(0, BUCKETS_PER_SLICE).forEach(bucket => this.parseBucket(bucket));
+    }
+  }
+
   getRecord(id: string): AnyRecord | undefined {
     const bucket = this.findRecordBucket(id);
     return bucket && this.parseBucket(bucket).get(id);
@@ -80,9 +89,9 @@ export class RecordBuckets {
 
   /** The records that have `key` in a key field, or all of them if it is null. */
   listRecords(key: string | null): AnyRecord[] {
-    return (key === null ? this.buckets : this.findBuckets(key))
-      .flatMap(bucket => [...this.parseBucket(bucket).values()])
-      .filter(record => key === null || listKeys(record).includes(key));
+    const buckets = key === null ? this.buckets : this.findBuckets(key);
+    const records = buckets.flatMap(bucket => [...this.parseBucket(bucket).values()]);
+    return key === null ? records : records.filter(record => listKeys(record).includes(key));
   }
 
   putRecord(record: AnyRecord): void {

@@ -1,12 +1,11 @@
-import type { RecordKey, RecordOf, RecordSet, RecordType } from '../domain/records';
+import type { Lead, RecordKey, RecordOf, RecordSet, RecordType } from '../domain/records';
 import { Mutex } from '../lib/Mutex';
 import { Observable } from '../lib/Observable';
 import type { KeyValueStorage } from '../ports';
+import { buildLeadPreview, type LeadPreview } from './leadPreview';
 import { type AnyRecord, RecordBuckets, type StoredBucket } from './RecordBuckets';
 import { type Checkpoint, ReplicaStorage } from './ReplicaStorage';
 
-/** The first tab cannot render without these, so they are never deferred. */
-const FIRST_TAB_TYPES: RecordType[] = ['member', 'lead'];
 const MAX_UNDEFERRED_BUCKET_COUNT = 2;
 
 export interface ReplicaChanges {
@@ -28,6 +27,8 @@ export class RecordStore {
   /** Null until the first pull is stored. */
   readonly checkpoint = new Observable<Checkpoint | null>(null);
   readonly cachedDetailIds = new Observable<string[]>([]);
+  /** Set from `readInitialTypes` until `parseLeads`, if the leads are deferred. */
+  readonly leadPreview = new Observable<LeadPreview | null>(null);
   private readonly bucketsByType = new Map<RecordType, RecordBuckets>();
   private readonly deferredBucketCounts = new Map<RecordType, number>();
   private readonly storage: ReplicaStorage;
@@ -35,12 +36,13 @@ export class RecordStore {
 
   constructor(
     storage: KeyValueStorage,
+    private readonly memberId: string,
     private readonly listener: StoreListener,
   ) {
     this.storage = new ReplicaStorage(storage);
   }
 
-  /** Leaves the large types that the first tab does not need to `readDeferredTypes`. */
+  /** Leaves the large types to `readDeferredTypes`. */
   async readInitialTypes(): Promise<void> {
     const state = await this.storage.readState();
     if (!state) {
@@ -49,13 +51,17 @@ export class RecordStore {
     const bucketCounts = Object.entries(state.bucketCounts) as [RecordType, number][];
     await Promise.all(
       bucketCounts.map(async ([type, bucketCount]) => {
-        if (bucketCount > MAX_UNDEFERRED_BUCKET_COUNT && !FIRST_TAB_TYPES.includes(type)) {
+        // No screen can render without the signed-in member.
+        if (bucketCount > MAX_UNDEFERRED_BUCKET_COUNT && type !== 'member') {
           this.deferredBucketCounts.set(type, bucketCount);
         } else {
           this.addType(type, await this.storage.readBuckets(type, bucketCount));
         }
       }),
     );
+    if (this.isDeferred('lead')) {
+      this.leadPreview.setValue(await this.storage.readLeadPreview());
+    }
     this.cachedDetailIds.setValue(state.cachedDetailIds);
     this.checkpoint.setValue(state.checkpoint);
   }
@@ -67,6 +73,11 @@ export class RecordStore {
         this.deferredBucketCounts.delete(type);
       }
     });
+  }
+
+  async parseLeads(): Promise<void> {
+    await this.getBuckets('lead').parseInSlices();
+    this.leadPreview.setValue(null);
   }
 
   hasDeferredTypes(): boolean {
@@ -126,7 +137,11 @@ export class RecordStore {
 
   private saveChanges(checkpoint: Checkpoint | null): Promise<void> {
     const state = { checkpoint, cachedDetailIds: this.cachedDetailIds.getValue() };
-    return this.storage.writeChanges(state, this.bucketsByType);
+    const leads = this.getBuckets('lead');
+    const leadPreview = leads.hasUnsavedBuckets()
+      ? buildLeadPreview(leads.listRecords(null) as Lead[], this.memberId)
+      : null;
+    return this.storage.writeChanges(state, this.bucketsByType, leadPreview);
   }
 
   private addType(type: RecordType, storedBuckets: StoredBucket[]): RecordBuckets {

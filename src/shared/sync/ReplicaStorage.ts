@@ -2,11 +2,13 @@ import type { Schemas } from '../api';
 import type { RecordType, Role } from '../domain/records';
 import type { KeyValueStorage } from '../ports';
 import { JsonStorage } from '../storage/JsonStorage';
+import type { LeadPreview } from './leadPreview';
 import type { RecordBuckets, StoredBucket } from './RecordBuckets';
 
 /** Increase it when a record schema changes: phones then discard the replica and keep the queue. */
 const STORAGE_VERSION = 2;
 const STATE_KEY = `v${STORAGE_VERSION}/state`;
+const LEAD_PREVIEW_KEY = `v${STORAGE_VERSION}/leadPreview`;
 
 /** Where the next pull resumes. */
 export type Checkpoint =
@@ -27,7 +29,7 @@ function buildKey(type: RecordType, bucketNumber: number, part: 'index' | 'recor
   return `v${STORAGE_VERSION}/${type}/${bucketNumber}/${part}`;
 }
 
-/** The replica's rows: one for its state, and two for each bucket. */
+/** The replica's rows: its state, the lead preview, and two for each bucket. */
 export class ReplicaStorage {
   private readonly jsonStorage: JsonStorage<unknown>;
 
@@ -43,6 +45,10 @@ export class ReplicaStorage {
     }
     await this.storage.clear();
     return null;
+  }
+
+  async readLeadPreview(): Promise<LeadPreview | null> {
+    return ((await this.jsonStorage.readValue(LEAD_PREVIEW_KEY)) as LeadPreview | undefined) ?? null;
   }
 
   async readBuckets(type: RecordType, bucketCount: number): Promise<StoredBucket[]> {
@@ -61,6 +67,7 @@ export class ReplicaStorage {
   async writeChanges(
     state: Omit<ReplicaState, 'bucketCounts'>,
     bucketsByType: ReadonlyMap<RecordType, RecordBuckets>,
+    changedLeadPreview: LeadPreview | null,
   ): Promise<void> {
     const bucketCounts: ReplicaState['bucketCounts'] = {};
     const values = new Map<string, unknown>();
@@ -70,6 +77,9 @@ export class ReplicaStorage {
         values.set(buildKey(type, number, 'index'), index);
         values.set(buildKey(type, number, 'records'), records);
       }
+    }
+    if (changedLeadPreview) {
+      values.set(LEAD_PREVIEW_KEY, changedLeadPreview);
     }
     await this.jsonStorage.writeValues(values.set(STATE_KEY, { ...state, bucketCounts }));
     bucketsByType.forEach(buckets => buckets.markSaved());

@@ -55,7 +55,7 @@ export class Workspace {
     readonly membership: Membership,
     private readonly mutations: readonly MutationDefinition<unknown>[],
   ) {
-    this.store = new RecordStore(this.openStorage('replica'), {
+    this.store = new RecordStore(this.openStorage('replica'), membership.memberId, {
       onParse: (type, records) => this.view.addParsedRecords(type, records),
       onChange: changedKeys => this.rebuildView(changedKeys),
     });
@@ -197,6 +197,7 @@ export class Workspace {
     }
     this.rebuildView([]);
     this.isLoaded.setValue(true);
+    this.store.parseLeads().catch(error => reportUnexpectedError(this.services.crashReporter, error));
     this.subscriptions = [
       this.queue.entries.subscribe(() => this.rebuildView([])),
       this.services.appLifecycle.onForeground(() => this.resumeSync()),
@@ -244,6 +245,9 @@ export class Workspace {
     this.offlinePhotos.trackChanges(changedKeys);
     this.offlineDocuments.trackChanges(changedKeys);
     for (const type of this.view.rebuildRecords(changedKeys)) {
+      if (type === 'lead') {
+        this.store.leadPreview.setValue(null);
+      }
       void this.queryClient.invalidateQueries({ queryKey: queryKeys.recordType(type) });
     }
   }

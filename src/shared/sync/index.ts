@@ -11,9 +11,10 @@ export {
 export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './hooks/queueHooks';
 export { useClosedJobRecords, useOnDemandRecords } from './hooks/useOnDemandRecords';
 export { useIsFirstSyncRunning, useIsReplicaLoaded, usePulledPercent } from './hooks/progressHooks';
-export { useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
+export { useLeadsOrPreview, useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
 export { useWorkingDays } from './hooks/useWorkingDays';
 export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';
+export { countLeads } from './leadPreview';
 export type { RecordEditor, RecordReader } from './RecordTables';
 export type { MutationContext, MutationDefinition } from './MutationDefinition';
 export type { QueueEntry } from './MutationQueue';

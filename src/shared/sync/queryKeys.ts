@@ -13,6 +13,7 @@ export const queryKeys = {
     field,
     value,
   ],
+  leadPreview: (): QueryKey => ['leadPreview'],
   onDemandRecords: (id: string): QueryKey => ['onDemandRecords', id],
   dismissal: (key: string): QueryKey => ['dismissal', key],
   fileUri: (url: string, variant: string): QueryKey => ['fileUri', url, variant],

@@ -1,9 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '../../../shared/domain/records';
-import { countBy, sortBy } from '../../../shared/lib/collections';
+import { sortBy } from '../../../shared/lib/collections';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useCompany, useCurrentMember, usePermission, useRecords, useToday } from '../../../shared/sync';
+import {
+  countLeads,
+  useCompany,
+  useCurrentMember,
+  useLeadsOrPreview,
+  usePermission,
+  useToday,
+} from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
 import { isFollowUpDueFor } from '../domain/followUps';
 import { LEAD_STATUSES, type LeadStatus } from '../domain/leadStatus';
@@ -17,6 +24,7 @@ interface LeadsViewModel {
   dueLeads: ReadonlySet<Lead>;
   hasLeads: boolean;
   canAddLead: boolean;
+  isLoading: boolean;
   sections: ListSection<Lead>[];
   query: string;
   filter: LeadFilter;
@@ -34,7 +42,7 @@ export function useLeadsScreen(): LeadsViewModel {
   const member = useCurrentMember();
   const today = useToday();
   const canAddLead = usePermission('manageSales');
-  const leads = useRecords('lead');
+  const { leads, previewCounts } = useLeadsOrPreview();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<LeadFilter>('all');
 
@@ -44,7 +52,10 @@ export function useLeadsScreen(): LeadsViewModel {
     [leads, member, today],
   );
   const matches = useMemo(() => searchLeads(sortedLeads, query), [sortedLeads, query]);
-  const matchCounts = useMemo(() => countBy(matches, lead => lead.status), [matches]);
+  const matchCounts = useMemo(() => countLeads(matches, member.id), [matches, member.id]);
+  const counts = previewCounts ?? matchCounts;
+  // The preview holds only the top of the unfiltered list.
+  const isLoading = previewCounts !== undefined && (query !== '' || filter !== 'all');
 
   const sections = useMemo(() => {
     const visibleLeads = matches.filter(lead =>
@@ -60,28 +71,26 @@ export function useLeadsScreen(): LeadsViewModel {
       { key: 'recent', title: t('list.recent'), data: visibleLeads.filter(lead => !dueLeads.has(lead)) },
     ];
   }, [dueLeads, filter, matches, member.id, t]);
-  const ownCount = useMemo(
-    () => matches.filter(lead => lead.assigneeId === member.id).length,
-    [matches, member.id],
-  );
 
   return {
-    subtitle: dueLeads.size > 0 ? t('list.dueCount', { count: dueLeads.size }) : company.name,
+    subtitle:
+      dueLeads.size > 0 && !previewCounts ? t('list.dueCount', { count: dueLeads.size }) : company.name,
     today,
     dueLeads,
     hasLeads: leads.length > 0,
     canAddLead,
-    sections,
+    isLoading,
+    sections: isLoading ? [] : sections,
     query,
     filter,
     filterOptions: [
-      { value: 'all', label: t('common:states.all'), count: matches.length },
+      { value: 'all', label: t('common:states.all'), count: counts.all },
       ...LEAD_STATUSES.map(status => ({
         value: status,
         label: t(`status.${status}`),
-        count: matchCounts[status] ?? 0,
+        count: counts.byStatus[status] ?? 0,
       })),
-      ...(canAddLead ? [{ value: 'mine' as const, label: t('list.mine'), count: ownCount }] : []),
+      ...(canAddLead ? [{ value: 'mine' as const, label: t('list.mine'), count: counts.own }] : []),
     ],
     setQuery,
     setFilter,

@@ -12,6 +12,7 @@ import {
   NoMatchesState,
   Screen,
   SearchField,
+  Skeleton,
   TabHeader,
 } from '../../../shared/ui';
 import { SetupChecklistLink } from '../../setupChecklist';
@@ -26,6 +27,7 @@ export function LeadsScreen(): ReactNode {
     dueLeads,
     hasLeads,
     canAddLead,
+    isLoading,
     sections,
     query,
     filter,
@@ -72,7 +74,7 @@ export function LeadsScreen(): ReactNode {
       header={header}
       sections={sections}
       renderItem={lead => <LeadRow lead={lead} isDue={dueLeads.has(lead)} today={today} />}
-      emptyState={<NoMatchesState />}
+      emptyState={isLoading ? <Skeleton /> : <NoMatchesState />}
     >
       <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
       <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />

@@ -1,19 +1,21 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
 import { use, useCallback, useContext, useSyncExternalStore } from 'react';
-import type { RecordOf, RecordType } from '../../domain/records';
+import type { Lead, RecordOf, RecordType } from '../../domain/records';
+import { useObservable } from '../../lib/Observable';
+import type { LeadCounts } from '../leadPreview';
 import { queryKeys } from '../queryKeys';
 import type { RecordReader } from '../RecordTables';
 import { useWorkspace } from './useWorkspace';
 
 /** `read` must return the same reference while its records are unchanged. */
 function useLocalQuery<Result>(
-  type: RecordType,
+  type: RecordType | null,
   queryKey: QueryKey,
   read: (records: RecordReader) => Result,
 ): Result {
   const { loading, records, store } = useWorkspace();
-  if (store.isDeferred(type)) {
+  if (type && store.isDeferred(type)) {
     // Only just after start-up. The screen suspends, so that it cannot mistake the type for empty.
     use(loading);
   }
@@ -57,4 +59,15 @@ export function useRecordsBy<Type extends RecordType, Field extends keyof Record
   return useLocalQuery(type, queryKeys.recordsBy(type, field, value), records =>
     records.listRecordsBy(type, field, value),
   );
+}
+
+/** Every lead. While `previewCounts` is set, just after start-up, only those at the top of the Leads tab. */
+export function useLeadsOrPreview(): { leads: readonly Lead[]; previewCounts: LeadCounts | undefined } {
+  const preview = useObservable(useWorkspace().store.leadPreview);
+  const leads = useLocalQuery(
+    preview ? null : 'lead',
+    preview ? queryKeys.leadPreview() : queryKeys.allRecords('lead'),
+    records => preview?.leads ?? records.listRecords('lead'),
+  );
+  return { leads, previewCounts: preview?.counts };
 }

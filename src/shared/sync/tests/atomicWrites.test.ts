@@ -43,12 +43,12 @@ test('a kill cannot leave records without their ETag', async () => {
   const listener = { onParse: () => {}, onChange: () => {} };
   killAfterNextWrite(beforeWrite);
 
-  await new RecordStore(storage, listener).applyChanges({
+  await new RecordStore(storage, 'member', listener).applyChanges({
     records: { portalNote: [buildNote()] },
     checkpoint: { kind: 'portal', etag: '"2"' },
   });
 
-  const restartedStore = new RecordStore(storage, listener);
+  const restartedStore = new RecordStore(storage, 'member', listener);
   await restartedStore.readInitialTypes();
   expect(restartedStore.listKeys()).toHaveLength(1);
   expect(restartedStore.checkpoint.getValue()).toEqual({ kind: 'portal', etag: '"2"' });

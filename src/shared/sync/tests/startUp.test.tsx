@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakePhone } from '../../../../dev/fakes/FakePhone';
+import { fillField } from '../../../../dev/testing/interactions';
 import { openWorkspace } from '../../../../dev/testing/openWorkspace';
 import {
   buildJob,
@@ -12,8 +13,13 @@ import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { storeSession } from '../../../../dev/testing/storeSession';
 import { updateNote } from '../../../features/notes/application/noteMutations';
 
-const LEAD = buildLead({ name: 'Amara Okafor' });
 // Enough records for each type to be deferred.
+const LEADS = [
+  buildLead({ name: 'Oldest Buyer', updatedAt: '2020-01-01T00:00:00.000Z' }),
+  ...Array.from({ length: 297 }, () => buildLead({ name: 'Buyer', updatedAt: '2021-01-01T00:00:00.000Z' })),
+  buildLead({ name: 'Due Buyer', updatedAt: '2020-01-01T00:00:00.000Z', followUpOn: '2020-01-02' }),
+  buildLead({ name: 'Amara Okafor', updatedAt: '2022-01-01T00:00:00.000Z' }),
+];
 const JOBS = Array.from({ length: 300 }, (_, index) =>
   buildJob({ number: index, status: 'closed', address: '14 Wattlebird Rise, Clyde North' }),
 );
@@ -35,17 +41,29 @@ function blockJobReads(phone: FakePhone) {
 }
 
 async function restartWithBlockedJobs() {
-  const { phone } = await renderApp({ role: 'admin', records: { lead: [LEAD], job: JOBS } });
+  const { phone } = await renderApp({ role: 'admin', records: { lead: LEADS, job: JOBS } });
   phone.network.setConnected(false);
   const unblockReads = blockJobReads(phone);
   restartApp(phone);
   return unblockReads;
 }
 
-test('shows the leads before a large type has been read', async () => {
+test('shows the due leads, the newest leads and the counts before the replica has loaded', async () => {
   await restartWithBlockedJobs();
 
   expect(await screen.findByText('Amara Okafor')).toBeOnTheScreen();
+  expect(screen.getByText('Due Buyer')).toBeOnTheScreen();
+  expect(screen.getByText('All 300')).toBeOnTheScreen();
+});
+
+test('a search waits for every lead instead of finding no match', async () => {
+  const unblockReads = await restartWithBlockedJobs();
+
+  await fillField('Search name, phone or address', 'oldest');
+
+  expect(screen.queryByText('No matches')).not.toBeOnTheScreen();
+  await act(async () => unblockReads());
+  expect(await screen.findByText('Oldest Buyer')).toBeOnTheScreen();
 });
 
 test('a tab waits for its records instead of showing its empty state', async () => {

@@ -3,7 +3,9 @@ import { openWorkspace } from '../../../../dev/testing/openWorkspace';
 import { buildJob, buildNote, buildQuote, buildSession } from '../../../../dev/testing/recordBuilders';
 import { storeSession } from '../../../../dev/testing/storeSession';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
+import DETAIL_TYPE_VECTOR from '../../../../test-vectors/job-detail-types.json';
 import type { RecordSet } from '../../domain/records';
+import { JOB_DETAIL_TYPES } from '../workingSet';
 
 const QUOTE = buildQuote({ status: 'accepted' });
 const OPEN_JOB = buildJob({ quoteId: QUOTE.id, status: 'maintenance' });
@@ -30,6 +32,10 @@ async function openReplica(initialRecords: RecordSet) {
     },
   };
 }
+
+test('agrees with the server on the types of job detail', () => {
+  expect(JOB_DETAIL_TYPES).toEqual(DETAIL_TYPE_VECTOR);
+});
 
 test('drops the notes of a job when it closes', async () => {
   const replica = await openReplica({ job: [OPEN_JOB], note: [NOTE] });
