@@ -100,6 +100,7 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
       header={header}
       layout="cards"
       sections={sections}
+      filterKey={`${filter}/${query ?? ''}`}
       renderItem={job => (isClosed(job) ? <ClosedJobCard job={job} /> : <JobCard job={job} />)}
       emptyState={query ? <NoMatchesState /> : noOwnJobsState}
     >

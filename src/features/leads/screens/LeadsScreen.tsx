@@ -73,6 +73,7 @@ export function LeadsScreen(): ReactNode {
     <ListScreen
       header={header}
       sections={sections}
+      filterKey={`${filter}/${query}`}
       renderItem={lead => <LeadRow lead={lead} isDue={dueLeads.has(lead)} today={today} />}
       emptyState={isLoading ? <Skeleton /> : <NoMatchesState />}
     >

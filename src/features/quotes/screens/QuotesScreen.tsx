@@ -42,6 +42,7 @@ export function QuotesScreen(): ReactNode {
           <TabHeader title={t('list.title')} subtitle={subtitle} action={canCreateQuote && createButton} />
         }
         sections={sections}
+        filterKey={`${filter.value}/${search.value}`}
         renderItem={({ leadName, quote, status }) => (
           <QuoteRow
             quote={quote}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Section } from '../lists/Section';
 import { ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
+import { useFirstScreenful } from './useFirstScreenful';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 export interface ListSection<Item> {
@@ -18,6 +19,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   renderItem(item: Item): ReactNode;
   /** `rows` joins each section into one divided card. `cards` spaces items that draw their own. */
   layout?: 'rows' | 'cards';
+  /** Changes with the search and filter, so that the first screenful of new results is painted first. */
+  filterKey?: string;
   emptyState?: ReactNode;
   /** Scrolls below the items, as `children` scrolls above them. */
   trailingContent?: ReactNode;
@@ -35,13 +38,18 @@ export function ListScreen<Item extends { id: string }>({
   sections,
   renderItem,
   layout = 'rows',
+  filterKey,
   emptyState,
   trailingContent,
   children,
 }: ListScreenProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useSyncRefreshControl();
-  const visibleSections = sections.filter(section => section.data.length > 0);
+  const visibleSections = useFirstScreenful(
+    sections.filter(section => section.data.length > 0),
+    filterKey,
+    SCREENFUL_COUNTS[layout],
+  );
 
   function getItemClasses(index: number, itemCount: number): string {
     if (layout === 'cards') {
