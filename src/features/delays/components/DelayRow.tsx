@@ -9,6 +9,7 @@ import User from 'lucide-react-native/icons/user';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import type { Delay, PortalDelay } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
@@ -37,23 +38,35 @@ interface DelaySummaryProps {
 
 function DelaySummary({ delay, stageName, status, onPress }: DelaySummaryProps): ReactNode {
   const { t } = useTranslation('delays');
-  const details = joinDetails(formatShortDate(delay.occurredOn), stageName);
+  const content = (
+    <>
+      <ListRow
+        title={t(`causes.${delay.cause}`)}
+        subtitle={joinDetails(formatShortDate(delay.occurredOn), stageName)}
+        leading={<IconTile icon={CAUSE_ICONS[delay.cause]} tone="warning" />}
+        summary={
+          <>
+            <Text variant="secondaryStrong" isAmount>
+              {t('addedDays', { count: delay.dayCount })}
+            </Text>
+            {status}
+          </>
+        }
+      />
+      {delay.note ? (
+        <Text variant="secondary" color="foreground" className="px-4 pb-3">
+          {delay.note}
+        </Text>
+      ) : null}
+    </>
+  );
+  if (!onPress) {
+    return content;
+  }
   return (
-    <ListRow
-      title={t(`causes.${delay.cause}`)}
-      subtitle={delay.note ? `${details}\n${delay.note}` : details}
-      leading={<IconTile icon={CAUSE_ICONS[delay.cause]} tone="warning" />}
-      summary={
-        <>
-          <Text variant="secondaryStrong" isAmount>
-            {t('addedDays', { count: delay.dayCount })}
-          </Text>
-          {status}
-        </>
-      }
-      maxLineCount={0}
-      onPress={onPress}
-    />
+    <Pressable role="button" onPress={() => onPress()} className="active:bg-muted">
+      {content}
+    </Pressable>
   );
 }
 

@@ -52,7 +52,9 @@ export function StageChartRow({ job, stage, scale, today }: StageChartRowProps):
         </View>
         {datesText ? (
           <>
-            <Text variant="caption">{datesText}</Text>
+            <Text variant="caption" className="pb-1">
+              {datesText}
+            </Text>
             <StageBars scale={scale} stages={[stage]} dueFinish={job.dueFinish} today={today} />
           </>
         ) : null}
