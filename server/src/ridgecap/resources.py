@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from ridgecap.common.clock import Clock
-from ridgecap.common.database import create_database_engine, create_session_factory
+from ridgecap.common.database import ConnectionQueue, create_database_engine, create_session_factory
 from ridgecap.common.task_queue import create_celery
 from ridgecap.files.storage import create_object_store
 from ridgecap.settings import Settings
@@ -25,6 +25,7 @@ class Resources:
     celery: Celery
     object_store: ObjectStore
     engine: AsyncEngine
+    connection_queue: ConnectionQueue
     create_write_session: async_sessionmaker[AsyncSession]
     create_read_session: async_sessionmaker[AsyncSession]
     create_snapshot_session: async_sessionmaker[AsyncSession]
@@ -41,6 +42,7 @@ async def open_resources(settings: Settings, clock: Clock) -> AsyncIterator[Reso
                 celery=celery,
                 object_store=create_object_store(settings.storage_url),
                 engine=engine,
+                connection_queue=ConnectionQueue(),
                 create_write_session=create_session_factory(engine),
                 create_read_session=create_session_factory(engine, isolation_level="AUTOCOMMIT"),
                 create_snapshot_session=create_session_factory(

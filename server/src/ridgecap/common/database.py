@@ -1,6 +1,38 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from pydantic_core import from_json
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+
+POOL_SIZE = 10
+MAX_CONNECTION_COUNT = 15
+POOL_TIMEOUT_SECONDS = 10
+
+
+class ConnectionQueue:
+    """Admits requests to the pool in order of arrival.
+
+    The pool lets a new request take the connection that was freed for a waiting one. Under load, some
+    requests would time out while later ones are served.
+    """
+
+    def __init__(self) -> None:
+        self.semaphore = asyncio.Semaphore(MAX_CONNECTION_COUNT)
+
+    @asynccontextmanager
+    async def reserve_connection(self) -> AsyncIterator[None]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self.semaphore.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError(f"no connection was free within {POOL_TIMEOUT_SECONDS} seconds") from None
+        try:
+            yield
+        finally:
+            self.semaphore.release()
 
 
 def parse_database_url(database_url: str) -> URL:
@@ -14,9 +46,9 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         isolation_level="READ COMMITTED",
-        pool_size=10,
-        max_overflow=5,
-        pool_timeout=10,
+        pool_size=POOL_SIZE,
+        max_overflow=MAX_CONNECTION_COUNT - POOL_SIZE,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         json_deserializer=from_json,
         connect_args={

@@ -57,6 +57,8 @@ def process_image(upload: bytes) -> ProcessedImage:
     with open_image(BytesIO(upload)) as source:
         output_format = choose_output_format(source)
         image = decode_image(source, max_long_side=MAX_LONG_SIDE)
+        # Frees the decoded pixels, which leaving the block does not.
+        source.close()
 
     thumbnail = downscale_image(image, THUMBNAIL_LONG_SIDE)
     return ProcessedImage(
@@ -87,7 +89,9 @@ def decode_image(source: Image.Image, *, max_long_side: int) -> Image.Image:
 
 def downscale_image(image: Image.Image, max_long_side: int) -> Image.Image:
     # Image.thumbnail() rounds the short side of a very narrow image to 0, which no encoder accepts.
-    scale = min(1, max_long_side / max(image.size))
+    scale = max_long_side / max(image.size)
+    if scale >= 1:
+        return image
     return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
 
 

@@ -50,7 +50,7 @@ async def open_read_context(
     resources: Resources, claims: AccessClaims, roles: Collection[Role], *, is_snapshot: bool = False
 ) -> AsyncIterator[Context]:
     create_session = resources.create_snapshot_session if is_snapshot else resources.create_read_session
-    async with create_session() as session:
+    async with resources.connection_queue.reserve_connection(), create_session() as session:
         actor, company = await authorize_actor(session, ACTOR_QUERY, claims, roles)
         yield Context(session, resources.settings, company, actor, resources.clock())
         if is_snapshot:

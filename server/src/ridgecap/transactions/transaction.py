@@ -15,7 +15,7 @@ from ridgecap.sync.change_log import write_record_changes
 @asynccontextmanager
 async def open_transaction(resources: Resources) -> AsyncIterator[AsyncSession]:
     """On a normal exit, log the changed records, commit, then publish tasks. On an exception, roll back."""
-    async with resources.create_write_session() as session:
+    async with resources.connection_queue.reserve_connection(), resources.create_write_session() as session:
         yield session
         await session.flush()
         await write_record_changes(session)
