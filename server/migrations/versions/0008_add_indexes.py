@@ -22,6 +22,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_delay_company_id_occurred_on"), "delay", ["company_id", "occurred_on"], unique=False
     )
+    op.create_index(
+        op.f("ix_document_company_id_created_at"), "document", ["company_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_document_revision_company_id_document_id"),
+        "document_revision",
+        ["company_id", "document_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_handover_company_id_job_id"), "handover", ["company_id", "job_id"], unique=False)
     op.create_index(
         op.f("ix_job_stage_company_id_job_id"), "job_stage", ["company_id", "job_id"], unique=False
@@ -53,6 +62,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lead_email"), table_name="lead")
     op.drop_index(op.f("ix_job_stage_company_id_job_id"), table_name="job_stage")
     op.drop_index(op.f("ix_handover_company_id_job_id"), table_name="handover")
+    op.drop_index(op.f("ix_document_revision_company_id_document_id"), table_name="document_revision")
+    op.drop_index(op.f("ix_document_company_id_created_at"), table_name="document")
     op.drop_index(op.f("ix_delay_company_id_occurred_on"), table_name="delay")
     op.drop_index(op.f("ix_defect_company_id_created_at"), table_name="defect")
     op.drop_index(op.f("ix_comment_company_id_created_at"), table_name="comment")

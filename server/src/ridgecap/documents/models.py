@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ridgecap.common.models import create_foreign_key
@@ -22,6 +22,7 @@ class Document(JobOwnedRecord):
     """It always has at least one revision."""
 
     __tablename__ = "document"
+    __table_args__ = (Index(None, "company_id", "created_at"),)
     record_type = RecordType.DOCUMENT
 
     title: Mapped[str]
@@ -37,7 +38,7 @@ class DocumentRevision(JobOwnedRecord):
     """
 
     __tablename__ = "document_revision"
-    __table_args__ = (UniqueConstraint("document_id", "number"),)
+    __table_args__ = (UniqueConstraint("document_id", "number"), Index(None, "company_id", "document_id"))
     record_type = RecordType.DOCUMENT_REVISION
 
     document_id: Mapped[UUID] = mapped_column(create_foreign_key("document.id"))
