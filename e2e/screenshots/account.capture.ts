@@ -3,30 +3,34 @@ import { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-test('account screens', async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('admin');
-  await app.openTab('More');
-  await app.getByRole('button', 'Sign out').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'account-section');
+for (const role of ['admin', 'sales', 'supervisor', 'customer']) {
+  test(`account screens as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await (role === 'customer' ? app.pressButton(/^Account/) : app.openTab('More'));
+    await captureScreen(app, `account-menu-${role}`);
 
-  for (const [rowName, screenshotName] of [
-    [/admin@example.com/, 'account-profile'],
-    [/^Switch company/, 'account-switch-company'],
-    [/^Change password/, 'account-change-password'],
-    [/^Delete account/, 'account-delete'],
-  ] as const) {
-    await app.pressButton(rowName);
-    await captureScreen(app, screenshotName);
-    await app.pressButton('Back');
-  }
-});
+    for (const [rowName, screenName] of [
+      [/@example.com/, 'profile'],
+      [/^Change password/, 'change-password'],
+      [/^Delete account/, 'delete'],
+    ] as const) {
+      await app.pressButton(rowName);
+      await captureScreen(app, `account-${screenName}-${role}`);
+      await app.pressButton('Back');
+    }
+
+    await app.pressButton(/^Switch company/);
+    await captureScreen(app, `account-switch-company-${role}`);
+
+    await app.pressButton('Join with an invite code');
+    await captureScreen(app, `account-join-${role}`);
+  });
+}
 
 test('password reset', async ({ openApp }) => {
   const app = await openApp();
   await app.fillField('E-mail', generateEmail('harriet'));
-  await captureScreen(app, 'account-sign-in');
-
   await app.pressButton('Forgot password?');
   await captureScreen(app, 'account-forgot-password');
 
@@ -49,8 +53,7 @@ test('reassignment', async ({ server, openApp }) => {
   await app.signInToDemo('admin');
   await app.openTab('More');
   await app.pressButton(/^Staff/);
-  await app.getByText('Has work').first().scrollIntoViewIfNeeded();
-  await captureScreen(app, 'account-staff-with-work');
+  await captureScreen(app, 'account-staff-with-work', app.getByText('Has work').first());
 
   await app.pressButton(/supervisor@example.com/);
   await app.pressButton('Reassign work');

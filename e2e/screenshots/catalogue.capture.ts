@@ -1,16 +1,11 @@
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-async function openCatalogue(app: AppPage, role: string): Promise<void> {
-  await app.signInToDemo(role);
-  await app.openTab('More');
-  await app.pressButton(/^Colour catalogue/);
-}
-
 test('editing the catalogue', async ({ openApp }) => {
   const app = await openApp();
-  await openCatalogue(app, 'admin');
+  await app.signInToDemo('admin');
+  await app.openTab('More');
+  await app.pressButton(/^Colour catalogue/);
   await captureScreen(app, 'catalogue-list');
 
   await app.pressButton(/^Selection deadline/);
@@ -42,10 +37,4 @@ test('editing the catalogue', async ({ openApp }) => {
 
   await app.pressButton('Delete option');
   await captureScreen(app, 'catalogue-option-in-use');
-});
-
-test('reading the catalogue', async ({ openApp }) => {
-  const app = await openApp();
-  await openCatalogue(app, 'sales');
-  await captureScreen(app, 'catalogue-read-only');
 });

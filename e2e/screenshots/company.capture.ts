@@ -11,19 +11,31 @@ test('company settings for an admin', async ({ openApp }) => {
   await app.setOffline(true);
   await app.fillField('GST or tax rate', '110');
   await app.pressButton('Save');
-  await captureScreen(app, 'company-settings-error');
+  await captureScreen(app, 'company-settings-error', app.getField('GST or tax rate'));
 
-  await app.getField('Standard inclusions').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'company-settings-quotes');
-
-  await app.getByRole('button', 'Add item').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'company-settings-checklist');
+  await captureScreen(app, 'company-settings-quotes', app.getField('Standard inclusions'));
+  await captureScreen(app, 'company-settings-checklist', app.getByRole('button', 'Add item'));
 });
 
-test('company settings for other staff', async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('supervisor');
-  await app.openTab('More');
-  await app.pressButton(/^Company settings/);
-  await captureScreen(app, 'company-settings-read-only');
-});
+for (const role of ['sales', 'supervisor']) {
+  test(`read-only company screens as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await app.openTab('More');
+    for (const [rowName, screenName] of [
+      [/^Company settings/, 'company-settings'],
+      [/^Staff/, 'staff-list'],
+      [/^Stage template/, 'stageTemplates-list'],
+    ] as const) {
+      await app.pressButton(rowName);
+      await captureScreen(app, `${screenName}-${role}`);
+      await app.pressButton('Back');
+    }
+
+    await app.pressButton(/^Colour catalogue/);
+    await captureScreen(app, `catalogue-list-${role}`);
+
+    await app.pressButton(/^Bricks/);
+    await captureScreen(app, `catalogue-category-${role}`);
+  });
+}

@@ -31,7 +31,6 @@ test('data export', async ({ openApp }) => {
   ]);
   const { memberId } = (await response.json()).membership;
   await app.openTab('More');
-  await captureScreen(app, 'dataExport-more');
 
   await captureExports(app, 'first', memberId, []);
   await captureExports(app, 'pending', memberId, ['pending']);

@@ -69,7 +69,7 @@ test('job and stage', async ({ openApp }) => {
 test('conversion and a late job, as sales', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('sales');
-  await app.fillField('Search name, phone or address', 'Omar');
+  await app.fillField('Name, phone or address', 'Omar');
   await app.pressButton(/Omar Barakat/);
   await app.pressButton('Start the job');
   await captureScreen(app, 'jobs-convert');

@@ -1,13 +1,15 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
+const SEARCH_LABEL = 'Name, phone or address';
+
 test('leads', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('sales');
-  await app.fillField('Search name, phone or address', 'zebra');
+  await app.fillField(SEARCH_LABEL, 'zebra');
   await captureScreen(app, 'leads-no-matches');
 
-  await app.fillField('Search name, phone or address', 'Priya');
+  await app.fillField(SEARCH_LABEL, 'Priya');
   await app.pressButton(/Priya Nair/);
   await captureScreen(app, 'leads-detail');
 
@@ -61,4 +63,37 @@ test('new lead without signal', async ({ openApp }) => {
 
   await app.pressButton(/You're offline/);
   await captureScreen(app, 'sync-pending-changes');
+});
+
+test('leads as admin', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('admin');
+  await app.openTab('Leads');
+  await captureScreen(app, 'leads-list-admin');
+
+  await app.pressButton('Import a spreadsheet');
+  await captureScreen(app, 'imports-file-admin');
+
+  await app.pressButton('Back');
+  await app.fillField(SEARCH_LABEL, 'Omar');
+  await app.pressButton(/Omar Barakat/);
+  await captureScreen(app, 'leads-detail-admin');
+
+  await app.pressMenuAction('Edit lead');
+  await captureScreen(app, 'leads-form-admin');
+
+  await app.pressButton('Back');
+  await app.pressButton('Start the job');
+  await captureScreen(app, 'leads-convert-admin');
+});
+
+test('leads as supervisor', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Leads');
+  await captureScreen(app, 'leads-list-supervisor');
+
+  await app.fillField(SEARCH_LABEL, 'Priya');
+  await app.pressButton(/Priya Nair/);
+  await captureScreen(app, 'leads-detail-supervisor');
 });

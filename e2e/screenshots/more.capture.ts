@@ -5,7 +5,8 @@ test('more', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('admin');
   await app.openTab('More');
-  await captureScreen(app, 'more-tab');
+  await captureScreen(app, 'more-company', app.getByRole('button', /^Colour catalogue/));
+  await captureScreen(app, 'more-account', app.getByRole('button', /^Delete account/));
 
   await app.pressButton(/^Appearance/);
   await captureScreen(app, 'more-appearance');
@@ -13,11 +14,4 @@ test('more', async ({ openApp }) => {
   await app.pressButton('Close');
   await app.pressButton('Sign out');
   await captureScreen(app, 'more-sign-out');
-});
-
-test('customer account', async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('customer');
-  await app.pressButton(/^Account/);
-  await captureScreen(app, 'more-account');
 });

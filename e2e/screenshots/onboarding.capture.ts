@@ -1,10 +1,9 @@
+import { createCompany, TEST_PASSWORD } from '../../dev/testing/arrangeCompany';
 import { readEmailCode } from '../../dev/testing/readEmailCode';
 import type { TestServer } from '../../dev/testing/startTestServer';
 import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-
-const PASSWORD = 'a-new-password';
 
 // These steps need a connection and create records, so they get an empty server.
 test.use({ isSeeded: false });
@@ -18,12 +17,12 @@ async function requestCode(app: AppPage, email: string): Promise<void> {
 async function createAccount(app: AppPage, server: TestServer, email: string): Promise<void> {
   await app.fillField('Confirmation code', await readEmailCode(server, email));
   await app.fillField('Your name', 'Harriet Stone');
-  await app.fillField('Password', PASSWORD);
+  await app.fillField('Password', TEST_PASSWORD);
   await app.pressButton('Create account');
   await app.getField('Company name').waitFor();
 }
 
-async function createCompany(app: AppPage, name: string): Promise<void> {
+async function submitCompanySetup(app: AppPage, name: string): Promise<void> {
   await app.fillField('Company name', name);
   await app.pressButton('Create company');
   await app.getByText('Welcome, Harriet').waitFor();
@@ -53,20 +52,32 @@ test('registration and company setup', async ({ openApp, server }) => {
   await captureScreen(app, 'onboarding-setup-country');
 
   await app.selectOption('Australia');
-  await app.getByRole('button', 'Sign out').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'onboarding-setup-starters');
+  await captureScreen(app, 'onboarding-setup-starters', app.getByRole('button', 'Sign out'));
 
-  await createCompany(app, 'Ironbark Homes');
+  await submitCompanySetup(app, 'Ironbark Homes');
   await captureScreen(app, 'onboarding-welcome');
 
   await app.pressButton('Continue to Leads');
   await captureScreen(app, 'setup-leads');
+
+  await app.openTab('Quotes');
+  await captureScreen(app, 'setup-quotes');
 
   await app.openTab('Jobs');
   await captureScreen(app, 'setup-jobs');
 
   await app.openTab('More');
   await captureScreen(app, 'setup-checklist');
+
+  for (const [rowName, screenshotName] of [
+    [/^Overview/, 'overview-empty'],
+    [/^House templates/, 'pricing-templates-empty'],
+    [/^Price list/, 'pricing-list-empty'],
+  ] as const) {
+    await app.pressButton(rowName);
+    await captureScreen(app, screenshotName);
+    await app.pressButton('Back');
+  }
 
   await app.pressButton(/^Staff/);
   await captureScreen(app, 'staff-empty');
@@ -85,7 +96,7 @@ test('a member of two companies', async ({ openApp, server }) => {
     await app.pressButton('Set up a company');
     await requestCode(app, email);
     await createAccount(app, server, email);
-    await createCompany(app, name);
+    await submitCompanySetup(app, name);
     return app;
   }
   await registerCompany('wattle@example.com', 'Wattle Constructions');
@@ -96,7 +107,7 @@ test('a member of two companies', async ({ openApp, server }) => {
   await invitee.pressButton('I have an invite code');
   await invitee.fillField('Invite code', await readEmailCode(server, 'wattle@example.com'));
   await invitee.fillField('E-mail', 'wattle@example.com');
-  await invitee.fillField('Password', PASSWORD);
+  await invitee.fillField('Password', TEST_PASSWORD);
   await invitee.pressButton('Accept invite');
   await invitee.openTab('More');
   await invitee.pressButton('Sign out');
@@ -104,11 +115,15 @@ test('a member of two companies', async ({ openApp, server }) => {
   await invitee.pressButton('Sign out');
 
   await invitee.fillField('E-mail', 'wattle@example.com');
-  await invitee.fillField('Password', PASSWORD);
+  await invitee.fillField('Password', TEST_PASSWORD);
   await invitee.pressButton('Sign in');
   await invitee.getByText('Choose a company').waitFor();
   await captureScreen(invitee, 'onboarding-picker');
 
+  await invitee.pressButton('Delete account');
+  await captureScreen(invitee, 'onboarding-delete-account');
+
+  await invitee.pressButton('Back');
   await invitee.pressButton(/Jarrah Living/);
   await invitee.getByRole('tab', 'Leads').waitFor();
   await invitingAdmin.getByText('Team · 2').waitFor();
@@ -119,4 +134,33 @@ test('a member of two companies', async ({ openApp, server }) => {
   await invitingAdmin.getByText('Deactivated · 1').waitFor();
   await invitee.getByText(/^Your access to Jarrah Living was turned off/).waitFor();
   await captureScreen(invitee, 'onboarding-deactivated');
+});
+
+test('a lead that is deleted elsewhere, then a deactivation', async ({ server, signInAs }) => {
+  const company = await createCompany(server);
+  const sales = await signInAs(company.sales);
+  const admin = await signInAs(company.admin);
+  await sales.pressButton('Add lead');
+  await sales.fillField('Name', 'Callum Reid');
+  await sales.fillField('Phone', '0491 570 156');
+  await sales.pressButton('Save');
+
+  await admin.openTab('Leads');
+  await admin.pressButton(/Callum Reid/);
+  await admin.pressMenuAction('Delete lead');
+  await admin.page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await sales.getByText('This is no longer here').waitFor();
+  await captureScreen(sales, 'leads-deleted');
+
+  await admin.openTab('More');
+  await admin.pressButton(/^Staff/);
+  await admin.pressButton(new RegExp(company.sales.email));
+  await admin.pressButton('Deactivate');
+  await admin.getByRole('alertdialog', /^Deactivate/).waitFor();
+  await admin.pressButton('Deactivate');
+  await sales.getByText(/^You were signed out/).waitFor();
+  await captureScreen(sales, 'auth-deactivated');
 });

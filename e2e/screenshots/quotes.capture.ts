@@ -17,6 +17,12 @@ async function openQuote(app: AppPage, leadName: string): Promise<void> {
   await app.pressButton(new RegExp(leadName));
 }
 
+async function openPdf(app: AppPage): Promise<void> {
+  await app.pressButton(/View PDF/);
+  await app.page.getByTitle('PDF').waitFor();
+  await app.page.waitForTimeout(PDF_PAINT_DELAY_MS);
+}
+
 test('quote list and editor', async ({ openApp }) => {
   const app = await openQuotesTab(await openApp(), 'sales');
   await captureScreen(app, 'quotes-list');
@@ -37,8 +43,7 @@ test('quote list and editor', async ({ openApp }) => {
 
   await app.pressButton('Close');
   await app.selectOption(/^Site costs/);
-  await app.getByRole('button', 'Add a section').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'quotes-editor-section');
+  await captureScreen(app, 'quotes-editor-section', app.getByRole('button', 'Add a section'));
 
   await app.pressButton('Price list');
   await app.fillField('Search the price list', 'kitchen');
@@ -141,17 +146,38 @@ test('read-only quotes', async ({ openApp }) => {
   await captureScreen(app, 'quotes-view-lead-versions');
 });
 
+for (const role of ['admin', 'supervisor']) {
+  test(`quotes as ${role}`, async ({ openApp }) => {
+    const app = await openQuotesTab(await openApp(), role);
+    await captureScreen(app, `quotes-list-${role}`);
+
+    await openQuote(app, 'Tuấn');
+    await captureScreen(app, `quotes-draft-${role}`);
+
+    await app.pressButton('Back');
+    await openQuote(app, 'Grace');
+    await captureScreen(app, `quotes-view-sent-${role}`);
+
+    await openPdf(app);
+    await captureScreen(app, `quotes-pdf-${role}`);
+  });
+}
+
 test("a customer's open quote", async ({ openApp }) => {
-  const app = await openQuotesTab(await openApp(), 'mei.lin@example.com');
+  const app = await openApp();
+  await app.signInToDemo('mei.lin@example.com');
+  await app.pressButton(/^Review your quote/);
+  await captureScreen(app, 'quotes-customer-from-home');
+
+  await app.pressButton('Back');
+  await app.openTab('Quotes');
   await captureScreen(app, 'quotes-customer-open');
 
   await app.pressButton(/^Inclusions and terms/);
   await captureScreen(app, 'quotes-customer-conditions');
   await app.pressButton('Close');
 
-  await app.pressButton(/View PDF/);
-  await app.page.getByTitle('PDF').waitFor();
-  await app.page.waitForTimeout(PDF_PAINT_DELAY_MS);
+  await openPdf(app);
   await captureScreen(app, 'quotes-customer-pdf');
 
   await app.pressButton('Back');

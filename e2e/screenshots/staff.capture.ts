@@ -28,11 +28,3 @@ test('staff for an admin', async ({ openApp }) => {
   await app.pressButton('Invite staff');
   await captureScreen(app, 'staff-invite-form');
 });
-
-test('staff for other roles', async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('sales');
-  await app.openTab('More');
-  await app.pressButton(/^Staff/);
-  await captureScreen(app, 'staff-read-only');
-});

@@ -1,16 +1,11 @@
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-async function openTemplates(app: AppPage, role: string): Promise<void> {
-  await app.signInToDemo(role);
-  await app.openTab('More');
-  await app.pressButton(/^Stage template/);
-}
-
 test('editing the stage template', async ({ openApp }) => {
   const app = await openApp();
-  await openTemplates(app, 'admin');
+  await app.signInToDemo('admin');
+  await app.openTab('More');
+  await app.pressButton(/^Stage template/);
   await captureScreen(app, 'stageTemplates-list');
 
   await app.pressButton('Reorder');
@@ -36,12 +31,5 @@ test('editing the stage template', async ({ openApp }) => {
   await captureScreen(app, 'stageTemplates-menu');
 
   await app.pressButton('Close');
-  await app.getByRole('button', /^Base/).scrollIntoViewIfNeeded();
-  await captureScreen(app, 'stageTemplates-archived');
-});
-
-test('reading the stage template', async ({ openApp }) => {
-  const app = await openApp();
-  await openTemplates(app, 'supervisor');
-  await captureScreen(app, 'stageTemplates-read-only');
+  await captureScreen(app, 'stageTemplates-archived', app.getByRole('button', /^Base/));
 });

@@ -58,7 +58,7 @@ export function SwitchCompanyScreen(): ReactNode {
               unsentCount > 0 ? t('companies.unsent', { count: unsentCount }) : null,
             )}
             leading={<Avatar name={companyName} tone="info" />}
-            trailing={renderStatus(companyId)}
+            summary={renderStatus(companyId)}
             onPress={companyId === currentCompanyId ? undefined : () => selectCompany(companyId)}
           />
         ))}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ColourOption } from '../../../shared/domain/records';
+import { useTheme } from '../../../shared/ui';
 import { useBottomInset } from '../../../shared/ui/layout/ScreenFrame';
 import { useSyncRefreshControl } from '../../../shared/ui/layout/useSyncRefreshControl';
 
@@ -14,16 +15,22 @@ interface OptionGridProps extends PropsWithChildren {
 // Each cell adds 6 on every side, which completes the gutter of 20 and the gap of 12.
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 14, paddingBottom: 10 } });
 
-/** A virtualised two-column list with pull to refresh. */
+/** A virtualised list with pull to refresh. It has two columns, or one when text is large. */
 export function OptionGrid({ options, renderOption, emptyState, children }: OptionGridProps): ReactNode {
+  const { isLargeText } = useTheme();
+  const columnCount = isLargeText ? 1 : 2;
   const bottomInset = useBottomInset();
   const refreshControl = useSyncRefreshControl();
   return (
     <FlatList
+      // FlatList cannot change numColumns while it is mounted.
+      key={columnCount}
       data={options}
-      numColumns={2}
+      numColumns={columnCount}
       keyExtractor={option => option.id}
-      renderItem={({ item }) => <View className="w-1/2 p-1.5">{renderOption(item)}</View>}
+      renderItem={({ item }) => (
+        <View className={isLargeText ? 'p-1.5' : 'w-1/2 p-1.5'}>{renderOption(item)}</View>
+      )}
       ListHeaderComponent={children ? <View className="gap-3 p-1.5">{children}</View> : null}
       ListEmptyComponent={<View className="grow">{emptyState}</View>}
       ListFooterComponent={<View style={{ height: bottomInset }} />}

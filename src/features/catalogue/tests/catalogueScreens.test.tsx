@@ -118,7 +118,7 @@ describe('options', () => {
   test('normalizes the typed hex and price', async () => {
     const { network } = await startNewOption();
 
-    await fillField('Hex code', '345');
+    await fillField('Colour code', '345');
     await fillField('Upgrade price', '$1,250.5');
     await pressButton('Save');
 
@@ -133,7 +133,7 @@ describe('options', () => {
 
     await selectOption('Navy');
 
-    expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#22344F');
+    expect(screen.getByLabelText('Colour code')).toHaveDisplayValue('#22344F');
   });
 
   test.each([
@@ -142,7 +142,7 @@ describe('options', () => {
   ])('rejects hex=%j without a photo', async (hex, expectedMessage) => {
     await startNewOption();
 
-    await fillField('Hex code', hex);
+    await fillField('Colour code', hex);
     await pressButton('Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

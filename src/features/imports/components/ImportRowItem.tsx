@@ -39,7 +39,7 @@ export const ImportRowItem = memo(function ImportRowItem({
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {row.values.name ?? row.values.description ?? row.text}
         </Text>
         {details ? <Text variant="secondary">{details}</Text> : null}

@@ -26,7 +26,6 @@ export function SelectRow<Value>({
       <ListRow
         title={title}
         subtitle={subtitle}
-        maxLineCount={1}
         summary={
           <View className="flex-row items-center gap-1">
             <StatusPill label={label} tone={value === null ? 'neutral' : 'info'} />

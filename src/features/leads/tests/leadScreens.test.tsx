@@ -44,7 +44,7 @@ describe('list', () => {
   test('says when a search has no matches', async () => {
     await renderApp({ role: 'sales', records: { lead: [AMARA] } });
 
-    await fillField('Search name, phone or address', 'zebra');
+    await fillField('Name, phone or address', 'zebra');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,7 +15,7 @@ import {
   useAppForm,
 } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { Button, IconButton, Text } from '../../../shared/ui';
+import { Button, IconButton, Text, useTheme } from '../../../shared/ui';
 import { calculateTypedLineTotal } from '../domain/lineAmounts';
 import { formatQuantity, formatSignedMoney } from '../domain/lineLabels';
 import { createLineItemSchema, type LineItemFormValues } from '../domain/lineSchemas';
@@ -83,6 +84,7 @@ function PositionField({ form, itemCount }: FormProps & { itemCount: number }): 
 
 export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineItemSheetProps): ReactNode {
   const { t } = useTranslation('lineItems');
+  const { isLargeText } = useTheme();
   const { id, ...fields } = item;
   const sectionItems = items.filter(({ section }) => section === item.section);
   const index = sectionItems.findIndex(other => other.id === id);
@@ -141,8 +143,8 @@ export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineIt
         </View>
       </View>
       <UnitChips form={form} name="unit" />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className={clsx('gap-3', !isLargeText && 'flex-row')}>
+        <View className={clsx(!isLargeText && 'flex-1')}>
           <MoneyField
             form={form}
             name="unitPrice"
@@ -150,7 +152,7 @@ export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineIt
             onSubmitEditing={form.submit}
           />
         </View>
-        <View className="flex-1">
+        <View className={clsx(!isLargeText && 'flex-1')}>
           <LineTotal form={form} />
         </View>
       </View>

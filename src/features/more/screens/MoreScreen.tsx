@@ -6,7 +6,7 @@ import { AccountSection } from '../../account';
 import { ReceivablesRow } from '../../claims';
 import { OverviewRow } from '../../overview';
 import { SetupChecklistCard } from '../../setupChecklist';
-import { CompanySection } from '../components/CompanySection';
+import { CompanySections } from '../components/CompanySections';
 import { DeviceSection } from '../components/DeviceSection';
 import { NotificationsSection } from '../components/NotificationsSection';
 import { ProfileCard } from '../components/ProfileCard';
@@ -25,7 +25,7 @@ export function MoreScreen(): ReactNode {
         {isAdmin && <OverviewRow />}
         <ReceivablesRow />
       </ListGroup>
-      <CompanySection />
+      <CompanySections />
       <NotificationsSection />
       <AccountSection />
       <DeviceSection />

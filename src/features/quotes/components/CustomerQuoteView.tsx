@@ -40,9 +40,15 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
   // In a compact window these details follow the lines, so that the first line is visible without scrolling.
   const isCompact = useIsCompactWindow();
   const validityText = canRespond && quote.validUntil ? formatValidity(quote.validUntil) : null;
-  const signedPageRow = quote.paperPhotoPath ? <SignedPageRow photoPath={quote.paperPhotoPath} /> : null;
-  const revisedNotice = canRespond && quote.version > 1 && (
-    <Notice tone="info" message={t('customer.revised')} />
+  const versionDetails = (
+    <>
+      {quote.paperPhotoPath ? (
+        <ListGroup>
+          <SignedPageRow photoPath={quote.paperPhotoPath} />
+        </ListGroup>
+      ) : null}
+      {canRespond && quote.version > 1 && <Notice tone="info" message={t('customer.revised')} />}
+    </>
   );
   return (
     <>
@@ -56,8 +62,7 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
             {isCompact && (
               <>
                 {validityText ? <Notice tone="neutral" message={validityText} /> : null}
-                {signedPageRow && <ListGroup>{signedPageRow}</ListGroup>}
-                {revisedNotice}
+                {versionDetails}
               </>
             )}
             {contactActions.length > 0 && (
@@ -103,18 +108,15 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
           {isCompact ? (
             <DocumentLinks quoteId={quote.id} onOpenConditions={conditionsSheet.open} />
           ) : (
-            <PdfRow quote={quote} />
+            <>
+              <PdfRow quote={quote} />
+              <View className="border-t border-border">
+                <ConditionsRow subtitle={validityText} onPress={conditionsSheet.open} />
+              </View>
+            </>
           )}
         </CustomerQuoteCard>
-        {!isCompact && (
-          <>
-            <ListGroup>
-              <ConditionsRow subtitle={validityText} onPress={conditionsSheet.open} />
-              {signedPageRow}
-            </ListGroup>
-            {revisedNotice}
-          </>
-        )}
+        {!isCompact && versionDetails}
       </ReadOnlyLineList>
       {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       {declineSheet.isOpen && (

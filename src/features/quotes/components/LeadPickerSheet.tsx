@@ -9,7 +9,7 @@ import { findCurrentVersion } from '../domain/quoteVersions';
 
 /** Opens the editor for the chosen lead: on its draft if it has one, or else on a new version. */
 export function LeadPickerSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation('quotes');
+  const { t } = useTranslation(['quotes', 'leads']);
   const navigation = useAppNavigation();
   const leads = useRecords('lead');
   const quotes = useRecords('quote');
@@ -18,9 +18,9 @@ export function LeadPickerSheet({ onClose }: { onClose(): void }): ReactNode {
     return sortBy(quotableLeads, lead => lead.updatedAt, 'descending').map(lead => ({
       value: lead.id,
       label: lead.name,
-      description: lead.siteAddress ?? undefined,
+      description: lead.siteAddress || t('leads:noAddress'),
     }));
-  }, [leads]);
+  }, [leads, t]);
 
   function openEditor(leadId: string): void {
     const quote = findCurrentVersion(quotes.filter(version => version.leadId === leadId));
@@ -43,5 +43,13 @@ export function LeadPickerSheet({ onClose }: { onClose(): void }): ReactNode {
       </BottomSheet>
     );
   }
-  return <OptionSheet title={t('picker.title')} options={options} onSelect={openEditor} onClose={onClose} />;
+  return (
+    <OptionSheet
+      title={t('picker.title')}
+      options={options}
+      footer={<Button label={t('picker.addLead')} icon={Plus} variant="secondary" onPress={addLead} />}
+      onSelect={openEditor}
+      onClose={onClose}
+    />
+  );
 }

@@ -26,7 +26,6 @@ export const QuoteRow = memo(function QuoteRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      maxLineCount={1}
       summary={
         <>
           <Text variant="secondaryStrong" isAmount>

@@ -15,6 +15,7 @@ import {
   StatusPill,
   Text,
   useIsCompactWindow,
+  useTheme,
 } from '../../../shared/ui';
 import { SaveAsTemplateSheet, TemplatePickerSheet, TemplateShortcuts } from '../../houseTemplates';
 import { LineItemList, TotalBanner } from '../../lineItems';
@@ -31,6 +32,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
   const { t } = useTranslation(['quotes', 'common']);
   // In a compact window, the full footer would leave too little room for the items.
   const isCompact = useIsCompactWindow();
+  const { isLargeText } = useTheme();
   const editor = useQuoteEditor(params);
   const { fields, totals, notice, previousVersion, templates, saveDraft, editFields } = editor;
   const { conditionsSheet, discountSheet, sendSheet } = editor;
@@ -61,7 +63,7 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
                 className="grow"
               />
               <Button
-                label={t('editor.send')}
+                label={t(isLargeText ? 'editor.sendShort' : 'editor.send')}
                 icon={Send}
                 onPress={editor.requestSend}
                 className="shrink grow-[2]"

@@ -18,7 +18,7 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
         summary={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={canManage && status !== 'saving' ? menu.open : undefined}
       />
-      {menu.isOpen && <ActionSheet title={invite.email} actions={menuActions} onClose={menu.close} />}
+      {menu.isOpen && <ActionSheet title={name} actions={menuActions} onClose={menu.close} />}
     </>
   );
 }

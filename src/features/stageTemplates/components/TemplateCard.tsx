@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { StageTemplate } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
+import { useIsPending } from '../../../shared/sync';
 import { ActionSheet, Card, Icon, IconTile, ListRow, PendingPill, Text } from '../../../shared/ui';
 import { useTemplateActions } from '../hooks/useTemplateActions';
 
@@ -31,6 +32,7 @@ export function TemplateCard({ template, position, canEdit }: TemplateCardProps)
   const menu = useDisclosure();
   const actions = useTemplateActions(template);
   const { id, name, checklist, archived } = template;
+  const isPending = useIsPending(id);
   return (
     <Card isFlush onPress={canEdit ? menu.open : undefined}>
       <ListRow
@@ -40,11 +42,8 @@ export function TemplateCard({ template, position, canEdit }: TemplateCardProps)
           t('list.itemCount', { count: checklist.length }),
         )}
         leading={archived ? <IconTile icon={Archive} tone="neutral" /> : <PositionTile position={position} />}
-        trailing={
-          <PendingPill recordId={id}>
-            {canEdit && <Icon icon={Ellipsis} color="muted-foreground" />}
-          </PendingPill>
-        }
+        summary={isPending && <PendingPill recordId={id} />}
+        trailing={canEdit && !isPending && <Icon icon={Ellipsis} color="muted-foreground" />}
       />
       {!archived && checklist.length > 0 && (
         <View className="gap-1.5 border-t border-border px-4 py-3">

@@ -70,12 +70,14 @@ function OptionList<Value>({ options, value, onSelect }: OptionListProps<Value>)
 
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
   title: string;
+  footer?: ReactNode;
   onClose(): void;
 }
 
 /** Picks one option, and closes. A long list gets a search field. */
 export function OptionSheet<Value>({
   title,
+  footer,
   options,
   value,
   onSelect,
@@ -87,7 +89,7 @@ export function OptionSheet<Value>({
   }
 
   return (
-    <BottomSheet title={title} onClose={onClose} isFlush>
+    <BottomSheet title={title} footer={footer} onClose={onClose} isFlush>
       <OptionList options={options} value={value} onSelect={selectAndClose} />
     </BottomSheet>
   );

@@ -13,24 +13,33 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { usePermission } from '../../../shared/sync';
 import { IconTile, ListGroup, ListRow, Section } from '../../../shared/ui';
 
-const LINKS = [
-  { routeName: 'Staff', icon: Users },
+const SALES_LINKS = [
   { routeName: 'HouseTemplates', icon: House },
   { routeName: 'PriceList', icon: Tags },
+] as const;
+const BUILDING_LINKS = [
   { routeName: 'StageTemplates', icon: ListChecks },
   { routeName: 'NonWorkingDays', icon: CalendarOff },
   { routeName: 'ColourCatalogue', icon: Palette },
+] as const;
+const COMPANY_LINKS = [
+  { routeName: 'Staff', icon: Users },
   { routeName: 'BillingSettings', icon: Landmark },
   { routeName: 'CompanySettings', icon: Settings },
 ] as const;
-const ADMIN_LINKS = [...LINKS, { routeName: 'DataExport', icon: Download }] as const;
+const ADMIN_COMPANY_LINKS = [...COMPANY_LINKS, { routeName: 'DataExport', icon: Download }] as const;
 
-export function CompanySection(): ReactNode {
+export function CompanySections(): ReactNode {
   const { t } = useTranslation('more');
   const navigation = useAppNavigation();
-  const links = usePermission('manageCompany') ? ADMIN_LINKS : LINKS;
-  return (
-    <Section title={t('company')}>
+  const isAdmin = usePermission('manageCompany');
+  const sections = [
+    { title: t('sales'), links: SALES_LINKS },
+    { title: t('building'), links: BUILDING_LINKS },
+    { title: t('company'), links: isAdmin ? ADMIN_COMPANY_LINKS : COMPANY_LINKS },
+  ];
+  return sections.map(({ title, links }) => (
+    <Section key={title} title={title}>
       <ListGroup>
         {links.map(({ routeName, icon }) => (
           <ListRow
@@ -43,5 +52,5 @@ export function CompanySection(): ReactNode {
         ))}
       </ListGroup>
     </Section>
-  );
+  ));
 }
