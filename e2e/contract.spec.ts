@@ -51,7 +51,7 @@ test('a colour upgrade is signed as a variation, claimed with a stage and paid',
     await admin.pressButton('Variations');
     await admin.pressButton(/^Colour upgrades/);
     await customer.openTab('Home');
-    await customer.pressButton(/^Current price/);
+    await customer.pressButton(/^Money/);
     await customer.pressButton('Variations');
 
     await expect(admin.getByText('Roof: Harbour')).toBeVisible();

@@ -1,12 +1,7 @@
 import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-
-async function openJob(app: AppPage, customerName: RegExp): Promise<void> {
-  await app.openTab('Jobs');
-  await app.selectOption(/^All/);
-  await app.pressButton(customerName);
-}
+import { openDemoJob, STAFF_ROLES } from '../support/screenshots/openDemoJob';
 
 async function scrollToTop(app: AppPage, text: string): Promise<void> {
   await app.getByText(text).evaluate(element => element.scrollIntoView());
@@ -17,8 +12,6 @@ test('the office', async ({ openApp }) => {
   await app.signInToDemo('admin');
   await app.openTab('More');
   await app.pressButton(/^Receivables.*to issue/);
-  await captureScreen(app, 'claims-receivables');
-
   await app.pressButton(/Lock-up.*Tuiasosopo/);
   await captureScreen(app, 'claims-overdue');
 
@@ -39,13 +32,7 @@ test('the office', async ({ openApp }) => {
 
   await app.pressButton('Close');
   await app.pressButton('Back');
-  await app.pressButton(/^Payment details/);
-  await captureScreen(app, 'claims-settings');
-
-  await app.pressButton('Back');
   await app.pressButton(/^Stage template/);
-  await captureScreen(app, 'claims-stage-template');
-
   await app.pressButton(/^Claim schedule/);
   await captureScreen(app, 'claims-company-schedule');
 });
@@ -53,12 +40,14 @@ test('the office', async ({ openApp }) => {
 test("a new job's schedule", async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('admin');
-  await openJob(app, /Hana Kobayashi/);
-  await captureScreen(app, 'claims-job');
-
+  await openDemoJob(app, 'Silvereye Street');
   await app.pressButton('Money');
   await captureScreen(app, 'claims-money-new-job');
 
+  await app.pressButton('Variations');
+  await captureScreen(app, 'variations-empty');
+
+  await app.pressButton('Back');
   await app.pressButton('Review next claim');
   await captureScreen(app, 'claims-draft');
 
@@ -71,10 +60,7 @@ test("a new job's schedule", async ({ openApp }) => {
 test("the customer's money", async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('priya.nair@example.com');
-  await scrollToTop(app, 'Needs you');
-  await captureScreen(app, 'claims-customer-home');
-
-  await app.pressButton(/^Current price/);
+  await app.pressButton(/^Money/);
   await captureScreen(app, 'claims-customer-money');
 
   await scrollToTop(app, 'Progress claims');
@@ -82,11 +68,60 @@ test("the customer's money", async ({ openApp }) => {
 
   await app.pressButton(/Void$/);
   await captureScreen(app, 'claims-customer-void');
+
+  await app.pressButton('Back');
+  await app.pressButton(/^Frame.*left to pay/);
+  await captureScreen(app, 'claims-customer-how-to-pay', app.getByText('Account number'));
+
+  await app.setOffline(true);
+  await app.pressButton(/^View PDF/);
+  await app.getByRole('button', 'Try again').waitFor();
+  await captureScreen(app, 'claims-customer-pdf-offline');
 });
 
-test('an unpaid balance at handover', async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('zoe.papadopoulos@example.com');
-  await app.pressButton(/^Sign your handover/);
-  await captureScreen(app, 'claims-handover');
-});
+for (const role of STAFF_ROLES) {
+  test(`money and variations as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await app.openTab('More');
+    await app.pressButton(/^Receivables/);
+    await captureScreen(app, `claims-receivables-${role}`);
+
+    await app.pressButton('Back');
+    await app.pressButton(/^Payment details/);
+    await captureScreen(app, `claims-settings-${role}`);
+
+    await app.pressButton('Back');
+    await openDemoJob(app, '14 Wattlebird Rise');
+    await app.pressButton('Money');
+    await captureScreen(app, `claims-money-${role}`);
+
+    await app.pressButton(/^Frame.*left to pay/);
+    await captureScreen(app, `claims-claim-${role}`);
+
+    await app.pressButton(/^View PDF/);
+    await app.getByRole('button', /^Share/).waitFor();
+    await captureScreen(app, `claims-pdf-${role}`);
+
+    await app.pressButton('Back');
+    await app.pressButton('Back');
+    await app.pressButton('Variations');
+    await captureScreen(app, `variations-list-${role}`);
+
+    await app.pressButton(/Rock removal/);
+    await captureScreen(app, `variations-approved-${role}`);
+
+    await app.pressButton('View signed PDF');
+    await app.getByRole('button', /^Share/).waitFor();
+    await captureScreen(app, `variations-pdf-${role}`);
+
+    await app.pressButton('Back');
+    await app.pressButton('Back');
+    await app.pressButton(/^Allowances/);
+    await captureScreen(app, `variations-allowances-${role}`);
+
+    await app.pressButton('Back');
+    await app.pressButton('New variation');
+    await captureScreen(app, `variations-new-${role}`);
+  });
+}

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../src/shared/api/requests';
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { openDemoJob } from '../support/screenshots/openDemoJob';
 
 const REMAINING_CHOICES = [
   ['Portico render', /^Warm white,/],
@@ -15,16 +15,6 @@ const UNLOCKED_FIELDS = {
   lockedOption: null,
   unlockReason: 'Blackbutt is out of stock for ten weeks. Please confirm it or choose another.',
 };
-
-async function openJobSelections(app: AppPage, street: string): Promise<void> {
-  await app.signInToDemo('admin');
-  await app.openTab('Jobs');
-  await app.selectOption(/^All/);
-  await app.pressButton('Search jobs');
-  await app.fillField('Address, customer or job number', street);
-  await app.pressButton(new RegExp(street));
-  await app.pressButton('Colours');
-}
 
 test('choosing and submitting colours', async ({ openApp }) => {
   const app = await openApp();
@@ -94,13 +84,17 @@ test('colours before a job starts', async ({ openApp }) => {
 
 test('overdue selections', async ({ openApp }) => {
   const app = await openApp();
-  await openJobSelections(app, '21 Kurrajong Street');
+  await app.signInToDemo('admin');
+  await openDemoJob(app, '21 Kurrajong Street');
+  await app.pressButton('Colours');
   await captureScreen(app, 'colours-staff-overdue');
 });
 
 test('unlocking a selection', async ({ openApp }) => {
   const app = await openApp();
-  await openJobSelections(app, '38 Paperbark Crescent');
+  await app.signInToDemo('admin');
+  await openDemoJob(app, '38 Paperbark Crescent');
+  await app.pressButton('Colours');
   await app.getByText(/^Unlocked:/).scrollIntoViewIfNeeded();
   await captureScreen(app, 'colours-staff-locked');
 

@@ -1,19 +1,13 @@
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { drawSignature } from '../support/drawSignature';
 import { test } from '../support/fixtures';
-
-async function openHandover(app: AppPage, role: string, street: RegExp) {
-  await app.signInToDemo(role);
-  await app.openTab('Jobs');
-  await app.selectOption(/^All/);
-  await app.pressButton(street);
-  await app.pressButton('Handover');
-}
+import { openDemoJob } from '../support/screenshots/openDemoJob';
 
 test('handover that is ready to sign', async ({ openApp }) => {
   const app = await openApp();
-  await openHandover(app, 'supervisor', /8 Rosella Court/);
+  await app.signInToDemo('supervisor');
+  await openDemoJob(app, '8 Rosella Court');
+  await app.pressButton('Handover');
   await captureScreen(app, 'handover-ready');
 
   await app.pressButton(/Sliding door catches/);
@@ -37,6 +31,9 @@ test('handover that is ready to sign', async ({ openApp }) => {
   await captureScreen(app, 'handover-missing');
 
   await app.getByRole('checkbox', /Keys/).click();
+  await app.selectOption('Nikos Papadopoulos');
+  await captureScreen(app, 'handover-signer', app.getByRole('radio', 'Nikos Papadopoulos'));
+
   await drawSignature(app);
   await captureScreen(app, 'handover-signature', app.getByRole('img', 'Signature pad'));
 
@@ -45,21 +42,19 @@ test('handover that is ready to sign', async ({ openApp }) => {
   await captureScreen(app, 'handover-offline');
 });
 
-test('handover with stages to go', async ({ openApp }) => {
-  const app = await openApp();
-  await openHandover(app, 'supervisor', /14 Wattlebird Rise/);
-  await captureScreen(app, 'handover-not-ready');
-});
-
 test('handover for a sales consultant', async ({ openApp }) => {
   const app = await openApp();
-  await openHandover(app, 'sales', /8 Rosella Court/);
+  await app.signInToDemo('sales');
+  await openDemoJob(app, '8 Rosella Court');
+  await app.pressButton('Handover');
   await captureScreen(app, 'handover-read-only');
 });
 
 test('signed handover', async ({ openApp }) => {
   const app = await openApp();
-  await openHandover(app, 'supervisor', /5 Bellbird Avenue/);
+  await app.signInToDemo('supervisor');
+  await openDemoJob(app, '5 Bellbird Avenue');
+  await app.pressButton('Handover');
   await captureScreen(app, 'handover-signed');
 
   await app.getByRole('button', /Second garage remote/).scrollIntoViewIfNeeded();

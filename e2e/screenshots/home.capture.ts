@@ -6,9 +6,10 @@ test('home during construction', async ({ openApp }) => {
   await app.signInToDemo('customer');
   await captureScreen(app, 'home-construction');
 
+  await captureScreen(app, 'home-sections', app.getByRole('button', /^Documents/));
+
   await app.setOffline(true);
-  await app.pressButton('See all');
-  await captureScreen(app, 'home-updates');
+  await captureScreen(app, 'home-offline', app.getByRole('heading', 'Your builder'));
 });
 
 for (const [state, email] of [

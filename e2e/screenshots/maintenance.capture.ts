@@ -1,19 +1,16 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { STAFF_ROLES } from '../support/screenshots/openDemoJob';
 
 test('staff maintenance', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('supervisor');
   await app.openTab('Maintenance');
-  await captureScreen(app, 'maintenance-list');
-
   await app.fillField('Request, address or name', 'zebra');
   await captureScreen(app, 'maintenance-no-matches', app.getByText('No matches'));
 
   await app.pressButton('Clear search');
   await app.pressButton(/Water stain on the ceiling/);
-  await captureScreen(app, 'maintenance-detail');
-
   await app.pressButton(/^Assigned to/);
   await captureScreen(app, 'maintenance-assignee');
 
@@ -29,16 +26,6 @@ test('staff maintenance', async ({ openApp }) => {
   await app.fillField('Comment', 'The painter can come on Thursday morning. Will someone be home?');
   await app.pressButton('Send comment');
   await captureScreen(app, 'maintenance-history');
-});
-
-test("one job's requests", async ({ openApp }) => {
-  const app = await openApp();
-  await app.signInToDemo('supervisor');
-  await app.openTab('Maintenance');
-  await app.pressButton(/Water stain on the ceiling/);
-  await app.pressButton(/Open the job/);
-  await app.pressButton('Requests');
-  await captureScreen(app, 'maintenance-job');
 });
 
 test('customer requests', async ({ openApp }) => {
@@ -108,3 +95,22 @@ test('photo viewer', async ({ openApp }) => {
   await mouse.up();
   await captureScreen(app, 'maintenance-photo-panned');
 });
+
+for (const role of STAFF_ROLES) {
+  test(`requests as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await app.openTab('Maintenance');
+    await captureScreen(app, `maintenance-list-${role}`);
+
+    await app.pressButton(/Water stain on the ceiling/);
+    await captureScreen(app, `maintenance-detail-${role}`);
+
+    await app.pressButton(/Open the job/);
+    await app.pressButton('Requests');
+    await captureScreen(app, `maintenance-job-${role}`);
+
+    await app.pressButton('Raise a request');
+    await captureScreen(app, `maintenance-form-${role}`);
+  });
+}

@@ -1,34 +1,22 @@
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-
-async function openJob(app: AppPage, role: string, name: RegExp) {
-  await app.signInToDemo(role);
-  await app.openTab('Jobs');
-  await app.selectOption(/^All/);
-  await app.pressButton(name);
-}
+import { openDemoJob, STAFF_ROLES } from '../support/screenshots/openDemoJob';
 
 test('owners for an admin', async ({ openApp }) => {
   const app = await openApp();
-  await openJob(app, 'admin', /Mateus/);
+  await app.signInToDemo('admin');
+  await openDemoJob(app, '52 Lomandra Drive');
   await app.pressMenuAction('Owners');
   await captureScreen(app, 'owners-invite-expired');
 
   await app.pressButton('Remove Mateus Gonçalves');
   await captureScreen(app, 'owners-remove');
-
-  await app.pressButton('Cancel');
-  await app.pressButton('Back');
-  await app.pressButton('Back');
-  await app.pressButton(/14 Wattlebird Rise/);
-  await app.pressButton(/^Colours/);
-  await captureScreen(app, 'owners-staff-colours', app.getByText(/Chosen by Arjun/).first());
 });
 
 test('owners for sales', async ({ openApp }) => {
   const app = await openApp();
-  await openJob(app, 'sales', /Fatima/);
+  await app.signInToDemo('sales');
+  await openDemoJob(app, '7 Kingfisher Walk');
   await app.pressButton(/^Customer/);
   await captureScreen(app, 'owners-lead-entry', app.getByText('Add a joint owner'));
 
@@ -45,18 +33,12 @@ test('owners for sales', async ({ openApp }) => {
 
 test('owners offline', async ({ openApp }) => {
   const app = await openApp();
-  await openJob(app, 'sales', /14 Wattlebird Rise/);
+  await app.signInToDemo('sales');
+  await openDemoJob(app, '14 Wattlebird Rise');
   await app.pressMenuAction('Owners');
   await app.setOffline(true);
   await app.getByText(/You need a connection/).waitFor();
   await captureScreen(app, 'owners-offline');
-});
-
-test('owners for a supervisor', async ({ openApp }) => {
-  const app = await openApp();
-  await openJob(app, 'supervisor', /14 Wattlebird Rise/);
-  await app.pressMenuAction('Owners');
-  await captureScreen(app, 'owners-read-only');
 });
 
 test('the joint owner', async ({ openApp }) => {
@@ -68,3 +50,26 @@ test('the joint owner', async ({ openApp }) => {
   await app.getByText(/^Accepted by Priya Nair/).waitFor();
   await captureScreen(app, 'owners-customer-quote');
 });
+
+for (const role of STAFF_ROLES) {
+  test(`owners, colours and handover as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await openDemoJob(app, '14 Wattlebird Rise');
+    await app.pressMenuAction('Owners');
+    await captureScreen(app, `owners-${role}`);
+
+    await app.pressButton('Back');
+    await app.pressButton('Colours');
+    await captureScreen(app, `colours-${role}`, app.getByText(/Chosen by Arjun/).first());
+
+    await app.pressButton('Back');
+    await app.pressButton('Handover');
+    await captureScreen(app, `handover-not-ready-${role}`);
+
+    if (role !== 'sales') {
+      await app.pressButton('Add defect');
+      await captureScreen(app, `handover-new-defect-${role}`);
+    }
+  });
+}

@@ -1,10 +1,15 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { STAFF_ROLES } from '../support/screenshots/openDemoJob';
 
 test('updates and notification settings', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('priya.nair@example.com');
   await app.pressButton('Account');
+  await app.pressButton(/^Your changes/);
+  await captureScreen(app, 'syncStatus-empty-customer');
+
+  await app.pressButton('Back');
   await app.getByRole('button', 'Sign out').scrollIntoViewIfNeeded();
   await captureScreen(app, 'updates-settings');
 
@@ -20,3 +25,20 @@ test('updates and notification settings', async ({ openApp }) => {
   await app.pressButton(/^Updates/);
   await captureScreen(app, 'updates-feed');
 });
+
+for (const role of STAFF_ROLES) {
+  test(`updates and changes as ${role}`, async ({ openApp }) => {
+    const app = await openApp();
+    await app.signInToDemo(role);
+    await app.openTab('More');
+    await app.pressButton(/^Your changes/);
+    await app.getByRole('button', /^Loading your records/).waitFor({ state: 'hidden' });
+    await captureScreen(app, `syncStatus-empty-${role}`);
+
+    // Opening the feed online would mark it read for the other captures.
+    await app.setOffline(true);
+    await app.pressButton('Back');
+    await app.pressButton(/^Updates/);
+    await captureScreen(app, `updates-feed-${role}`);
+  });
+}

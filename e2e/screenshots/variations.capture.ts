@@ -1,33 +1,19 @@
-import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { drawSignature } from '../support/drawSignature';
 import { test } from '../support/fixtures';
-
-async function openVariations(app: AppPage, street: RegExp) {
-  await app.signInToDemo('supervisor');
-  await app.openTab('Jobs');
-  await app.selectOption(/^All/);
-  await app.pressButton(street);
-  await app.pressButton(/^Variations/);
-}
+import { openDemoJob } from '../support/screenshots/openDemoJob';
 
 test('variations for staff', async ({ openApp }) => {
   const app = await openApp();
-  await openVariations(app, /14 Wattlebird Rise/);
-  await captureScreen(app, 'variations-list');
-
-  await app.pressButton(/Rock removal/);
-  await captureScreen(app, 'variations-approved');
-
-  await app.pressButton('Back');
+  await app.signInToDemo('supervisor');
+  await openDemoJob(app, '14 Wattlebird Rise');
+  await app.pressButton('Variations');
   await app.pressButton(/^Skylight/);
   await captureScreen(app, 'variations-declined');
 
   await app.pressButton('Back');
   await app.setOffline(true);
   await app.pressButton(/^Allowances/);
-  await captureScreen(app, 'variations-allowances');
-
   await app.pressButton(/Rock removal/);
   await app.fillField('Actual cost', '4100');
   await captureScreen(app, 'variations-allowance-cost');
@@ -44,7 +30,9 @@ test('variations for staff', async ({ openApp }) => {
 
 test('draft from colour upgrades', async ({ openApp }) => {
   const app = await openApp();
-  await openVariations(app, /Mateus/);
+  await app.signInToDemo('supervisor');
+  await openDemoJob(app, '52 Lomandra Drive');
+  await app.pressButton('Variations');
   await app.pressButton(/^Colour upgrades/);
   await captureScreen(app, 'variations-colours');
 });
@@ -52,9 +40,18 @@ test('draft from colour upgrades', async ({ openApp }) => {
 test('variation for the customer', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('priya.nair@example.com');
-  await captureScreen(app, 'variations-customer-home');
+  await app.pressButton(/^Money/);
+  await app.pressButton('Variations');
+  await captureScreen(app, 'variations-list-customer');
 
-  await app.pressButton(/Approve variation 3/);
+  await app.pressButton(/Rock removal/);
+  await app.pressButton('View signed PDF');
+  await app.getByRole('button', /^Share/).waitFor();
+  await captureScreen(app, 'variations-pdf-customer');
+
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.pressButton(/^Extra power points/);
   await captureScreen(app, 'variations-customer');
 
   await app.setOffline(true);

@@ -1,7 +1,7 @@
 export { billingMutations } from './application/billingMutations';
 export { paymentMutations } from './application/paymentMutations';
 export { CompanyScheduleRow } from './components/CompanyScheduleRow';
-export { MoneyCard } from './components/MoneyCard';
+export { MoneyRow } from './components/MoneyRow';
 export { ReceivablesRow } from './components/ReceivablesRow';
 export { UnpaidBalanceNotice } from './components/UnpaidBalanceNotice';
 export { describeClaimState } from './domain/claimLabels';

@@ -1,5 +1,5 @@
 export { documentMutations } from './application/documentMutations';
-export { DocumentsCard } from './components/DocumentsCard';
+export { DocumentsRow } from './components/DocumentsRow';
 export { PaperworkLink } from './components/PaperworkRow';
 export { documentScreens } from './routes';
 export { default as documentStrings } from './strings.en.json';

@@ -1,7 +1,7 @@
 export { messageMutations } from './application/messageMutations';
 export { InboxButton } from './components/InboxButton';
 export { MessageNotifier } from './components/MessageNotifier';
-export { MessagesCard } from './components/MessagesCard';
+export { MessagesRow } from './components/MessagesRow';
 export { UnreadMessagesPill } from './components/UnreadMessagesPill';
 export { useUnreadMessageCount } from './hooks/useThreadSummary';
 export { messageScreens } from './routes';

@@ -1,4 +1,4 @@
-export { JointOwnerRow } from './components/JointOwnerRow';
+export { JointOwnerNote } from './components/JointOwnerNote';
 export { LeadOwnersRow } from './components/LeadOwnersRow';
 export { useOwnerNames, useOwners } from './hooks/ownerHooks';
 export { ownerScreens } from './routes';

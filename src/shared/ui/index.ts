@@ -25,6 +25,7 @@ export { Screen } from './layout/Screen';
 export { ScreenFrame } from './layout/ScreenFrame';
 export { CheckboxRow } from './lists/CheckboxRow';
 export { DetailRow } from './lists/DetailRow';
+export { FigureRow, type FigureRowProps } from './lists/FigureRow';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { AddPill, Section } from './lists/Section';

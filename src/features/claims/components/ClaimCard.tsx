@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
-import { Card, Text, type Tone, TONES } from '../../../shared/ui';
+import { Card, Text, type Tone, TONES, useTheme } from '../../../shared/ui';
 import { describeClaimState } from '../domain/claimLabels';
 import { type ClaimState, type ClaimView, isUnpaid } from '../domain/claimViews';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
@@ -31,6 +31,7 @@ interface ClaimCardProps {
 export function ClaimCard({ claim, shouldNameJob }: ClaimCardProps): ReactNode {
   const { t } = useTranslation('claims');
   const formatAmount = useAmountFormatter();
+  const { isLargeText } = useTheme();
   const openClaim = useOpenClaim();
   const { street, customerName } = useJobParties(claim.jobId);
   const { name, invoice, amount, balance, state } = claim;
@@ -42,8 +43,8 @@ export function ClaimCard({ claim, shouldNameJob }: ClaimCardProps): ReactNode {
   return (
     <Card isFlush onPress={() => openClaim(claim)}>
       <View className="px-4 py-3">
-        <View className="flex-row items-start gap-3">
-          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+        <View className={isLargeText ? 'flex-col' : 'flex-row items-start justify-between gap-3'}>
+          <Text variant="bodyStrong" className="shrink">
             {shouldNameJob ? street : name}
           </Text>
           <AmountText
@@ -52,7 +53,7 @@ export function ClaimCard({ claim, shouldNameJob }: ClaimCardProps): ReactNode {
             className={state === 'void' ? 'line-through' : 'no-underline'}
           />
         </View>
-        <Text variant="secondary" numberOfLines={2}>
+        <Text variant="secondary">
           {shouldNameJob
             ? joinDetails(name, invoice?.reference, customerName)
             : joinDetails(

@@ -10,7 +10,7 @@ import { type ClaimView, isUnpaid } from '../domain/claimViews';
 import { getSignedAmount } from '../domain/jobAccount';
 import { isNegative, isPositive, subtractMoney, ZERO } from '../domain/ledger';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
-import { FigureRow } from './AmountBar';
+import { AmountRow } from './AmountRow';
 import { AmountText } from './AmountText';
 
 interface ClaimLinesProps {
@@ -43,11 +43,11 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
       <TotalBanner total={claim.amount} snapshot={claim.invoice} />
       {(hasSettlement || isOverRefunded) && (
         <View className="px-4">
-          <FigureRow label={t('claim.received')} amount={paidAmount} />
+          <AmountRow label={t('claim.received')} amount={paidAmount} />
           {hasSettlement && isPositive(appliedCredit) && (
-            <FigureRow label={t('claim.appliedCredit')} amount={appliedCredit} />
+            <AmountRow label={t('claim.appliedCredit')} amount={appliedCredit} />
           )}
-          <FigureRow label={t('claim.balance')} amount={claim.balance} isTotal />
+          <AmountRow label={t('claim.balance')} amount={claim.balance} isEmphasized />
         </View>
       )}
     </>

@@ -8,7 +8,8 @@ import { describeClaimState } from '../domain/claimLabels';
 import { isUnpaid } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
 import { isNegative, negateMoney } from '../domain/ledger';
-import { AmountBar, FigureRow } from './AmountBar';
+import { AmountBreakdown } from './AmountBreakdown';
+import { AmountRow } from './AmountRow';
 import { BalanceBanner } from './BalanceBanner';
 import { listPriceSegments } from './priceSegments';
 
@@ -52,19 +53,14 @@ export function MoneySummary({ account, onOpenVariations }: MoneySummaryProps): 
       {isBilledHere && <OwingBanner account={account} />}
       <ListGroup>
         <View className="px-4 py-3">
-          <FigureRow label={t('money.contractPrice')} amount={totals.contractPrice} />
-          <FigureRow label={t('money.variationTotal')} amount={totals.variationTotal} />
-          <FigureRow label={t('money.currentPrice')} amount={totals.currentPrice} isTotal />
+          <AmountRow label={t('money.contractPrice')} amount={totals.contractPrice} />
+          <AmountRow label={t('money.variationTotal')} amount={totals.variationTotal} />
+          <AmountRow label={t('money.currentPrice')} amount={totals.currentPrice} isEmphasized />
         </View>
         {isBilledHere && (
           <View className="gap-2 px-4 py-3">
-            <FigureRow label={t('money.billed')} amount={totals.billed} isTotal />
-            <AmountBar segments={segments} />
-            <View>
-              {segments.map(segment => (
-                <FigureRow key={segment.label} {...segment} />
-              ))}
-            </View>
+            <AmountRow label={t('money.billed')} amount={totals.billed} isEmphasized />
+            <AmountBreakdown segments={segments} />
           </View>
         )}
         <ListRow

@@ -6,7 +6,8 @@ import { ListGroup, Notice, Section } from '../../../shared/ui';
 import { isNegative, negateMoney } from '../domain/ledger';
 import type { OpeningPreview } from '../domain/openingBalance';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
-import { AmountBar, FigureRow } from './AmountBar';
+import { AmountBreakdown } from './AmountBreakdown';
+import { AmountRow } from './AmountRow';
 import { listPriceSegments } from './priceSegments';
 
 function DifferenceNotice({ preview }: { preview: OpeningPreview }): ReactNode {
@@ -38,25 +39,20 @@ export function OpeningPreviewCard({ preview }: { preview: OpeningPreview }): Re
   return (
     <Section title={t('opening.preview')}>
       <ListGroup>
-        <View className="gap-2 px-4 py-4">
-          <AmountBar segments={segments} />
-          <View>
-            {segments.map(segment => (
-              <FigureRow key={segment.label} {...segment} />
-            ))}
-          </View>
+        <View className="px-4 pb-3 pt-4">
+          <AmountBreakdown segments={segments} />
         </View>
         {hasSchedule && (
           <View className="px-4 py-3">
-            <FigureRow label={t('opening.covered')} amount={coveredAmount} />
-            <FigureRow label={t('money.billed')} amount={totals.billed} />
+            <AmountRow label={t('opening.covered')} amount={coveredAmount} />
+            <AmountRow label={t('money.billed')} amount={totals.billed} />
           </View>
         )}
         {nextClaim && (
           <View className="px-4 py-3">
-            <FigureRow label={nextClaim.name} amount={nextClaim.instalmentAmount} />
-            {!isZero(difference) && <FigureRow label={t('lines.broughtForward')} amount={difference} />}
-            <FigureRow label={t('opening.nextClaim')} amount={nextClaim.amount} isTotal />
+            <AmountRow label={nextClaim.name} amount={nextClaim.instalmentAmount} />
+            {!isZero(difference) && <AmountRow label={t('lines.broughtForward')} amount={difference} />}
+            <AmountRow label={t('opening.nextClaim')} amount={nextClaim.amount} isEmphasized />
           </View>
         )}
       </ListGroup>

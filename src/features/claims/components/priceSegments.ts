@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { LedgerTotals } from '../domain/ledger';
-import type { AmountSegment } from './AmountBar';
+import type { AmountSegment } from './AmountBreakdown';
 
 /** The three amounts total the current price. */
 export function listPriceSegments({ paid, owing, unbilled }: LedgerTotals): AmountSegment[] {

@@ -2,10 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { ActionSheet, Button, Card, DetailHeader, EmptyState, ListScreen } from '../../../shared/ui';
-import { AmountBar, FigureRow } from '../components/AmountBar';
+import { AmountBreakdown } from '../components/AmountBreakdown';
 import { BalanceBanner } from '../components/BalanceBanner';
 import { ClaimCard } from '../components/ClaimCard';
 import { isPositive } from '../domain/ledger';
@@ -42,13 +41,8 @@ function AgeSummary({ receivables }: { receivables: Receivables }): ReactNode {
         })}
         warning={overdueCount > 0 ? t('receivables.overdueCount', { count: overdueCount }) : undefined}
       />
-      <Card className="gap-2.5 pb-3">
-        <AmountBar segments={segments} />
-        <View>
-          {segments.map(segment => (
-            <FigureRow key={segment.label} {...segment} />
-          ))}
-        </View>
+      <Card className="pb-3">
+        <AmountBreakdown segments={segments} />
       </Card>
     </>
   );

@@ -5,7 +5,7 @@ import { type Action, useContactActions } from '../../../shared/ui';
 import { useCustomerJob } from '../../customerJob';
 import { useUpdates } from '../../updates';
 
-const MAX_RECENT_UPDATE_COUNT = 4;
+const MAX_RECENT_UPDATE_COUNT = 3;
 
 interface HomeViewModel {
   firstName: string;

@@ -46,19 +46,15 @@ export const RequestRow = memo(function RequestRow({
         <IconTile icon={Wrench} tone={isUrgent(request) ? 'danger' : 'neutral'} />
       )}
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {request.title}
         </Text>
-        {location ? (
-          <Text variant="secondary" numberOfLines={1}>
-            {location}
-          </Text>
-        ) : null}
+        {location ? <Text variant="secondary">{location}</Text> : null}
         <View className="flex-row flex-wrap items-center gap-1.5 pt-2">
           <RequestStatusPill request={request} />
           {isUrgent(request) && <StatusPill label={t('priority.urgent')} tone="danger" />}
           {isStaff && isUnassigned(request) && <StatusPill label={t('unassigned')} tone="neutral" />}
-          <Text variant="caption" numberOfLines={1} className="shrink pl-0.5">
+          <Text variant="caption" className="shrink pl-0.5">
             {details}
           </Text>
         </View>

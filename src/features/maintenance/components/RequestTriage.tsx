@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatWeekdayDate } from '../../../shared/i18n/formatDates';
@@ -25,10 +25,12 @@ function TriageRow({ label, value, isFlagged, onPress }: TriageRowProps): ReactN
       onPress={onPress}
       className="min-h-[50px] flex-row items-center gap-2 py-3 pl-4 pr-3 active:bg-muted"
     >
-      <Text color="muted-foreground">{label}</Text>
-      <Text variant="bodyStrong" color={isFlagged ? 'error' : 'foreground'} className="flex-1 text-right">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+        <Text color="muted-foreground">{label}</Text>
+        <Text variant="bodyStrong" color={isFlagged ? 'error' : 'foreground'} className="shrink">
+          {value}
+        </Text>
+      </View>
       <Icon icon={ChevronRight} color="muted-foreground" />
     </Pressable>
   );

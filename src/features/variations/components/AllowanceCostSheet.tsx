@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { isZero, roundMoney } from '../../../shared/domain/money';
 import { FormSheet, MoneyField } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { Card, Notice } from '../../../shared/ui';
+import { Card, FigureRow, Notice } from '../../../shared/ui';
 import type { Adjustment } from '../domain/allowances';
 import { formatPriceChange } from '../domain/variationLabels';
 import { type AllowanceCostOptions, useAllowanceCostForm } from '../hooks/useAllowanceCostForm';
-import { FigureRow } from './FigureRow';
 
 interface AdjustmentRowsProps extends Adjustment {
   approvedTotal: string;
@@ -37,7 +36,7 @@ function AdjustmentRows({
       <FigureRow
         label={t('allowances.adjustment')}
         value={isZero(total) ? t('allowances.noAdjustment') : formatPriceChange(total, formatMoney)}
-        isResult
+        isEmphasized
       />
     </>
   );
@@ -57,7 +56,7 @@ export function AllowanceCostSheet(props: AllowanceCostOptions): ReactNode {
         hint={t('allowances.actualCostHint')}
         autoFocus
       />
-      <Card className="gap-2.5">
+      <Card className="gap-0.5 py-3">
         <FigureRow label={t('allowances.allowance')} value={formatMoney(allowance.amount)} />
         {adjustment && (
           <AdjustmentRows
