@@ -53,6 +53,9 @@ test('documents of a supervisor', async ({ openApp }) => {
   await app.pressButton('Save');
   await captureScreen(app, 'documents-pending');
 
+  await app.pressButton(/^Electrical plan/);
+  await captureViewer(app, 'documents-image');
+
   await app.pressButton('Options for Floor plan');
   await app.pressButton('Rename or move');
   await captureScreen(app, 'documents-edit');

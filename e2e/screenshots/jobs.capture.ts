@@ -40,8 +40,8 @@ test('job and stage', async ({ openApp }) => {
   await app.pressButton(/Priya Nair/);
   await captureScreen(app, 'jobs-detail');
 
-  await app.getByText('Contract price').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'jobs-detail-facts');
+  await captureScreen(app, 'jobs-detail-stages', app.getByRole('button', /^Lock-up/));
+  await captureScreen(app, 'jobs-detail-facts', app.getByText('Contract price'));
 
   await app.pressMenuAction('Edit job details');
   await captureScreen(app, 'jobs-edit');

@@ -24,8 +24,6 @@ test('messages for staff', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('supervisor');
   await app.openTab('Jobs');
-  await captureScreen(app, 'messages-jobs');
-
   await app.pressButton(/^Inbox/);
   await captureScreen(app, 'messages-inbox');
 

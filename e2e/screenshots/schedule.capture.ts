@@ -53,6 +53,8 @@ test('an unplanned job', async ({ openApp }) => {
 test('an overdue stage, as sales', async ({ openApp }) => {
   const app = await openApp();
   await openChart(app, 'sales');
+  await captureScreen(app, 'schedule-chart-sales');
+
   await app.pressButton(/^21 Kurrajong/);
   await captureScreen(app, 'schedule-overdue-read-only');
 });

@@ -27,12 +27,28 @@ for (const role of ['admin', 'supervisor', 'sales']) {
   });
 }
 
+test('a job with no site records yet', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('admin');
+  await app.openTab('Jobs');
+  await app.selectOption(/^My jobs/);
+  await captureScreen(app, 'attention-all-clear');
+
+  await app.pressButton(/Ruth Okafor/);
+  await captureScreen(app, 'site-running-job');
+
+  await app.pressButton('Photos');
+  await captureScreen(app, 'gallery-empty');
+
+  await app.pressButton('Back');
+  await app.pressButton('Documents');
+  await captureScreen(app, 'documents-empty');
+});
+
 test('checklist changes', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('supervisor');
   await openJob(app, /Priya Nair/);
-  await captureScreen(app, 'site-job');
-
   await app.setOffline(true);
   await app.pressButton(/^Completion/);
   await captureScreen(app, 'checklist');
@@ -73,7 +89,7 @@ test('gallery and camera', async ({ openApp }) => {
   await captureScreen(app, 'gallery-offline');
 });
 
-test('gallery of a closed job, offline', async ({ openApp }) => {
+test('gallery and thread of a closed job', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('sales');
   await app.openTab('Jobs');
@@ -85,14 +101,22 @@ test('gallery of a closed job, offline', async ({ openApp }) => {
   await app.pressButton('Photos');
   await app.getByRole('button', 'Try again').waitFor();
   await captureScreen(app, 'gallery-closed-offline');
+
+  await app.pressButton('Back');
+  await app.pressButton(/^Messages/);
+  await app.getByRole('button', 'Try again').waitFor();
+  await captureScreen(app, 'messages-closed-offline');
+
+  await app.setOffline(false);
+  await app.pressButton('Try again');
+  await app.getByText('No messages yet').waitFor();
+  await captureScreen(app, 'messages-closed');
 });
 
 test("customer's gallery", async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('priya.nair@example.com');
   await app.openTab('Progress');
-  await captureScreen(app, 'gallery-entry');
-
   await app.pressButton('All photos');
   await captureScreen(app, 'gallery-customer');
 });

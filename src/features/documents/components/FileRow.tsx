@@ -9,7 +9,7 @@ import { type PropsWithChildren, type ReactNode, useSyncExternalStore } from 're
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useQueueEntries, useWorkspace } from '../../../shared/sync';
-import { Icon, IconTile, Text, type Tone } from '../../../shared/ui';
+import { Icon, IconTile, Text, type Tone, useTheme } from '../../../shared/ui';
 
 interface FileAttributeProps {
   icon: LucideIcon;
@@ -77,6 +77,7 @@ export function FileRow({
   onPress,
   children,
 }: FileRowProps): ReactNode {
+  const { isLargeText } = useTheme();
   return (
     <View className="flex-row items-center">
       <Pressable
@@ -84,7 +85,7 @@ export function FileRow({
         onPress={() => onPress()}
         className={clsx('flex-1 flex-row items-center gap-3 py-3 pl-4 active:bg-muted', !action && 'pr-4')}
       >
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View className="flex-1">
           <Text variant="bodyStrong" numberOfLines={3}>
             {title}

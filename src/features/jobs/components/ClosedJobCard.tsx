@@ -15,7 +15,6 @@ export const ClosedJobCard = memo(function ClosedJobCard({ job }: { job: Job }):
       <ListRow
         title={street}
         subtitle={joinDetails(lead?.name, locality)}
-        maxLineCount={1}
         summary={
           <PendingPill recordId={job.id}>
             <JobStatusPill job={job} />

@@ -22,8 +22,8 @@ export function CustomerStage({
   const content = (
     <View className={clsx('gap-3', isHighlighted && 'rounded-2xl border border-primary-soft bg-card p-4')}>
       <View>
-        <View className="min-h-6 flex-row items-center gap-2">
-          <Text role="heading" variant="bodyStrong" className="flex-1">
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="bodyStrong" className="shrink">
             {stage.name}
           </Text>
           {isHighlighted && <StageStatePill stage={stage} />}

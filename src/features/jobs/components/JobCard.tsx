@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import type { Job } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecord, useRecordsBy } from '../../../shared/sync';
-import { Card, PendingPill, ProgressSteps, Text } from '../../../shared/ui';
+import { Card, PendingPill, ProgressSteps, Text, useTheme } from '../../../shared/ui';
 import { UnreadMessagesPill } from '../../messages';
 import { describeCurrentWork } from '../domain/jobText';
 import { JobCover } from './JobCover';
@@ -17,6 +18,7 @@ const COVER_ASPECT_RATIO = 2.6;
 export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('jobs');
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const lead = useRecord('lead', job.leadId);
   const stages = useRecordsBy('jobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
@@ -28,15 +30,20 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactNode {
       </View>
       <View className="gap-2.5 px-4 py-3.5">
         <View>
-          <View className="flex-row items-start gap-2">
-            <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+          <View
+            className={clsx(
+              'items-start gap-2',
+              isLargeText ? 'flex-col-reverse' : 'flex-row justify-between',
+            )}
+          >
+            <Text variant="cardTitle" className="shrink">
               {street}
             </Text>
             <PendingPill recordId={job.id}>
               <JobSchedulePill job={job} progress={progress} />
             </PendingPill>
           </View>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {joinDetails(lead?.name, locality)}
           </Text>
         </View>

@@ -27,8 +27,8 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
   return (
     <>
       <View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="bodyStrong" className="shrink">
             {splitAddress(job.address).street}
           </Text>
           <StageStatePill stage={stage} />

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { JobStage } from '../../../shared/domain/records';
@@ -10,6 +10,17 @@ import { Card, Icon, ProgressSteps, Text } from '../../../shared/ui';
 import { describeActualDates, describeChecklist, describePlannedDates } from '../domain/stageText';
 import { StageLateness } from './StageLateness';
 import { StagePendingPill, StageStatePill } from './StagePills';
+
+function StageTitle({ name, children }: PropsWithChildren<{ name: string }>): ReactNode {
+  return (
+    <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2">
+      <Text variant="bodyStrong" className="shrink">
+        {name}
+      </Text>
+      {children}
+    </View>
+  );
+}
 
 /** One stage of the staff timeline. Pressing it opens the stage. */
 export function StageSummary({
@@ -22,55 +33,45 @@ export function StageSummary({
   const { t } = useTranslation('jobs');
   const navigation = useAppNavigation();
   const noteCount = useRecordsBy('note', 'stageId', stage.id).length;
-  // A highlighted stage's pill already says "Not started".
-  const shouldShowActualDates = !isHighlighted || stage.actualStart !== null;
-  const workText = joinDetails(
-    shouldShowActualDates && describeActualDates(stage),
-    describeChecklist(stage.checklist),
-  );
-  const planText = joinDetails(
-    describePlannedDates(stage),
-    noteCount > 0 && t('stage.noteCount', { count: noteCount }),
-  );
+  const noteText = noteCount > 0 && t('stage.noteCount', { count: noteCount });
+  const checklistText = describeChecklist(stage.checklist);
+  const planText = describePlannedDates(stage);
+  const actualText = describeActualDates(stage);
 
   function openStage(): void {
     navigation.navigate('StageDetail', { stageId: stage.id });
   }
 
-  const content = (
-    <View>
-      <View className="min-h-6 flex-row items-center gap-2">
-        <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
-          {stage.name}
-        </Text>
-        <StagePendingPill stageId={stage.id}>
-          {isHighlighted ? (
-            <StageStatePill stage={stage} />
-          ) : (
-            <Icon icon={ChevronRight} color="muted-foreground" size={18} />
-          )}
-        </StagePendingPill>
-      </View>
-      {workText ? <Text variant="secondary">{workText}</Text> : null}
-      {planText ? (
-        <Text variant="caption" className="pt-0.5">
-          {planText}
-        </Text>
-      ) : null}
-      <StageLateness stage={stage} />
-    </View>
-  );
-
   if (!isHighlighted) {
     return (
       <Pressable role="button" onPress={openStage} className="min-h-11 active:opacity-60">
-        {content}
+        <StageTitle name={stage.name}>
+          <StagePendingPill stageId={stage.id}>
+            <View className="flex-row items-center gap-1">
+              {noteText && <Text variant="caption">{noteText}</Text>}
+              <Icon icon={ChevronRight} color="muted-foreground" size={18} />
+            </View>
+          </StagePendingPill>
+        </StageTitle>
+        <Text variant="secondary">{joinDetails(actualText, planText)}</Text>
+        <StageLateness stage={stage} />
       </Pressable>
     );
   }
+  // The pill already says "Not started".
+  const workText = joinDetails(stage.actualStart && actualText, checklistText, noteText);
   return (
     <Card isHighlighted onPress={openStage} className="gap-3">
-      {content}
+      <View>
+        <StageTitle name={stage.name}>
+          <StagePendingPill stageId={stage.id}>
+            <StageStatePill stage={stage} />
+          </StagePendingPill>
+        </StageTitle>
+        {planText ? <Text variant="secondary">{planText}</Text> : null}
+        {workText ? <Text variant="secondary">{workText}</Text> : null}
+        <StageLateness stage={stage} />
+      </View>
       {stage.checklist.length > 0 && (
         <ProgressSteps steps={stage.checklist.map(item => (item.done ? 'complete' : 'not_started'))} />
       )}

@@ -66,9 +66,9 @@ export function useJobsScreen(): JobsViewModel {
     hasJobs: jobs.length > 0,
     sections: JOB_GROUPS.map(group => ({
       key: group,
-      title: group === 'underWay' ? undefined : t(`list.groups.${group}`),
+      title: t(`list.groups.${group}`),
       data: visibleJobs.filter(job => getJobGroup(job, today) === group),
-    })),
+    })).filter(section => section.data.length > 0),
     query,
     filter,
     filterOptions: [

@@ -1,4 +1,3 @@
-import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -7,9 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  AddPill,
   Button,
+  ChoiceChips,
   EmptyState,
-  FilterChips,
   IconButton,
   ListScreen,
   NoMatchesState,
@@ -74,14 +74,6 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
           <View className="flex-row gap-2">
             <InboxButton />
             {searchButton}
-            {addRunningJob && (
-              <IconButton
-                icon={Plus}
-                variant="primary"
-                label={t('list.addRunningJob')}
-                onPress={addRunningJob}
-              />
-            )}
           </View>
         }
       />
@@ -95,22 +87,27 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
   const noOwnJobsState = (
     <EmptyState icon={HardHat} title={t('list.noOwnJobsTitle')} message={t('list.noOwnJobsMessage')} />
   );
+  const chartLink = <Button label={t('list.openChart')} variant="link" onPress={openChart} />;
   return (
     <ListScreen
       header={header}
       layout="cards"
-      sections={sections}
+      sections={sections.map((section, index) => (index === 0 ? { ...section, action: chartLink } : section))}
       filterKey={`${filter}/${query ?? ''}`}
       renderItem={job => (isClosed(job) ? <ClosedJobCard job={job} /> : <JobCard job={job} />)}
       emptyState={query ? <NoMatchesState /> : noOwnJobsState}
     >
-      <View className="flex-row items-center gap-5">
-        <View className="flex-1">
-          <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
-        </View>
-        <IconButton icon={ChartGantt} variant="muted" label={t('list.openChart')} onPress={openChart} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+        <ChoiceChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
+        {addRunningJob && (
+          <AddPill
+            label={t('list.addHome')}
+            accessibleLabel={t('list.addRunningJob')}
+            onPress={addRunningJob}
+          />
+        )}
       </View>
-      {query === null && <View className="-mt-3 pb-1">{renderSummary(filter === 'own')}</View>}
+      {query === null && <View className="-mt-3">{renderSummary(filter === 'own')}</View>}
     </ListScreen>
   );
 }

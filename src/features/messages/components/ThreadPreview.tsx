@@ -5,7 +5,7 @@ import { getFirstName, joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMemberName, useWorkspace } from '../../../shared/sync';
-import { PendingPill, Text } from '../../../shared/ui';
+import { PendingPill, Text, useTheme } from '../../../shared/ui';
 import { formatPreview } from '../domain/messageText';
 import type { ThreadSummary } from '../domain/threads';
 
@@ -24,6 +24,7 @@ const MAX_SHOWN_COUNT = 99;
 export function ThreadPreview({ jobId, thread, title, leading, placeholder }: ThreadPreviewProps): ReactNode {
   const { t } = useTranslation(['messages', 'common']);
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const { memberId } = useWorkspace().membership;
   const { lastMessage, unreadCount = 0 } = thread ?? {};
   const fullName = useMemberName(lastMessage?.authorId);
@@ -39,10 +40,10 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
       onPress={() => navigation.navigate('JobMessages', { jobId })}
       className="flex-row items-center gap-3 px-4 py-3 active:bg-muted"
     >
-      {leading}
+      {!isLargeText && leading}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="bodyStrong" className="shrink">
             {title}
           </Text>
           {lastMessage && (

@@ -34,14 +34,14 @@ export const JobChartRow = memo(function JobChartRow({
       onPress={() => navigate('BuildSchedule', { jobId: job.id })}
       className="gap-1 px-4 py-3 active:bg-muted"
     >
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="bodyStrong" className="shrink">
             {splitAddress(job.address).street}
           </Text>
-          <Text variant="secondary">{joinDetails(currentStage?.name, finishText)}</Text>
+          <JobSchedulePill job={job} progress={progress} />
         </View>
-        <JobSchedulePill job={job} progress={progress} />
+        <Text variant="secondary">{joinDetails(currentStage?.name, finishText)}</Text>
       </View>
       {stages.some(stage => stage.plannedEnd ?? stage.actualStart) && (
         <StageBars scale={scale} stages={stages} dueFinish={job.dueFinish} today={today} />

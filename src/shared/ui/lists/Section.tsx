@@ -24,9 +24,21 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   );
 }
 
-export function AddPill({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+interface AddPillProps {
+  label: string;
+  /** A longer name for screen readers, which starts with `label`. */
+  accessibleLabel?: string;
+  onPress(): void;
+}
+
+export function AddPill({ label, accessibleLabel, onPress }: AddPillProps): ReactNode {
   return (
-    <Pressable role="button" onPress={() => onPress()} className="min-h-11 justify-center active:opacity-70">
+    <Pressable
+      role="button"
+      aria-label={accessibleLabel}
+      onPress={() => onPress()}
+      className="min-h-11 justify-center active:opacity-70"
+    >
       <View className="flex-row items-center gap-1 rounded-full bg-info px-2.5 py-1.5">
         <Icon icon={Plus} color="on-info" size={13} strokeWidth={2.5} />
         <Text variant="captionStrong" color="on-info">
