@@ -3,11 +3,21 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasswordField, SubmitButton } from '../../../shared/forms';
-import { Button, DetailHeader, IconTile, ListGroup, ListRow, Notice, Screen } from '../../../shared/ui';
+import {
+  Button,
+  DetailHeader,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { useDeleteAccountScreen } from '../hooks/useDeleteAccountScreen';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation('account');
+  const isCompact = useIsCompactWindow();
   const { form, email, adminCompanyNames, unsentCount, openDeletionPage } = useDeleteAccountScreen();
   return (
     <Screen
@@ -18,13 +28,13 @@ export function DeleteAccountScreen(): ReactNode {
         <ListRow
           title={t('deletion.deletedTitle')}
           subtitle={t('deletion.deletedMessage', { email })}
-          leading={<IconTile icon={UserX} tone="danger" />}
+          leading={!isCompact && <IconTile icon={UserX} tone="danger" />}
           maxLineCount={0}
         />
         <ListRow
           title={t('deletion.keptTitle')}
           subtitle={t('deletion.keptMessage')}
-          leading={<IconTile icon={Archive} tone="neutral" />}
+          leading={!isCompact && <IconTile icon={Archive} tone="neutral" />}
           maxLineCount={0}
         />
       </ListGroup>

@@ -26,9 +26,8 @@ export function FileSettings({
       <ListRow
         title={document.name || t('columns.unnamedFile')}
         subtitle={t('rowCount', { count: report.rows.length })}
-        maxLineCount={1}
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}
-        trailing={<Button label={t('columns.changeFile')} variant="link" onPress={model.chooseFile} />}
+        summary={<Button label={t('columns.changeFile')} variant="link" onPress={model.chooseFile} />}
       />
       {report.sheetNames.length > 1 && (
         <SelectRow

@@ -19,7 +19,6 @@ export const LeadRow = memo(function LeadRow({ lead, isDue, today }: LeadRowProp
     <ListRow
       title={lead.name}
       subtitle={joinDetails(isDue && lead.followUpOn !== today && t('leads:followUp.overdue'), street)}
-      maxLineCount={1}
       leading={<Avatar name={lead.name} tone={isDue ? 'info' : 'neutral'} />}
       summary={<LeadStatusPill lead={lead} />}
       onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}

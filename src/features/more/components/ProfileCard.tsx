@@ -5,19 +5,22 @@ import { View } from 'react-native';
 import { getInitials } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCurrentMember } from '../../../shared/sync';
-import { Card, Icon, PendingPill, StatusPill, Text } from '../../../shared/ui';
+import { Card, Icon, PendingPill, StatusPill, Text, useIsCompactWindow } from '../../../shared/ui';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactWindow();
   const { id, name, email, role } = useCurrentMember();
   return (
     <Card className="flex-row items-center gap-4" onPress={() => navigation.navigate('Profile')}>
-      <View aria-hidden className="size-16 items-center justify-center rounded-full bg-primary">
-        <Text variant="heading" color="on-primary" maxFontSizeMultiplier={1.2}>
-          {getInitials(name)}
-        </Text>
-      </View>
+      {!isCompact && (
+        <View aria-hidden className="size-16 items-center justify-center rounded-full bg-primary">
+          <Text variant="heading" color="on-primary" maxFontSizeMultiplier={1.2}>
+            {getInitials(name)}
+          </Text>
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="cardTitle" numberOfLines={2}>
           {name}

@@ -22,7 +22,7 @@ export const PriceListRow = memo(function PriceListRow({
     <ListRow
       title={item.description}
       subtitle={joinDetails(item.code, formatKind(item.kind))}
-      maxLineCount={canEdit ? 2 : 0}
+      maxLineCount={0}
       summary={
         <>
           <Text variant="secondaryStrong" isAmount>

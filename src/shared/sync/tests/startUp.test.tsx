@@ -59,7 +59,7 @@ test('shows the due leads, the newest leads and the counts before the replica ha
 test('a search waits for every lead instead of finding no match', async () => {
   const unblockReads = await restartWithBlockedJobs();
 
-  await fillField('Search name, phone or address', 'oldest');
+  await fillField('Name, phone or address', 'oldest');
 
   expect(screen.queryByText('No matches')).not.toBeOnTheScreen();
   await act(async () => unblockReads());
