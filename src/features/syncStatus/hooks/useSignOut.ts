@@ -4,7 +4,7 @@ import { type AsyncAction, useAction, useConfirm } from '../../../shared/ui';
 
 /** Confirms first, because signing out deletes every member's local data, unsent work included. */
 export function useSignOut(): AsyncAction {
-  const { t } = useTranslation(['syncStatus', 'account']);
+  const { t } = useTranslation(['syncStatus', 'company']);
   const sessionManager = useSessionManager();
   const confirm = useConfirm();
 
@@ -20,7 +20,7 @@ export function useSignOut(): AsyncAction {
     const totalCount = unsentSummaries.reduce((count, summary) => count + summary.unsentCount, 0);
     const companyLines = unsentSummaries.map(
       ({ membership, unsentCount }) =>
-        `${membership.companyName}: ${t('account:companies.unsent', { count: unsentCount })}`,
+        `${membership.companyName}: ${t('company:picker.unsent', { count: unsentCount })}`,
     );
     const breakdown = summaries.length > 1 ? `\n\n${companyLines.join('\n')}` : '';
     return confirm({
