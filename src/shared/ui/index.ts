@@ -46,6 +46,7 @@ export { type PhotoSource, usePickPhotos } from './photos/usePickPhotos';
 export { EmptyState, NoMatchesState, StateMessage } from './states/EmptyState';
 export { ZoomableImage } from './photos/ZoomableImage';
 export { ErrorState } from './states/ErrorState';
+export { JobDetailGate } from './states/JobDetailGate';
 export { MissingRecordScreen } from './states/MissingRecordScreen';
 export { Skeleton } from './states/Skeleton';
 export { Text } from './Text';

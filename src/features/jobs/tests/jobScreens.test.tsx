@@ -137,6 +137,15 @@ describe('closed job', () => {
     expect(await screen.findByText('Base')).toBeOnTheScreen();
   });
 
+  test('does not call its history empty while it cannot load', async () => {
+    await openJobsTab({ job: [CLOSED_JOB], jobStage: [] });
+    await pressButton(/Wattlebird/);
+
+    await pressMenuAction('History');
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('shows a note that was added after it was opened', async () => {
     const { network, receiveChanges } = await openJobsTab({ job: [CLOSED_JOB], jobStage: [] });
     network.stubResponse(DETAIL_ROUTE, { body: { jobStage: [BASE] } });

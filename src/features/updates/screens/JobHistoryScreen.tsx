@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { sortBy } from '../../../shared/lib/collections';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecordsBy } from '../../../shared/sync';
-import { DetailHeader, EmptyState, ListScreen } from '../../../shared/ui';
+import { DetailHeader, EmptyState, JobDetailGate, ListScreen } from '../../../shared/ui';
 import { EventRow } from '../components/EventRow';
 
 export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>): ReactNode {
@@ -20,7 +20,9 @@ export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>): ReactNod
       sections={[{ key: 'history', data: events }]}
       renderItem={event => <EventRow event={event} isInJobHistory />}
       emptyState={
-        <EmptyState icon={Clock} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
+        <JobDetailGate jobId={route.params.jobId}>
+          <EmptyState icon={Clock} title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
+        </JobDetailGate>
       }
     />
   );

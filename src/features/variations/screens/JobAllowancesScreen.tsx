@@ -1,16 +1,14 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../../shared/i18n/translateError';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useClosedJobRecords, useCompany, useRecord, useRejectedPayload } from '../../../shared/sync';
+import { useCompany, useRecord, useRejectedPayload } from '../../../shared/sync';
 import {
   DetailHeader,
   EmptyState,
-  ErrorState,
+  JobDetailGate,
   ListScreen,
   MissingRecordScreen,
-  Skeleton,
   Text,
 } from '../../../shared/ui';
 import { saveAllowanceCost } from '../application/variationMutations';
@@ -28,13 +26,6 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
   const { t } = useTranslation('variations');
   const marginPercent = useRecord('company', useCompany().id)?.allowanceMarginPercent;
   const allowances = useAllowances(jobId);
-  const hasItems = Boolean(useRecord('quote', useRecord('job', jobId)?.quoteId)?.items);
-  const { error, refetch } = useClosedJobRecords(jobId);
-  const loadingState = error ? (
-    <ErrorState message={translateError(error)} onRetry={refetch} />
-  ) : (
-    <Skeleton />
-  );
   const rejectedCost = useRejectedPayload(saveAllowanceCost, rejectionId);
   const [sheet, setSheet] = useState<SheetState | null>(
     rejectionId && rejectedCost
@@ -58,15 +49,13 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
           <AllowanceRow allowance={allowance} onPress={() => setSheet({ itemId: allowance.id })} />
         )}
         emptyState={
-          hasItems ? (
+          <JobDetailGate jobId={jobId}>
             <EmptyState
               icon={Scale}
               title={t('allowances.emptyTitle')}
               message={t('allowances.emptyMessage')}
             />
-          ) : (
-            loadingState
-          )
+          </JobDetailGate>
         }
       >
         <Text variant="secondary">{t('allowances.intro', { margin: Number(marginPercent) })}</Text>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Section } from '../lists/Section';
 import { ScreenFrame, type ScreenFrameProps, useBottomInset } from './ScreenFrame';
-import { useFirstScreenful } from './useFirstScreenful';
+import { usePagedSections } from './usePagedSections';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 export interface ListSection<Item> {
@@ -45,11 +45,7 @@ export function ListScreen<Item extends { id: string }>({
 }: ListScreenProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useSyncRefreshControl();
-  const visibleSections = useFirstScreenful(
-    sections.filter(section => section.data.length > 0),
-    filterKey,
-    SCREENFUL_COUNTS[layout],
-  );
+  const { visibleSections, addPage } = usePagedSections(sections, filterKey, SCREENFUL_COUNTS[layout]);
 
   function getItemClasses(index: number, itemCount: number): string {
     if (layout === 'cards') {
@@ -91,6 +87,7 @@ export function ListScreen<Item extends { id: string }>({
         initialNumToRender={SCREENFUL_COUNTS[layout]}
         maxToRenderPerBatch={SCREENFUL_COUNTS[layout]}
         windowSize={5}
+        onEndReached={addPage}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
