@@ -48,7 +48,7 @@ export class RecordBuckets {
   private readonly buckets: Bucket[];
   private readonly unparsedBuckets: Set<Bucket>;
   private readonly unsavedBuckets = new Set<Bucket>();
-  private readonly bucketsByKey = new Map<string, Bucket[]>();
+  private readonly bucketsByKey = new Map<string, readonly Bucket[]>();
   private unparsedIndexes: string[];
 
   /** The position of a bucket in `storedBuckets` is its number. */
@@ -166,12 +166,14 @@ export class RecordBuckets {
   }
 
   private addKeys(bucket: Bucket, keys: readonly string[]): void {
+    // Most keys are in one bucket, and share this array.
+    const onlyBucket = [bucket];
     for (const key of keys) {
       const buckets = this.bucketsByKey.get(key);
       if (!buckets) {
-        this.bucketsByKey.set(key, [bucket]);
+        this.bucketsByKey.set(key, onlyBucket);
       } else if (!buckets.includes(bucket)) {
-        buckets.push(bucket);
+        this.bucketsByKey.set(key, [...buckets, bucket]);
       }
     }
   }

@@ -3,7 +3,14 @@
 import type { Job, Quote, RecordSet, RecordType } from '../domain/records';
 import type { RecordStore, ReplicaChanges } from './RecordStore';
 
-export const JOB_DETAIL_TYPES = ['jobStage', 'delay', 'note', 'event'] as const satisfies RecordType[];
+export const JOB_DETAIL_TYPES = [
+  'jobStage',
+  'delay',
+  'note',
+  'selection',
+  'handover',
+  'event',
+] as const satisfies RecordType[];
 
 function isCached(store: RecordStore, id: string): boolean {
   return store.cachedDetailIds.getValue().includes(id);

@@ -20,7 +20,14 @@ from ridgecap.quotes.records import QuoteSummary
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
 from ridgecap.transactions.context import Context
 
-JOB_DETAIL_TYPES = (RecordType.JOB_STAGE, RecordType.DELAY, RecordType.NOTE, RecordType.EVENT)
+JOB_DETAIL_TYPES = (
+    RecordType.JOB_STAGE,
+    RecordType.DELAY,
+    RecordType.NOTE,
+    RecordType.SELECTION,
+    RecordType.HANDOVER,
+    RecordType.EVENT,
+)
 # A closed job still takes messages, and staff have to see that one is unread.
 CLOSED_JOB_MESSAGE_AGE = timedelta(days=30)
 SUMMARY_ONLY_QUOTE_STATUSES = (QuoteStatus.SUPERSEDED, QuoteStatus.DECLINED)

@@ -12,6 +12,7 @@ import {
   EmptyState,
   InfoTile,
   InfoTileRow,
+  JobDetailGate,
   ListScreen,
   MissingRecordScreen,
   RecordHeading,
@@ -58,17 +59,19 @@ function JobSelections({ job }: { job: Job }): ReactNode {
       sections={[{ key: 'selections', data: selections }]}
       renderItem={renderSelection}
       emptyState={
-        <EmptyState
-          icon={Palette}
-          title={t('staff.emptyTitle')}
-          message={t(job.isBackfilled ? 'staff.chosenEarlier' : 'staff.emptyMessage')}
-        >
-          <Button
-            label={t('staff.openCatalogue')}
-            variant="secondary"
-            onPress={() => navigation.navigate('ColourCatalogue')}
-          />
-        </EmptyState>
+        <JobDetailGate jobId={job.id}>
+          <EmptyState
+            icon={Palette}
+            title={t('staff.emptyTitle')}
+            message={t(job.isBackfilled ? 'staff.chosenEarlier' : 'staff.emptyMessage')}
+          >
+            <Button
+              label={t('staff.openCatalogue')}
+              variant="secondary"
+              onPress={() => navigation.navigate('ColourCatalogue')}
+            />
+          </EmptyState>
+        </JobDetailGate>
       }
     >
       <RecordHeading

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { listPaperwork, type Paperwork } from '../../../shared/domain/documents';
 import type { DocumentRevision, PortalJob } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
-import { useCompany, useRecord, useRecords, useRecordsBy } from '../../../shared/sync';
+import { useClosedJobRecords, useCompany, useRecord, useRecords, useRecordsBy } from '../../../shared/sync';
 
 export function useVisibleJob(jobId: string): PortalJob | undefined {
   const staffView = useRecord('job', jobId);
@@ -18,6 +18,7 @@ export function useRevisions(documentId: string): DocumentRevision[] {
 
 export function usePaperwork(jobId: string): Paperwork[] {
   const job = useVisibleJob(jobId);
+  useClosedJobRecords(jobId);
   const company = useCompany();
   const selections = useRecordsBy('selection', 'jobId', jobId);
   const categories = useRecords('colourCategory');

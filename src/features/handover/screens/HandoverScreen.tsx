@@ -99,7 +99,7 @@ export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactNode {
   const { t } = useTranslation('handover');
   const viewModel = useHandover(route.params.jobId);
   if (!viewModel) {
-    return <MissingRecordScreen title={t('title')} />;
+    return <MissingRecordScreen title={t('title')} jobId={route.params.jobId} />;
   }
   // A notification can change the params of this screen, and a drawing must not move to another job.
   return viewModel.canSign ? (
