@@ -59,3 +59,11 @@ async def test_list_serializes_a_lead_as_get_does(factory, clock, sales, sales_c
     [listed_lead] = (await sales_client.get("/leads")).json()["items"]
 
     assert listed_lead | {"history": []} == (await sales_client.get(f"/leads/{lead.id}")).json()
+
+
+async def test_search_matches_a_backslash_and_an_underscore(factory, sales, sales_client, lead):
+    matching_lead = await factory.create_lead(sales, site_address="Lot 4\\7_b")
+
+    response = await sales_client.get("/leads", params={"search": "4\\7_"})
+
+    assert list_ids(response.json()["items"]) == [str(matching_lead.id)]

@@ -1,5 +1,6 @@
 """Pages that go from rows to JSON without Pydantic, which takes several times as long for 5,000 rows."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from functools import cache
 from itertools import starmap
@@ -9,7 +10,7 @@ from uuid import UUID
 import msgspec
 from fastapi import Response
 from pydantic import BaseModel
-from sqlalchemy import ColumnClause, Select, literal_column, select
+from sqlalchemy import ColumnClause, Select, bindparam, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.pagination import PageQuery
@@ -23,29 +24,34 @@ SQL_FORMATS: dict[object, str] = {
 
 
 @cache
-def build_columns(schema: type[BaseModel]) -> list[ColumnClause[Any]]:
-    return [
-        literal_column(SQL_FORMATS.get(field.annotation, "{column}").format(column=f'page."{name}"'))
-        for name, field in schema.model_fields.items()
-    ]
-
-
-@cache
 def build_struct_type(schema: type[BaseModel]) -> type[msgspec.Struct]:
     return msgspec.defstruct(schema.__name__, list(schema.model_fields), rename="camel")
 
 
-async def fetch_json_page(
-    session: AsyncSession, item_schema: type[BaseModel], query: Select[Any], page: PageQuery
-) -> Response:
-    """Return a `Page[item_schema]`. No validator or serializer of `item_schema` runs.
-
-    Each field must be a column of `query`, and neither a JSON value nor a nullable timestamp.
-    """
+def select_json_page(item_schema: type[BaseModel], query: Select[Any]) -> Select[Any]:
+    """Each field must be a column of `query`, and neither a JSON value nor a nullable timestamp."""
+    columns: list[ColumnClause[Any]] = [
+        literal_column(SQL_FORMATS.get(field.annotation, "{column}").format(column=f'page."{name}"'))
+        for name, field in item_schema.model_fields.items()
+    ]
     # In a subquery, so that the rows that OFFSET skips are not formatted.
-    page_rows = page.slice_query(query).subquery("page")
+    page_rows = query.offset(bindparam("offset")).limit(bindparam("row_limit")).subquery("page")
+    return select(*columns).select_from(page_rows)
+
+
+async def fetch_json_page(
+    session: AsyncSession,
+    item_schema: type[BaseModel],
+    page_query: Select[Any],
+    parameters: Mapping[str, object],
+    page: PageQuery,
+) -> Response:
+    """Run a query from `select_json_page`. No validator or serializer of `item_schema` applies."""
     connection = await session.connection()
-    rows = (await connection.execute(select(*build_columns(item_schema)).select_from(page_rows))).all()
+    result = await connection.execute(
+        page_query, {**parameters, "offset": page.offset, "row_limit": page.row_limit}
+    )
+    rows = result.all()
     items = list(starmap(build_struct_type(item_schema), rows[: page.limit]))
     body = msgspec.json.encode({"items": items, "nextOffset": page.get_next_offset(len(rows))})
     return Response(body, media_type="application/json")

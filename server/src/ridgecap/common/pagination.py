@@ -1,7 +1,6 @@
 from typing import Generic, TypeVar
 
 from pydantic import Field
-from sqlalchemy import Select
 
 from ridgecap.common.schemas import RequestModel, ResponseModel
 
@@ -14,9 +13,10 @@ class PageQuery(RequestModel):
     limit: int = Field(default=50, ge=1, le=5000)
     offset: int = Field(default=0, ge=0, le=10_000_000)
 
-    def slice_query(self, query: Select[ItemT]) -> Select[ItemT]:
-        """Select the page and one more row, which shows whether another page follows."""
-        return query.offset(self.offset).limit(self.limit + 1)
+    @property
+    def row_limit(self) -> int:
+        """One row more than the page, which shows whether another page follows."""
+        return self.limit + 1
 
     def get_next_offset(self, row_count: int) -> int | None:
         return self.offset + self.limit if row_count > self.limit else None

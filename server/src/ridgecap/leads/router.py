@@ -3,9 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from ridgecap.common.json_pages import fetch_json_page
 from ridgecap.common.pagination import Page
 from ridgecap.leads import service
+from ridgecap.leads.listing import fetch_lead_page
 from ridgecap.leads.records import LeadRecord, LeadSummary
 from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadQuery, LeadUpdate
 from ridgecap.transactions.dependencies import SalesWrite, StaffRead
@@ -15,7 +15,7 @@ router = APIRouter(tags=["leads"])
 
 @router.get("/leads", response_model=Page[LeadSummary])
 async def list_leads(context: StaffRead, query: Annotated[LeadQuery, Query()]) -> Response:
-    return await fetch_json_page(context.session, LeadSummary, service.select_leads(context, query), query)
+    return await fetch_lead_page(context, query)
 
 
 @router.get("/leads/{lead_id}")

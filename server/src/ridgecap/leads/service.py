@@ -1,15 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.common.phones import normalize_phone_field
 from ridgecap.leads.history import record_call, record_status_change
 from ridgecap.leads.models import Lead, LeadStatus
-from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadQuery, LeadUpdate
-from ridgecap.leads.search import build_search_condition
+from ridgecap.leads.schemas import LeadCallCreate, LeadCreate, LeadUpdate
 from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.members.invitations import revoke_invite_without_quote
 from ridgecap.members.models import Role
@@ -27,15 +26,6 @@ MANUAL_STATUS_TRANSITIONS: dict[LeadStatus, set[LeadStatus]] = {
     LeadStatus.LOST: {LeadStatus.NEW, LeadStatus.CONTACTED},
     LeadStatus.WON: set(),
 }
-
-
-def select_leads(context: Context, filters: LeadQuery) -> Select[Lead]:
-    query = select_visible_leads(context.actor).order_by(Lead.created_at.desc(), Lead.id.desc())
-    if filters.status:
-        query = query.where(Lead.status == filters.status)
-    if filters.search:
-        query = query.where(build_search_condition(filters.search))
-    return query
 
 
 async def get_lead(context: Context, lead_id: UUID) -> Lead:

@@ -1,4 +1,4 @@
-"""For a visibility query that costs more to build than to run: build it once, with the actor as parameters."""
+"""Building a visibility query once, with the actor as parameters, where building costs more than running."""
 
 from types import SimpleNamespace
 from typing import cast

@@ -50,7 +50,7 @@ class Context:
         return row
 
     async def fetch_page(self, page_schema: type[SchemaT], query: Select[RowT], page: PageQuery) -> SchemaT:
-        rows = await fetch_read_only_rows(self.session, page.slice_query(query))
+        rows = await fetch_read_only_rows(self.session, query.offset(page.offset).limit(page.row_limit))
         next_offset = page.get_next_offset(len(rows))
         return self.serialize(page_schema, {"items": rows[: page.limit], "next_offset": next_offset})
 
