@@ -1,6 +1,8 @@
 import csv
 from io import StringIO
 
+from tests.exports.support import export_company
+
 
 async def fetch_rows(client, *columns, **params):
     response = (await client.get("/accounting.csv", params=params)).raise_for_status()
@@ -114,3 +116,12 @@ async def test_edited_reference_is_not_reversed(job, deposit, admin_client):
     await admin_client.patch(f"/payments/{payment['id']}", json={"reference": "EFT 12"})
 
     assert await fetch_rows(admin_client, "Type") == [("Invoice",), ("Payment",)]
+
+
+async def test_company_export_keeps_a_deleted_payment(resources, job, deposit, admin_client):
+    payment = await job.record_payment(deposit, "60.00")
+    await admin_client.delete(f"/payments/{payment['id']}")
+
+    archive = await export_company(resources, admin_client)
+
+    assert b"Payment reversal" in archive.read("accounting.csv")

@@ -70,6 +70,17 @@ async def test_joint_owner_succeeds_the_first_owner(sales_client, customer, part
     assert (lead["name"], lead["email"], lead["jointOwnerId"]) == ("Sam Lee", partner.email, None)
 
 
+async def test_previous_contact_is_kept_in_the_lead_notes(sales_client, customer, joint_job):
+    path = f"/leads/{joint_job.lead_id}"
+    contact = {"name": "Alex Lee", "phone": "0412 345 678", "email": "alex@example.com", "notes": "Has land"}
+    (await sales_client.patch(path, json=contact)).raise_for_status()
+
+    await remove_owner(sales_client, joint_job.lead_id, customer.id)
+
+    notes = (await sales_client.get(path)).json()["notes"]
+    assert notes == "Has land\n\nPrevious contact: Alex Lee, +61412345678, alex@example.com"
+
+
 async def test_last_owner_is_refused(sales_client, customer, job):
     assert get_error(await remove_owner(sales_client, job.lead_id, customer.id)) == (422, "last_owner")
 

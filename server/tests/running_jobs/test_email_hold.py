@@ -56,6 +56,20 @@ async def test_message_is_emailed_only_after_the_invite(
     assert len(await pop_subjects(resources, customer.email)) == expected_count
 
 
+async def test_message_from_before_the_invite_is_not_emailed(
+    resources, admin, admin_client, create_job, customer
+):
+    job = await create_job(email=customer.email)
+    (await admin_client.post("/messages", json={"jobId": job.id, "text": "Testing"})).raise_for_status()
+    await job.invite_to_portal()
+    await pop_subjects(resources, customer.email)
+
+    async with open_context(resources, admin) as context:
+        await enqueue_thread_emails(context.session, context.company, UUID(job.id), context.now)
+
+    assert await pop_subjects(resources, customer.email) == []
+
+
 def test_only_emails_about_no_job_bypass_the_hold():
     paths = Path(ridgecap.__file__).parent.rglob("*.py")
 

@@ -173,3 +173,17 @@ async def test_correction_of_a_changed_amount_conflicts(create_job):
     response = await job.patch_opening(paidAmount="100.00", expectedValues={"paidAmount": "300.00"})
 
     assert response.status_code == 409
+
+
+async def test_reissue_after_a_correction_bills_the_new_difference(create_job):
+    job = await create_job(billedAmount="250.00", paidAmount="250.00")
+    await job.complete_stage(1)
+    claim = await job.issue_claim("Frame", "350.00")
+    await job.record_payment(claim, "350.00")
+    await job.void_claim(claim)
+    (await job.patch_opening(billedAmount="280.00", paidAmount="280.00")).raise_for_status()
+
+    await job.issue_claim("Frame", "320.00")
+
+    statement = await job.get_statement()
+    assert (statement["billed"], statement["owing"]) == ("600.00", "-30.00")

@@ -69,6 +69,14 @@ export class DocumentFiles {
     await this.fileStore.moveFile(outboxName, `${this.directory}/${name}`).catch(throwStorageError);
   }
 
+  /** The server may have lost the upload, for example in a restore, so a retry must send it again. */
+  async returnToOutbox(name: string): Promise<void> {
+    const storedName = `${this.directory}/${name}`;
+    if (await this.fileStore.getUri(storedName)) {
+      await this.fileStore.moveFile(storedName, `${this.outbox}/${name}`).catch(throwStorageError);
+    }
+  }
+
   /** Returns a local URI, and downloads the file only if it is not on the phone. */
   async getFileUri(file: DocumentFile): Promise<string> {
     const name = `${this.directory}/${file.name}`;

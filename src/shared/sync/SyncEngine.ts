@@ -136,11 +136,14 @@ export class SyncEngine {
 
   /** Rethrows any other error. */
   private async rejectIfRefused(entry: QueueEntry, error: unknown): Promise<void> {
-    const { files, queue } = this.dependencies;
+    const { documents, files, queue } = this.dependencies;
     if (!isRefusal(error)) {
       throw error;
     }
     await Promise.all(entry.filePaths.map(path => files.returnToOutbox(path)));
+    if (entry.documentUpload) {
+      await documents.returnToOutbox(entry.documentUpload.name);
+    }
     const reason = { code: error.code, message: error.message };
     await queue.rejectEntry(entry.id, reason);
     this.latestRejection.setValue(reason);

@@ -21,7 +21,7 @@ from ridgecap.claims.models import (
     Invoice,
     OpeningBalance,
 )
-from ridgecap.common.errors import RuleError
+from ridgecap.common.errors import NotFoundError, RuleError
 from ridgecap.common.money import calculate_included_tax
 from ridgecap.jobs.models import Job
 from ridgecap.leads.models import Lead
@@ -34,6 +34,13 @@ OPENING_REFERENCE = "Opening balance"
 async def find_opening_claim(context: Context, job_id: UUID) -> Claim | None:
     query = select(Claim).where(Claim.job_id == job_id, Claim.kind == ClaimKind.OPENING)
     return await context.session.scalar(query)
+
+
+async def get_opening_claim(context: Context, job_id: UUID) -> Claim:
+    claim = await find_opening_claim(context, job_id)
+    if claim is None:
+        raise NotFoundError(f"job {job_id} has no opening balance")
+    return claim
 
 
 async def create_opening_claim(

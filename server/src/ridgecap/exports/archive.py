@@ -8,6 +8,8 @@ from tempfile import TemporaryFile
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 from zoneinfo import ZoneInfo
 
+from ridgecap.claims.accounting import build_accounting_csv
+from ridgecap.claims.schemas import AccountingQuery
 from ridgecap.exports.documents import list_documents
 from ridgecap.exports.member_context import load_member_context
 from ridgecap.exports.models import Export
@@ -48,6 +50,8 @@ async def write_entries(archive: ZipFile, resources: Resources, export: Export) 
         progress = ExportProgress(resources, export.id, len(tables) + len(documents) + len(photos_by_path))
 
         archive.writestr("README.txt", format_readme(context))
+        # No table holds the previous values of corrected and deleted payments.
+        archive.writestr("accounting.csv", await build_accounting_csv(context, AccountingQuery()))
         for table in tables:
             await write_table(archive, context, table, stream_rows(context, table, photos_by_path))
             await progress.finish_step()

@@ -33,6 +33,8 @@ async def create_message(context: WriteContext, body: MessageCreate) -> Message:
         number=(last_number or 0) + 1,
         author_id=context.actor.id,
         recipient_ids=await list_recipient_ids(context, job),
+        # The e-mail is delayed, so the hold can end before it is built.
+        is_email_pending=context.actor.is_customer or not job.is_email_held,
         occurred_at=context.cap_timestamp(body.occurred_at),
         created_at=context.now,
     )

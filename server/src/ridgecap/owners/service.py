@@ -78,6 +78,9 @@ async def promote_joint_owner(context: WriteContext, lead: Lead) -> Member:
     if lead.joint_owner_id is None:
         raise RuleError("last_owner", f"lead {lead.id} has jointOwnerId=null")
     joint_owner = await context.session.get_one(Member, lead.joint_owner_id)
+    # The lead can be the only record of these details, and `joint_owner` often has no phone.
+    previous_contact = ", ".join(filter(None, [lead.name, lead.phone, lead.email]))
+    lead.notes = f"{lead.notes}\n\nPrevious contact: {previous_contact}".strip()
     lead.name = joint_owner.name
     lead.email = joint_owner.email
     lead.phone = joint_owner.phone

@@ -113,6 +113,9 @@ def list_tax_rows(total: Decimal, tax_rate: Decimal, country: str) -> list[Label
 async def describe_acceptance(context: Context, quote: Quote) -> str | None:
     if quote.accepted_by_name is None or quote.responded_at is None:
         return None
+    if quote.is_backfilled:
+        contract_date = format_date(context.company.to_business_date(quote.responded_at))
+        return f"This is the builder's record of a contract that was signed on {contract_date}."
     responded_at = format_instant(quote.responded_at, context.company.timezone)
     if quote.paper_signed_on is None:
         return f"Accepted in the Ridgecap app by {quote.accepted_by_name} on {responded_at}."

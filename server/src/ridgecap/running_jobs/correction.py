@@ -9,7 +9,7 @@ from uuid import UUID
 from ridgecap.claims.billing_settings import get_billing_settings
 from ridgecap.claims.models import BankDetails, Claim, OpeningBalance
 from ridgecap.claims.notifications import record_claim_event
-from ridgecap.claims.opening import check_opening_amounts, find_opening_claim
+from ridgecap.claims.opening import check_opening_amounts, get_opening_claim
 from ridgecap.claims.schedules import get_schedule, list_stages, read_schedule_shares, replace_instalments
 from ridgecap.common.errors import NotFoundError
 from ridgecap.common.money import calculate_included_tax
@@ -35,9 +35,7 @@ class OpeningValues:
 async def correct_opening_balance(context: WriteContext, job_id: UUID, body: OpeningBalanceUpdate) -> Claim:
     """Issued invoices stay as they are. The ledger brings the new difference forward to the next claim."""
     job = await get_job(context, job_id)
-    claim = await find_opening_claim(context, job.id)
-    if claim is None:
-        raise NotFoundError(f"job {job_id} has no opening balance")
+    claim = await get_opening_claim(context, job.id)
     previous = read_opening_values(claim)
     values = replace(previous)
     apply_patch(values, changes=dump_sent_values(body), expected=dump_sent_values(body.expected_values))

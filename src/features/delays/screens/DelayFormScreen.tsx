@@ -52,7 +52,7 @@ function DelayForm({ job, delay, rejectionId }: DelayFormProps): ReactNode {
           form={form}
           name="sharedWithCustomer"
           label={t('form.sharedWithCustomer')}
-          hint={t('form.sharingHint')}
+          hint={t(job.isEmailHeld ? 'form.heldSharingHint' : 'form.sharingHint')}
         />
       </ListGroup>
       <TextField

@@ -22,7 +22,7 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): Reac
       {documentId && !document ? <Notice tone="warning" message={t('form.originalDeleted')} /> : null}
       <FileField form={form} jobId={jobId} />
       {document?.sharedWithCustomer && <Notice tone="info" message={t('form.revisionShared')} />}
-      {!document && <DetailFields form={form} />}
+      {!document && <DetailFields form={form} jobId={jobId} />}
     </Screen>
   );
 }

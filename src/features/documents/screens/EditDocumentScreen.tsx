@@ -22,7 +22,7 @@ function EditDocumentForm({
       header={<DetailHeader title={t('form.editTitle')} />}
       footer={<SubmitButton form={form} label={t('common:actions.save')} />}
     >
-      <DetailFields form={form} />
+      <DetailFields form={form} jobId={document.jobId} />
     </Screen>
   );
 }

@@ -50,6 +50,14 @@ test('a new document is private, with a title and category from its file name', 
   });
 });
 
+test('promises no notice to a customer who is not invited yet', async () => {
+  await openDocuments({ job: [{ ...JOB, isEmailHeld: true }] });
+
+  await pressButton('Add document');
+
+  expect(await screen.findByText(/The customer isn't invited yet/)).toBeOnTheScreen();
+});
+
 test('a document added without signal opens after a restart', async () => {
   const { phone } = await openDocuments({});
   phone.documentPicker.setDocument('Building_permit.pdf', '%PDF-');

@@ -15,6 +15,7 @@ import { stubPulls } from '../../../../dev/testing/stubPulls';
 import { getRevisionFile } from '../../../shared/domain/documents';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 import { SessionManager } from '../../../shared/session';
+import type { Workspace } from '../../../shared/sync';
 import { createRevision, updateDocument } from '../application/documentMutations';
 
 const JOB = buildJob({ supervisorId: CURRENT_MEMBER_ID });
@@ -36,6 +37,18 @@ async function openPhone(role: Role, records: RecordSet) {
   await workspace.engine.runCycle();
   const waitForFileCount = (count: number) => waitFor(() => expect(phone.fileStore.files.size).toBe(count));
   return { phone, network: phone.network, workspace, waitForFileCount };
+}
+
+async function enqueueRevision(workspace: Workspace) {
+  const { name } = getRevisionFile(REVISION);
+  const sizeBytes = await workspace.documents.importFile('data:;base64,AA==', name);
+  const file = { id: REVISION.id, name, label: 'plan.pdf', contentType: REVISION.contentType, sizeBytes };
+  await workspace.enqueueMutation(createRevision, {
+    documentId: DOCUMENT.id,
+    jobId: JOB.id,
+    fields: DOCUMENT,
+    file,
+  });
 }
 
 describe('downloading ahead of time', () => {
@@ -88,6 +101,26 @@ describe('the file leaves the phone', () => {
     await waitForFileCount(0);
   });
 
+  test('when the customer is removed from its home, while their other home keeps its files', async () => {
+    const keptJob = buildJob();
+    const keptRevision = buildDocumentRevision({ jobId: keptJob.id });
+    const { phone, network, workspace, waitForFileCount } = await openPhone('customer', {
+      portalJob: [JOB],
+      ...PLAN_RECORDS,
+    });
+    await waitForFileCount(1);
+    network.stubResponse(`GET /document-revisions/${keptRevision.id}/file`, { body: '%PDF-' });
+    stubPulls(network, 'customer', { portalJob: [JOB, keptJob], documentRevision: [REVISION, keptRevision] });
+    await workspace.engine.runCycle();
+    await waitForFileCount(2);
+
+    stubPulls(network, 'customer', { portalJob: [keptJob], documentRevision: [keptRevision] });
+    await workspace.engine.runCycle();
+
+    await waitForFileCount(1);
+    expect([...phone.fileStore.files.keys()]).toEqual([expect.stringContaining(keptRevision.id)]);
+  });
+
   test('when its document is deleted', async () => {
     const { network, workspace, waitForFileCount } = await openPhone('supervisor', {
       job: [JOB],
@@ -122,15 +155,7 @@ describe('during a slow upload', () => {
     const opened = await openPhone('supervisor', { job: [JOB], document: [DOCUMENT] });
     const { network, workspace } = opened;
     network.stubResponse('POST /document-files', () => new Promise(() => {}));
-    const { name } = getRevisionFile(REVISION);
-    const sizeBytes = await workspace.documents.importFile('data:;base64,AA==', name);
-    const file = { id: REVISION.id, name, label: 'plan.pdf', contentType: REVISION.contentType, sizeBytes };
-    await workspace.enqueueMutation(createRevision, {
-      documentId: DOCUMENT.id,
-      jobId: JOB.id,
-      fields: DOCUMENT,
-      file,
-    });
+    await enqueueRevision(workspace);
     await network.waitForRequestBody('POST /document-files');
     return opened;
   }
@@ -150,4 +175,18 @@ describe('during a slow upload', () => {
 
     expect(network.listRequests(`PATCH /documents/${id}`)).toHaveLength(expectedCount);
   });
+});
+
+test('a retry uploads the file again, since the server may have lost it', async () => {
+  const { network, workspace } = await openPhone('supervisor', { job: [JOB], document: [DOCUMENT] });
+  network.stubResponse('POST /document-files', { status: 201, body: {} });
+  network.stubRefusal('POST /document-revisions', 404, 'not_found');
+  await enqueueRevision(workspace);
+  const rejectionId = workspace.queue.entries.getValue()[0]!.id;
+  await waitFor(() => expect(workspace.queue.listEntries('rejected')).toHaveLength(1));
+
+  await workspace.queue.retryRejection(rejectionId);
+  await workspace.engine.runCycle();
+
+  await waitFor(() => expect(network.listRequests('POST /document-files')).toHaveLength(2));
 });

@@ -9,7 +9,7 @@ import {
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 
-const CUSTOMER = buildMember({ role: 'customer', name: 'Priya Nair' });
+export const CUSTOMER = buildMember({ role: 'customer', name: 'Priya Nair' });
 
 export const JOB = buildJob({ status: 'handover', customerMemberId: CUSTOMER.id });
 export const COMPLETE_STAGE = buildJobStage({ jobId: JOB.id, state: 'complete' });

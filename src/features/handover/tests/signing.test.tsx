@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FakeNetwork } from '../../../../dev/fakes/FakeNetwork';
 import { drawSignature } from '../../../../dev/testing/drawSignature';
-import { fillField, pressButton, toggleCheckbox } from '../../../../dev/testing/interactions';
-import { buildJobStage } from '../../../../dev/testing/recordBuilders';
+import { fillField, pressButton, selectOption, toggleCheckbox } from '../../../../dev/testing/interactions';
+import { buildJobStage, buildMember } from '../../../../dev/testing/recordBuilders';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
 import {
   COMPLETE_STAGE,
+  CUSTOMER,
   JOB,
   KEYS_ITEM,
   openHandover,
@@ -174,5 +175,29 @@ describe('once signed', () => {
 
     expect(await screen.findByRole('checkbox', { name: 'Keys and remotes' })).toBeDisabled();
     expect(screen.queryByRole('button', { name: /Confirm handover|Add defect/ })).not.toBeOnTheScreen();
+  });
+});
+
+describe('who is signing', () => {
+  test('sends the name of the chosen joint owner', async () => {
+    const partner = buildMember({ role: 'customer', name: 'Arun Nair' });
+    const { network } = await openHandover({
+      member: [CUSTOMER, partner],
+      job: [{ ...JOB, jointOwnerId: partner.id }],
+    });
+    stubSuccess(network, 'POST /files', SIGN_ROUTE);
+
+    await selectOption('Arun Nair');
+    await signAndConfirm();
+
+    expect(await network.waitForRequestBody(SIGN_ROUTE)).toMatchObject({ signerName: 'Arun Nair' });
+  });
+
+  test('is not asked for a home with one owner', async () => {
+    await openHandover();
+
+    await screen.findByText('Confirm handover');
+
+    expect(screen.queryByText('Who is signing?')).toBeNull();
   });
 });

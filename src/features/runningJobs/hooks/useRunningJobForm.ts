@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { buildRequest } from '../../../shared/api';
+import { ApiError, buildRequest } from '../../../shared/api';
 import { addDays } from '../../../shared/domain/dates';
 import type { BillingSettings } from '../../../shared/domain/records';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
@@ -43,12 +43,20 @@ export function useRunningJobForm(
   const today = useToday();
   const [newJobId] = useState(generateId);
 
+  /** An earlier attempt created a job with the form's id, so these values can only be a second job. */
+  function replaceUsedId(error: unknown): never {
+    if (error instanceof ApiError && error.code === 'running_job_differs') {
+      form.setValue('id', generateId(), { shouldDirty: true });
+    }
+    throw error;
+  }
+
   async function createJob({ stageIds, ...fields }: RunningJobFields): Promise<void> {
     // A restored draft can name a template that has since been archived.
     const completedTemplateIds = stageIds.filter(id => rows.some(row => row.stageId === id));
-    const job = await workspace.sendOnline(
-      buildRequest('post', '/running-jobs', { body: { ...fields, completedTemplateIds } }),
-    );
+    const job = await workspace
+      .sendOnline(buildRequest('post', '/running-jobs', { body: { ...fields, completedTemplateIds } }))
+      .catch(replaceUsedId);
     workspace.drafts.deleteDraft(DRAFT_KEY);
     showToast(t('jobs:convert.created', { number: formatJobNumber(job.number) }));
     navigation.replace('JobDetail', { jobId: job.id });
@@ -82,11 +90,13 @@ export function useRunningJobForm(
     if (values.areColoursChosen) {
       return t('form.coloursChosenHint');
     }
-    return values.contractDate
-      ? t('form.coloursDueHint', {
-          date: formatFullDate(addDays(values.contractDate, company.selectionDeadlineDays)),
-        })
-      : t('form.coloursOpenHint');
+    if (!values.contractDate) {
+      return t('form.coloursOpenHint');
+    }
+    const dueDate = addDays(values.contractDate, company.selectionDeadlineDays);
+    return t(dueDate < today ? 'form.coloursOverdueHint' : 'form.coloursDueHint', {
+      date: formatFullDate(dueDate),
+    });
   }
 
   return {

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
   pickDate,
   pressButton,
   toggleCheckbox,
+  toggleSwitch,
 } from '../../../../dev/testing/interactions';
 import { buildJob, buildStageTemplate, COMPANY_ID } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
@@ -100,6 +101,27 @@ test('a retry after a restart sends the same id', async () => {
 
   await screen.findByText(/This needs a connection/);
   expect(network.listRequests(ROUTE).map(request => request.body)).toEqual([firstBody, firstBody]);
+});
+
+test('keeps the values under a new id if an earlier attempt added another home', async () => {
+  const { network } = await fillForm();
+  network.stubRefusal(ROUTE, 422, 'running_job_differs');
+  await pressButton('Add job');
+  await screen.findByText(/An earlier try did add a job/);
+
+  await pressButton('Add job');
+
+  await waitFor(() => expect(network.listRequests(ROUTE)).toHaveLength(2));
+  const [firstBody, secondBody] = network.listRequests(ROUTE).map(request => request.body as { id: string });
+  expect(secondBody).toEqual({ ...firstBody, id: expect.not.stringContaining(firstBody!.id) });
+});
+
+test('warns that unchosen colours of an old contract are already overdue', async () => {
+  await fillForm();
+
+  await toggleSwitch(/^Colours are chosen/);
+
+  expect(screen.getByText(/overdue straight away/)).toBeOnTheScreen();
 });
 
 test('is not offered to a sales consultant', async () => {
