@@ -130,7 +130,7 @@ async def test_another_company_is_not_exported(resources, factory, create_client
     non_empty_names = [name for name in csv_names if len(archive.read(name).splitlines()) > 1]
     assert non_empty_names == ["records/company.csv", "records/member.csv"]
     assert [row["Id"] for row in read_rows(archive, "member")] == [str(other_admin.id)]
-    assert set(archive.namelist()) - set(csv_names) == {"README.txt"}
+    assert set(archive.namelist()) - set(csv_names) == {"README.txt", "accounting.csv"}
 
 
 async def test_photo_is_in_the_directory_of_its_job(create_archive, photo_path):

@@ -1,4 +1,3 @@
-from types import SimpleNamespace
 from uuid import uuid4
 
 import pytest
@@ -33,7 +32,7 @@ async def test_quote_is_accepted_and_backfilled_at_the_contract_date(create_job,
 async def test_quote_pdf_claims_no_acceptance_in_the_app(create_job, admin_client):
     job = await create_job()
 
-    text = await download_text(admin_client, SimpleNamespace(id=job.record["quoteId"]))
+    text = await download_text(admin_client, {"id": job.record["quoteId"]})
 
     assert "record of a contract that was signed on 14 Sep" in text
     assert "Accepted in the Ridgecap app" not in text

@@ -6,6 +6,6 @@ async def test_opening_balance_is_exported_without_a_pdf(resources, admin_client
 
     archive = await export_company(resources, admin_client)
 
-    [claim] = read_rows(archive, "claim.csv")
+    [claim] = read_rows(archive, "claim")
     assert (claim["Invoice amount"], claim["Opening paid amount"]) == ("300.00", "250.00")
     assert not [name for name in archive.namelist() if name.startswith("invoices/")]

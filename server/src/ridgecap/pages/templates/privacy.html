@@ -8,7 +8,7 @@
     <dt>Contact details</dt>
     <dd>Your name, e-mail, phone number and site address, entered by you or your builder.</dd>
     <dt>What people add</dt>
-    <dd>Enquiries, quotes, house templates, price lists, colour choices, variations, site notes, photos, signatures on variations and handovers, maintenance requests, comments and messages.</dd>
+    <dd>Enquiries, quotes, house templates, price lists, colour choices, variations, site notes, photos, documents, signatures on variations and handovers, maintenance requests, comments and messages.</dd>
     <dt>Invoices and payments</dt>
     <dd>Progress claims, the builder's bank details, and the date, amount and reference of each payment that the builder records. Ridgecap takes no payments, and never asks for a customer's card or bank details.</dd>
     <dt>Imported spreadsheets</dt>
