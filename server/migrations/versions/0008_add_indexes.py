@@ -1,8 +1,6 @@
 """Add indexes."""
 
-import sqlalchemy as sa
 from alembic import op
-
 
 revision = "0008"
 down_revision = "0007"
