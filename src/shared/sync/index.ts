@@ -12,6 +12,7 @@ export { useIsPending, useMutate, useQueueEntries, useRejectedPayload } from './
 export { useClosedJobRecords, useOnDemandRecords } from './hooks/useOnDemandRecords';
 export { useIsFirstSyncRunning, useIsReplicaLoaded, usePulledPercent } from './hooks/progressHooks';
 export { useLeadsOrPreview, useRecord, useRecords, useRecordsBy } from './hooks/recordHooks';
+export { useJob } from './hooks/useJob';
 export { useWorkingDays } from './hooks/useWorkingDays';
 export { useWorkspace, WorkspaceContext } from './hooks/useWorkspace';
 export { countLeads } from './leadPreview';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { isZero } from '../../../shared/domain/money';
 import { type AppForm, SubmitButton } from '../../../shared/forms';
 import { DetailHeader, Input, ListGroup, Screen, StatusPill, Text } from '../../../shared/ui';
+import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import type { ScheduleFormValues } from '../domain/claimSchemas';
 import { isNegative, negateMoney, subtractMoney } from '../domain/ledger';
 import {
@@ -27,6 +28,7 @@ interface PercentRowProps {
 function PercentRow({ form, index, row, amount }: PercentRowProps): ReactNode {
   const { t } = useTranslation('claims');
   const { field, fieldState } = useController({ control: form.control, name: `percents.${index}` });
+  useAnnouncement(fieldState.error?.message);
   return (
     <View className="gap-1 py-2 pl-4 pr-2">
       <View className="flex-row items-center gap-3">

@@ -1,10 +1,15 @@
 import { splitAddress } from '../../../shared/domain/text';
-import { useRecord } from '../../../shared/sync';
+import { useJob, useRecord } from '../../../shared/sync';
+import { useOwnerNames } from '../../owners';
 
-/** `customerName` is undefined for a customer. */
+/** `customerName` names both owners of a joint job, and is undefined for a customer. */
 export function useJobParties(jobId: string): { street: string; customerName: string | undefined } {
-  const job = useRecord('job', jobId);
-  const portalJob = useRecord('portalJob', jobId);
-  const lead = useRecord('lead', job?.leadId);
-  return { street: splitAddress((job ?? portalJob)?.address ?? '').street, customerName: lead?.name };
+  const address = useJob(jobId)?.address ?? '';
+  const staffJob = useRecord('job', jobId);
+  const lead = useRecord('lead', staffJob?.leadId);
+  const ownerNames = useOwnerNames(staffJob);
+  return {
+    street: splitAddress(address).street,
+    customerName: staffJob?.jointOwnerId ? ownerNames : lead?.name,
+  };
 }

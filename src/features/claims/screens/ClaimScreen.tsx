@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
+import { usePermission } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -38,6 +39,13 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
   const viewModel = useClaimScreen(account, claim);
   const { dueOn, payments, canEdit, issueClaim, voidSheet } = viewModel;
   const { invoice, state, opening } = claim;
+  const isStaff = usePermission('actAsStaff');
+  // A customer opens a claim to pay it, so they see this before the PDF and the payments.
+  const bankDetails = invoice && !opening && isUnpaid(claim) && (
+    <BankDetailsSection details={invoice.bankDetails}>
+      <DetailRow label={t('bank.reference')} value={invoice.reference} />
+    </BankDetailsSection>
+  );
   const footer = invoice ? (
     isUnpaid(claim) && (
       <Button label={t('payment.record')} icon={Banknote} onPress={viewModel.recordPayment} />
@@ -65,6 +73,7 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
         {dueOn ? <InfoTile label={t('claim.dueDate')} value={formatFullDate(dueOn)} /> : null}
       </InfoTileRow>
       <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
+      {!isStaff && bankDetails}
       {opening && <OpeningNotice jobId={claim.jobId} />}
       {invoice && !opening && (
         <ListGroup>
@@ -78,11 +87,7 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
       )}
       {!invoice && <DraftReview claim={claim} />}
       <PaymentsSection payments={payments} />
-      {invoice && !opening && isUnpaid(claim) && (
-        <BankDetailsSection details={invoice.bankDetails}>
-          <DetailRow label={t('bank.reference')} value={invoice.reference} />
-        </BankDetailsSection>
-      )}
+      {isStaff && bankDetails}
       {voidSheet.isOpen && <VoidSheet claim={claim} onClose={voidSheet.close} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Selection } from '../../../shared/domain/records';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { sortBy } from '../../../shared/lib/collections';
-import { useCurrentMember, useMemberName, useRecord } from '../../../shared/sync';
+import { useCurrentMember, useJob, useMemberName } from '../../../shared/sync';
 
 function useActorName(memberId: string | null | undefined): string | undefined {
   const { t } = useTranslation('colours');
@@ -13,10 +13,9 @@ function useActorName(memberId: string | null | undefined): string | undefined {
 /** Null unless the job has two owners. */
 export function useChosenByText({ jobId, chosenBy }: Selection): string | null {
   const { t } = useTranslation('colours');
-  const staffView = useRecord('job', jobId);
-  const customerView = useRecord('portalJob', jobId);
+  const job = useJob(jobId);
   const name = useActorName(chosenBy);
-  return (staffView ?? customerView)?.jointOwnerId && name ? t('chosenBy', { name }) : null;
+  return job?.jointOwnerId && name ? t('chosenBy', { name }) : null;
 }
 
 /** Describes the latest submission. Null if there is none, or its customer is no longer an owner. */

@@ -26,14 +26,22 @@ interface ColourPickerViewModel {
   submitChoices(): void;
 }
 
-function getStepIcon(selection: SelectionDetail, shouldFlagMissing: boolean): LucideIcon | undefined {
+type StepState = 'locked' | 'chosen' | 'required' | 'toChoose';
+
+const STEP_ICONS: Partial<Record<StepState, LucideIcon>> = {
+  locked: Lock,
+  chosen: Check,
+  required: CircleAlert,
+};
+
+function getStepState(selection: SelectionDetail, shouldFlagMissing: boolean): StepState {
   if (selection.status !== 'open') {
-    return Lock;
+    return 'locked';
   }
   if (!selection.isMissing) {
-    return Check;
+    return 'chosen';
   }
-  return shouldFlagMissing ? CircleAlert : undefined;
+  return shouldFlagMissing ? 'required' : 'toChoose';
 }
 
 export function useColourPicker(jobId: string): ColourPickerViewModel {
@@ -82,11 +90,15 @@ export function useColourPicker(jobId: string): ColourPickerViewModel {
     currentSelection,
     step: currentSelection?.id ?? REVIEW_STEP,
     stepOptions: [
-      ...selections.map(selection => ({
-        value: selection.id,
-        label: selection.category.name,
-        trailingIcon: getStepIcon(selection, blockedSubmitCount > 0),
-      })),
+      ...selections.map(selection => {
+        const state = getStepState(selection, blockedSubmitCount > 0);
+        return {
+          value: selection.id,
+          label: selection.category.name,
+          trailingIcon: STEP_ICONS[state],
+          hint: t(`picker.stepStates.${state}`),
+        };
+      }),
       { value: REVIEW_STEP, label: t('review.title') },
     ],
     totalText,

@@ -7,6 +7,7 @@ import { useOpenRoute } from '../../../shared/navigation';
 import {
   useCompany,
   useCurrentMember,
+  useJob,
   useMutate,
   usePermission,
   useRecord,
@@ -47,7 +48,7 @@ export function useHandover(jobId: string): HandoverViewModel | null {
   const canManageSite = usePermission('manageSite');
   const isCustomer = member.role === 'customer';
   const staffJob = useRecord('job', jobId);
-  const job = useRecord('portalJob', jobId) ?? staffJob;
+  const job = useJob(jobId);
   const stages = useRecordsBy(isCustomer ? 'portalJobStage' : 'jobStage', 'jobId', jobId);
   const [handover] = useRecordsBy('handover', 'jobId', jobId);
   const defects = useRecordsBy('defect', 'jobId', jobId);

@@ -6,6 +6,7 @@ import { ChipsField, SignatureSection, SubmitButton } from '../../../shared/form
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button, DetailHeader, MissingRecordScreen, Notice, Screen, Text } from '../../../shared/ui';
+import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { ChecklistSection } from '../../checklists';
 import { UnpaidBalanceNotice } from '../../claims';
 import { PaperworkLink } from '../../documents';
@@ -32,6 +33,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
   const { t } = useTranslation('handover');
   const { handover, maintenanceEndsOn, ownerNames, isCustomer, canEdit } = viewModel;
   const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
+  useAnnouncement(missingSummary ?? undefined);
   const footer = (
     <>
       {missingSummary ? (

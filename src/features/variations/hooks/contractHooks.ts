@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { sumMoney } from '../../../shared/domain/money';
 import type { PortalJob } from '../../../shared/domain/records';
-import { useRecord, useRecordsBy } from '../../../shared/sync';
+import { useJob, useRecord, useRecordsBy } from '../../../shared/sync';
 import { type Allowance, listAllowances } from '../domain/allowances';
 import { sumApproved } from '../domain/variationRules';
 
@@ -15,8 +15,7 @@ export interface Contract {
 
 /** The job's accepted quote and approved variations, for staff or its customer. */
 export function useContract(jobId: string | undefined): Contract | undefined {
-  const staffJob = useRecord('job', jobId);
-  const job = useRecord('portalJob', jobId) ?? staffJob;
+  const job = useJob(jobId);
   const staffQuote = useRecord('quote', job?.quoteId);
   const quote = useRecord('portalQuote', job?.quoteId) ?? staffQuote;
   const approvedTotal = sumApproved(useRecordsBy('variation', 'jobId', jobId));

@@ -12,6 +12,8 @@ export interface ChipOption<Value> {
   label: string;
   count?: number;
   trailingIcon?: LucideIcon;
+  /** What `trailingIcon` means, for screen readers. */
+  hint?: string;
 }
 
 interface ChipsProps<Value> {
@@ -34,6 +36,7 @@ function Chip({ option, isSelected, onPress }: ChipProps): ReactNode {
     <Pressable
       role="radio"
       aria-checked={isSelected}
+      accessibilityHint={option.hint}
       onPress={onPress}
       className="min-h-11 justify-center active:opacity-70"
     >
