@@ -6,28 +6,7 @@ from ridgecap.quotes.models import QuoteStatus
 from ridgecap.sync.working_set import JOB_DETAIL_TYPES
 from tests.support.responses import get_error, list_ids
 from tests.support.vectors import load_vectors
-
-
-async def pull_page(client, previous_page=None, limit=1000):
-    params = {"snapshot": "start", "includeClosedJobs": True, "limit": limit}
-    if previous_page:
-        params |= {"cursor": previous_page["cursor"], "snapshot": previous_page["snapshot"]["position"]}
-    return (await client.get("/sync", params=params)).json()
-
-
-async def pull_remaining_pages(client, first_page, limit):
-    pages = [first_page]
-    while pages[-1]["snapshot"]:
-        pages.append(await pull_page(client, pages[-1], limit))
-    return pages
-
-
-async def pull_all_pages(client, limit):
-    return await pull_remaining_pages(client, await pull_page(client, limit=limit), limit)
-
-
-def collect_ids(pages, record_type):
-    return [record["id"] for page in pages for record in page["records"][record_type]]
+from tests.sync.support import collect_ids, pull_all_pages, pull_page, pull_remaining_pages
 
 
 def test_job_detail_types_agree_with_app():
@@ -50,6 +29,17 @@ async def test_open_lead_precedes_lead_of_closed_job(factory, sales, sales_clien
     pages = await pull_all_pages(sales_client, limit=1)
 
     assert collect_ids(pages, "lead") == [str(open_lead.id), str(job.lead_id)]
+
+
+async def test_shutdowns_precede_stages(factory, admin_client, job):
+    await factory.create_stage(job)
+    body = {"name": "Summer", "startDate": "2027-12-20", "endDate": "2028-01-07"}
+    shutdown = (await admin_client.post("/shutdowns", json=body)).raise_for_status().json()
+
+    pages = await pull_all_pages(admin_client, limit=1)
+
+    stage_index = next(index for index, page in enumerate(pages) if page["records"]["jobStage"])
+    assert collect_ids(pages[:stage_index], "shutdown") == [shutdown["id"]]
 
 
 async def test_percent_rises_with_each_page(factory, sales, sales_client):

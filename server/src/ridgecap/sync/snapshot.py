@@ -20,13 +20,24 @@ from ridgecap.sync.working_set import JOB_DETAIL_TYPES, build_history_condition
 from ridgecap.transactions.context import Context
 
 MAX_SEQUENCE = 2**53
+# A phone shows each page at once, so a record follows those that its dates and amounts are derived from.
 FIRST_TYPES = (
     RecordType.COMPANY,
     RecordType.MEMBER,
     RecordType.STAGE_TEMPLATE,
+    RecordType.HOLIDAY_CALENDAR,
+    RecordType.SHUTDOWN,
     RecordType.LEAD,
     RecordType.JOB,
+    RecordType.DELAY,
+    RecordType.VARIATION,
     RecordType.JOB_STAGE,
+    RecordType.PAYMENT,
+    RecordType.CLAIM,
+    RecordType.CLAIM_SCHEDULE,
+    RecordType.ALLOWANCE_COST,
+    RecordType.DEFECT,
+    RecordType.READ_MARKER,
 )
 ORDERED_TYPES = (*FIRST_TYPES, *(other for other in VISIBILITY_QUERIES if other not in FIRST_TYPES))
 TYPES_WITH_ITEMS = (RecordType.QUOTE, RecordType.HOUSE_TEMPLATE)
