@@ -1,5 +1,5 @@
 import { type ApiClient, buildRequest, type Schemas } from '../api';
-import type { RecordKey, RecordSet } from '../domain/records';
+import type { RecordSet } from '../domain/records';
 import { Mutex } from '../lib/Mutex';
 import type { RecordStore } from './RecordStore';
 import type { Checkpoint } from './ReplicaStorage';
@@ -23,11 +23,15 @@ export class RecordPuller {
 
   /** Calls `onProgress` after each page but the last. */
   async pullStaffRecords(onProgress: () => void): Promise<void> {
-    let page = await this.mutex.runExclusive(() => this.pullNextPage());
+    let page = await this.pullStaffPage();
     while (page.snapshot || page.cursor < page.latestCursor) {
       onProgress();
-      page = await this.mutex.runExclusive(() => this.pullNextPage());
+      page = await this.pullStaffPage();
     }
+  }
+
+  pullStaffPage(): Promise<SyncPage> {
+    return this.mutex.runExclusive(() => this.pullNextPage());
   }
 
   async pullPortalRecords(): Promise<void> {
@@ -44,7 +48,9 @@ export class RecordPuller {
   pullDetail(id: string, fetchRecords: (api: ApiClient) => Promise<RecordSet>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const records = await fetchRecords(this.api);
-      const cachedDetailIds = [...new Set([...this.store.cachedDetailIds.getValue(), id])];
+      // A job's detail includes the items of its quote.
+      const quoteIds = records.quote?.map(quote => quote.id) ?? [];
+      const cachedDetailIds = [...new Set([...this.store.cachedDetailIds.getValue(), id, ...quoteIds])];
       await this.store.applyChanges({ records, cachedDetailIds });
     });
   }
@@ -72,8 +78,13 @@ export class RecordPuller {
 
   /** One change, so that there is no empty state in between. */
   private replaceRecords(records: RecordSet, checkpoint: Checkpoint): Promise<void> {
-    const presentIds = new Set(Object.values(records).flatMap(list => list.map(record => record.id)));
-    const deleted: RecordKey[] = this.store.listKeys().filter(key => !presentIds.has(key.recordId));
+    // Records of two types can share an id, as a job and its claim schedule do.
+    const presentKeys = new Set(
+      Object.entries(records).flatMap(([type, list]) => list.map(record => `${type}/${record.id}`)),
+    );
+    const deleted = this.store
+      .listKeys()
+      .filter(key => !presentKeys.has(`${key.recordType}/${key.recordId}`));
     return this.store.applyChanges({ records, deleted, checkpoint, cachedDetailIds: [] });
   }
 }

@@ -112,6 +112,10 @@ export class RecordStore {
 
   applyChanges({ records, deleted = [], checkpoint, cachedDetailIds }: ReplicaChanges): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      // The stored state would omit their buckets, under a cursor that never delivers them again.
+      if (this.hasDeferredTypes()) {
+        throw new Error('applyChanges was called before readDeferredTypes had succeeded');
+      }
       const changedKeys = [...deleted];
       deleted.forEach(({ recordType, recordId }) => this.getBuckets(recordType).deleteRecord(recordId));
       for (const recordType of Object.keys(records) as RecordType[]) {

@@ -16,6 +16,8 @@ interface SyncEngineDependencies {
   files: MemberFiles;
   documents: DocumentFiles;
   queue: MutationQueue;
+  /** Does nothing unless the replica is empty. */
+  pullFirstPage(): Promise<void>;
   pullRecords(): Promise<void>;
   /** Not called again for retries that end in the same kind of failure. */
   onFailure(error: unknown): void;
@@ -82,7 +84,12 @@ export class SyncEngine {
   }
 
   private async sendAndPull(): Promise<void> {
-    const { documents, queue, pullRecords } = this.dependencies;
+    const { documents, queue, pullFirstPage, pullRecords } = this.dependencies;
+    if (queue.listEntries('pending').length > 0) {
+      // An app update empties the replica, and no screen would render until the last queued photo is sent.
+      // A failure must not hold back the queue, and the pull below reports it.
+      await pullFirstPage().catch(() => {});
+    }
     const deferredIds = new Set<string>();
     try {
       for (let entry = queue.findNextEntry(deferredIds); entry; entry = queue.findNextEntry(deferredIds)) {

@@ -82,6 +82,7 @@ export class Workspace {
       ...syncDependencies,
       api,
       files: this.files,
+      pullFirstPage: () => this.pullFirstPage(),
       pullRecords: () => this.pullRecords(),
     });
     this.liveConnection = new LiveConnection(services, api, this.engine.requestCycle);
@@ -175,6 +176,14 @@ export class Workspace {
         void this.engine.requestCycle();
       }
       throw error;
+    }
+  }
+
+  private async pullFirstPage(): Promise<void> {
+    if (this.store.checkpoint.getValue() === null) {
+      await (this.membership.role === 'customer'
+        ? this.puller.pullPortalRecords()
+        : this.puller.pullStaffPage());
     }
   }
 

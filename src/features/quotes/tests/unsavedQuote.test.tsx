@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../dev/testing/interactions';
+import { pauseFirstSync } from '../../../../dev/testing/pauseFirstSync';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { addItem, DRAFT, LEAD, openCurrentQuote, SENT_QUOTE, setDiscount } from './fixtures';
 
@@ -50,6 +51,19 @@ test('a restored edit expects the values that it was made against', async () => 
     discount: '200.00',
     expectedValues: { discount: '0.00' },
   });
+});
+
+test('a restored edit waits for the first sync to deliver its quote', async () => {
+  const { phone, network } = await openCurrentQuote({ quote: [DRAFT] });
+  await setDiscount('200');
+  pauseFirstSync(network, 'sales', { lead: [LEAD] });
+
+  restartApp(phone);
+  await screen.findByText(/Loading paused/);
+  await continueDraftFromLead();
+
+  expect(await screen.findByText('Still loading your records')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save draft' })).not.toBeOnTheScreen();
 });
 
 test("merges a colleague's discount with unsaved items", async () => {

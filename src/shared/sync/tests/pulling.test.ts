@@ -68,6 +68,15 @@ test.each([{ epoch: 'restored' }, { role: 'supervisor' }])(
   },
 );
 
+test('a rebuild drops a record whose id is also that of a record of another type', async () => {
+  const { phone, workspace } = await openSyncedWorkspace([AMARA]);
+  stubPages(phone, [SOFIA], { epoch: 'restored', records: { note: [buildNote({ id: AMARA.id })] } });
+
+  await workspace.engine.runCycle();
+
+  expect(listLeadNames(workspace)).toEqual([]);
+});
+
 test('pulls a page again if it could not be stored', async () => {
   const { phone, sessionManager, workspace } = await openSyncedWorkspace([AMARA]);
   stubPages(phone, [AMARA, SOFIA]);

@@ -89,3 +89,12 @@ test('keeps the cached items when an old quote changes', async () => {
 
   expect(replica.getRecords().getRecord('quote', QUOTE.id)).toEqual({ ...QUOTE, status: 'superseded' });
 });
+
+test("keeps the items of a cached job's quote when the first sync delivers its summary", async () => {
+  const replica = await openReplica({ job: [CLOSED_JOB] });
+  await replica.loadDetail(CLOSED_JOB.id, { quote: [QUOTE] });
+
+  await replica.pullChanges({ quote: [{ ...QUOTE, items: null }] });
+
+  expect(replica.getRecords().getRecord('quote', QUOTE.id)).toEqual(QUOTE);
+});
