@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { withCompleteReplica } from '../../shared/ui';
 import type { AttentionKind } from './domain/attentionKinds';
 import { AttentionScreen } from './screens/AttentionScreen';
 
@@ -11,4 +12,4 @@ declare global {
   }
 }
 
-export const attentionScreens: ScreenMap = { NeedsAttention: AttentionScreen };
+export const attentionScreens: ScreenMap = { NeedsAttention: withCompleteReplica(AttentionScreen) };

@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { withCompleteReplica } from '../../shared/ui';
 import { BillingSettingsScreen } from './screens/BillingSettingsScreen';
 import { ClaimPdfScreen } from './screens/ClaimPdfScreen';
 import { ClaimScreen } from './screens/ClaimScreen';
@@ -38,5 +39,5 @@ export const claimScreens: ScreenMap = {
   JobClaimSchedule: JobScheduleScreen,
   CompanyClaimSchedule: CompanyScheduleScreen,
   BillingSettings: BillingSettingsScreen,
-  Receivables: ReceivablesScreen,
+  Receivables: withCompleteReplica(ReceivablesScreen),
 };

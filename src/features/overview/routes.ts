@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../shared/navigation';
+import { withCompleteReplica } from '../../shared/ui';
 import type { Period } from './domain/months';
 import type { SalesFigure } from './domain/sales';
 import { OverviewJobsScreen } from './screens/OverviewJobsScreen';
@@ -16,7 +17,7 @@ declare global {
 }
 
 export const overviewScreens: ScreenMap = {
-  Overview: OverviewScreen,
+  Overview: withCompleteReplica(OverviewScreen),
   OverviewJobs: OverviewJobsScreen,
   OverviewLeads: OverviewLeadsScreen,
 };

@@ -49,6 +49,7 @@ export { ErrorState } from './states/ErrorState';
 export { JobDetailGate } from './states/JobDetailGate';
 export { MissingRecordScreen } from './states/MissingRecordScreen';
 export { Skeleton } from './states/Skeleton';
+export { withCompleteReplica } from './states/withCompleteReplica';
 export { Text } from './Text';
 export { type ThemePreference, ThemeProvider, useTheme } from './theme/ThemeProvider';
 export { type Tone, TONES } from './theme/tones';

@@ -3,6 +3,7 @@ import { memo, type ReactNode, Suspense, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useOpenRoute } from '../../../shared/navigation';
+import { useIsFirstSyncRunning } from '../../../shared/sync';
 import { Button, Card, Icon, Section, Text } from '../../../shared/ui';
 import type { AttentionGroup } from '../domain/attentionKinds';
 import { useAttentionGroups } from '../hooks/useAttentionGroups';
@@ -66,6 +67,11 @@ function SummaryTiles({ isOwnOnly }: AttentionSummaryProps): ReactNode {
 /** Reads its records in a background render, so that the jobs are painted first. */
 export const AttentionSummary = memo(function AttentionSummary(props: AttentionSummaryProps): ReactNode {
   const isPainted = useDeferredValue(true, false);
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const placeholder = <SummaryPlaceholder />;
-  return <Suspense fallback={placeholder}>{isPainted ? <SummaryTiles {...props} /> : placeholder}</Suspense>;
+  return (
+    <Suspense fallback={placeholder}>
+      {isPainted && !isFirstSyncRunning ? <SummaryTiles {...props} /> : placeholder}
+    </Suspense>
+  );
 });

@@ -1,10 +1,18 @@
 import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { Quote } from '../../../shared/domain/records';
+import { useLastKnownRecord } from '../../../shared/forms';
 import { useConfirmDiscard } from '../../../shared/forms/useUnsavedChangesGuard';
 import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
-import { buildPatch, type Patch, useMutate, useRecord, useWorkspace } from '../../../shared/sync';
+import {
+  buildPatch,
+  type Patch,
+  useIsFirstSyncRunning,
+  useMutate,
+  useRecord,
+  useWorkspace,
+} from '../../../shared/sync';
 import { createQuote, mergeRejectedChanges, updateQuote } from '../application/draftMutations';
 import { type QuoteFields, toQuoteFields } from '../domain/quoteFields';
 import { useBlankQuote } from './useBlankQuote';
@@ -45,6 +53,19 @@ export function useHasStoredEdit(leadId: string): boolean {
   return hasStoredEdit;
 }
 
+function useStoredEdit({ leadId, rejectionId }: RouteParams['QuoteEditor']): StoredEdit | undefined {
+  const { drafts } = useWorkspace();
+  const [storedEdit] = useState(() => drafts.getDraft(getDraftKey(rejectionId ?? leadId)));
+  return storedEdit as StoredEdit | undefined;
+}
+
+/** Whether the first sync has yet to deliver the edited quote, whose changes would apply to a blank one. */
+export function useIsEditedQuoteLoading(params: RouteParams['QuoteEditor']): boolean {
+  const { quoteId } = useStoredEdit(params) ?? params;
+  const quote = useLastKnownRecord('quote', quoteId);
+  return useIsFirstSyncRunning() && quoteId !== undefined && !quote;
+}
+
 /** Keeps the last known fields when `quote` is deleted or sync drops its items. */
 function useSavedFields(quote: Quote | undefined, blankQuote: QuoteFields): QuoteFields {
   const [loadedQuote, setLoadedQuote] = useState(quote);
@@ -63,7 +84,7 @@ export function useWorkingCopy(params: RouteParams['QuoteEditor']): WorkingCopy 
   const confirmDiscard = useConfirmDiscard();
   const { drafts, queue } = useWorkspace();
   const draftKey = getDraftKey(rejectionId ?? leadId);
-  const [storedEdit] = useState(() => drafts.getDraft(draftKey) as StoredEdit | undefined);
+  const storedEdit = useStoredEdit(params);
   const [quoteId, setQuoteId] = useState((storedEdit ?? params).quoteId);
   const quote = useRecord('quote', quoteId);
   const draft = quote?.status === 'draft' ? quote : undefined;

@@ -27,6 +27,7 @@ import { formatQuoteTitle, formatSiteLabel, summarizeConditions } from '../compo
 import { SendQuoteSheet } from '../components/SendQuoteSheet';
 import { SubtotalRows } from '../components/SubtotalRows';
 import { useQuoteEditor } from '../hooks/useQuoteEditor';
+import { useIsEditedQuoteLoading } from '../hooks/useWorkingCopy';
 
 function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteEditor'] }): ReactNode {
   const { t } = useTranslation(['quotes', 'common']);
@@ -133,7 +134,8 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
 export function QuoteEditorScreen({ route }: ScreenProps<'QuoteEditor'>): ReactNode {
   const { t } = useTranslation('quotes');
   const lead = useLastKnownRecord('lead', route.params.leadId);
-  return lead ? (
+  const isQuoteLoading = useIsEditedQuoteLoading(route.params);
+  return lead && !isQuoteLoading ? (
     <QuoteEditor lead={lead} params={route.params} />
   ) : (
     <MissingRecordScreen title={t('title')} />

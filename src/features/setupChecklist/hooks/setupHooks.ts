@@ -1,13 +1,21 @@
 import { useDismissal } from '../../../shared/storage/useDismissal';
-import { useCompany, useCurrentMember, usePermission, useRecord, useRecords } from '../../../shared/sync';
+import {
+  useCompany,
+  useCurrentMember,
+  useIsFirstSyncRunning,
+  usePermission,
+  useRecord,
+  useRecords,
+} from '../../../shared/sync';
 import { hasSentQuote, listSetupSteps, type SetupStep } from '../domain/setupSteps';
 
 /** An admin sees the checklist until the company sends its first quote, or they dismiss it on this phone. */
 export function useSetupChecklist(): { isVisible: boolean; dismiss(): void } {
   const isAdmin = usePermission('manageCompany');
   const quotes = useRecords('quote');
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const { isDismissed, dismiss } = useDismissal(`isSetupChecklistDismissed/${useCurrentMember().id}`);
-  return { isVisible: isAdmin && !isDismissed && !hasSentQuote(quotes), dismiss };
+  return { isVisible: isAdmin && !isDismissed && !isFirstSyncRunning && !hasSentQuote(quotes), dismiss };
 }
 
 export function useSetupSteps(): SetupStep[] {
