@@ -54,7 +54,7 @@ describe('the first load', () => {
   test('can be retried after failing without signal', async () => {
     const phone = await createSignedInPhone();
     launchApp(phone);
-    await screen.findByText(/^Ridgecap needs a connection the first time/);
+    await screen.findByText(/^Ridgecap needs a connection once/);
     const retryButton = screen.getByRole('button', { name: 'Try again' });
     stubPulls(phone.network, 'sales', {
       company: [buildCompany()],
@@ -74,7 +74,7 @@ describe('the first load', () => {
     async (_name, getNextPage, expectedText) => {
       const phone = await createSignedInPhone();
       launchApp(phone);
-      await screen.findByText(/^Ridgecap needs a connection the first time/);
+      await screen.findByText(/^Ridgecap needs a connection once/);
       const records = { company: [buildCompany()], member: [buildMember({ id: CURRENT_MEMBER_ID })] };
       const body = { epoch: 'first', role: 'sales', cursor: 1, latestCursor: 4, records, deleted: [] };
       phone.network.stubResponse('GET /sync', ({ query }) =>
