@@ -5,8 +5,9 @@ import { buildCompany, buildMember, CURRENT_MEMBER_ID } from './recordBuilders';
 /** The next pull rebuilds the replica from `records`, and then stalls until `stubPulls` is called. */
 export function pauseFirstSync(network: FakeNetwork, role: Role, records: RecordSet = {}): void {
   const page = {
-    epoch: 'epoch-2',
+    epoch: 'epoch-1',
     role,
+    // Behind the phone's cursor, which makes it rebuild.
     cursor: 0,
     latestCursor: 0,
     snapshot: { position: 'next', percent: 40 },
