@@ -53,7 +53,10 @@ export function StageSummary({
             </View>
           </StagePendingPill>
         </StageTitle>
-        <Text variant="secondary">{joinDetails(actualText, planText)}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+          <Text variant="secondary">{actualText}</Text>
+          {planText ? <Text variant="caption">{planText}</Text> : null}
+        </View>
         <StageLateness stage={stage} />
       </Pressable>
     );
