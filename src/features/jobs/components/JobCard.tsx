@@ -49,7 +49,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactNode {
         </View>
         <ProgressSteps steps={progress.orderedStages.map(stage => stage.state)} />
         <View className="flex-row gap-3">
-          <Text variant="secondary" color="foreground" numberOfLines={2} className="flex-1">
+          <Text variant="secondary" color="foreground" className="flex-1">
             {describeCurrentWork(job, progress.currentStage)}
           </Text>
           <Text variant="secondaryStrong" isAmount>

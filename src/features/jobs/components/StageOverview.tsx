@@ -37,24 +37,26 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
         <Text variant="secondary">{actualDatesText || t('stage.noWorkYet')}</Text>
         <StageLateness stage={stage} />
       </View>
-      <InfoTileRow>
-        <InfoTile
-          label={t('fields.plannedStart')}
-          value={stage.plannedStart ? formatWeekdayDate(stage.plannedStart) : missingDateText}
-          onPress={onEditDates}
-        />
-        <InfoTile
-          label={t('fields.plannedEnd')}
-          value={stage.plannedEnd ? formatWeekdayDate(stage.plannedEnd) : missingDateText}
-          onPress={onEditDates}
-        />
-      </InfoTileRow>
-      <Text variant="caption">
-        {joinDetails(
-          t('common:dates.workingDays', { count: stage.durationDays }),
-          isPinned(stage) && t('stage.pinned'),
-        )}
-      </Text>
+      <View className="gap-1.5">
+        <InfoTileRow>
+          <InfoTile
+            label={t('fields.plannedStart')}
+            value={stage.plannedStart ? formatWeekdayDate(stage.plannedStart) : missingDateText}
+            onPress={onEditDates}
+          />
+          <InfoTile
+            label={t('fields.plannedEnd')}
+            value={stage.plannedEnd ? formatWeekdayDate(stage.plannedEnd) : missingDateText}
+            onPress={onEditDates}
+          />
+        </InfoTileRow>
+        <Text variant="caption">
+          {joinDetails(
+            t('common:dates.workingDays', { count: stage.durationDays }),
+            isPinned(stage) && t('stage.pinned'),
+          )}
+        </Text>
+      </View>
     </>
   );
 }

@@ -87,7 +87,9 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
   const noOwnJobsState = (
     <EmptyState icon={HardHat} title={t('list.noOwnJobsTitle')} message={t('list.noOwnJobsMessage')} />
   );
-  const chartLink = <Button label={t('list.openChart')} variant="link" onPress={openChart} />;
+  const chartLink = query === null && (
+    <Button label={t('list.openChart')} variant="link" onPress={openChart} />
+  );
   return (
     <ListScreen
       header={header}

@@ -53,7 +53,7 @@ describe('list', () => {
   test('counts the jobs that are running late', async () => {
     await openJobsTab({ jobStage: [{ ...FRAME, plannedEnd: '2020-03-13' }] });
 
-    expect(await screen.findByText('1 under way · 1 running late')).toBeOnTheScreen();
+    expect(await screen.findByText('1 under way · 1 late')).toBeOnTheScreen();
   });
 
   test("opens on a supervisor's own jobs", async () => {

@@ -27,11 +27,7 @@ function TitleRow({
         <Text role="heading" variant={variant} numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
       {action}
     </View>

@@ -13,7 +13,7 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>
-      <View className="min-h-10 flex-row items-center justify-between gap-3">
+      <View className="min-h-10 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text role="heading" variant="section" className="shrink">
           {title}
         </Text>
