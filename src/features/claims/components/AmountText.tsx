@@ -8,7 +8,7 @@ export function AmountText({
 }: { amount: string } & ComponentProps<typeof Text>): ReactNode {
   const formatAmount = useAmountFormatter();
   return (
-    <Text variant="bodyStrong" isAmount maxFontSizeMultiplier={1.4} {...textProps}>
+    <Text variant="bodyStrong" isAmount {...textProps}>
       {formatAmount(amount)}
     </Text>
   );

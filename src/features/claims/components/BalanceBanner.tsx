@@ -14,13 +14,13 @@ interface BalanceBannerProps {
 export function BalanceBanner({ label, amount, caption, warning }: BalanceBannerProps): ReactNode {
   return (
     <View accessible role="summary" className="gap-0.5 rounded-2xl bg-primary px-5 py-4">
-      <View className="min-h-6 flex-row items-center justify-between gap-3">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="section" color="on-primary" className="shrink">
           {label}
         </Text>
         {warning ? <StatusPill label={warning} tone="danger" /> : null}
       </View>
-      <AmountText amount={amount} variant="title" color="on-primary" maxFontSizeMultiplier={1.1} />
+      <AmountText amount={amount} variant="title" color="on-primary" maxFontSizeMultiplier={1.3} />
       <Text variant="secondary" color="on-primary">
         {caption}
       </Text>

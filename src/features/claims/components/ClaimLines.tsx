@@ -36,6 +36,7 @@ export function ClaimLines({ claim, contractPrice, payments }: ClaimLinesProps):
             key={title}
             title={title}
             subtitle={description}
+            maxLineCount={0}
             summary={<AmountText amount={amount} />}
           />
         ))}

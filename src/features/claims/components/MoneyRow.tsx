@@ -3,8 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
 import { IconTile, ListRow } from '../../../shared/ui';
+import type { JobAccount } from '../domain/jobAccount';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { useJobAccount } from '../hooks/useJobAccount';
+
+function getSummaryKey({ schedule, totals }: JobAccount): 'priceOnly' | 'partPaid' | 'paidInFull' {
+  if (totals.paid === totals.currentPrice) {
+    return 'paidInFull';
+  }
+  return schedule.instalments.length > 0 ? 'partPaid' : 'priceOnly';
+}
 
 /** The way to a job's money from the customer's Home. */
 export function MoneyRow({ jobId }: { jobId: string }): ReactNode {
@@ -14,7 +22,7 @@ export function MoneyRow({ jobId }: { jobId: string }): ReactNode {
   const account = useJobAccount(jobId);
   const subtitle =
     account &&
-    t(account.schedule.instalments.length > 0 ? 'money.paidOfPrice' : 'money.priceOnly', {
+    t(`money.summary.${getSummaryKey(account)}`, {
       paid: formatAmount(account.totals.paid),
       price: formatAmount(account.totals.currentPrice),
     });

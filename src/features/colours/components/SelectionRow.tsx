@@ -23,7 +23,6 @@ export function SelectionRow({ selection, statusPill, hasError, onPress }: Selec
   return (
     <ListRow
       title={category.name}
-      titleColor={hasError ? 'error' : 'foreground'}
       subtitle={choiceText ?? t(isMissing ? 'notChosen' : 'nothingToChoose')}
       maxLineCount={chosenByText ? 4 : 2}
       leading={

@@ -35,6 +35,7 @@ export const DefectRow = memo(function DefectRow({
           request && t('defects.nowRequest'),
           isPending && t('common:states.waitingToSend'),
         )}
+        maxLineCount={4}
         leading={
           photoPath ? (
             <Photo path={photoPath} className="size-11 rounded-xl" />

@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField, SignatureSection, SubmitButton } from '../../../shared/forms';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
-import { Button, DetailHeader, MissingRecordScreen, Notice, Screen, Text } from '../../../shared/ui';
+import {
+  Button,
+  DetailHeader,
+  MissingRecordScreen,
+  Notice,
+  Screen,
+  Text,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { ChecklistSection } from '../../checklists';
 import { UnpaidBalanceNotice } from '../../claims';
@@ -34,6 +42,13 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
   const { handover, maintenanceEndsOn, ownerNames, isCustomer, canEdit } = viewModel;
   const { form, svgRef, checklistMessage, missingSummary } = useSigningForm(viewModel);
   useAnnouncement(missingSummary ?? undefined);
+  // In a compact window, the pinned footer would leave too little room for the signature pad.
+  const isCompact = useIsCompactWindow();
+  const coverText = (
+    <Text variant="secondary" className="text-center">
+      {t('coverRunsTo', { date: formatFullDate(maintenanceEndsOn) })}
+    </Text>
+  );
   const footer = (
     <>
       {missingSummary ? (
@@ -41,9 +56,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
           {missingSummary}
         </Text>
       ) : (
-        <Text variant="secondary" className="text-center">
-          {t('coverRunsTo', { date: formatFullDate(maintenanceEndsOn) })}
-        </Text>
+        !isCompact && coverText
       )}
       <SubmitButton form={form} label={t('confirm')} icon={KeyRound} />
     </>
@@ -65,6 +78,7 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
         />
       )}
       <SignatureSection form={form} svgRef={svgRef} />
+      {isCompact && coverText}
     </Screen>
   );
 }

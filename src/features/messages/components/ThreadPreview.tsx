@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -5,7 +6,7 @@ import { getFirstName, joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMemberName, useWorkspace } from '../../../shared/sync';
-import { PendingPill, Text, useTheme } from '../../../shared/ui';
+import { Icon, PendingPill, Text, useTheme } from '../../../shared/ui';
 import { formatPreview } from '../domain/messageText';
 import type { ThreadSummary } from '../domain/threads';
 
@@ -72,6 +73,7 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
           )}
         </View>
       </View>
+      {!lastMessage && <Icon icon={ChevronRight} color="muted-foreground" />}
     </Pressable>
   );
 }

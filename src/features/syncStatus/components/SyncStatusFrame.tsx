@@ -35,7 +35,7 @@ function SyncBanner(): ReactNode {
           className="min-h-6 min-w-6 items-center justify-center rounded-full px-1.5"
           style={{ backgroundColor: colors[contentColor] }}
         >
-          <Text variant="captionStrong" color="background">
+          <Text variant="captionStrong" color="background" maxFontSizeMultiplier={1.5}>
             {banner.pendingCount}
           </Text>
         </View>

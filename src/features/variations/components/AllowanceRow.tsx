@@ -28,6 +28,7 @@ export function AllowanceRow({ allowance, onPress }: { allowance: Allowance; onP
     <ListRow
       title={description}
       subtitle={joinDetails(formatKind(kind), formatMoney(amount))}
+      maxLineCount={0}
       summary={
         cost ? (
           <>

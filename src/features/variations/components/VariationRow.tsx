@@ -22,6 +22,7 @@ export function VariationRow({ variation }: { variation: Variation }): ReactNode
         formatShortDate(variation.respondedAt ?? variation.sentAt ?? variation.createdAt),
         extraWorkingDays > 0 && t('shortDayCount', { count: extraWorkingDays }),
       )}
+      maxLineCount={3}
       summary={
         <>
           <Text variant="secondaryStrong" isAmount>

@@ -1,6 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { splitAddress } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useCompany, useRecord, useRejectedPayload } from '../../../shared/sync';
 import {
@@ -25,6 +26,7 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
   const { jobId, rejectionId } = route.params;
   const { t } = useTranslation('variations');
   const marginPercent = useRecord('company', useCompany().id)?.allowanceMarginPercent;
+  const job = useRecord('job', jobId);
   const allowances = useAllowances(jobId);
   const rejectedCost = useRejectedPayload(saveAllowanceCost, rejectionId);
   const [sheet, setSheet] = useState<SheetState | null>(
@@ -40,7 +42,9 @@ export function JobAllowancesScreen({ route }: ScreenProps<'JobAllowances'>): Re
   return (
     <>
       <ListScreen
-        header={<DetailHeader title={t('allowances.title')} />}
+        header={
+          <DetailHeader title={t('allowances.title')} subtitle={job && splitAddress(job.address).street} />
+        }
         sections={[
           { key: 'uncosted', title: t('allowances.uncosted'), data: allowances.filter(({ cost }) => !cost) },
           { key: 'costed', title: t('allowances.costed'), data: allowances.filter(({ cost }) => cost) },

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Variation } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
 import { SubmitButton, TextField } from '../../../shared/forms';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
@@ -27,7 +28,13 @@ function VariationEditor({ params, variation, onWithdrawn }: VariationEditorProp
   const title = variation ? t('numberedTitle', { number: variation.number }) : t('editor.newTitle');
   const listProps = {
     items,
-    header: <DetailHeader title={title} menuActions={menuActions} />,
+    header: (
+      <DetailHeader
+        title={title}
+        subtitle={contract && splitAddress(contract.job.address).street}
+        menuActions={menuActions}
+      />
+    ),
     // Not in the footer, which rises with the keyboard and would then cover the fields.
     trailingContent: <TotalBanner total={total} snapshot={contract?.snapshot} />,
     footer: (
