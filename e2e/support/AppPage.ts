@@ -60,6 +60,13 @@ export class AppPage {
     await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
 
+  /** Resolves to the bytes, as text, of the file in the PDF viewer. */
+  readOpenPdf(): Promise<string> {
+    return this.page
+      .getByTitle('PDF')
+      .evaluate(async (viewer: HTMLIFrameElement) => (await fetch(viewer.src)).text());
+  }
+
   setOffline(isOffline: boolean): Promise<void> {
     return this.page.context().setOffline(isOffline);
   }

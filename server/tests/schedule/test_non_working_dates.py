@@ -39,6 +39,20 @@ async def test_shutdown_replans_active_jobs(admin_client, job, stages):
     assert await get_planned_finish(admin_client, job) == "2027-04-21"
 
 
+async def test_shutdown_before_work_resets_original_finish(admin_client, job, stages):
+    await admin_client.post("/shutdowns", json=SHUTDOWN)
+
+    assert (await admin_client.get(f"/jobs/{job.id}")).json()["originalFinish"] == "2027-04-21"
+
+
+async def test_shutdown_after_work_started_keeps_original_finish(admin_client, job, stages):
+    await admin_client.post(f"/stages/{stages[0].id}/complete")
+
+    await admin_client.post("/shutdowns", json=SHUTDOWN)
+
+    assert (await admin_client.get(f"/jobs/{job.id}")).json()["originalFinish"] == "2027-04-16"
+
+
 async def test_deleting_shutdown_restores_finish(admin_client, job, stages):
     shutdown = (await admin_client.post("/shutdowns", json=SHUTDOWN)).json()
 

@@ -87,6 +87,16 @@ async def test_late_completion_moves_later_stages(clock, supervisor_client, job,
     assert await get_planned_finish(supervisor_client, job) == "2027-04-20"
 
 
+async def test_completion_synced_on_monday_counts_from_friday(clock, supervisor_client, job, stages):
+    clock.set_time("2027-04-12T02:00:00Z")
+
+    await supervisor_client.post(
+        f"/stages/{stages[0].id}/complete", json={"occurredAt": "2027-04-09T06:00:00Z"}
+    )
+
+    assert await get_planned_finish(supervisor_client, job) == "2027-04-16"
+
+
 async def test_reopening_restores_planned_dates(clock, supervisor_client, job, stages):
     clock.set_time("2027-04-06T02:00:00Z")
     await supervisor_client.post(f"/stages/{stages[0].id}/complete")

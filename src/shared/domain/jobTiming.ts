@@ -21,6 +21,16 @@ export function countStageDaysLate(
   return state !== 'complete' && plannedEnd ? workingDays.countDays(plannedEnd, today) : 0;
 }
 
+/**
+ * The stages that can hold up the job. Work has moved past a stage that precedes a complete one, unless
+ * that one was completed ahead of a stage that has not started.
+ */
+function listRemainingStages(orderedStages: readonly JobStage[]): readonly JobStage[] {
+  const states = orderedStages.map(stage => stage.state);
+  const startedCount = states.includes('not_started') ? states.indexOf('not_started') : states.length;
+  return orderedStages.slice(states.slice(0, startedCount).lastIndexOf('complete') + 1);
+}
+
 export function calculateJobTiming(
   job: Job,
   stages: readonly JobStage[],
@@ -30,11 +40,10 @@ export function calculateJobTiming(
   const { orderedStages, currentStage, expectedFinish } = calculateJobProgress(stages);
   let overdueStage: JobStage | undefined;
   let overdueDayCount = 0;
-  for (const stage of orderedStages) {
+  for (const stage of listRemainingStages(orderedStages)) {
     const dayCount = countStageDaysLate(stage, today, workingDays);
-    // Work has moved past a stage that precedes a complete one, so reopening it does not hold up the job.
-    if (stage.state === 'complete' || dayCount > overdueDayCount) {
-      overdueStage = dayCount > 0 ? stage : undefined;
+    if (dayCount > overdueDayCount) {
+      overdueStage = stage;
       overdueDayCount = dayCount;
     }
   }

@@ -2,7 +2,7 @@
 import type { JobStage } from './records';
 import { getPreviousDate, type WorkingDays } from './workingDays';
 
-type StageField = 'durationDays' | 'actualEnd' | Extract<keyof JobStage, `pinned${string}`>;
+type StageField = 'durationDays' | 'actualStart' | 'actualEnd' | Extract<keyof JobStage, `pinned${string}`>;
 
 export interface StageInput extends Pick<JobStage, StageField> {
   delayDays: number;
@@ -47,6 +47,16 @@ function isCompleteBefore({ isComplete, actualEnd }: StageInput, startDate: stri
   return isComplete && (actualEnd === null || actualEnd < startDate);
 }
 
+/** Whether, before `stage` was completed, the next stage was complete and the one after it had started. */
+function isCompletedOutOfOrder({ actualEnd }: StageInput, laterStages: readonly StageInput[]): boolean {
+  const nextEnd = laterStages[0]?.actualEnd;
+  const followingStart = laterStages[1]?.actualStart;
+  if (!actualEnd || !nextEnd || !followingStart) {
+    return false;
+  }
+  return nextEnd <= actualEnd && followingStart < actualEnd;
+}
+
 function planStage(
   stage: StageInput,
   startDate: string | null,
@@ -80,14 +90,18 @@ function planStages(
 ): Pick<JobPlan, 'stages' | 'expectedFinish'> {
   const plans: StagePlan[] = [];
   let previousEnd = startDate && getPreviousDate(startDate);
+  let finish = previousEnd;
   let end: string | null = null;
-  for (const stage of stages) {
+  for (const [index, stage] of stages.entries()) {
     const plan = planStage(stage, startDate, previousEnd, workingDays);
     plans.push(plan);
     end = stage.actualEnd ?? plan.end;
-    previousEnd = getLaterDate(previousEnd, end);
+    finish = getLaterDate(finish, end);
+    const isOverrun = plan.end === null || (end !== null && end > plan.end);
+    const isOverrunIgnored = isOverrun && isCompletedOutOfOrder(stage, stages.slice(index + 1));
+    previousEnd = getLaterDate(previousEnd, isOverrunIgnored ? plan.end : end);
   }
-  return { stages: plans, expectedFinish: end && previousEnd };
+  return { stages: plans, expectedFinish: end && finish };
 }
 
 export function planJob(job: JobInput, workingDays: WorkingDays): JobPlan {

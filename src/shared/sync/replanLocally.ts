@@ -37,14 +37,18 @@ export function replanJobLocally(records: RecordEditor, jobId: string): Map<stri
   return job ? storePlan(records, job, readWorkingDays(records)) : new Map();
 }
 
+/** The local effect of changing a shutdown. */
 export function replanActiveJobsLocally(records: RecordEditor): void {
+  for (const job of records.listRecordsBy('job', 'status', 'pre_construction')) {
+    resetOriginalFinishLocally(records, job.id);
+  }
   const workingDays = readWorkingDays(records);
   for (const job of records.listRecordsBy('job', 'handoverDate', null)) {
     storePlan(records, job, workingDays);
   }
 }
 
-/** Until work starts, a new start date or duration is a new original plan. */
+/** Until work starts, a new start date, duration or shutdown is a new original plan. */
 export function resetOriginalFinishLocally(records: RecordEditor, jobId: string): void {
   if (records.getRecord('job', jobId)?.status === 'pre_construction') {
     records.updateRecord('job', jobId, { originalFinish: null });

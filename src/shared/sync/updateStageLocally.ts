@@ -24,7 +24,7 @@ export function updateStageLocally(
   const workDate = toBusinessDate(createdAt, company.timezone);
   const newStage = transition(stage, workDate);
   records.updateRecord('jobStage', stageId, newStage);
-  if (newStage.actualEnd !== stage.actualEnd) {
+  if (newStage.actualStart !== stage.actualStart || newStage.actualEnd !== stage.actualEnd) {
     replanJobLocally(records, job.id);
   }
   const stageStates = records.listRecordsBy('jobStage', 'jobId', job.id).map(({ state }) => state);

@@ -1,13 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, select
 
 from ridgecap.calendars.models import Shutdown
 from ridgecap.calendars.schemas import ShutdownCreate, ShutdownUpdate
 from ridgecap.calendars.visibility import select_visible_shutdowns
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
-from ridgecap.schedule.replanning import replan_active_jobs
+from ridgecap.jobs.models import Job, JobStatus
+from ridgecap.schedule.replanning import replan_active_jobs, reset_original_finish
 from ridgecap.transactions.context import Context, WriteContext
 
 MAX_SHUTDOWN_DAY_COUNT = 365
@@ -25,7 +26,7 @@ async def create_shutdown(context: WriteContext, body: ShutdownCreate) -> Shutdo
     shutdown = Shutdown(**body.model_dump(), company_id=context.company.id)
     check_period(shutdown)
     context.session.add(shutdown)
-    await replan_active_jobs(context.session, context.company, context.today)
+    await replan_around_shutdowns(context)
     return shutdown
 
 
@@ -33,12 +34,21 @@ async def update_shutdown(context: WriteContext, shutdown_id: UUID, body: Shutdo
     shutdown = await get_shutdown(context, shutdown_id)
     apply_patch(shutdown, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
     check_period(shutdown)
-    await replan_active_jobs(context.session, context.company, context.today)
+    await replan_around_shutdowns(context)
     return shutdown
 
 
 async def delete_shutdown(context: WriteContext, shutdown_id: UUID) -> None:
     await context.session.delete(await get_shutdown(context, shutdown_id))
+    await replan_around_shutdowns(context)
+
+
+async def replan_around_shutdowns(context: WriteContext) -> None:
+    unstarted_jobs = select(Job).where(
+        Job.company_id == context.company.id, Job.status == JobStatus.PRE_CONSTRUCTION
+    )
+    for job in await context.session.scalars(unstarted_jobs):
+        reset_original_finish(job)
     await replan_active_jobs(context.session, context.company, context.today)
 
 

@@ -12,6 +12,7 @@ class StageInput:
     duration_days: int
     delay_days: int = 0
     is_complete: bool = False
+    actual_start: date | None = None
     actual_end: date | None = None
     pinned_start: date | None = None
     pinned_end: date | None = None
@@ -64,13 +65,27 @@ def plan_stages(
     """Return the plan of each stage, and the finish, which is None while the last stage has no end."""
     plans = []
     previous_end = start_date - ONE_DAY if start_date else None
+    finish = previous_end
     end = None
-    for stage in stages:
+    for index, stage in enumerate(stages):
         plan = plan_stage(stage, start_date, previous_end, working_days)
         plans.append(plan)
         end = stage.actual_end or plan.end
-        previous_end = get_latest_date(previous_end, end)
-    return plans, previous_end if end else None
+        finish = get_latest_date(finish, end)
+        is_overrun = plan.end is None or (end is not None and end > plan.end)
+        is_overrun_ignored = is_overrun and is_completed_out_of_order(stage, stages[index + 1 :])
+        previous_end = get_latest_date(previous_end, plan.end if is_overrun_ignored else end)
+    return plans, finish if end else None
+
+
+def is_completed_out_of_order(stage: StageInput, later_stages: Sequence[StageInput]) -> bool:
+    """Whether, before `stage` was completed, the next stage was complete and the one after it had started."""
+    if stage.actual_end is None or len(later_stages) < 2:
+        return False
+    next_end, following_start = later_stages[0].actual_end, later_stages[1].actual_start
+    if next_end is None or following_start is None:
+        return False
+    return next_end <= stage.actual_end and following_start < stage.actual_end
 
 
 def plan_stage(

@@ -18,7 +18,7 @@ from ridgecap.variations.models import Variation, VariationStatus
 
 
 async def replan_job(context: WriteContext, job_id: UUID) -> JobPlan:
-    """Call it after changing a start date, duration, pin, delay, completion or approved variation."""
+    """Call it after changing a start date, duration, pin, delay, actual date or approved variation."""
     job_query = select(Job).where(Job.id == job_id)
     return (await replan_jobs(context.session, context.company, job_query, context.today))[job_id]
 
@@ -30,7 +30,7 @@ async def replan_active_jobs(session: AsyncSession, company: Company, today: dat
 
 
 def reset_original_finish(job: Job) -> None:
-    """Until work starts, a new start date or duration is a new original plan."""
+    """Until work starts, a new start date, duration or shutdown is a new original plan."""
     if job.status is JobStatus.PRE_CONSTRUCTION:
         job.original_finish = None
 
@@ -85,6 +85,7 @@ def build_stage_input(stage: JobStage, delay_days: int) -> StageInput:
         duration_days=stage.duration_days,
         delay_days=delay_days,
         is_complete=stage.state is StageState.COMPLETE,
+        actual_start=stage.actual_start,
         actual_end=stage.actual_end,
         pinned_start=stage.pinned_start,
         pinned_end=stage.pinned_end,

@@ -89,7 +89,10 @@ def check_stage_incomplete(stage: JobStage) -> None:
 
 async def start_stage(context: WriteContext, stage: JobStage, occurred_at: datetime | None) -> None:
     """Call it for every tick and note. A stage that has already started keeps its state."""
+    previous_start = stage.actual_start
     update_actual_start(stage, get_work_date(context, occurred_at))
+    if stage.actual_start != previous_start:
+        await replan_job(context, stage.job_id)
     if stage.state is StageState.NOT_STARTED:
         job = await get_job(context, stage.job_id)
         await transition_stage(context, job, stage, StageState.IN_PROGRESS, occurred_at=occurred_at)

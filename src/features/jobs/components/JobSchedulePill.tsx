@@ -13,7 +13,7 @@ export function JobSchedulePill({ job, progress }: { job: Job; progress: JobProg
   if (lateDayCount > 0) {
     return <StatusPill label={t('schedule.late', { count: lateDayCount })} tone="danger" />;
   }
-  if (progress.currentStage?.plannedEnd) {
+  if (progress.currentStage && job.dueFinish) {
     return <StatusPill label={t('schedule.onTrack')} tone="success" />;
   }
   return <JobStatusPill job={job} />;

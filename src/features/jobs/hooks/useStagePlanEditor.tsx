@@ -39,9 +39,13 @@ export function useStagePlanEditor(job: Job, stage: JobStage, rejectionId?: stri
   });
 
   const datesAction = { label: t('stage.editDates'), icon: Calendar, onPress: () => setOpenSheet('dates') };
+  // A duration replaces the pinned end, and a job with no start date cannot derive another.
+  const canEditDuration = job.startDate !== null || stage.pinnedEnd === null;
   const actions = [
     datesAction,
-    { label: t('stage.editDuration'), icon: Timer, onPress: () => setOpenSheet('duration') },
+    ...(canEditDuration
+      ? [{ label: t('stage.editDuration'), icon: Timer, onPress: () => setOpenSheet('duration') }]
+      : []),
     ...(job.startDate && isPinned(stage)
       ? [{ label: t('stage.unpin'), icon: PinOff, onPress: unpinning.run }]
       : []),

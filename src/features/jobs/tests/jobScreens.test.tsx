@@ -14,6 +14,7 @@ const QUOTE = buildQuote({ status: 'accepted', total: '379327.00' });
 const JOB = buildJob({
   address: '14 Wattlebird Rise, Clyde North',
   status: 'construction',
+  dueFinish: '2099-03-13',
   quoteId: QUOTE.id,
 });
 const OTHER_JOB = buildJob({ address: '21 Kurrajong Street, Tarneit', supervisorId: null });
@@ -51,9 +52,16 @@ describe('list', () => {
   });
 
   test('counts the jobs that are running late', async () => {
-    await openJobsTab({ jobStage: [{ ...FRAME, plannedEnd: '2020-03-13' }] });
+    const plannedEnd = '2020-03-13';
+    await openJobsTab({ job: [{ ...JOB, dueFinish: plannedEnd }], jobStage: [{ ...FRAME, plannedEnd }] });
 
     expect(await screen.findByText('1 under way · 1 late')).toBeOnTheScreen();
+  });
+
+  test('does not call a job with no due finish on track', async () => {
+    await openJobsTab({ job: [{ ...JOB, dueFinish: null }] });
+
+    expect(await screen.findByRole('button', { name: /Wattlebird/ })).toHaveTextContent(/Construction/);
   });
 
   test("opens on a supervisor's own jobs", async () => {

@@ -184,6 +184,17 @@ describe('delays', () => {
   });
 });
 
+test('a job with no start date cannot swap a pinned finish for working days', async () => {
+  const pinnedBase = { ...BASE, pinnedStart: BASE.plannedStart, pinnedEnd: BASE.plannedEnd };
+  await renderCompany({ job: [UNPLANNED_JOB], jobStage: [pinnedBase, UNPLANNED_FRAME] });
+  await openSchedule();
+
+  await pressButton(/^Base/);
+
+  await screen.findByRole('button', { name: 'Change planned dates' });
+  expect(screen.queryByRole('button', { name: 'Change working days' })).not.toBeOnTheScreen();
+});
+
 describe('chart', () => {
   test("a row opens its job's schedule", async () => {
     await renderCompany();
@@ -226,6 +237,17 @@ describe('shutdowns', () => {
     await openSchedule();
 
     await expectFramePlanned('11–17 Mar');
+  });
+
+  test('a new shutdown leaves a job that has not started on track', async () => {
+    await renderCompany({ job: [{ ...JOB, status: 'pre_construction' }] }, 'admin');
+
+    await addShutdown('2099-03-05', '2099-03-06');
+    await screen.findByText('Waiting to send');
+    await pressButton('Back');
+    await openSchedule();
+
+    expect(await screen.findByText('On track')).toBeOnTheScreen();
   });
 
   test('a shutdown cannot end before it starts', async () => {

@@ -3,7 +3,7 @@ import { calculateJobTiming } from '../jobTiming';
 import { WorkingDays } from '../workingDays';
 
 const WORKING_DAYS = new WorkingDays([], []);
-const FRAME = buildJobStage({ order: 0, plannedEnd: '2027-03-12' });
+const FRAME = buildJobStage({ order: 0, state: 'in_progress', plannedEnd: '2027-03-12' });
 const FIXING = buildJobStage({ order: 2, plannedEnd: '2027-03-26' });
 
 function countDaysLate(dueFinish: string | null, today: string, stages = [FRAME, FIXING]): number {
@@ -34,4 +34,10 @@ test('a reopened stage before a complete one does not hold up the job', () => {
   const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-19' });
 
   expect(countDaysLate('2027-03-26', '2027-03-22', [FRAME, lockUp, FIXING])).toBe(0);
+});
+
+test('a distant stage that was completed early does not hide an overdue one', () => {
+  const pool = buildJobStage({ order: 3, state: 'complete', actualEnd: '2027-03-01' });
+
+  expect(countDaysLate('2027-03-26', '2027-03-16', [FRAME, FIXING, pool])).toBe(2);
 });

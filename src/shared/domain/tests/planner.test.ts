@@ -5,6 +5,7 @@ import { WorkingDays } from '../workingDays';
 const STAGE_DEFAULTS = {
   delayDays: 0,
   isComplete: false,
+  actualStart: null,
   actualEnd: null,
   pinnedStart: null,
   pinnedEnd: null,
