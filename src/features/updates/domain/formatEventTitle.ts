@@ -7,6 +7,10 @@ function isOwnerAction(kind: string): kind is keyof typeof strings.ownerActions 
   return kind in strings.ownerActions;
 }
 
+function isStaffKey(key: string): key is Extract<keyof typeof strings.events, `${string}_staff`> {
+  return key in strings.events;
+}
+
 /** `actingOwnerName` is set if one of two owners acted. */
 export function formatEventTitle(
   { kind, subjectName, details }: EventRecord,
@@ -34,6 +38,6 @@ export function formatEventTitle(
   if ((kind === 'claim_issued' || kind === 'payment_recorded') && details.amount?.startsWith('-')) {
     return t(`updates:creditEvents.${kind}`);
   }
-  const title = t(`updates:events.${kind}`, values);
-  return isStaff ? t(`updates:events.${kind}_staff`, { ...values, defaultValue: '{{title}}', title }) : title;
+  const staffKey = `${kind}_staff`;
+  return t(`updates:events.${isStaff && isStaffKey(staffKey) ? staffKey : kind}`, values);
 }
