@@ -35,6 +35,15 @@ describe('lists', () => {
     expect(await screen.findByRole('button', { name: 'Add a lead' })).toBeOnTheScreen();
   });
 
+  test('opens the lead form for a buyer who is not among the leads', async () => {
+    await openQuotesTab({ lead: [LEAD] });
+    await pressButton('New quote');
+
+    await pressButton('Add a lead');
+
+    expect(await screen.findByRole('heading', { name: 'New lead' })).toBeOnTheScreen();
+  });
+
   test("lists a superseded version on the lead's screen", async () => {
     const nextVersion = { ...SENT_QUOTE, id: 'version-2', version: 2 };
     await openCurrentQuote({ quote: [{ ...SENT_QUOTE, status: 'superseded' }, nextVersion] });
