@@ -13,20 +13,22 @@ interface OptionGridProps extends PropsWithChildren {
 }
 
 // Each cell adds 6 on every side, which completes the gutter of 20 and the gap of 12.
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 14, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: 14, paddingBottom: 10 },
+  stackedRow: { flexDirection: 'column' },
+});
 
 /** A virtualised list with pull to refresh. It has two columns, or one when text is large. */
 export function OptionGrid({ options, renderOption, emptyState, children }: OptionGridProps): ReactNode {
   const { isLargeText } = useTheme();
-  const columnCount = isLargeText ? 1 : 2;
   const bottomInset = useBottomInset();
   const refreshControl = useSyncRefreshControl();
   return (
     <FlatList
-      // FlatList cannot change numColumns while it is mounted.
-      key={columnCount}
       data={options}
-      numColumns={columnCount}
+      // FlatList cannot change numColumns while it is mounted, so each row stacks instead.
+      numColumns={2}
+      columnWrapperStyle={isLargeText && styles.stackedRow}
       keyExtractor={option => option.id}
       renderItem={({ item }) => (
         <View className={isLargeText ? 'p-1.5' : 'w-1/2 p-1.5'}>{renderOption(item)}</View>
