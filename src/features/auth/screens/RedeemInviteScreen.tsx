@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, SubmitButton } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useSessionState } from '../../../shared/session';
 import { DetailHeader, Screen } from '../../../shared/ui';
 import { CodeField, NewPasswordField } from '../components/CredentialFields';
 import { PrivacyLink } from '../components/PrivacyLink';
@@ -12,6 +13,7 @@ import { useRedeemInviteForm } from '../hooks/useRedeemInviteForm';
 export function RedeemInviteScreen({ route }: ScreenProps<'RedeemInvite'>): ReactNode {
   const { t } = useTranslation('auth');
   const form = useRedeemInviteForm(route.params);
+  const isSignedIn = useSessionState().status === 'signedIn';
   const isFromLink = Boolean(route.params.code);
   return (
     <Screen
@@ -20,7 +22,7 @@ export function RedeemInviteScreen({ route }: ScreenProps<'RedeemInvite'>): Reac
     >
       <StepIntroduction
         icon={KeyRound}
-        title={t('invite.heading')}
+        title={t(isSignedIn ? 'invite.signedInHeading' : 'invite.heading')}
         message={t(isFromLink ? 'invite.linkMessage' : 'invite.message')}
       />
       <CodeField

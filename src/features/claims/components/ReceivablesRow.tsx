@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
+import { useIsFirstSyncRunning } from '../../../shared/sync';
 import { IconTile, ListRow } from '../../../shared/ui';
 import { useReceivables } from '../hooks/useReceivables';
 
@@ -10,15 +11,18 @@ export function ReceivablesRow(): ReactNode {
   const { t } = useTranslation('claims');
   const navigation = useAppNavigation();
   const { overdueCount, drafts } = useReceivables();
+  // Until the first sync ends, a claim can be present without its payments.
+  const isComplete = !useIsFirstSyncRunning();
+  const hasOverdueClaim = isComplete && overdueCount > 0;
   const counts = joinDetails(
-    overdueCount > 0 && t('receivables.overdueCount', { count: overdueCount }),
-    drafts.length > 0 && t('receivables.draftCount', { count: drafts.length }),
+    hasOverdueClaim && t('receivables.overdueCount', { count: overdueCount }),
+    isComplete && drafts.length > 0 && t('receivables.draftCount', { count: drafts.length }),
   );
   return (
     <ListRow
       title={t('receivables.title')}
       subtitle={counts || t('receivables.subtitle')}
-      leading={<IconTile icon={HandCoins} tone={overdueCount > 0 ? 'danger' : 'info'} />}
+      leading={<IconTile icon={HandCoins} tone={hasOverdueClaim ? 'danger' : 'info'} />}
       onPress={() => navigation.navigate('Receivables')}
     />
   );
