@@ -31,6 +31,8 @@ test('first load', async ({ openApp, server }) => {
       await route.continue({ url: `${url}&limit=150` });
     }
   });
+  // The automatic retry can be a minute away by now.
+  await app.page.evaluate(() => window.dispatchEvent(new Event('online')));
   await app.getByText(/^Loading your records/).waitFor();
   await captureScreen(app, 'syncStatus-banner-loading');
 

@@ -17,9 +17,9 @@ export function AlertsPromptCard({ onAccept, onDismiss }: AlertsPrompt): ReactNo
           <Text variant="secondary">{t('alerts.promptMessage')}</Text>
         </View>
       </View>
-      <View className="flex-row gap-3">
-        <Button label={t('alerts.dismiss')} variant="secondary" className="flex-1" onPress={onDismiss} />
-        <Button label={t('alerts.accept')} className="flex-1" onPress={onAccept} />
+      <View className="flex-row flex-wrap gap-3">
+        <Button label={t('alerts.dismiss')} variant="secondary" className="grow" onPress={onDismiss} />
+        <Button label={t('alerts.accept')} className="grow" onPress={onAccept} />
       </View>
     </Card>
   );
