@@ -22,9 +22,7 @@ test('note without signal', async ({ openApp }) => {
   await captureScreen(app, 'notes-form-filled');
 
   await app.pressButton('Save');
-  await app.getByText('Shared with customer').last().scrollIntoViewIfNeeded();
-  await app.getByText('Waiting to send').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'notes-pending');
+  await captureScreen(app, 'notes-pending', app.getByText('Waiting to send'));
 
   await app.getByRole('button', 'Note options').first().click();
   await captureScreen(app, 'notes-menu');

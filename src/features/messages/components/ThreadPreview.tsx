@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,9 +42,9 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
       onPress={() => navigation.navigate('JobMessages', { jobId })}
       className="flex-row items-center gap-3 px-4 py-3 active:bg-muted"
     >
-      {!isLargeText && leading}
+      {leading}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className={clsx('flex-row items-baseline justify-between gap-x-2', isLargeText && 'flex-wrap')}>
           <Text variant="bodyStrong" className="shrink">
             {title}
           </Text>

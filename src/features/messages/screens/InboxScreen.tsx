@@ -12,18 +12,20 @@ import {
   ListScreen,
   NoMatchesState,
   SearchField,
+  useTheme,
 } from '../../../shared/ui';
 import { ThreadPreview } from '../components/ThreadPreview';
 import { type InboxEntry, useInboxScreen } from '../hooks/inboxHooks';
 
 function InboxRow({ entry: { job, thread } }: { entry: InboxEntry }): ReactNode {
+  const { isLargeText } = useTheme();
   const customerName = useRecord('lead', job.leadId)?.name ?? '';
   return (
     <ThreadPreview
       jobId={job.id}
       thread={thread}
       title={splitAddress(job.address).street}
-      leading={<Avatar name={customerName} tone={thread?.unreadCount ? 'info' : 'neutral'} />}
+      leading={!isLargeText && <Avatar name={customerName} tone={thread?.unreadCount ? 'info' : 'neutral'} />}
       placeholder={customerName}
     />
   );

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,7 +8,7 @@ import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecordsBy, useToday } from '../../../shared/sync';
-import { Text } from '../../../shared/ui';
+import { Text, useTheme } from '../../../shared/ui';
 import { JobSchedulePill } from '../../jobs';
 import type { TimeScale } from '../domain/timeScale';
 import { StageBars } from './StageBars';
@@ -21,6 +22,7 @@ export const JobChartRow = memo(function JobChartRow({
 }): ReactNode {
   const { t } = useTranslation('schedule');
   const { navigate } = useAppNavigation();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const stages = useRecordsBy('jobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
@@ -35,7 +37,7 @@ export const JobChartRow = memo(function JobChartRow({
       className="gap-1 px-4 py-3 active:bg-muted"
     >
       <View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className={clsx('flex-row items-start justify-between gap-x-2', isLargeText && 'flex-wrap')}>
           <Text variant="bodyStrong" className="shrink">
             {splitAddress(job.address).street}
           </Text>

@@ -102,11 +102,17 @@ function BuildSchedule({ job }: { job: Job }): ReactNode {
       footer={canPlan && logDelayButton}
       isRefreshable
     >
-      <RecordHeading
-        title={splitAddress(job.address).street}
-        subtitle={job.startDate && t('job.starts', { date: formatFullDate(job.startDate) })}
-        action={<JobSchedulePill job={job} progress={progress} />}
-      />
+      <View className="gap-0.5">
+        <RecordHeading title={splitAddress(job.address).street} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          {job.startDate && (
+            <Text variant="secondary" className="shrink">
+              {t('job.starts', { date: formatFullDate(job.startDate) })}
+            </Text>
+          )}
+          <JobSchedulePill job={job} progress={progress} />
+        </View>
+      </View>
       <JobFinishSummary job={job} />
       {job.dueFinish && variationDays > 0 && (
         <Text variant="secondary">
