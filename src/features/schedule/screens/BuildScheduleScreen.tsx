@@ -122,7 +122,10 @@ function BuildSchedule({ job }: { job: Job }): ReactNode {
       {overdueStage && (
         <Notice
           tone="warning"
-          message={t('job.overdue', { name: overdueStage.name, count: overdueDayCount })}
+          message={t(canPlan ? 'job.overdue' : 'job.overdueReadOnly', {
+            name: overdueStage.name,
+            count: overdueDayCount,
+          })}
         />
       )}
       <DelayLog jobId={jobId} />

@@ -14,7 +14,7 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>
       <View className="min-h-10 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <Text role="heading" variant="section" className="shrink">
+        <Text role="heading" variant="section" className="shrink py-1.5">
           {title}
         </Text>
         {action}
