@@ -9,9 +9,10 @@ import type { PortalJob } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
 import type { RouteTarget } from '../../../shared/navigation';
-import { useMoneyFormatter, useRecordsBy } from '../../../shared/sync';
+import { useMoneyFormatter, useRecordsBy, useToday } from '../../../shared/sync';
 import { describeClaimState, isUnpaid, useJobAccount } from '../../claims';
 import { useSelectionSummary } from '../../colours';
+import { hasExpired } from '../../quotes';
 import { formatPriceChange } from '../../variations';
 
 /** Something that is waiting on the customer. */
@@ -27,13 +28,16 @@ export interface CustomerTask {
 export function useQuoteTasks(): CustomerTask[] {
   const { t } = useTranslation('home');
   const formatMoney = useMoneyFormatter();
-  return useRecordsBy('portalQuote', 'status', 'sent').map(quote => ({
-    key: quote.id,
-    title: t('needsYou.quote'),
-    subtitle: joinDetails(formatMoney(quote.total), quote.snapshot?.siteAddress),
-    icon: FileText,
-    route: { name: 'CustomerQuote', params: { quoteId: quote.id } },
-  }));
+  const today = useToday();
+  return useRecordsBy('portalQuote', 'status', 'sent')
+    .filter(quote => !hasExpired(quote, today))
+    .map(quote => ({
+      key: quote.id,
+      title: t('needsYou.quote'),
+      subtitle: joinDetails(formatMoney(quote.total), quote.snapshot?.siteAddress),
+      icon: FileText,
+      route: { name: 'CustomerQuote', params: { quoteId: quote.id } },
+    }));
 }
 
 function useVariationTasks(job: PortalJob): CustomerTask[] {

@@ -23,6 +23,14 @@ test('asks a customer with no job to review a sent quote', async () => {
   expect(screen.getByRole('button', { name: 'Review your quote' })).toBeOnTheScreen();
 });
 
+test('does not ask for a review of an expired quote', async () => {
+  const quote = buildQuote({ status: 'sent', validUntil: '2020-01-01' });
+
+  await renderHome({ portalQuote: [{ ...quote, items: [] }] });
+
+  expect(screen.queryByRole('button', { name: 'Review your quote' })).toBeNull();
+});
+
 test('shows the next planned date', async () => {
   const portalJobStage = [
     buildJobStage({ jobId: JOB.id, state: 'in_progress' }),
