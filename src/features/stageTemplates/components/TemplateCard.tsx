@@ -5,16 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StageTemplate } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
-import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useIsPending } from '../../../shared/sync';
-import { ActionSheet, Card, Icon, IconTile, ListRow, PendingPill, Text } from '../../../shared/ui';
+import { Card, Icon, IconTile, ListRow, type MenuAction, PendingPill, Text } from '../../../shared/ui';
 import { useTemplateActions } from '../hooks/useTemplateActions';
+
+export interface TemplateMenu {
+  title: string;
+  actions: MenuAction[];
+}
 
 interface TemplateCardProps {
   template: StageTemplate;
   /** From 1, among the stages that are not archived. */
   position: number;
   canEdit: boolean;
+  /** The screen shows the menu, since the list may unmount a card whose menu is open. */
+  onOpenMenu(menu: TemplateMenu): void;
 }
 
 function PositionTile({ position }: { position: number }): ReactNode {
@@ -27,14 +33,13 @@ function PositionTile({ position }: { position: number }): ReactNode {
   );
 }
 
-export function TemplateCard({ template, position, canEdit }: TemplateCardProps): ReactNode {
+export function TemplateCard({ template, position, canEdit, onOpenMenu }: TemplateCardProps): ReactNode {
   const { t } = useTranslation(['stageTemplates', 'common']);
-  const menu = useDisclosure();
   const actions = useTemplateActions(template);
   const { id, name, checklist, archived } = template;
   const isPending = useIsPending(id);
   return (
-    <Card isFlush onPress={canEdit ? menu.open : undefined}>
+    <Card isFlush onPress={canEdit ? () => onOpenMenu({ title: name, actions }) : undefined}>
       <ListRow
         title={name}
         subtitle={joinDetails(
@@ -57,7 +62,6 @@ export function TemplateCard({ template, position, canEdit }: TemplateCardProps)
           ))}
         </View>
       )}
-      {menu.isOpen && <ActionSheet title={name} actions={actions} onClose={menu.close} />}
     </Card>
   );
 }

@@ -1,16 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReorderSheet } from '../../../shared/forms';
-import { Button, DetailHeader, EmptyState, ListScreen, Notice } from '../../../shared/ui';
+import { ActionSheet, Button, DetailHeader, EmptyState, ListScreen, Notice } from '../../../shared/ui';
 import { CompanyScheduleRow } from '../../claims';
-import { TemplateCard } from '../components/TemplateCard';
+import { TemplateCard, type TemplateMenu } from '../components/TemplateCard';
 import { useTemplatesScreen } from '../hooks/useTemplatesScreen';
 
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation('stageTemplates');
   const { activeTemplates, archivedTemplates, canEdit, reorderSheet, addTemplate, saveOrder } =
     useTemplatesScreen();
+  const [menu, setMenu] = useState<TemplateMenu | null>(null);
   const activeCount = activeTemplates.length;
   const archivedCount = archivedTemplates.length;
   return (
@@ -34,6 +35,7 @@ export function TemplatesScreen(): ReactNode {
           template={template}
           position={activeTemplates.indexOf(template) + 1}
           canEdit={canEdit}
+          onOpenMenu={setMenu}
         />
       )}
       emptyState={
@@ -49,6 +51,7 @@ export function TemplatesScreen(): ReactNode {
       )}
       {activeCount > 0 && <CompanyScheduleRow />}
       {activeCount === 0 && archivedCount > 0 && <Notice tone="warning" message={t('list.allArchived')} />}
+      {menu && <ActionSheet {...menu} onClose={() => setMenu(null)} />}
       {reorderSheet.isOpen && (
         <ReorderSheet
           title={t('list.reorderTitle')}
