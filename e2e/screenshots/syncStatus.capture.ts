@@ -27,8 +27,7 @@ test('first load', async ({ openApp, server }) => {
   // Only a short first page is answered, so the banner keeps its percentage until the second times out.
   await app.page.route(syncUrl, async route => {
     const url = route.request().url();
-    const query = new URL(url).searchParams;
-    if (query.get('cursor') === '0' && !query.has('snapshot')) {
+    if (new URL(url).searchParams.get('snapshot') === 'start') {
       await route.continue({ url: `${url}&limit=150` });
     }
   });
