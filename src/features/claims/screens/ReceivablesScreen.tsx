@@ -16,7 +16,7 @@ const AGE_FILL_CLASSES: Record<AgeGroup['key'], string> = {
   over90: 'bg-foreground',
   upTo90: 'bg-on-danger',
   upTo60: 'bg-destructive',
-  upTo30: 'bg-primary',
+  upTo30: 'bg-caution',
   current: 'bg-primary-soft',
 };
 
