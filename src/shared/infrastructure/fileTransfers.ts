@@ -13,7 +13,7 @@ async function waitForTransfer(
   // On Android the library's `timeout` does not cover a download to a file, which could stall for ever.
   const startTimer = (): ReturnType<typeof setTimeout> => setTimeout(() => task.cancel(), STALL_TIMEOUT_MS);
   let timer = startTimer();
-  task[progressEvent]((transferredBytes, totalBytes) => {
+  void task[progressEvent]((transferredBytes, totalBytes) => {
     clearTimeout(timer);
     timer = startTimer();
     // `totalBytes` is -1 for a response without a Content-Length.

@@ -24,12 +24,10 @@ export function selectFirst<Item>(
 ): Item[] {
   const firstItems: Item[] = [];
   for (const item of items) {
-    let index = firstItems.length;
-    while (index > 0 && isBefore(item, firstItems[index - 1]!)) {
-      index -= 1;
-    }
-    if (index < count) {
-      firstItems.splice(index, 0, item);
+    const lastItem = firstItems[count - 1];
+    if (lastItem === undefined || isBefore(item, lastItem)) {
+      const index = firstItems.findIndex(firstItem => isBefore(item, firstItem));
+      firstItems.splice(index === -1 ? firstItems.length : index, 0, item);
       firstItems.splice(count);
     }
   }

@@ -49,20 +49,23 @@ export class RecordBuckets {
   private readonly unparsedBuckets: Set<Bucket>;
   private readonly unsavedBuckets = new Set<Bucket>();
   private readonly bucketsByKey = new Map<string, readonly Bucket[]>();
-  private unparsedIndexes: string[];
+  private unparsedIndexes: { bucket: Bucket; indexJson: string }[];
 
   /** The position of a bucket in `storedBuckets` is its number. */
   constructor(
     storedBuckets: readonly StoredBucket[],
     private readonly onParse: (records: AnyRecord[]) => void,
   ) {
-    this.buckets = storedBuckets.map(({ recordsJson }, number) => ({
-      number,
-      weight: 0,
-      records: recordsJson,
+    this.unparsedIndexes = storedBuckets.map(({ indexJson, recordsJson }, number) => ({
+      bucket: {
+        number,
+        weight: 0,
+        records: recordsJson,
+      },
+      indexJson,
     }));
+    this.buckets = this.unparsedIndexes.map(({ bucket }) => bucket);
     this.unparsedBuckets = new Set(this.buckets);
-    this.unparsedIndexes = storedBuckets.map(({ indexJson }) => indexJson);
   }
 
   /** Parses the buckets that hold `key`, or all of them if it is null. */
@@ -156,12 +159,11 @@ export class RecordBuckets {
   }
 
   private parseIndexes(): void {
-    this.unparsedIndexes.forEach((indexJson, number) => {
-      const bucket = this.buckets[number]!;
+    for (const { bucket, indexJson } of this.unparsedIndexes) {
       const { weight, keys }: BucketIndex = JSON.parse(indexJson);
       bucket.weight = weight;
       this.addKeys(bucket, keys);
-    });
+    }
     this.unparsedIndexes = [];
   }
 

@@ -57,10 +57,14 @@ export class ReplicaStorage {
       recordsKey: buildKey(type, number, 'records'),
     }));
     const texts = await this.jsonStorage.readTexts(keyPairs.flatMap(Object.values));
-    return keyPairs.map(({ indexKey, recordsKey }) => ({
-      indexJson: texts.get(indexKey)!,
-      recordsJson: texts.get(recordsKey)!,
-    }));
+    return keyPairs.map(({ indexKey, recordsKey }) => {
+      const indexJson = texts.get(indexKey);
+      const recordsJson = texts.get(recordsKey);
+      if (indexJson === undefined || recordsJson === undefined) {
+        throw new Error(`the replica lacks key=${indexKey} or key=${recordsKey}`);
+      }
+      return { indexJson, recordsJson };
+    });
   }
 
   /** One atomic write: newer records under an older ETag would survive a 304 if the change were undone. */

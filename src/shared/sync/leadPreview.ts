@@ -32,7 +32,7 @@ export function buildLeadPreview(leads: readonly Lead[], memberId: string): Lead
   const isDueEarlier = (first: Lead, second: Lead): boolean =>
     first.followUpOn === second.followUpOn
       ? isMoreRecent(first, second)
-      : first.followUpOn! < second.followUpOn!;
+      : (first.followUpOn ?? '') < (second.followUpOn ?? '');
   const firstLeads = new Set([
     ...selectFirst(followUps, LEAD_COUNT, isDueEarlier),
     ...selectFirst(ownFollowUps, LEAD_COUNT, isDueEarlier),

@@ -18,8 +18,8 @@ const ANDROID_DOWNSAMPLED_SIDE = 2048;
 const ANDROID_MAX_PIXEL_COUNT = 25_000_000;
 
 function getResizeMethod({ width, height }: Size): 'none' | 'scale' {
-  const needsFullSize = Math.max(width, height) > ANDROID_DOWNSAMPLED_SIDE;
-  return needsFullSize && width * height <= ANDROID_MAX_PIXEL_COUNT ? 'none' : 'scale';
+  const shouldUseFullSize = Math.max(width, height) > ANDROID_DOWNSAMPLED_SIDE;
+  return shouldUseFullSize && width * height <= ANDROID_MAX_PIXEL_COUNT ? 'none' : 'scale';
 }
 
 export interface ZoomableImageProps {
