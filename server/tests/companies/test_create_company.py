@@ -43,6 +43,7 @@ async def test_company_without_starter_data_is_empty(create_company, pull_record
     assert {record_type for record_type, rows in records.items() if rows} == {
         "company",
         "billingSettings",
+        "holidayCalendar",
         "member",
     }
 

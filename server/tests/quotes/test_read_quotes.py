@@ -44,6 +44,7 @@ async def test_customer_record_omits_staff_fields(customer_client, sent_quote):
     assert sent_quote.keys() - quote.keys() == {
         "leadId",
         "paperRecordedBy",
+        "isBackfilled",
         "createdBy",
         "createdAt",
     }

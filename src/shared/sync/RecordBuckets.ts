@@ -184,7 +184,7 @@ export class RecordBuckets {
     const jobBuckets = 'jobId' in record && record.jobId ? this.findBuckets(record.jobId) : [];
     return (
       jobBuckets.find(bucket => bucket.weight < MAX_WEIGHT) ??
-      this.buckets.findLast(bucket => bucket.weight < TARGET_WEIGHT) ??
+      this.buckets.filter(bucket => bucket.weight < TARGET_WEIGHT).at(-1) ??
       this.addBucket()
     );
   }

@@ -76,7 +76,13 @@ function RunningJobForm({ settings, rows }: { settings: BillingSettings; rows: S
         </ListGroup>
       </Section>
       {rows.some(({ stageId }) => stageId && !stageIds.includes(stageId)) && (
-        <DateField form={form} name="startDate" label={t('form.startDate')} hint={t('form.startDateHint')} isOptional />
+        <DateField
+          form={form}
+          name="startDate"
+          label={t('form.startDate')}
+          hint={t('form.startDateHint')}
+          isOptional
+        />
       )}
       <Section title={t('form.money')}>
         <AmountFields form={form} hasDueDate={preview?.isOwing ?? false} />
