@@ -17,6 +17,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 180_000,
+  // Each test file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: '1GB',
   transform: { '^.+\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],

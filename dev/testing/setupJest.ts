@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -7,6 +8,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset reports a font scale of 2, which would select every large-text layout.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // React Native loads its components lazily, so with a cold cache the first render also compiles them.
 configure({ asyncUtilTimeout: 45_000 });
