@@ -84,7 +84,10 @@ export function ListScreen<Item extends { id: string }>({
         contentContainerStyle={styles.content}
         stickySectionHeadersEnabled={false}
         tabIndex={0}
-        initialNumToRender={SCREENFUL_COUNTS[layout]}
+        // The list counts each section's header and footer as items.
+        initialNumToRender={
+          SCREENFUL_COUNTS[layout] + 2 * Math.min(visibleSections.length, SCREENFUL_COUNTS[layout])
+        }
         maxToRenderPerBatch={SCREENFUL_COUNTS[layout]}
         windowSize={5}
         onEndReached={addPage}
