@@ -46,7 +46,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
             Middleware(
                 GZipMiddleware,
                 minimum_size=2048,
-                compresslevel=3,
+                compresslevel=6,
                 exclude_content_types=COMPRESSED_CONTENT_TYPES,
             ),
         ],
