@@ -27,6 +27,9 @@ test('editing the stage template', async ({ openApp }) => {
   await captureScreen(app, 'stageTemplates-in-use');
 
   await app.pressButton('Archive stage');
+  // The archived stage is past the rows that the list has rendered.
+  await app.getByRole('button', /^2 Frame/).hover();
+  await app.page.mouse.wheel(0, 2000);
   await app.pressButton(/^Base/);
   await captureScreen(app, 'stageTemplates-menu');
 

@@ -21,7 +21,8 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: SearchF
 
   function changeText(newText: string): void {
     setText(newText);
-    startTransition(() => onChange(newText));
+    // Filtering is one uninterruptible step of that render, so it must not start before this frame.
+    requestAnimationFrame(() => startTransition(() => onChange(newText)));
   }
 
   return (
