@@ -16,6 +16,8 @@ FROM python:3.11-slim-bookworm
 RUN useradd --uid 10001 --create-home --home-dir /var/lib/ridgecap ridgecap
 COPY --from=build /app /app
 ENV PATH="/app/.venv/bin:$PATH" PYTHONUNBUFFERED=1
+# Otherwise glibc keeps an arena of freed image and PDF buffers for each thread.
+ENV MALLOC_ARENA_MAX=2
 WORKDIR /app
 USER 10001
 VOLUME /var/lib/ridgecap
