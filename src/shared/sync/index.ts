@@ -1,4 +1,5 @@
 export { buildPatch, type Patch, toPatchBody } from './buildPatch';
+export { getJobStreet } from './getJobStreet';
 export {
   useCompany,
   useCurrentMember,

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { joinDetails } from '../../../shared/domain/text';
 import {
+  getJobStreet,
   type MutationDefinition,
   type Patch,
-  type RecordReader,
   replanJobLocally,
   toPatchBody,
 } from '../../../shared/sync';
@@ -13,10 +13,6 @@ import type { DelayFields } from '../domain/delaySchema';
 interface DelayKey {
   id: string;
   jobId: string;
-}
-
-function getJobStreet(records: RecordReader, jobId: string): string {
-  return splitAddress(records.getRecord('job', jobId)?.address ?? '').street;
 }
 
 function describeFields({ cause, dayCount, note }: Partial<DelayFields>): string {

@@ -1,19 +1,13 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
 import type { Message } from '../../../shared/domain/records';
-import { splitAddress } from '../../../shared/domain/text';
-import type { MutationContext, MutationDefinition, RecordReader } from '../../../shared/sync';
+import { getJobStreet, type MutationContext, type MutationDefinition } from '../../../shared/sync';
 import type { MessageFields } from '../domain/messageSchema';
 import { getReadNumber, UNASSIGNED_NUMBER } from '../domain/threads';
 
 export interface NewMessage extends MessageFields {
   id: string;
   jobId: string;
-}
-
-export function getJobStreet(records: RecordReader, jobId: string): string {
-  const job = records.getRecord('job', jobId) ?? records.getRecord('portalJob', jobId);
-  return splitAddress(job?.address ?? '').street;
 }
 
 export function buildLocalMessage(payload: NewMessage, context: MutationContext): Message {

@@ -1,10 +1,9 @@
 import type { Message } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import type { LocalNotification } from '../../../shared/ports';
-import type { RecordReader, Workspace } from '../../../shared/sync';
+import { getJobStreet, type RecordReader, type Workspace } from '../../../shared/sync';
 import { formatPreview } from '../domain/messageText';
 import { getReadNumber, orderMessages } from '../domain/threads';
-import { getJobStreet } from './messageMutations';
 
 /** The notification has the job's id, so that a thread's next message replaces it. */
 export function buildMessageNotification(message: Message, records: RecordReader): LocalNotification {

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
 import { startStage } from '../../../shared/domain/jobs';
-import { splitAddress } from '../../../shared/domain/text';
 import type { Coordinates } from '../../../shared/ports';
 import {
+  getJobStreet,
   type MutationDefinition,
   type Patch,
   type RecordReader,
@@ -11,10 +11,6 @@ import {
   updateStageLocally,
 } from '../../../shared/sync';
 import type { EditableNoteFields, NoteFields } from '../domain/noteSchema';
-
-function getJobStreet(records: RecordReader, jobId: string): string {
-  return splitAddress(records.getRecord('job', jobId)?.address ?? '').street;
-}
 
 function getNoteStreet(records: RecordReader, noteId: string): string {
   const note = records.getRecord('note', noteId);
