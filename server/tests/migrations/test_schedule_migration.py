@@ -2,50 +2,38 @@
 
 from datetime import date
 
-import psycopg
 import pytest
-from alembic import command
 from psycopg.rows import dict_row
 
-from dev.server.databases import create_alembic_config, open_temporary_database
 from ridgecap.schedule.planner import JobInput, StageInput, plan_job
 from ridgecap.schedule.working_days import WorkingDays
+from tests.migrations.first_release import open_upgraded_database
 
-# `session_replication_role` disables foreign keys, so the rows need no company, lead or quote.
 INSERT_RELEASED_ROWS = """
-    SET session_replication_role = replica;
     INSERT INTO stage_template (id, company_id, name, "order", checklist, archived)
-    SELECT md5(name)::uuid, md5('company')::uuid, name, 0, '{}', false
+    SELECT pg_temp.to_id(name), pg_temp.to_id('company'), name, 0, '{}', false
     FROM unnest(ARRAY['Lock-up', 'Landscaping']) AS name;
-    INSERT INTO job (id, company_id, number, lead_id, quote_id, customer_member_id, sold_by, address, status,
-                     contract_date, created_at)
-    SELECT md5(number::text)::uuid, md5('company')::uuid, number, gen_random_uuid(), gen_random_uuid(),
-           gen_random_uuid(), gen_random_uuid(), '1 Test Street', 'construction', '2027-01-04', now()
-    FROM generate_series(1, 2) AS number;
     INSERT INTO job_stage (id, company_id, job_id, template_id, name, "order", state, planned_start,
                            planned_end, actual_end, checklist)
-    SELECT gen_random_uuid(), md5('company')::uuid, md5(job_number)::uuid, md5('Lock-up')::uuid, 'Lock-up',
-           stage_order, state, planned_start::date, planned_end::date, actual_end::date, '[]'
-    FROM (VALUES ('1', 0, 'complete', '2027-03-01', '2027-03-05', '2027-03-10'),
-                 ('1', 1, 'in_progress', '2027-03-08', '2027-03-20', NULL),
-                 ('1', 2, 'not_started', '2027-03-15', '2027-03-31', NULL),
-                 ('2', 0, 'not_started', '2027-03-01', NULL, NULL))
-        AS stage (job_number, stage_order, state, planned_start, planned_end, actual_end);
+    SELECT gen_random_uuid(), pg_temp.to_id('company'), pg_temp.to_id(job_name), pg_temp.to_id('Lock-up'),
+           'Lock-up', stage_order, state, planned_start::date, planned_end::date, actual_end::date, '[]'
+    FROM (VALUES ('job 1', 0, 'complete', '2027-03-01', '2027-03-05', '2027-03-10'),
+                 ('job 1', 1, 'in_progress', '2027-03-08', '2027-03-20', NULL),
+                 ('job 1', 2, 'not_started', '2027-03-15', '2027-03-31', NULL),
+                 ('job 2', 0, 'not_started', '2027-03-01', NULL, NULL))
+        AS stage (job_name, stage_order, state, planned_start, planned_end, actual_end);
     INSERT INTO variation (id, company_id, job_id, number, reason, status, source, items, total,
                            extra_working_days, created_at)
-    VALUES (gen_random_uuid(), md5('company')::uuid, md5('1')::uuid, 1, 'Skylight', 'approved', 'manual',
-            '[]', 0, 2, now());
+    VALUES (gen_random_uuid(), pg_temp.to_id('company'), pg_temp.to_id('job 1'), 1, 'Skylight', 'approved',
+            'manual', '[]', 0, 2, now());
 """
 
 
 @pytest.fixture(scope="module")
 def connection():
-    with open_temporary_database() as url:
-        command.upgrade(create_alembic_config(url), "0001")
-        with psycopg.connect(url, autocommit=True, row_factory=dict_row) as connection:
-            connection.execute(INSERT_RELEASED_ROWS)
-            command.upgrade(create_alembic_config(url), "0002")
-            yield connection
+    with open_upgraded_database(INSERT_RELEASED_ROWS, revision="0002") as connection:
+        connection.row_factory = dict_row
+        yield connection
 
 
 def query_column(connection, statement):
@@ -56,7 +44,7 @@ def test_replanning_keeps_typed_dates(connection):
     rows = connection.execute("""
         SELECT duration_days, state = 'complete' AS is_complete, actual_end, pinned_start, pinned_end,
                pinned_previous_end, pinned_delay_days
-        FROM job_stage WHERE job_id = md5('1')::uuid ORDER BY "order"
+        FROM job_stage WHERE job_id = pg_temp.to_id('job 1') ORDER BY "order"
     """)
     job = JobInput(date(2027, 3, 1), [StageInput(**row) for row in rows], variation_days=2)
 
