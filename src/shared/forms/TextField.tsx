@@ -3,11 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMoneyFormatter } from '../sync';
-import { IconButton, Input, type InputProps, Text } from '../ui';
+import { IconButton, Input, type InputProps } from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
+export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
   /** The field that the return key moves to. */
   nextName?: Path<Values>;
 }
@@ -47,19 +46,6 @@ export function EmailField<Values extends FieldValues>(props: TextFieldProps<Val
 
 export function PhoneField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
   return <TextField inputMode="tel" {...props} />;
-}
-
-export function MoneyField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
-  const formatMoney = useMoneyFormatter();
-  const currencySymbol = formatMoney('0').replace(/[\d.,\s]/g, '');
-  return (
-    <TextField
-      inputMode="decimal"
-      selectTextOnFocus
-      leading={<Text color="muted-foreground">{currencySymbol}</Text>}
-      {...props}
-    />
-  );
 }
 
 export function PasswordField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
