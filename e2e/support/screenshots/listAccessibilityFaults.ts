@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+// It requires `tabindex` on a scrolling DOM element. A phone's screen reader scrolls a native scroll view itself.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 /** Lists axe's serious and critical findings. */
 export async function listAccessibilityFaults(page: Page): Promise<string[]> {
@@ -9,6 +11,7 @@ export async function listAccessibilityFaults(page: Page): Promise<string[]> {
     // The only frame is the browser's PDF viewer, which stands in for the phone's.
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'] })
+    .disableRules(BROWSER_ONLY_RULES)
     .analyze();
   return violations
     .filter(violation => FAILING_IMPACTS.includes(violation.impact ?? ''))

@@ -39,9 +39,12 @@ export function formatRelativeDate(date: string): string {
   return elapsedDays > 1 && elapsedDays < 7 ? dayjs(date).format('dddd') : formatShortDate(date);
 }
 
+/** "9:12 am", with a no-break space. */
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format('h:mm\u00A0a');
+}
+
 /** "9:12 am" today, or else the relative date. */
 export function formatRelativeTime(timestamp: string): string {
-  return dayjs(timestamp).isSame(dayjs(), 'day')
-    ? dayjs(timestamp).format('h:mm a')
-    : formatRelativeDate(timestamp);
+  return dayjs(timestamp).isSame(dayjs(), 'day') ? formatTime(timestamp) : formatRelativeDate(timestamp);
 }

@@ -83,7 +83,6 @@ export function ListScreen<Item extends { id: string }>({
         }
         contentContainerStyle={styles.content}
         stickySectionHeadersEnabled={false}
-        tabIndex={0}
         // The list counts each section's header and footer as items.
         initialNumToRender={
           SCREENFUL_COUNTS[layout] + 2 * Math.min(visibleSections.length, SCREENFUL_COUNTS[layout])

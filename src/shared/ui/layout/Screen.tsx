@@ -20,8 +20,6 @@ export function Screen({ header, footer, isRefreshable, children }: ScreenProps)
   return (
     <ScreenFrame header={header} footer={footer} onFooterResize={setFooterHeight}>
       <KeyboardAwareScrollView
-        // Lets a hardware keyboard scroll a screen that has no controls.
-        tabIndex={0}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

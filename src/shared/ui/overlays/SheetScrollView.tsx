@@ -35,7 +35,6 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ScrollView
-      tabIndex={0}
       ref={scrollRef}
       className="grow-0"
       keyboardShouldPersistTaps="handled"

@@ -84,7 +84,6 @@ export function PhotoViewer({ paths, initialIndex, renderCaption, onClose }: Pho
         <View className="flex-1" onLayout={event => setPageLayout(event.nativeEvent.layout)}>
           {pageLayout && (
             <FlatList
-              tabIndex={0}
               horizontal
               pagingEnabled
               scrollEnabled={!isZoomed}
