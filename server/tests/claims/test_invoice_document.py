@@ -58,6 +58,15 @@ async def test_void_invoice_gives_its_reason(job, deposit, customer_client):
     assert "Voided on 1 March 2027: Wrong name" in await fetch_text(customer_client, deposit)
 
 
+async def test_void_invoice_does_not_say_how_to_pay(job, admin_client):
+    await admin_client.patch("/billing-settings", json=BANK_DETAILS)
+    claim = await job.issue_claim("Deposit", "100.00")
+
+    await job.void_claim(claim)
+
+    assert "00456789" not in await fetch_text(admin_client, claim)
+
+
 async def test_negative_adjustment_is_a_credit_note(create_job, admin_client):
     job = await create_job(percents=["100"])
     await job.issue_claim("Deposit", "1000.00")

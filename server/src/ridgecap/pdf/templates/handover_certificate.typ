@@ -12,13 +12,17 @@
 )
 
 #summary-panel(
+  columns: (1fr, 1fr),
   ("Customer", strong-text(wrappable-text(data.heading.customer_name))),
   ("Home", wrappable-text(data.heading.site_address)),
-)
-#summary-panel(
   ("Handed over", data.handover_date),
   ("Maintenance ends", strong-text(data.maintenance_ends_on)),
 )
+
+#text(size: 8.5pt, muted-text[
+  Maintenance requests can be raised in the Ridgecap app up to and including #data.maintenance_ends_on.
+  Statutory warranties may run longer.
+])
 
 #signature-panel("Handover accepted and signed by", data.signer_name, data.signed_at, data.signature)
 
@@ -70,9 +74,3 @@
 } else {
   status-table((100pt, 1fr, auto), ("Area", "Defect", "Status"), data.defects.map(defect-cells))
 }
-
-#v(8pt)
-#text(size: 8.5pt, muted-text[
-  Maintenance requests can be raised in the Ridgecap app up to and including #data.maintenance_ends_on.
-  Statutory warranties may run longer.
-])

@@ -82,6 +82,6 @@
 #block(above: 28pt, breakable: false, grid(
   columns: (1fr, 1fr),
   column-gutter: 16pt,
-  ..if data.bank_rows != () { (detail-panel("How to pay", data.bank_rows, note: data.payment_instructions),) },
+  ..if data.bank_rows != () and not is-void { (detail-panel("How to pay", data.bank_rows, note: data.payment_instructions),) },
   detail-panel("Your contract", data.contract_rows),
 ))

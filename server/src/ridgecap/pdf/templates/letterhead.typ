@@ -45,13 +45,19 @@
   amount-row(label, amount)
 })
 
-// Scales the image to the largest size that fits 160 by 52 points.
-#let logo-image(content) = context {
-  let source = bytes(content)
-  if measure(image(source, height: 52pt)).width > 160pt {
-    image(source, width: 160pt, alt: "Logo")
+// A logo is 44 points high and at most 160 wide. Only a narrow one leaves room for the name beside it.
+#let company-brand(company) = context {
+  let name = text(size: 18pt, strong-text(wrappable-text(company.company_name, max-length: 16)))
+  if company.logo == none {
+    return name
+  }
+  let logo-image = image.with(bytes(company.logo), alt: "Logo")
+  let logo-width = measure(logo-image(height: 44pt)).width
+  let logo = logo-image(width: calc.min(logo-width, 160pt))
+  if logo-width <= 66pt {
+    grid(columns: 2, column-gutter: 12pt, align: horizon, logo, name)
   } else {
-    image(source, height: 52pt, alt: "Logo")
+    stack(spacing: 14pt, logo, name)
   }
 }
 
@@ -78,29 +84,26 @@
   )
   set par(leading: 0.7em)
   show heading: set text(size: 12pt, weight: "semibold")
-  show heading: set block(above: 26pt, below: 12pt)
+  show heading: set block(above: 22pt, below: 12pt)
   set page(
     paper: "a4",
     margin: (x: 18mm, top: 20mm, bottom: 24mm),
     footer: page-footer(company, full-title),
-    background: {
-      place(top, rect(width: 100%, height: 6pt, fill: colours.primary))
-      if watermark != none {
-        rotate(-35deg, text(size: 76pt, fill: colours.muted-fill, strong-text(upper(watermark))))
-      }
+    background: place(top, rect(width: 100%, height: 6pt, fill: colours.primary)),
+    // In the background, tinted panels and rows would hide parts of it.
+    foreground: if watermark != none {
+      let fill = colours.foreground.transparentize(94%)
+      rotate(-35deg, text(size: 76pt, fill: fill, strong-text(upper(watermark))))
     },
   )
 
-  if company.logo != none {
-    block(below: 14pt, logo-image(company.logo))
-  }
   grid(
     columns: (1fr, auto),
     column-gutter: 32pt,
     row-gutter: 12pt,
     align: (left, right),
-    grid.cell(align: left + bottom, text(size: 18pt, strong-text(wrappable-text(company.company_name)))),
-    grid.cell(align: right + bottom, text(size: 24pt, fill: colours.primary, strong-text(title))),
+    grid.cell(align: left + horizon, company-brand(company)),
+    grid.cell(align: right + horizon, text(size: 24pt, fill: colours.primary, strong-text(title))),
 
     muted-text(company.detail_lines.map(wrappable-text).join(linebreak())),
     stack(spacing: 10pt, text(size: 11pt, strong-text(reference)), badge),
@@ -109,14 +112,14 @@
   body
 }
 
-// Equal columns in a tinted panel. Each argument is a (label, body) pair.
-#let summary-panel(..sections) = block(
+// A tinted panel. Each positional argument is a (label, body) pair. `columns` defaults to one row of equal widths.
+#let summary-panel(columns: none, ..sections) = block(
   fill: colours.muted-fill,
   radius: 8pt,
   inset: 14pt,
   grid(
-    columns: (1fr,) * sections.pos().len(),
-    column-gutter: 16pt,
+    columns: if columns == none { (1fr,) * sections.pos().len() } else { columns },
+    gutter: 16pt,
     ..sections.pos().map(((label, body)) => stack(spacing: 9pt, section-label(label), body)),
   ),
 )

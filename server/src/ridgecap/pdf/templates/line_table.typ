@@ -14,7 +14,8 @@
 #let describe-row(row, description) = {
   wrappable-text(description)
   if row.kind in kind-labels {
-    [ #box(text(size: 8pt, fill: colours.primary, strong-text(kind-labels.at(row.kind))))]
+    let label = text(size: 7.5pt, fill: tones.neutral.text, strong-text(kind-labels.at(row.kind)))
+    [ #box(fill: tones.neutral.fill, radius: 6pt, inset: (x: 5pt), outset: (y: 3pt), label)]
   }
 }
 

@@ -20,10 +20,16 @@
   watermark: if data.status in ("draft", "superseded") { data.status },
 )
 
+// An address that does not fit on one line breaks before its @.
+#let email-text(address) = address.matches(regex("@?[^@]+")).map(part => box(wrappable-text(part.text))).join()
+
 #summary-panel(
-  ("Prepared for", [#strong-text(wrappable-text(data.customer_name)) \ #wrappable-text(data.customer_email)]),
+  columns: (1.2fr, 1fr),
+  ("Prepared for", [#strong-text(wrappable-text(data.customer_name)) \ #email-text(data.customer_email)]),
   ("Site", if data.site_address in (none, "") { muted-text[To be confirmed] } else { wrappable-text(data.site_address) }),
   ("Date", data.dates.map(date => [#muted-text(date.label) #date.value]).join(linebreak())),
+  // The totals follow the lines, which is often on a later page.
+  ("Quoted price", text(size: 15pt, strong-text[#data.currency #data.total])),
 )
 
 #v(10pt)
@@ -65,9 +71,13 @@
   ((_, entries)) => entries != (),
 )
 
-#for (title, entries) in scope-lists {
+#let scope-list((title, entries)) = {
   heading(title)
   list(marker: text(fill: colours.primary)[•], spacing: 8pt, ..entries.map(wrappable-text))
+}
+
+#if scope-lists != () {
+  block(above: 22pt, grid(columns: (1fr,) * scope-lists.len(), column-gutter: 24pt, ..scope-lists.map(scope-list)))
 }
 
 #if data.terms != () {
