@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import uuid4
 
 import pytest
@@ -65,6 +66,13 @@ async def test_quote_email_states_the_total(resources, factory, sales, customer,
     [email] = await pop_emails(resources, customer.email)
     assert "Total: AUD 1,000.00" in email.text_body
     assert ">AUD 1,000.00<" in email.html_body
+
+
+async def test_quote_email_states_the_last_day_to_accept(resources, factory, sales, customer, send_quote):
+    await send_quote(await factory.create_lead(sales, email=customer.email), valid_until=date(2027, 3, 31))
+
+    [email] = await pop_emails(resources, customer.email)
+    assert "Valid until: 31 March 2027" in email.text_body
 
 
 async def test_new_customer_receives_only_the_invite(resources, lead, send_quote):

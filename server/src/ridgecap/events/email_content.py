@@ -57,17 +57,22 @@ async def build_email_content(
 def build_owner_content(company: Company, event: Event) -> EmailContent:
     wording = Wording(
         heading=f"{event.details.owner_name} is now a joint owner",
-        message=f"{company.name} has added a second owner. Each has their own login, and can answer.",
+        message=(
+            f"{company.name} has added a second owner to your home. You each have your own login, "
+            "and either of you can accept a quote, choose colours or sign."
+        ),
         next_step="see where things are up to",
     )
     return EmailContent(wording, {"Address" if event.job_id else "Quote": event.subject_name})
 
 
 def build_quote_content(event: Event, actor: Member, quote: Quote, snapshot: QuoteSnapshot) -> EmailContent:
+    valid_until = quote.valid_until if event.kind is EventKind.QUOTE_SENT else None
     details = {
         "Quote": f"{quote.reference}, version {quote.version}",
-        "Site": snapshot.site_address,
+        "Address": snapshot.site_address,
         "Total": f"{snapshot.currency} {format_amount(quote.total)}",
+        "Valid until": format_date(valid_until) if valid_until else None,
     }
     responder_name = actor.name if actor.is_customer else snapshot.customer_name
     return EmailContent(build_quote_wording(event, snapshot, responder_name), details)
@@ -97,26 +102,31 @@ def build_quote_wording(event: Event, snapshot: QuoteSnapshot, responder_name: s
     raise ValueError(f"kind={event.kind} has no e-mail wording for a quote")
 
 
+def format_working_days(day_count: int) -> str:
+    return f"{day_count} working {'day' if day_count == 1 else 'days'}"
+
+
 def build_delay_content(company: Company, event: Event, delay: Delay, job: Job) -> EmailContent:
     finish = format_date(event.details.due_date) if event.details.due_date else None
-    days = f"{delay.day_count} working {'day' if delay.day_count == 1 else 'days'}"
     wording = Wording(
         heading=f"Your home is now expected to finish on {finish}" if finish else "A delay on your home",
-        message=f"{company.name} has let you know about a delay of {days}.",
+        message=f"{company.name} has let you know about a delay of {format_working_days(delay.day_count)}.",
         quotation=delay.note,
         next_step="see the dates of each stage",
     )
-    details = {"Address": job.address, "Reason": event.subject_name, "Expected finish": finish}
+    details = {"Address": job.address, "Reason": event.subject_name, "New finish": finish}
     return EmailContent(wording, details)
 
 
 def build_variation_content(
     company: Company, event: Event, actor: Member, variation: Variation, job: Job
 ) -> EmailContent:
+    sign = "+" if variation.total > 0 else ""
+    day_count = variation.extra_working_days
     details = {
         "Address": job.address,
-        "Price change": f"{company.currency} {format_amount(variation.total)}",
-        "Extra working days": str(variation.extra_working_days) if variation.extra_working_days else None,
+        "Price change": f"{company.currency} {sign}{format_amount(variation.total)}",
+        "Extra time": format_working_days(day_count) if day_count else None,
     }
     return EmailContent(build_variation_wording(company, event, actor, job), details)
 

@@ -8,7 +8,10 @@ INTRODUCTIONS = {
     Role.ADMIN: "Join as an admin to look after the team, the company's settings and every job.",
     Role.SALES: "Join as a sales consultant to record leads, send quotes and turn them into jobs.",
     Role.SUPERVISOR: "Join as a site supervisor to run stages, share site photos and hand over homes.",
-    Role.CUSTOMER: "See your quote, choose your colours and follow your new home from site works to keys.",
+    Role.CUSTOMER: (
+        "Your builder shares your quote, colours, progress photos and invoices in the Ridgecap app. "
+        "Join to see yours, and follow your new home all the way to the keys."
+    ),
 }
 
 

@@ -18,12 +18,21 @@
 {% endmacro %}
 
 {% macro render_details(details) %}
+{% if details.values() | select | list %}
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin: 20px 0; padding: 12px 16px; table-layout: fixed; background: #F1F5F9; border-radius: 12px; font-size: 15px; line-height: 22px;">
   {% for label, value in details.items() if value %}
   <tr>
-    <td width="92" valign="top" style="padding: 4px 0; color: #5B6B82;">{{ label }}</td>
-    <td style="padding: 4px 0; font-weight: 600;">{{ value }}</td>
+    <td width="38%" valign="top" style="padding: 4px 8px 4px 0; color: #5B6B82;">{{ label }}</td>
+    <td align="right" valign="top" style="padding: 4px 0; font-weight: 600;">{{ value }}</td>
   </tr>
   {% endfor %}
 </table>
+{% endif %}
+{% endmacro %}
+
+{% macro render_next_step(next_step, member, company) %}
+<p><strong>Open the Ridgecap app to {{ next_step }}.</strong></p>
+{% if member.auth_uid is none %}
+<p>To sign in for the first time, use the invite code that we e-mailed you. If it has expired, ask {{ company.name }} for a new one.</p>
+{% endif %}
 {% endmacro %}

@@ -1,4 +1,4 @@
-{% extends "layout.html" %}
+{% extends "company_layout.html" %}
 {% from "components.html" import render_code %}
 {% block heading %}{{ company.name }} has invited you{% endblock %}
 {% block content %}
@@ -8,9 +8,9 @@
 <p>Not on your phone? Use this code instead.</p>
 {{ render_code(code, "Works once, for the next %d days" | format(lifetime_days)) }}
 <ol style="padding-left: 22px;">
-  <li style="padding-bottom: 6px;">Open the Ridgecap app and choose to sign in with an invite code.</li>
+  <li style="padding-bottom: 6px;">Open the Ridgecap app and choose <strong>I have an invite code</strong>.</li>
   <li style="padding-bottom: 6px;">Enter the code and <strong>{{ invite.email }}</strong>.</li>
   <li>Choose a password. If you already use Ridgecap, enter your current one.</li>
 </ol>
 {% endblock %}
-{% block footer %}Sent on behalf of {{ company.name }}. If you weren't expecting this invite, you can ignore it.{% endblock %}
+{% block footnote %}If you weren't expecting this invite, you can ignore it.{% endblock %}

@@ -1,8 +1,7 @@
-{% extends "layout.html" %}
+{% extends "company_layout.html" %}
 {% block heading %}Follow your home in Ridgecap{% endblock %}
 {% block content %}
 <p>Hi {{ member.name }},</p>
 <p>{{ company.name }} now keeps the progress, photos and invoices for {{ address }} in Ridgecap.</p>
 <p><strong>Open the Ridgecap app and sign in as usual to see them.</strong></p>
 {% endblock %}
-{% block footer %}Sent on behalf of {{ company.name }}.{% endblock %}

@@ -17,8 +17,8 @@
 <section class="card">
   <h2>What the builder keeps</h2>
   <ul>
-    <li>Contract records: enquiries, quotes, colour choices and signed handovers, with the names and contact details on them.</li>
-    <li>Notes, photos, maintenance requests and comments you added.</li>
+    <li>Contract records: enquiries, quotes, colour choices, variations, invoices, payments and signed handovers, with the names and contact details on them.</li>
+    <li>Notes, photos, messages, maintenance requests and comments you added.</li>
   </ul>
 </section>
 <section class="card">

@@ -12,7 +12,7 @@
   <ol>
     <li>Install Ridgecap on your phone.</li>
     <li>Open it and choose <strong>I have an invite code</strong>.</li>
-    <li>Enter your invite code, and the e-mail address it was sent to.</li>
+    <li>Enter your invite code, and the address it was sent to.</li>
   </ol>
 </section>
 <script nonce="{{ nonce }}">
