@@ -36,7 +36,7 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
             label={t('issue.openCompanySettings')}
             variant="secondary"
             className="mt-2"
-            onPress={() => navigate('CompanySettings')}
+            onPress={() => navigate('CompanySettingsSection', { sections: ['regional'] })}
           />
         </Notice>
       )}

@@ -1,14 +1,19 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
+import type { Company } from '../../../shared/domain/records';
 import { type MutationDefinition, type Patch, toPatchBody } from '../../../shared/sync';
 import type { CompanyFields } from '../domain/companyFields';
+import { formatSettings } from '../domain/settingLabels';
+import { listChangedSections, listSettingNames, SETTINGS_SECTIONS } from '../domain/settingsSections';
 
-function describeFields(changes: Partial<CompanyFields>): string {
-  return Object.entries(changes.logoPath ? { ...changes, logoPath: t('company:changes.newLogo') } : changes)
-    .map(([name, value]) =>
+function describeFields(company: Company, changes: Partial<CompanyFields>): string {
+  const values = formatSettings({ ...(company as CompanyFields), ...changes });
+  return listSettingNames(SETTINGS_SECTIONS)
+    .filter(name => name in changes)
+    .map(name =>
       t('company:changes.field', {
-        label: t(`company:fields.${name as keyof CompanyFields}`),
-        value: [value].flat().join(', ') || t('company:notSet'),
+        label: t(`company:fields.${name}`),
+        value: values[name] || t('company:notSet'),
       }),
     )
     .join('\n');
@@ -22,11 +27,14 @@ export const updateCompany: MutationDefinition<{ id: string; patch: Patch<Compan
   applyLocally(records, { id, patch }) {
     records.updateRecord('company', id, patch.changes);
   },
-  describeChange: (_records, { patch }) => ({
-    title: t('company:changes.update'),
-    text: describeFields(patch.changes),
+  describeChange(records, { id, patch }) {
+    const company = records.getRecord('company', id);
+    return { title: t('company:changes.update'), text: company && describeFields(company, patch.changes) };
+  },
+  getRetryRoute: ({ patch }, rejectionId) => ({
+    name: 'CompanySettingsSection',
+    params: { sections: listChangedSections(patch.changes), rejectionId },
   }),
-  getRetryRoute: (_payload, rejectionId) => ({ name: 'CompanySettings', params: { rejectionId } }),
 };
 
 export const companyMutations = [updateCompany];

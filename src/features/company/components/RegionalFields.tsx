@@ -11,11 +11,10 @@ import { CurrencyField } from './CurrencyField';
 interface RegionalFieldsProps {
   form: AppForm<CompanyProfileValues>;
   isCurrencyLocked?: boolean;
-  onCountryChange?(country: string): void;
 }
 
 /** Country, region, time zone and currency. Changing a country or state fills in the fields below it. */
-export function RegionalFields({ form, isCurrencyLocked, onCountryChange }: RegionalFieldsProps): ReactNode {
+export function RegionalFields({ form, isCurrencyLocked }: RegionalFieldsProps): ReactNode {
   const { t } = useTranslation('company');
   const [country, timezone] = useWatch({ control: form.control, name: ['country', 'timezone'] });
 
@@ -29,7 +28,6 @@ export function RegionalFields({ form, isCurrencyLocked, onCountryChange }: Regi
     if (!isCurrencyLocked) {
       form.setValue('currency', settings.currency);
     }
-    onCountryChange?.(newCountry);
   }
 
   function applyRegion(regionCode: string): void {

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 import type { Schemas } from '../../../shared/api';
-import { roundMoney } from '../../../shared/domain/money';
+import { parseDecimal, roundMoney } from '../../../shared/domain/money';
 import {
   allowBlank,
   createDecimalSchema,
@@ -15,6 +15,7 @@ import {
 import { isValidAbn } from './abn';
 import type { CompanyFields, Currency } from './companyFields';
 import type { RegionalSettings } from './regionalSettings';
+import { listSettingNames, type SettingName, type SettingsSection } from './settingsSections';
 
 const MAX_DAY_COUNT = 3650;
 
@@ -48,42 +49,67 @@ export interface CompanySettingsValues extends CompanyProfileValues {
 }
 
 function createProfileSchema() {
+  return z.object({
+    name: createRequiredTextSchema(t('company:form.nameRequired')),
+    taxNumber: allowBlank(createTextSchema()),
+    country: z.string(),
+    region: allowBlank(createTextSchema()),
+    timezone: z.string(),
+    currency: z.custom<Currency>(),
+  });
+}
+
+function checkAbn({ country, taxNumber }: Partial<CompanyFields>, context: z.RefinementCtx): void {
+  if (country === 'AU' && taxNumber && !isValidAbn(taxNumber)) {
+    context.addIssue({ code: 'custom', path: ['taxNumber'], message: t('company:errors.invalid_abn') });
+  }
+}
+
+/** Pads to the 2 decimals that the server stores, so that an unedited rate compares equal. */
+function createPercentageSchema(): z.ZodType<string, string> {
+  const message = t('company:form.percentageRange');
   return z
-    .object({
-      name: createRequiredTextSchema(t('company:form.nameRequired')),
-      taxNumber: allowBlank(createTextSchema()),
-      country: z.string(),
-      region: allowBlank(createTextSchema()),
-      timezone: z.string(),
-      currency: z.custom<Currency>(),
-    })
-    .refine(({ country, taxNumber }) => country !== 'AU' || !taxNumber || isValidAbn(taxNumber), {
-      path: ['taxNumber'],
-      message: t('company:errors.invalid_abn'),
-    });
+    .string()
+    .refine(text => parseDecimal(text)?.lte(100), message)
+    .pipe(createDecimalSchema(2, '100'))
+    .transform(percentage => roundMoney(percentage));
+}
+
+export function createDayCountSchema(): z.ZodType<number, string> {
+  return createIntegerSchema(0, MAX_DAY_COUNT);
 }
 
 export function createSetupSchema(): z.ZodType<Omit<Schemas['CompanyCreate'], 'id'>, CompanySetupValues> {
-  return createProfileSchema().extend({ useStarterStages: z.boolean(), useStarterColours: z.boolean() });
+  return createProfileSchema()
+    .extend({ useStarterStages: z.boolean(), useStarterColours: z.boolean() })
+    .superRefine(checkAbn);
 }
 
-export function createSettingsSchema(phoneCountry: string): z.ZodType<CompanyFields, CompanySettingsValues> {
-  // The server stores 2 decimals, and an unedited rate must compare equal to the stored one.
-  const percentageSchema = createDecimalSchema(2, '100').transform(rate => roundMoney(rate));
-  return createProfileSchema().extend({
-    licenceNumber: allowBlank(createTextSchema()),
-    logoPath: z.array(z.string()).transform(([path]) => path ?? null),
-    taxRate: percentageSchema,
-    allowanceMarginPercent: percentageSchema,
-    phone: allowBlank(createPhoneSchema(phoneCountry)),
-    email: allowBlank(createEmailSchema()),
-    address: allowBlank(createTextSchema()),
-    selectionDeadlineDays: createIntegerSchema(0, MAX_DAY_COUNT),
-    maintenancePeriodDays: createIntegerSchema(0, MAX_DAY_COUNT),
-    handoverChecklist: z.array(createTextSchema()),
-    quoteInclusions: createTextSchema(LONG_TEXT_LIMIT),
-    quoteExclusions: createTextSchema(LONG_TEXT_LIMIT),
-    quoteTerms: createTextSchema(LONG_TEXT_LIMIT),
-    quoteValidityDays: allowBlank(createIntegerSchema(1, MAX_DAY_COUNT)),
-  });
+/** Parses only the settings of `sections`, so that no error belongs to a field that is not shown. */
+export function createSettingsSchema(
+  sections: readonly SettingsSection[],
+  phoneCountry: string,
+): z.ZodType<Partial<CompanyFields>, CompanySettingsValues> {
+  const mask: Partial<Record<SettingName, true>> = Object.fromEntries(
+    listSettingNames(sections).map(name => [name, true]),
+  );
+  return createProfileSchema()
+    .extend({
+      licenceNumber: allowBlank(createTextSchema()),
+      logoPath: z.array(z.string()).transform(([path]) => path ?? null),
+      taxRate: createPercentageSchema(),
+      allowanceMarginPercent: createPercentageSchema(),
+      phone: allowBlank(createPhoneSchema(phoneCountry)),
+      email: allowBlank(createEmailSchema()),
+      address: allowBlank(createTextSchema()),
+      selectionDeadlineDays: createDayCountSchema(),
+      maintenancePeriodDays: createDayCountSchema(),
+      handoverChecklist: z.array(createTextSchema()),
+      quoteInclusions: createTextSchema(LONG_TEXT_LIMIT),
+      quoteExclusions: createTextSchema(LONG_TEXT_LIMIT),
+      quoteTerms: createTextSchema(LONG_TEXT_LIMIT),
+      quoteValidityDays: allowBlank(createIntegerSchema(1, MAX_DAY_COUNT)),
+    })
+    .pick(mask)
+    .superRefine(checkAbn);
 }

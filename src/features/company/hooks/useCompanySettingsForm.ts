@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../shared/domain/phones';
 import type { Company } from '../../../shared/domain/records';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
-import { useAppNavigation } from '../../../shared/navigation';
+import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, useMutate, useRecords, useRejectedPayload } from '../../../shared/sync';
 import { useToast } from '../../../shared/ui';
 import { updateCompany } from '../application/companyMutations';
@@ -13,8 +13,6 @@ import { type CompanySettingsValues, createSettingsSchema } from '../domain/comp
 interface CompanySettingsViewModel {
   form: AppForm<CompanySettingsValues>;
   isCurrencyLocked: boolean;
-  /** A national phone number is parsed with the country selected in the form, not the stored one. */
-  setPhoneCountry(country: string): void;
 }
 
 function toFormValues(fields: CompanyFields): CompanySettingsValues {
@@ -42,7 +40,10 @@ function toFormValues(fields: CompanyFields): CompanySettingsValues {
   };
 }
 
-export function useCompanySettingsForm(company: Company, rejectionId?: string): CompanySettingsViewModel {
+export function useCompanySettingsForm(
+  company: Company,
+  { sections, rejectionId }: RouteParams['CompanySettingsSection'],
+): CompanySettingsViewModel {
   const { t } = useTranslation('company');
   const navigation = useAppNavigation();
   const mutate = useMutate();
@@ -56,10 +57,9 @@ export function useCompanySettingsForm(company: Company, rejectionId?: string): 
     // A refused currency could not be changed back in the locked field.
     ...(isCurrencyLocked && { currency: originalFields.currency }),
   };
-  const [phoneCountry, setPhoneCountry] = useState(initialFields.country);
 
   const form = useAppForm({
-    schema: createSettingsSchema(phoneCountry),
+    schema: createSettingsSchema(sections, initialFields.country),
     defaultValues: toFormValues(initialFields),
     async onSubmit(fields) {
       const patch = buildPatch(originalFields, fields);
@@ -71,5 +71,5 @@ export function useCompanySettingsForm(company: Company, rejectionId?: string): 
     },
   });
   useUnsavedChangesGuard(form);
-  return { form, isCurrencyLocked, setPhoneCountry };
+  return { form, isCurrencyLocked };
 }

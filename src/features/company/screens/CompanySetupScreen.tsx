@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SubmitButton, SwitchField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
 import { DetailHeader, ListGroup, ProgressSteps, RecordHeading, Screen, Section } from '../../../shared/ui';
-import { IdentityFields } from '../components/IdentityFields';
+import { CompanyNameField, TaxNumberField } from '../components/IdentityFields';
 import { RegionalFields } from '../components/RegionalFields';
 import { SignedInAccount } from '../components/SignedInAccount';
 import { toProfileForm } from '../components/toProfileForm';
@@ -13,7 +13,6 @@ import { useCompanySetupForm } from '../hooks/useCompanySetupForm';
 export function CompanySetupScreen({ route }: ScreenProps<'CompanySetup'>): ReactNode {
   const { t } = useTranslation('company');
   const form = useCompanySetupForm();
-  const profileForm = toProfileForm(form);
   const isFromPicker = route.params?.isFromPicker ?? false;
   return (
     <Screen
@@ -26,9 +25,10 @@ export function CompanySetupScreen({ route }: ScreenProps<'CompanySetup'>): Reac
           <RecordHeading title={t('setup.title')} subtitle={t('setup.subtitle')} />
         </View>
       )}
-      <IdentityFields form={profileForm} />
-      <Section title={t('sections.regional')}>
-        <RegionalFields form={profileForm} />
+      <CompanyNameField form={form} name="name" nextName="taxNumber" />
+      <TaxNumberField form={form} name="taxNumber" />
+      <Section title={t('form.location')}>
+        <RegionalFields form={toProfileForm(form)} />
       </Section>
       <Section title={t('setup.starters')}>
         <ListGroup>

@@ -4,10 +4,11 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import TEST_VECTORS from '../../../../test-vectors/abns.json';
 import { isValidAbn } from '../domain/abn';
 
-async function openSettingsForm() {
+async function openSettingsForm(sectionName: RegExp) {
   const app = await renderApp({ role: 'admin' });
   await openTab('More');
   await pressButton(/^Company settings/);
+  await pressButton(sectionName);
   return app;
 }
 
@@ -16,7 +17,7 @@ test.each(TEST_VECTORS)('the validity of ABN $text is $isValid', ({ text, isVali
 });
 
 test('refuses an ABN with a wrong checksum at its field', async () => {
-  await openSettingsForm();
+  await openSettingsForm(/^Tax and region/);
 
   await fillField('ABN or tax number', '51 824 753 557');
   await pressButton('Save');
@@ -25,7 +26,7 @@ test('refuses an ABN with a wrong checksum at its field', async () => {
 });
 
 test('uploads a new logo before saving its path', async () => {
-  const { network } = await openSettingsForm();
+  const { network } = await openSettingsForm(/^Business details/);
   network.stubResponse('POST /files', { body: {} });
 
   await pressButton('Add photo');

@@ -102,8 +102,10 @@ test('warns that a refused change is not exported', async () => {
   network.stubRefusal('PATCH /company', 409, 'conflict');
   await openTab('More');
   await pressButton(/^Company settings/);
+  await pressButton(/^Job defaults/);
   await fillField('Maintenance period', '180');
   await pressButton('Save');
+  await pressButton('Back');
 
   await pressButton(/^Export your data/);
 

@@ -22,8 +22,10 @@ describe('More tab', () => {
     await openMore();
 
     await pressButton(/^Company settings/);
+    await pressButton(/^Job defaults/);
     await fillField('Maintenance period', '180');
     await pressButton('Save');
+    await pressButton('Back');
 
     expect(await screen.findByText('1 waiting to send')).toBeOnTheScreen();
   });

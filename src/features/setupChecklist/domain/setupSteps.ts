@@ -31,7 +31,7 @@ export function listSetupSteps({ company, hasPrices, leads, quotes }: SetupRecor
     {
       key: 'details',
       isDone: Boolean(company?.address && (company.phone || company.email)),
-      route: { name: 'CompanySettings', params: undefined },
+      route: { name: 'CompanySettingsSection', params: { sections: ['details'] } },
     },
     { key: 'prices', isDone: hasPrices, route: { name: 'PriceList', params: undefined } },
     { key: 'lead', isDone: lead !== undefined, route: leadRoute },
