@@ -23,6 +23,22 @@ export function sumMoney(amounts: readonly Big.BigSource[]): string {
   return roundMoney(amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0)));
 }
 
+export function subtractMoney(minuend: string, subtrahend: string): string {
+  return roundMoney(new Big(minuend).minus(subtrahend));
+}
+
+export function negateMoney(amount: string): string {
+  return subtractMoney('0', amount);
+}
+
+export function isPositive(amount: string): boolean {
+  return new Big(amount).gt(0);
+}
+
+export function isNegative(amount: string): boolean {
+  return new Big(amount).lt(0);
+}
+
 export function isZero(amount: string): boolean {
   return new Big(amount).eq(0);
 }

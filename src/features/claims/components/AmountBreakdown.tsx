@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isPositive } from '../domain/ledger';
+import { isPositive } from '../../../shared/domain/money';
 import { AmountRow } from './AmountRow';
 
 export interface AmountSegment {

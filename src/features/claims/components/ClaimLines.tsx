@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { sumMoney } from '../../../shared/domain/money';
+import { isNegative, isPositive, subtractMoney, sumMoney } from '../../../shared/domain/money';
 import type { Payment } from '../../../shared/domain/records';
 import { ListGroup, ListRow } from '../../../shared/ui';
 import { TotalBanner } from '../../lineItems';
 import { listClaimLines } from '../domain/claimLabels';
 import { type ClaimView, isUnpaid } from '../domain/claimViews';
 import { getSignedAmount } from '../domain/jobAccount';
-import { isNegative, isPositive, subtractMoney, ZERO } from '../domain/ledger';
+import { ZERO } from '../domain/ledger';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { AmountRow } from './AmountRow';
 import { AmountText } from './AmountText';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isZero } from '../../../shared/domain/money';
+import { isPositive, isZero } from '../../../shared/domain/money';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, usePermission, useRecord } from '../../../shared/sync';
 import { Button, DetailRow, ListGroup, Notice } from '../../../shared/ui';
 import { useOwners } from '../../owners';
 import type { ClaimView } from '../domain/claimViews';
-import { isPositive } from '../domain/ledger';
 import { BankDetailsSection } from './BankDetailsSection';
 
 /** What an admin should check before issuing. None of it blocks the issue. */

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isZero } from '../../../shared/domain/money';
+import { isNegative, isZero, negateMoney } from '../../../shared/domain/money';
 import { ListGroup, Notice, Section } from '../../../shared/ui';
-import { isNegative, negateMoney } from '../domain/ledger';
 import type { OpeningPreview } from '../domain/openingBalance';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { AmountBreakdown } from './AmountBreakdown';

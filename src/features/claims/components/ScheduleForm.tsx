@@ -2,12 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isZero } from '../../../shared/domain/money';
+import { isNegative, isZero, negateMoney, subtractMoney } from '../../../shared/domain/money';
 import { type AppForm, SubmitButton } from '../../../shared/forms';
 import { DetailHeader, Input, ListGroup, Screen, StatusPill, Text } from '../../../shared/ui';
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import type { ScheduleFormValues } from '../domain/claimSchemas';
-import { isNegative, negateMoney, subtractMoney } from '../domain/ledger';
 import {
   buildInstalments,
   formatPercent,

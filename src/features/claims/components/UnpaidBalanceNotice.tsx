@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPositive, subtractMoney } from '../../../shared/domain/money';
 import { useAppNavigation } from '../../../shared/navigation';
 import { IconTile, ListGroup, ListRow } from '../../../shared/ui';
-import { isPositive, subtractMoney } from '../domain/ledger';
 import { useAmountFormatter } from '../hooks/useAmountFormatter';
 import { useJobAccount } from '../hooks/useJobAccount';
 

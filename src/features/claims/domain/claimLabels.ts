@@ -1,8 +1,7 @@
 import { t } from 'i18next';
-import { isZero, type MoneyFormatter } from '../../../shared/domain/money';
+import { isZero, type MoneyFormatter, negateMoney } from '../../../shared/domain/money';
 import { formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import type { ClaimView } from './claimViews';
-import { negateMoney } from './ledger';
 import { formatPercent } from './schedules';
 
 interface ClaimLine {

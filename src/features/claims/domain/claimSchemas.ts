@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { z } from 'zod';
+import { isPositive } from '../../../shared/domain/money';
 import type { BillingSettings, Payment } from '../../../shared/domain/records';
 import {
   allowBlank,
@@ -9,7 +10,6 @@ import {
   createRequiredTextSchema,
   createTextSchema,
 } from '../../../shared/forms';
-import { isPositive } from './ledger';
 import { FULL_PERCENT } from './schedules';
 
 const INVOICE_TEXT_LIMIT = 1000;

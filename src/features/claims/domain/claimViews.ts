@@ -1,8 +1,8 @@
 import type { Schemas } from '../../../shared/api';
 import { countDaysBetween } from '../../../shared/domain/dates';
-import { isZero } from '../../../shared/domain/money';
+import { isNegative, isPositive, isZero } from '../../../shared/domain/money';
 import type { Claim } from '../../../shared/domain/records';
-import { type ClaimAmounts, isNegative, isPositive, ZERO } from './ledger';
+import { type ClaimAmounts, ZERO } from './ledger';
 
 export type Invoice = Schemas['Invoice'];
 export type ClaimVariation = Schemas['ClaimVariation'];

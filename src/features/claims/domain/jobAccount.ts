@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { isZero, sumMoney } from '../../../shared/domain/money';
+import { isNegative, isZero, negateMoney, sumMoney } from '../../../shared/domain/money';
 import type { Claim, ClaimSchedule, Payment } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
 import {
@@ -15,10 +15,8 @@ import {
   calculateProgressClaim,
   calculateRemainder,
   calculateTotals,
-  isNegative,
   type Ledger,
   type LedgerTotals,
-  negateMoney,
   ZERO,
 } from './ledger';
 import { coversInstalment } from './openingBalance';

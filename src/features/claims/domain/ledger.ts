@@ -1,6 +1,13 @@
 // The server's claims/ledger.py, for use offline. test-vectors/ledger.json holds both to the same results.
 import Big from 'big.js';
-import { roundMoney, sumMoney } from '../../../shared/domain/money';
+import {
+  isNegative,
+  isPositive,
+  negateMoney,
+  roundMoney,
+  subtractMoney,
+  sumMoney,
+} from '../../../shared/domain/money';
 
 export const ZERO = '0.00';
 
@@ -41,22 +48,6 @@ export interface LedgerTotals {
   paid: string;
   /** Negative while the customer is in credit. */
   owing: string;
-}
-
-export function subtractMoney(minuend: string, subtrahend: string): string {
-  return roundMoney(new Big(minuend).minus(subtrahend));
-}
-
-export function negateMoney(amount: string): string {
-  return subtractMoney(ZERO, amount);
-}
-
-export function isPositive(amount: string): boolean {
-  return new Big(amount).gt(0);
-}
-
-export function isNegative(amount: string): boolean {
-  return new Big(amount).lt(0);
 }
 
 function getMinimum(first: string, second: string): string {

@@ -1,10 +1,9 @@
 import type { Schemas } from '../../../shared/api';
-import { sumMoney } from '../../../shared/domain/money';
+import { isPositive, sumMoney } from '../../../shared/domain/money';
 import {
   calculateAdjustment,
   calculateProgressClaim,
   calculateTotals,
-  isPositive,
   type Ledger,
   type LedgerTotals,
 } from './ledger';

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 import { t } from 'i18next';
 import type { Schemas } from '../../../shared/api';
-import { isZero, roundMoney, sumMoney } from '../../../shared/domain/money';
+import { isZero, roundMoney, subtractMoney, sumMoney } from '../../../shared/domain/money';
 import type { ClaimSchedule } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
-import { calculateShare, splitPrice, subtractMoney, ZERO } from './ledger';
+import { calculateShare, splitPrice, ZERO } from './ledger';
 
 export const FULL_PERCENT = '100.00';
 

@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
 import { addDays } from '../../../shared/domain/dates';
+import { isNegative, isPositive } from '../../../shared/domain/money';
 import type { Payment } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
@@ -12,7 +13,6 @@ import { type AsyncAction, type MenuAction, useAction, useConfirm, useToast } fr
 import { useIsEmailHeld } from '../../emailHold';
 import type { ClaimView } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
-import { isNegative, isPositive } from '../domain/ledger';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useJobParties } from './useJobParties';
 

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isZero, parseDecimal } from '../../../shared/domain/money';
+import { isNegative, isZero, negateMoney, parseDecimal, subtractMoney } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
 import { generateId } from '../../../shared/lib/generateId';
@@ -13,7 +13,6 @@ import { createPayment, deletePayment, updatePayment } from '../application/paym
 import { createPaymentSchema, type PaymentFields } from '../domain/claimSchemas';
 import type { ClaimView } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
-import { isNegative, negateMoney, subtractMoney } from '../domain/ledger';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useJobParties } from './useJobParties';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPositive } from '../../../shared/domain/money';
 import type { ScreenProps } from '../../../shared/navigation';
 import { MissingRecordScreen, Notice } from '../../../shared/ui';
 import { updateCompanySchedule } from '../application/billingMutations';
 import { ScheduleForm } from '../components/ScheduleForm';
-import { isPositive } from '../domain/ledger';
 import { formatPercent } from '../domain/schedules';
 import { useCompanySchedule } from '../hooks/useCompanySchedule';
 

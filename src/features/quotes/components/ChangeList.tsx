@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isZero, type MoneyFormatter } from '../../../shared/domain/money';
+import { isZero, type MoneyFormatter, subtractMoney } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { ListGroup, ListRow, Notice, Section, Text } from '../../../shared/ui';
 import { formatKind, formatRate, type LineItem } from '../../lineItems';
-import { compareLines, type LineChange, subtractMoney } from '../domain/quoteChanges';
+import { formatPriceChange } from '../../variations';
+import { compareLines, type LineChange } from '../domain/quoteChanges';
 import { CONDITION_TEXT_NAMES, type QuoteFields } from '../domain/quoteFields';
-import { formatDifference } from './quoteLabels';
 
 const CHANGE_TYPES = ['added', 'changed', 'removed'] as const;
 const PAGE_SIZE = 25;
@@ -19,7 +19,7 @@ function describeRate(line: LineItem, formatMoney: MoneyFormatter): string {
 function DifferenceText({ amount, formatMoney }: { amount: string; formatMoney: MoneyFormatter }): ReactNode {
   return (
     <Text variant="secondaryStrong" isAmount>
-      {formatDifference(amount, formatMoney)}
+      {formatPriceChange(amount, formatMoney)}
     </Text>
   );
 }

@@ -2,13 +2,12 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isZero } from '../../../shared/domain/money';
+import { isZero, subtractMoney } from '../../../shared/domain/money';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { IconTile, ListRow } from '../../../shared/ui';
-import { subtractMoney } from '../domain/quoteChanges';
+import { formatPriceChange } from '../../variations';
 import { ChangesSheet, type ComparisonProps } from './ChangesSheet';
-import { formatDifference } from './quoteLabels';
 
 export function ChangesRow(props: ComparisonProps): ReactNode {
   const { t } = useTranslation('quotes');
@@ -20,7 +19,7 @@ export function ChangesRow(props: ComparisonProps): ReactNode {
       <ListRow
         title={t('comparison.title')}
         subtitle={t(isZero(difference) ? 'comparison.sameTotal' : 'comparison.differentTotal', {
-          difference: formatDifference(difference, formatMoney),
+          difference: formatPriceChange(difference, formatMoney),
           version: props.previousVersion.version,
         })}
         leading={<IconTile icon={GitCompareArrows} />}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { subtractMoney } from '../../../shared/domain/money';
 import type { Quote } from '../../../shared/domain/records';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { BottomSheet, Card, Text } from '../../../shared/ui';
-import { subtractMoney } from '../domain/quoteChanges';
+import { formatPriceChange } from '../../variations';
 import { type QuoteFields, toQuoteFields } from '../domain/quoteFields';
 import { useQuoteItems } from '../hooks/useQuoteItems';
 import { ChangeList } from './ChangeList';
-import { formatDifference } from './quoteLabels';
 import { AmountRow } from './SubtotalRows';
 import { UnloadedItemsState } from './UnloadedItemsState';
 
@@ -41,7 +41,7 @@ export function ChangesSheet({
         >
           <Text variant="bodyStrong">{t('comparison.difference')}</Text>
           <Text variant="heading" isAmount>
-            {formatDifference(subtractMoney(total, previousVersion.total), formatMoney)}
+            {formatPriceChange(subtractMoney(total, previousVersion.total), formatMoney)}
           </Text>
         </View>
       </Card>

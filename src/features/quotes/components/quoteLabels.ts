@@ -1,10 +1,7 @@
-import Big from 'big.js';
 import { t } from 'i18next';
-import type { MoneyFormatter } from '../../../shared/domain/money';
 import type { Quote } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
-import { formatSignedMoney } from '../../lineItems';
 import type { QuoteConditions } from '../domain/quoteFields';
 import { formatReference } from '../domain/quoteVersions';
 
@@ -33,9 +30,4 @@ export function formatValidity(validUntil: string | null): string {
 /** "Valid until 8 Feb 2027 · Line prices hidden" */
 export function summarizeConditions({ validUntil, hideLinePrices }: QuoteConditions): string {
   return joinDetails(formatValidity(validUntil), hideLinePrices && t('quotes:conditions.pricesHidden'));
-}
-
-/** "+$1,200.00" or "−$300.00" */
-export function formatDifference(amount: string, formatMoney: MoneyFormatter): string {
-  return (new Big(amount).gt(0) ? '+' : '') + formatSignedMoney(amount, formatMoney);
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { roundMoney } from '../../../shared/domain/money';
+import { negateMoney, subtractMoney } from '../../../shared/domain/money';
 import { calculateLineTotal, type LineItem } from '../../lineItems';
 
 export interface LineChange {
@@ -9,10 +9,6 @@ export interface LineChange {
   /** Set if `type` is `changed`. */
   previousLine?: LineItem;
   amountDifference: string;
-}
-
-export function subtractMoney(amount: string, subtrahend: string): string {
-  return roundMoney(new Big(amount).minus(subtrahend));
 }
 
 /** Order and section are ignored: neither alters what the customer gets or pays. */
@@ -49,7 +45,7 @@ export function compareLines(previousLines: readonly LineItem[], lines: readonly
     }
   }
   for (const line of unmatchedLines) {
-    changes.push({ type: 'removed', line, amountDifference: subtractMoney('0', calculateLineTotal(line)) });
+    changes.push({ type: 'removed', line, amountDifference: negateMoney(calculateLineTotal(line)) });
   }
   return changes;
 }

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { isNegative } from '../../../shared/domain/money';
 import type { Quote } from '../../../shared/domain/records';
 import { calculateSubtotal, exceedsMaxAmount } from '../../lineItems';
 import type { QuoteFields } from './quoteFields';
@@ -28,7 +28,7 @@ export function findSendError(
   if (draft && hasNewerVersion(draft, versions)) {
     return 'quote_not_latest';
   }
-  if (new Big(calculateSubtotal(fields.items)).lt(0)) {
+  if (isNegative(calculateSubtotal(fields.items))) {
     return 'quote_subtotal_negative';
   }
   return fields.items.length === 0 ? 'quote_empty' : findSaveError(fields, versions);

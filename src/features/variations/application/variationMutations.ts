@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { joinDetails } from '../../../shared/domain/text';
 import type { RouteTarget } from '../../../shared/navigation';
 import {
+  getJobStreet,
   type MutationDefinition,
   type Patch,
   type QueueEntry,
-  type RecordReader,
   toPatchBody,
 } from '../../../shared/sync';
 import { calculateSubtotal, describeLines } from '../../lineItems';
@@ -23,10 +23,6 @@ interface CostPayload extends Target {
   description: string;
   actualCost: string;
   expectedCost: string | null;
-}
-
-function getStreet(records: RecordReader, jobId: string): string {
-  return splitAddress(records.getRecord('job', jobId)?.address ?? '').street;
 }
 
 function joinTypedText({ reason, items = [], extraWorkingDays }: Partial<VariationFields>): string {
@@ -68,7 +64,7 @@ export const createVariation: MutationDefinition<Target & { changes: VariationFi
     });
   },
   describeChange: (records, { jobId, changes }) => ({
-    title: t('variations:changes.create', { address: getStreet(records, jobId) }),
+    title: t('variations:changes.create', { address: getJobStreet(records, jobId) }),
     text: joinTypedText(changes),
   }),
   getRetryRoute: getEditorRoute,
@@ -90,7 +86,7 @@ export const updateVariation: MutationDefinition<Target & Patch<VariationFields>
     }
   },
   describeChange: (records, { jobId, changes }) => ({
-    title: t('variations:changes.update', { address: getStreet(records, jobId) }),
+    title: t('variations:changes.update', { address: getJobStreet(records, jobId) }),
     text: joinTypedText(changes),
   }),
   getRetryRoute: getEditorRoute,
@@ -110,7 +106,7 @@ export const sendVariation: MutationDefinition<Target & { expectedTotal: string 
     }
   },
   describeChange: (records, { jobId }) => ({
-    title: t('variations:changes.send', { address: getStreet(records, jobId) }),
+    title: t('variations:changes.send', { address: getJobStreet(records, jobId) }),
   }),
   getRetryRoute: getEditorRoute,
 };
@@ -127,7 +123,7 @@ export const withdrawVariation: MutationDefinition<Target> = {
     }
   },
   describeChange: (records, { jobId }) => ({
-    title: t('variations:changes.withdraw', { address: getStreet(records, jobId) }),
+    title: t('variations:changes.withdraw', { address: getJobStreet(records, jobId) }),
   }),
 };
 
@@ -152,7 +148,7 @@ export const saveAllowanceCost: MutationDefinition<CostPayload> = {
     }
   },
   describeChange: (records, { jobId, description, actualCost }) => ({
-    title: t('variations:changes.saveCost', { address: getStreet(records, jobId) }),
+    title: t('variations:changes.saveCost', { address: getJobStreet(records, jobId) }),
     text: joinDetails(description, actualCost),
   }),
   getRetryRoute: ({ jobId }, rejectionId) => ({ name: 'JobAllowances', params: { jobId, rejectionId } }),

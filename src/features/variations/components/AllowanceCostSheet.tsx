@@ -1,7 +1,6 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isZero, roundMoney } from '../../../shared/domain/money';
+import { isPositive, isZero, negateMoney } from '../../../shared/domain/money';
 import { FormSheet, MoneyField } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
 import { Card, FigureRow, Notice } from '../../../shared/ui';
@@ -24,9 +23,9 @@ function AdjustmentRows({
   const { t } = useTranslation('variations');
   const formatMoney = useMoneyFormatter();
   const terms = [
-    { label: t(new Big(difference).gt(0) ? 'allowances.excess' : 'allowances.saving'), amount: difference },
+    { label: t(isPositive(difference) ? 'allowances.excess' : 'allowances.saving'), amount: difference },
     { label: t('allowances.margin', { margin: Number(marginPercent) }), amount: margin },
-    { label: t('allowances.alreadyApproved'), amount: roundMoney(new Big(approvedTotal).neg()) },
+    { label: t('allowances.alreadyApproved'), amount: negateMoney(approvedTotal) },
   ].filter(({ amount }) => !isZero(amount));
   return (
     <>

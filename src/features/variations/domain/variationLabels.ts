@@ -1,8 +1,7 @@
-import Big from 'big.js';
-import type { MoneyFormatter } from '../../../shared/domain/money';
+import { isPositive, type MoneyFormatter } from '../../../shared/domain/money';
 import { formatSignedMoney } from '../../lineItems';
 
 /** "+$640.00", "−$400.00" or "$0.00". */
 export function formatPriceChange(amount: string, formatMoney: MoneyFormatter): string {
-  return `${new Big(amount).gt(0) ? '+' : ''}${formatSignedMoney(amount, formatMoney)}`;
+  return `${isPositive(amount) ? '+' : ''}${formatSignedMoney(amount, formatMoney)}`;
 }
