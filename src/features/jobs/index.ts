@@ -1,4 +1,3 @@
-export { useClosedJobRecords } from '../../shared/sync';
 export { jobMutations } from './application/jobMutations';
 export { JobCard } from './components/JobCard';
 export { JobCover } from './components/JobCover';

@@ -2,14 +2,18 @@ import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
 import { appendChecklistItem, type ChecklistItemUpdate } from '../../../shared/domain/checklists';
 import type { ChecklistItem } from '../../../shared/domain/records';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
-import type { MutationDefinition, RecordEditor, RecordReader } from '../../../shared/sync';
+import { joinDetails } from '../../../shared/domain/text';
+import {
+  getJobStreet,
+  type MutationDefinition,
+  type RecordEditor,
+  type RecordReader,
+} from '../../../shared/sync';
 import type { ChecklistParent } from '../domain/checklistParent';
 
-function getStreet(records: RecordReader, { type, id }: ChecklistParent): string {
+function getParentStreet(records: RecordReader, { type, id }: ChecklistParent): string {
   const parent = records.getRecord(type, id);
-  const job = parent && records.getRecord('job', parent.jobId);
-  return splitAddress(job?.address ?? '').street;
+  return parent ? getJobStreet(records, parent.jobId) : '';
 }
 
 /** The item's text, and the reason if the update has one. */
@@ -58,7 +62,7 @@ export const addChecklistItem: MutationDefinition<{ parent: ChecklistParent; id:
     );
   },
   describeChange: (records, { parent, text }) => ({
-    title: t('checklists:changes.add', { street: getStreet(records, parent) }),
+    title: t('checklists:changes.add', { street: getParentStreet(records, parent) }),
     text,
   }),
 };
@@ -79,7 +83,7 @@ export const deleteChecklistItem: MutationDefinition<{ parent: ChecklistParent; 
     updateChecklistLocally(records, parent, checklist => checklist.filter(item => item.id !== id));
   },
   describeChange: (records, { parent, id }) => ({
-    title: t('checklists:changes.remove', { street: getStreet(records, parent) }),
+    title: t('checklists:changes.remove', { street: getParentStreet(records, parent) }),
     text: describeItemUpdate(records, parent, { itemId: id }),
   }),
 };

@@ -1,14 +1,8 @@
 import { useMemo } from 'react';
 import { listPaperwork, type Paperwork } from '../../../shared/domain/documents';
-import type { DocumentRevision, PortalJob } from '../../../shared/domain/records';
+import type { DocumentRevision } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
-import { useClosedJobRecords, useCompany, useRecord, useRecords, useRecordsBy } from '../../../shared/sync';
-
-export function useVisibleJob(jobId: string): PortalJob | undefined {
-  const staffView = useRecord('job', jobId);
-  const customerView = useRecord('portalJob', jobId);
-  return staffView ?? customerView;
-}
+import { useClosedJobRecords, useCompany, useJob, useRecords, useRecordsBy } from '../../../shared/sync';
 
 /** The first is the current one. */
 export function useRevisions(documentId: string): DocumentRevision[] {
@@ -17,7 +11,7 @@ export function useRevisions(documentId: string): DocumentRevision[] {
 }
 
 export function usePaperwork(jobId: string): Paperwork[] {
-  const job = useVisibleJob(jobId);
+  const job = useJob(jobId);
   useClosedJobRecords(jobId);
   const company = useCompany();
   const selections = useRecordsBy('selection', 'jobId', jobId);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { useCompany, usePermission } from '../../../shared/sync';
+import { useCompany, useJob, usePermission } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -18,7 +18,6 @@ import {
 } from '../../../shared/ui';
 import { DocumentRow } from '../components/DocumentRow';
 import { PaperworkRow } from '../components/PaperworkRow';
-import { useVisibleJob } from '../hooks/documentHooks';
 import { useJobDocumentsScreen } from '../hooks/useJobDocumentsScreen';
 
 function JobDocuments({ job }: { job: PortalJob }): ReactNode {
@@ -67,6 +66,6 @@ function JobDocuments({ job }: { job: PortalJob }): ReactNode {
 
 export function JobDocumentsScreen({ route }: ScreenProps<'JobDocuments'>): ReactNode {
   const { t } = useTranslation('documents');
-  const job = useVisibleJob(route.params.jobId);
+  const job = useJob(route.params.jobId);
   return job ? <JobDocuments job={job} /> : <MissingRecordScreen title={t('title')} />;
 }

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { PDF_TYPE } from '../../../shared/domain/documents';
 import { splitAddress } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useQueueEntries } from '../../../shared/sync';
+import { useJob, useQueueEntries } from '../../../shared/sync';
 import { DetailHeader, MissingRecordScreen } from '../../../shared/ui';
 import { FileViewer } from '../components/FileViewer';
 import { formatSharedFileName } from '../domain/fileText';
-import { usePaperwork, useVisibleJob } from '../hooks/documentHooks';
+import { usePaperwork } from '../hooks/documentHooks';
 
 export function PaperworkScreen({ route }: ScreenProps<'Paperwork'>): ReactNode {
   const { t } = useTranslation('documents');
   const { jobId, kind } = route.params;
-  const job = useVisibleJob(jobId);
+  const job = useJob(jobId);
   const paperwork = usePaperwork(jobId).find(item => item.kind === kind);
   const entries = useQueueEntries();
   const title = t(`paperwork.${kind}`);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
+import { useJob } from '../../../shared/sync';
 import {
   DetailHeader,
   EmptyState,
@@ -79,7 +79,6 @@ function JobGallery({ job }: { job: PortalJob }): ReactNode {
 
 export function JobGalleryScreen({ route }: ScreenProps<'JobGallery'>): ReactNode {
   const { t } = useTranslation('gallery');
-  const staffJob = useRecord('job', route.params.jobId);
-  const job = useRecord('portalJob', route.params.jobId) ?? staffJob;
+  const job = useJob(route.params.jobId);
   return job ? <JobGallery job={job} /> : <MissingRecordScreen title={t('title')} />;
 }

@@ -1,6 +1,7 @@
 import type { ChecklistItemUpdate } from '../../../shared/domain/checklists';
 import { addDays } from '../../../shared/domain/dates';
 import { deriveJobStatus } from '../../../shared/domain/jobs';
+import { sortByOrder } from '../../../shared/domain/ordering';
 import type { Defect, Handover, PortalJob, PortalJobStage } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
 import { useOpenRoute } from '../../../shared/navigation';
@@ -73,7 +74,7 @@ export function useHandover(jobId: string): HandoverViewModel | null {
     job,
     jobStatus,
     handover,
-    stages: sortBy(stages, stage => stage.order),
+    stages: sortByOrder(stages),
     defects: sortBy(defects, defect => defect.createdAt + defect.id),
     customerName,
     ownerNames: (isCustomer ? [member] : owners).map(owner => owner.name),

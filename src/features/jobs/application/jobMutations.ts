@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
-import { splitAddress } from '../../../shared/domain/text';
 import {
+  getJobStreet,
   type MutationDefinition,
   type Patch,
   replanJobLocally,
@@ -26,9 +26,7 @@ export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields>
     }
   },
   describeChange: (records, { id, patch }) => ({
-    title: t('jobs:changes.update', {
-      street: splitAddress(records.getRecord('job', id)?.address ?? '').street,
-    }),
+    title: t('jobs:changes.update', { street: getJobStreet(records, id) }),
     text: patch.changes.address,
   }),
   getRetryRoute: ({ id }, rejectionId) => ({ name: 'EditJob', params: { jobId: id, rejectionId } }),

@@ -6,15 +6,18 @@ import {
   setChecklistItem,
 } from '../../../shared/domain/checklists';
 import { startStage } from '../../../shared/domain/jobs';
-import { splitAddress } from '../../../shared/domain/text';
-import { type MutationDefinition, type RecordReader, updateStageLocally } from '../../../shared/sync';
+import {
+  getJobStreet,
+  type MutationDefinition,
+  type RecordReader,
+  updateStageLocally,
+} from '../../../shared/sync';
 import { describeItemUpdate } from '../../checklists';
 
 export function getStageLabel(records: RecordReader, stageId: string): string {
   const stage = records.getRecord('jobStage', stageId);
-  const job = stage && records.getRecord('job', stage.jobId);
-  return job
-    ? t('jobs:changes.stageLabel', { name: stage.name, street: splitAddress(job.address).street })
+  return stage
+    ? t('jobs:changes.stageLabel', { name: stage.name, street: getJobStreet(records, stage.jobId) })
     : '';
 }
 

@@ -1,40 +1,21 @@
 import type { Job, MaintenanceRequest, Member } from '../../../shared/domain/records';
-import { createSearchMatcher, normalizeForSearch } from '../../../shared/domain/text';
+import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
 
-type RequestSearch = (query: string) => readonly MaintenanceRequest[];
-
-/** The returned function normalizes each request's text once, on the first search. */
+/** Returns a search by the request's text, the job's address and its owners' names. */
 export function createRequestSearch(
   requests: readonly MaintenanceRequest[],
   jobs: readonly Job[],
   members: readonly Member[],
-): RequestSearch {
-  let searchIndex: { request: MaintenanceRequest; text: string }[] | undefined;
-
-  function buildSearchIndex(): NonNullable<typeof searchIndex> {
-    const memberNames = new Map(members.map(member => [member.id, member.name]));
-    const jobTexts = new Map(
-      jobs.map(job => [
-        job.id,
-        [job.address, memberNames.get(job.customerMemberId), memberNames.get(job.jointOwnerId ?? '')].join(
-          ' ',
-        ),
-      ]),
-    );
-    return requests.map(request => ({
-      request,
-      text: normalizeForSearch(
-        [request.title, request.description, request.area, jobTexts.get(request.jobId)].join(' '),
-      ),
-    }));
-  }
-
+): (query: string) => readonly MaintenanceRequest[] {
+  const jobsById = new Map(jobs.map(job => [job.id, job]));
+  const namesByMemberId = new Map(members.map(member => [member.id, member.name]));
+  const getSearchText = createSearchTextCache<MaintenanceRequest>(({ title, description, area, jobId }) => {
+    const job = jobsById.get(jobId);
+    const ownerNames = [job?.customerMemberId, job?.jointOwnerId].map(id => id && namesByMemberId.get(id));
+    return [title, description, area, job?.address, ...ownerNames];
+  });
   return query => {
-    if (!query.trim()) {
-      return requests;
-    }
-    searchIndex ??= buildSearchIndex();
     const matchesQuery = createSearchMatcher(query);
-    return searchIndex.filter(({ text }) => matchesQuery(text)).map(({ request }) => request);
+    return query.trim() ? requests.filter(request => matchesQuery(getSearchText(request))) : requests;
   };
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
-import { useRecordsBy } from '../../../shared/sync';
-import { useClosedJobRecords } from '../../jobs';
+import { useClosedJobRecords, useRecordsBy } from '../../../shared/sync';
 import { buildRequestHistory, type HistoryEntry } from '../domain/requestHistory';
 
 interface RequestHistoryViewModel {

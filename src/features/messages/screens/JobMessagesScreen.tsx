@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { useCompany, usePermission, useRecord } from '../../../shared/sync';
+import { useCompany, useJob, usePermission, useRecord } from '../../../shared/sync';
 import {
   DetailHeader,
   EmptyState,
@@ -89,9 +89,7 @@ function JobMessages({ job }: { job: PortalJob }): ReactNode {
 
 export function JobMessagesScreen({ route }: ScreenProps<'JobMessages'>): ReactNode {
   const { t } = useTranslation('messages');
-  const staffView = useRecord('job', route.params.jobId);
-  const customerView = useRecord('portalJob', route.params.jobId);
-  const job = staffView ?? customerView;
+  const job = useJob(route.params.jobId);
   // A notification can change the params of this screen, and a draft must not move with them.
   return job ? <JobMessages key={job.id} job={job} /> : <MissingRecordScreen title={t('title')} />;
 }

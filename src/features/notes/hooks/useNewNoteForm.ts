@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { sortByOrder } from '../../../shared/domain/ordering';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
-import { sortBy } from '../../../shared/lib/collections';
 import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { useMutate, useRecord, useRecordsBy, useRejectedPayload } from '../../../shared/sync';
@@ -25,7 +25,7 @@ export function useNewNoteForm({ jobId, stageId, rejectionId }: RouteParams['Not
   const navigation = useAppNavigation();
   const mutate = useMutate();
   const showToast = useToast();
-  const stages = sortBy(useRecordsBy('jobStage', 'jobId', jobId), stage => stage.order);
+  const stages = sortByOrder(useRecordsBy('jobStage', 'jobId', jobId));
   const rejectedNote = useRejectedPayload(createNote, rejectionId);
   const coordinates = useCoordinates(!rejectedNote);
 
