@@ -1,4 +1,4 @@
-"""Add indexes."""
+"""Add indexes, and drop a redundant foreign key."""
 
 from alembic import op
 
@@ -7,6 +7,7 @@ down_revision = "0006"
 
 
 def upgrade() -> None:
+    op.drop_constraint(op.f("fk_quote_item_company_id"), "quote_item", type_="foreignkey")
     op.create_index(op.f("ix_allowance_cost_company_id"), "allowance_cost", ["company_id"], unique=False)
     op.create_index(
         op.f("ix_claim_schedule_company_id_job_id"), "claim_schedule", ["company_id", "job_id"], unique=False
@@ -67,3 +68,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_comment_company_id_created_at"), table_name="comment")
     op.drop_index(op.f("ix_claim_schedule_company_id_job_id"), table_name="claim_schedule")
     op.drop_index(op.f("ix_allowance_cost_company_id"), table_name="allowance_cost")
+    op.create_foreign_key(
+        op.f("fk_quote_item_company_id"),
+        "quote_item",
+        "company",
+        ["company_id"],
+        ["id"],
+        deferrable=True,
+        initially="DEFERRED",
+    )

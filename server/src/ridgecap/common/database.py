@@ -52,7 +52,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         hide_parameters=True,
         json_deserializer=from_json,
         connect_args={
-            "options": "-c timezone=UTC",
+            # Compiling a query with many subqueries takes several times as long as running it.
+            "options": "-c timezone=UTC -c jit=off",
             "connect_timeout": 5,
             # A host that fails over sends no reset, and the kernel's defaults wait 15 minutes or more.
             "keepalives_idle": 30,

@@ -79,7 +79,8 @@ class QuoteItem(Base):
         create_foreign_key("quote.id", ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    company_id: Mapped[UUID] = mapped_column(create_foreign_key("company.id"))
+    # A copy of the quote's. A foreign key would double the checks at commit, which run once for each row.
+    company_id: Mapped[UUID]
     description: Mapped[str]
     qty: Mapped[Decimal] = mapped_column(Numeric(12, 3))
     unit: Mapped[str]

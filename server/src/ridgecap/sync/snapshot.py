@@ -64,6 +64,9 @@ class Position(BaseModel):
     sent_weight: int = Field(default=0, ge=0, le=MAX_SEQUENCE)
     total_weight: int = Field(default=0, ge=0, le=MAX_SEQUENCE)
 
+    def calculate_percent(self) -> int:
+        return min(99, 100 * self.sent_weight // self.total_weight) if self.total_weight else 0
+
 
 class SnapshotPage(NamedTuple):
     ids_by_type: dict[RecordType, set[UUID]]
@@ -90,12 +93,14 @@ def select_step_ids(context: Context, step: Step) -> Select[UUID]:
     )
 
 
-async def count_records(context: Context, steps: list[Step]) -> dict[Step, int]:
+async def calculate_total_weight(context: Context) -> int:
+    steps = list_steps(STEPS[0])
     counts = [
         select(func.count()).select_from(select_step_ids(context, step).subquery()).scalar_subquery()
         for step in steps
     ]
-    return dict(zip(steps, (await context.session.execute(select(*counts))).one(), strict=True))
+    row = (await context.session.execute(select(*counts))).one()
+    return sum(count * step.get_record_weight() for step, count in zip(steps, row, strict=True))
 
 
 def select_step_changes(context: Context, position: Position) -> Select[UUID, int]:
@@ -113,15 +118,13 @@ def select_step_changes(context: Context, position: Position) -> Select[UUID, in
 
 async def read_snapshot_page(context: Context, position_text: str, limit: int) -> SnapshotPage:
     position = parse_position(position_text)
-    steps = list_steps(position.step)
-    if position_text == SNAPSHOT_START:
-        counts = await count_records(context, steps)
-        position.total_weight = sum(count * step.get_record_weight() for step, count in counts.items())
-        steps = [step for step in steps if counts[step] > 0]
+    # Counting reads the whole company, so it waits for the second page: a member is waiting for the first.
+    if position_text != SNAPSHOT_START and position.total_weight == 0:
+        position.total_weight = await calculate_total_weight(context)
 
     ids_by_type: defaultdict[RecordType, set[UUID]] = defaultdict(set)
     final_weight = position.sent_weight + limit
-    for step in steps:
+    for step in list_steps(position.step):
         if step != position.step:
             position.step, position.before_sequence = step, MAX_SEQUENCE
         row_limit = max(1, (final_weight - position.sent_weight) // step.get_record_weight())
@@ -131,7 +134,8 @@ async def read_snapshot_page(context: Context, position_text: str, limit: int) -
             position.before_sequence = sequence
         position.sent_weight += len(rows) * step.get_record_weight()
         if len(rows) == row_limit:
-            percent = min(99, 100 * position.sent_weight // max(1, position.total_weight))
-            progress = SnapshotProgress(position=position.model_dump_json(), percent=percent)
+            progress = SnapshotProgress(
+                position=position.model_dump_json(), percent=position.calculate_percent()
+            )
             return SnapshotPage(ids_by_type, progress)
     return SnapshotPage(ids_by_type, None)
