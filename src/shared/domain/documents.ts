@@ -4,6 +4,7 @@ import { sortBy } from '../lib/collections';
 import type {
   ColourCategory,
   ColourOption,
+  Company,
   Defect,
   DocumentRevision,
   Handover,
@@ -69,8 +70,13 @@ export function indexCurrentRevisions(revisions: readonly DocumentRevision[]): M
   return new Map(sortBy(revisions, ({ number }) => number).map(revision => [revision.documentId, revision]));
 }
 
+/** The fields of `company` that the server prints as they are now. Its name and numbers are the contract's. */
+export function getLetterhead(company: PortalCompany & Partial<Pick<Company, 'logoPath'>>): unknown[] {
+  return [company.address, company.phone, company.email, company.logoPath];
+}
+
 function getPaperworkFile({ job, company }: PaperworkSources, url: string, content: unknown): DocumentFile {
-  const heading = [company.address, company.phone, company.email, job.address, job.jointOwnerId];
+  const heading = [...getLetterhead(company), job.address, job.jointOwnerId];
   const fingerprint = v5(JSON.stringify([url, heading, content]), v5.URL);
   return { name: formatFileName(job.id, fingerprint, PDF_TYPE), url, contentType: PDF_TYPE };
 }

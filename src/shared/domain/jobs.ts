@@ -20,6 +20,11 @@ export function isOwnJob(job: Job, memberId: string): boolean {
   return job.supervisorId === memberId || job.soldBy === memberId;
 }
 
+/** The fields of a job that every role has: staff store it as `job`, and customers as `portalJob`. */
+export function getJob(records: RecordReader, jobId: string): PortalJob | undefined {
+  return records.getRecord('job', jobId) ?? records.getRecord('portalJob', jobId);
+}
+
 /** Every job in a customer's replica is their own. */
 export function listOwnJobs(records: RecordReader, memberId: string): PortalJob[] {
   return [

@@ -4,15 +4,12 @@ import { Observable } from '../lib/Observable';
 import type { FileInfo, FileStore } from '../ports';
 import { throwStorageError } from '../storage/StorageError';
 import { selectFilesToEvict } from './eviction';
+import { getBaseName } from './getBaseName';
 
 /** A queue entry's file. `name` is that of a `DocumentFile`. */
 export interface DocumentUpload {
   fileId: string;
   name: string;
-}
-
-function getBaseName({ name }: FileInfo): string {
-  return name.slice(name.lastIndexOf('/') + 1);
 }
 
 /**

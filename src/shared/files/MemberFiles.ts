@@ -4,12 +4,13 @@ import { Observable } from '../lib/Observable';
 import type { FileInfo, FileStore } from '../ports';
 import { throwStorageError } from '../storage/StorageError';
 import { selectFilesToEvict } from './eviction';
+import { getBaseName } from './getBaseName';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 const CACHE_WRITES_PER_TRIM = 25;
 // A form that is still open may hold a photo that no entry or draft refers to yet.
 const UNSAVED_PHOTO_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
-const FILE_ID_LENGTH = 36;
+const ID_LENGTH = 36;
 const FILE_PATH_PREFIX = '/files/';
 
 export type PhotoSize = 'thumbnail' | 'full';
@@ -20,12 +21,13 @@ export interface UploadProgress {
   fraction: number;
 }
 
-function getFileId(path: string): string {
+export function getFileId(path: string): string {
   return path.slice(FILE_PATH_PREFIX.length);
 }
 
-function getFileName({ name }: FileInfo): string {
-  return name.slice(name.lastIndexOf('/') + 1);
+/** A file's name starts with the id of the photo, or of the record that the PDF was rendered from. */
+function parseLeadingId(file: FileInfo): string {
+  return getBaseName(file).slice(0, ID_LENGTH);
 }
 
 /**
@@ -128,11 +130,11 @@ export class MemberFiles {
     this.evictionCount.setValue(this.evictionCount.getValue() + evictedFiles.length);
   }
 
-  /** Deletes the cached files whose name satisfies `shouldDelete`, except those of unsent work. */
-  async deleteCachedFiles(shouldDelete: (fileName: string) => boolean): Promise<void> {
+  /** Keeps the files whose name starts with one of `keptIds`, and those of unsent work. */
+  async deleteCachedFilesExcept(keptIds: ReadonlySet<string>): Promise<void> {
     const cachedFiles = await this.fileStore.listFiles(`${this.memberId}/cache`);
     const isUnsent = this.createUnsentMatcher();
-    const deletedFiles = cachedFiles.filter(file => shouldDelete(getFileName(file)) && !isUnsent(file));
+    const deletedFiles = cachedFiles.filter(file => !keptIds.has(parseLeadingId(file)) && !isUnsent(file));
     for (const file of deletedFiles) {
       await this.fileStore.deletePath(file.name);
     }
@@ -146,7 +148,7 @@ export class MemberFiles {
 
   private createUnsentMatcher(): (file: FileInfo) => boolean {
     const unsentJson = JSON.stringify(this.listUnsentWork());
-    return file => unsentJson.includes(getFileName(file).slice(0, FILE_ID_LENGTH));
+    return file => unsentJson.includes(parseLeadingId(file));
   }
 
   private async trimFilesPeriodically(): Promise<void> {

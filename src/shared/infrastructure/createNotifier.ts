@@ -22,7 +22,7 @@ function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
-async function showNotification({ id, title, body }: LocalNotification): Promise<void> {
+async function displayNotification({ id, title, body }: LocalNotification): Promise<void> {
   // Creating a channel that exists keeps the user's settings for it.
   await notifee.createChannel({
     id: CHANNEL_ID,
@@ -70,7 +70,13 @@ export function createNotifier(): Notifier {
   return {
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-    showNotification,
+    showNotification(notification) {
+      // A job's messages share one id, and a press on the next one is not a duplicate.
+      if (notification.id === lastPressedId) {
+        lastPressedId = undefined;
+      }
+      return displayNotification(notification);
+    },
     clearNotifications: () => notifee.cancelDisplayedNotifications(),
     onPress: presses.setListener,
   };

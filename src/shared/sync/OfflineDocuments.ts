@@ -7,7 +7,7 @@ import {
   type Paperwork,
   parseJobId,
 } from '../domain/documents';
-import { listOwnJobs } from '../domain/jobs';
+import { getJob, listOwnJobs } from '../domain/jobs';
 import type { RecordKey, RecordType } from '../domain/records';
 import type { DocumentFiles } from '../files/DocumentFiles';
 import { sortBy } from '../lib/collections';
@@ -144,7 +144,7 @@ export class OfflineDocuments {
 
   private listJobPaperwork(jobId: string): Paperwork[] {
     const { records, membership } = this.dependencies;
-    const job = records.getRecord('job', jobId) ?? records.getRecord('portalJob', jobId);
+    const job = getJob(records, jobId);
     const company =
       records.getRecord('company', membership.companyId) ??
       records.getRecord('portalCompany', membership.companyId);

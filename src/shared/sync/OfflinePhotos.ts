@@ -3,32 +3,18 @@ import { listOwnJobs } from '../domain/jobs';
 import type { RecordKey, RecordType } from '../domain/records';
 import type { MemberFiles } from '../files/MemberFiles';
 import { sortBy } from '../lib/collections';
+import { listPhotoRecords, PHOTO_RECORD_TYPES } from './listPhotoRecords';
 import type { RecordReader } from './RecordTables';
 
 // About a quarter of the file cache's size limit.
 const MAX_PREFETCH_COUNT = 1_500;
-const SOURCE_TYPES: RecordType[] = [
-  'job',
-  'note',
-  'portalNote',
-  'defect',
-  'maintenanceRequest',
-  'message',
-  'colourOption',
-];
+const SOURCE_TYPES: RecordType[] = ['job', 'colourOption', ...PHOTO_RECORD_TYPES];
 
 /** The swatches, then the photos of the member's own open jobs, newest first. */
 function listPhotoPaths(records: RecordReader, memberId: string): string[] {
   const photoRecords = listOwnJobs(records, memberId)
     .filter(job => job.status !== 'closed')
-    .flatMap(job => [
-      ...records.listRecordsBy('note', 'jobId', job.id),
-      ...records.listRecordsBy('portalNote', 'jobId', job.id),
-      ...records.listRecordsBy('defect', 'jobId', job.id),
-      ...records.listRecordsBy('maintenanceRequest', 'jobId', job.id),
-      ...records.listRecordsBy('message', 'jobId', job.id),
-    ])
-    .filter(record => record.photoPaths.length > 0);
+    .flatMap(job => listPhotoRecords(records, job.id));
   return [
     ...records.listRecords('colourOption').flatMap(option => option.imagePath ?? []),
     ...sortBy(photoRecords, record => record.createdAt, 'descending').flatMap(record => record.photoPaths),

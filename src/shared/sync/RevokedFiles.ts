@@ -1,12 +1,29 @@
-import type { MemberFiles } from '../files/MemberFiles';
+import { getFileId, type MemberFiles } from '../files/MemberFiles';
+import { listPhotoRecords } from './listPhotoRecords';
 import type { RecordStore } from './RecordStore';
+import type { RecordReader } from './RecordTables';
 import type { Checkpoint } from './ReplicaStorage';
 
-const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+/** The ids of every photo, and of every record with a PDF, that a customer can open. */
+function listPortalFileIds(records: RecordReader): string[] {
+  const quotes = records.listRecords('portalQuote');
+  const variations = records.listRecords('variation');
+  const photoPaths = [
+    ...records
+      .listRecords('portalJob')
+      .flatMap(job => listPhotoRecords(records, job.id))
+      .flatMap(record => record.photoPaths),
+    ...records.listRecords('colourOption').flatMap(option => option.imagePath ?? []),
+    ...quotes.flatMap(quote => quote.paperPhotoPath ?? []),
+    ...[...variations, ...records.listRecords('handover')].flatMap(record => record.signaturePath ?? []),
+  ];
+  const pdfRecords = [...quotes, ...variations, ...records.listRecords('claim')];
+  return [...photoPaths.map(getFileId), ...pdfRecords.map(record => record.id)];
+}
 
 /**
- * Deletes a customer's cached photos and PDFs once their records have left the portal. A cached file
- * stays while its name holds the id of a record, or of a file that a record or unsent work refers to.
+ * Deletes a customer's files in `MemberFiles` once their records have left the portal. Staff keep theirs:
+ * a record that is outside their working set is still visible to them.
  */
 export class RevokedFiles {
   // In memory, so that the first pull after a launch finishes an interrupted deletion.
@@ -14,18 +31,16 @@ export class RevokedFiles {
 
   constructor(
     private readonly store: RecordStore,
+    private readonly records: RecordReader,
     private readonly files: MemberFiles,
   ) {}
 
   /** Call it after each pull. */
   async deleteFiles(): Promise<void> {
     const checkpoint = this.store.checkpoint.getValue();
-    if (checkpoint?.kind !== 'portal' || checkpoint === this.handledCheckpoint) {
-      return;
+    if (checkpoint?.kind === 'portal' && checkpoint !== this.handledCheckpoint) {
+      await this.files.deleteCachedFilesExcept(new Set(listPortalFileIds(this.records)));
+      this.handledCheckpoint = checkpoint;
     }
-    const records = this.store.listKeys().map(key => this.store.getRecord(key.recordType, key.recordId));
-    const referencedIds = new Set(JSON.stringify(records).match(ID_PATTERN));
-    await this.files.deleteCachedFiles(name => !name.match(ID_PATTERN)?.some(id => referencedIds.has(id)));
-    this.handledCheckpoint = checkpoint;
   }
 }

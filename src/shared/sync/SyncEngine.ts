@@ -2,6 +2,7 @@ import { type ApiClient, ApiError, isRefusal, NetworkError } from '../api';
 import type { DocumentFiles, DocumentUpload } from '../files/DocumentFiles';
 import type { MemberFiles } from '../files/MemberFiles';
 import { calculateBackoffMs } from '../lib/calculateBackoffMs';
+import { sortBy } from '../lib/collections';
 import { Mutex } from '../lib/Mutex';
 import { Observable } from '../lib/Observable';
 import type { MutationQueue, QueueEntry, RejectionReason } from './MutationQueue';
@@ -23,6 +24,11 @@ interface SyncEngineDependencies {
   onFailure(error: unknown): void;
 }
 
+interface WaitingUpload {
+  entry: QueueEntry;
+  upload: DocumentUpload;
+}
+
 function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof NetworkError) {
     return 'offline';
@@ -35,6 +41,7 @@ export class SyncEngine {
   readonly failure = new Observable<SyncFailure | null>(null);
   readonly latestRejection = new Observable<RejectionReason | null>(null);
   private readonly mutex = new Mutex();
+  private readonly uploadFailureCounts = new Map<string, number>();
   private nextCycle: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
@@ -90,17 +97,25 @@ export class SyncEngine {
       // A failure must not hold back the queue, and the pull below reports it.
       await pullFirstPage().catch(() => {});
     }
+    // An upload in flight can leave the outbox during this cycle, and its success requests the next one.
+    const canStartUpload = !this.isUploadingDocument;
+    const waitingUploads: WaitingUpload[] = [];
     const deferredIds = new Set<string>();
     try {
       for (let entry = queue.findNextEntry(deferredIds); entry; entry = queue.findNextEntry(deferredIds)) {
         if (entry.documentUpload && (await documents.isInOutbox(entry.documentUpload.name))) {
           deferredIds.add(entry.id);
-          void this.uploadDocument(entry, entry.documentUpload);
+          waitingUploads.push({ entry, upload: entry.documentUpload });
         } else {
           await this.sendEntry(entry, deferredIds);
         }
       }
     } finally {
+      // Fewest failures first, so that one file that keeps failing does not hold back the others.
+      const [nextUpload] = sortBy(waitingUploads, ({ entry }) => this.getUploadFailureCount(entry));
+      if (canStartUpload && nextUpload) {
+        void this.uploadDocument(nextUpload);
+      }
       // An entry that keeps failing must not stop other members' changes from arriving.
       await pullRecords();
       await queue.deleteSentEntries();
@@ -108,19 +123,21 @@ export class SyncEngine {
   }
 
   /** Runs outside the cycle, which a large file would hold up for minutes. A later cycle retries a failure. */
-  private async uploadDocument(entry: QueueEntry, upload: DocumentUpload): Promise<void> {
-    if (this.isUploadingDocument) {
-      return;
-    }
+  private async uploadDocument({ entry, upload }: WaitingUpload): Promise<void> {
     this.isUploadingDocument = true;
     try {
       await this.dependencies.documents.uploadFile(upload).catch(error => this.rejectIfRefused(entry, error));
       void this.requestCycle();
     } catch (error) {
+      this.uploadFailureCounts.set(entry.id, this.getUploadFailureCount(entry) + 1);
       this.dependencies.onFailure(error);
     } finally {
       this.isUploadingDocument = false;
     }
+  }
+
+  private getUploadFailureCount(entry: QueueEntry): number {
+    return this.uploadFailureCounts.get(entry.id) ?? 0;
   }
 
   private async sendEntry(entry: QueueEntry, deferredIds: ReadonlySet<string>): Promise<void> {

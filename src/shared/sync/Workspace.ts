@@ -71,7 +71,7 @@ export class Workspace {
     this.view = new LocalView(this.store, records => this.applyQueuedMutations(records));
     this.records = this.view.records;
     this.offlinePhotos = new OfflinePhotos(this.records, this.files, membership.memberId);
-    this.revokedFiles = new RevokedFiles(this.store, this.files);
+    this.revokedFiles = new RevokedFiles(this.store, this.records, this.files);
     const syncDependencies = {
       documents: this.documents,
       queue: this.queue,

@@ -13,7 +13,8 @@ export function ClaimPdfScreen({ route }: ScreenProps<'ClaimPdf'>): ReactNode {
   }
   const source = {
     url: buildRequest('get', '/claims/{claim_id}/pdf', { path: { claim_id: claim.id } }).url,
-    cacheKey: `claim-${claim.id}-${claim.status}`,
+    recordId: claim.id,
+    contentKey: claim.status,
     sharedFileName: `${claim.invoice.reference}.pdf`,
   };
   return <PdfScreen title={claim.invoice.reference} source={source} />;

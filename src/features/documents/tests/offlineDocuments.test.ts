@@ -39,12 +39,12 @@ async function openPhone(role: Role, records: RecordSet) {
   return { phone, network: phone.network, workspace, waitForFileCount };
 }
 
-async function enqueueRevision(workspace: Workspace) {
-  const { name } = getRevisionFile(REVISION);
+async function enqueueRevision(workspace: Workspace, revision = REVISION) {
+  const { name } = getRevisionFile(revision);
   const sizeBytes = await workspace.documents.importFile('data:;base64,AA==', name);
-  const file = { id: REVISION.id, name, label: 'plan.pdf', contentType: REVISION.contentType, sizeBytes };
+  const file = { id: revision.id, name, label: 'plan.pdf', contentType: revision.contentType, sizeBytes };
   await workspace.enqueueMutation(createRevision, {
-    documentId: DOCUMENT.id,
+    documentId: revision.documentId,
     jobId: JOB.id,
     fields: DOCUMENT,
     file,
@@ -74,6 +74,22 @@ describe('downloading ahead of time', () => {
     expect([...routes]).toEqual([DOWNLOAD_ROUTE]);
   });
 
+  test('fetches the paperwork again after the logo changes', async () => {
+    const { network, workspace, waitForFileCount } = await openPhone('supervisor', {
+      company: [buildCompany()],
+      job: [JOB],
+      handover: [HANDOVER],
+    });
+    await waitForFileCount(1);
+
+    stubPulls(network, 'supervisor', { company: [buildCompany({ logoPath: '/files/new-logo' })] });
+    await workspace.engine.runCycle();
+
+    await waitFor(() =>
+      expect(network.listRequests(`GET /handovers/${HANDOVER.id}/certificate`)).toHaveLength(2),
+    );
+  });
+
   test('keeps a document when the photo cache is emptied', async () => {
     const { phone, workspace, waitForFileCount } = await openPhone('supervisor', {
       job: [JOB],
@@ -81,7 +97,7 @@ describe('downloading ahead of time', () => {
     });
     await waitForFileCount(1);
 
-    await workspace.files.deleteCachedFiles(() => true);
+    await workspace.files.deleteCachedFilesExcept(new Set());
 
     expect(phone.fileStore.files.size).toBe(1);
   });
@@ -174,6 +190,24 @@ describe('during a slow upload', () => {
     await workspace.engine.runCycle();
 
     expect(network.listRequests(`PATCH /documents/${id}`)).toHaveLength(expectedCount);
+  });
+});
+
+test('an upload that keeps failing does not hold back that of another document', async () => {
+  const laterRevision = buildDocumentRevision({ jobId: JOB.id, documentId: buildDocument().id });
+  const { network, workspace } = await openPhone('supervisor', { job: [JOB], document: [DOCUMENT] });
+  network.stubResponse('POST /document-files', ({ query }) => ({
+    status: query.get('id') === REVISION.id ? 500 : 201,
+    body: {},
+  }));
+  await enqueueRevision(workspace);
+  await enqueueRevision(workspace, laterRevision);
+
+  await waitFor(async () => {
+    await workspace.engine.requestCycle();
+    expect(network.listRequests('POST /document-revisions')[0]?.body).toMatchObject({
+      documentId: laterRevision.documentId,
+    });
   });
 });
 

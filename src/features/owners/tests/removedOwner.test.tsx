@@ -9,7 +9,7 @@ function buildHome(address: string, photoId: string) {
   const quote = { ...buildQuote({ status: 'accepted' }), items: [] };
   const job = buildJob({ address, quoteId: quote.id });
   const note = buildNote({ jobId: job.id, photoPaths: [`/files/${photoId}`] });
-  const fileNames = [`${photoId}-full.jpg`, `quote-${quote.id}-fingerprint-0.pdf`];
+  const fileNames = [`${photoId}-full.jpg`, `${quote.id}-fingerprint.pdf`];
   return { quote, job, note, cacheNames: fileNames.map(name => `${CACHE_DIRECTORY}/${name}`) };
 }
 

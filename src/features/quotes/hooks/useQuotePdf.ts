@@ -15,7 +15,8 @@ export function useQuotePdf(quote: Quote | PortalQuote): PdfSource {
   const fingerprint = useMemo(() => calculatePdfFingerprint(quote, company, lead), [quote, company, lead]);
   return {
     url: buildRequest('get', '/quotes/{quote_id}/pdf', { path: { quote_id: quote.id } }).url,
-    cacheKey: `quote-${quote.id}-${fingerprint}`,
+    recordId: quote.id,
+    contentKey: fingerprint,
     sharedFileName: `${formatReference(quote.number)}-v${quote.version}.pdf`,
     hasUnsentChanges,
   };

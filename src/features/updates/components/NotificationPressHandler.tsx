@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { getJob } from '../../../shared/domain/jobs';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useServices } from '../../../shared/ports';
 import { useIsReplicaLoaded, useWorkspace } from '../../../shared/sync';
@@ -22,7 +23,7 @@ export function NotificationPressHandler(): null {
     return notifier.onPress(notificationId => {
       const event = records.getRecord('event', notificationId);
       // A message's notification has the id of its job.
-      const job = records.getRecord('job', notificationId) ?? records.getRecord('portalJob', notificationId);
+      const job = getJob(records, notificationId);
       if (event) {
         openEvent(event);
       } else if (job) {

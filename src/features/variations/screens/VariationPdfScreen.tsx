@@ -14,8 +14,8 @@ export function VariationPdfScreen({ route }: ScreenProps<'VariationPdf'>): Reac
   const { id, number } = variation;
   const source = {
     url: buildRequest('get', '/variations/{variation_id}/pdf', { path: { variation_id: id } }).url,
-    // An approved variation is immutable.
-    cacheKey: `variation-${id}`,
+    // An approved variation is immutable, so it needs no `contentKey`.
+    recordId: id,
     sharedFileName: `Variation-${number}.pdf`,
   };
   return <PdfScreen title={t('numberedTitle', { number })} source={source} />;

@@ -139,3 +139,14 @@ test('delivers the launching press once when it is also reported as an event', a
 
   expect(pressedIds).toEqual(['event-1']);
 });
+
+test('delivers a press on a later notification with the same id', async () => {
+  const notifier = createNotifier();
+  const pressedIds = collectPresses(notifier);
+  getForegroundHandler()(PRESS_EVENT);
+  await notifier.showNotification(NOTIFICATION);
+
+  getForegroundHandler()(PRESS_EVENT);
+
+  expect(pressedIds).toEqual(['event-1', 'event-1']);
+});

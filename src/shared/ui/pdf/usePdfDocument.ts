@@ -1,17 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v5 } from 'uuid';
 import { NetworkError } from '../../api';
+import { getLetterhead } from '../../domain/documents';
 import { translateError } from '../../i18n/translateError';
 import { useObservable } from '../../lib/Observable';
 import { useServices } from '../../ports';
-import { queryKeys, useWorkspace } from '../../sync';
+import { queryKeys, useCompany, useWorkspace } from '../../sync';
 import { type AsyncAction, useAction } from '../hooks/useAction';
 
 export interface PdfSource {
   url: string;
-  /** Names the cached file. It must hold the record's id, and change whenever the content at `url` does. */
-  cacheKey: string;
+  /** The cached file is deleted when this record leaves a customer's portal. */
+  recordId: string;
+  /** Must change whenever the content at `url` does, apart from its letterhead. */
+  contentKey?: string;
   /** The name that the recipient of a shared copy sees. */
   sharedFileName: string;
   /** Delays the download: the server's PDF would lack a change that is still queued. */
@@ -30,16 +34,24 @@ interface PdfViewModel {
   reportRenderError(): void;
 }
 
-export function usePdfDocument({ url, cacheKey, sharedFileName, hasUnsentChanges }: PdfSource): PdfViewModel {
+export function usePdfDocument({
+  url,
+  recordId,
+  contentKey,
+  sharedFileName,
+  hasUnsentChanges,
+}: PdfSource): PdfViewModel {
   const { t } = useTranslation();
   const { engine, files } = useWorkspace();
+  const company = useCompany();
   const { shareFile } = useServices();
   const syncFailure = useObservable(engine.failure);
   const [renderAttempt, setRenderAttempt] = useState(0);
   const [unreadableUri, setUnreadableUri] = useState<string>();
 
   // `renderAttempt` makes a retry download again instead of reading the same unreadable file.
-  const fileName = `${cacheKey}-${renderAttempt}.pdf`;
+  const fingerprint = v5(JSON.stringify([contentKey, getLetterhead(company), renderAttempt]), v5.URL);
+  const fileName = `${recordId}-${fingerprint}.pdf`;
   const download = useQuery({
     queryKey: queryKeys.fileUri(url, fileName),
     queryFn: () => files.getDocumentUri(url, fileName),
