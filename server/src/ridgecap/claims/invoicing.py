@@ -1,19 +1,13 @@
 """Turning a draft claim into a numbered, immutable invoice."""
 
-from datetime import timedelta
 from decimal import Decimal
 
 from sqlalchemy import func, select
 
-from ridgecap.claims.billing_settings import get_billing_settings
+from ridgecap.claims.invoice_snapshot import build_invoice
 from ridgecap.claims.job_account import JobAccount
-from ridgecap.claims.ledger import ClaimAmounts, calculate_totals
-from ridgecap.claims.models import BankDetails, BilledVariation, Claim, ClaimStatus, Invoice
-from ridgecap.common.money import calculate_included_tax
-from ridgecap.jobs.models import Job
-from ridgecap.leads.models import Lead
-from ridgecap.owners.names import fetch_buyer_name
-from ridgecap.pdf.letterhead import list_detail_lines
+from ridgecap.claims.ledger import ClaimAmounts
+from ridgecap.claims.models import BilledVariation, Claim, ClaimStatus
 from ridgecap.transactions.context import WriteContext
 
 
@@ -25,42 +19,23 @@ async def create_invoice(
     *,
     percent: Decimal | None,
 ) -> None:
-    company = context.company
-    settings = await get_billing_settings(context)
-    job = await context.session.get_one(Job, claim.job_id)
-    buyer_name = await fetch_buyer_name(context, await context.session.get_one(Lead, job.lead_id))
     number = await get_next_claim_number(context)
-    totals = calculate_totals(account.build_ledger())
+    ledger = account.build_ledger()
     replaced_claims = replace_void_claims(account, claim)
-
+    claim.invoice = await build_invoice(
+        context,
+        claim.job_id,
+        reference=f"INV-{number:04}",
+        ledger=ledger,
+        amounts=amounts,
+        percent=percent,
+        replaced_references=[void_claim.get_invoice().reference for void_claim in replaced_claims],
+    )
     claim.status = ClaimStatus.ISSUED
     claim.number = number
     claim.variations = [item for item in account.approved_variations if item.id in amounts.variation_ids]
-    claim.invoice = Invoice(
-        reference=f"INV-{number:04}",
-        replaced_references=[void_claim.get_invoice().reference for void_claim in replaced_claims],
-        issued_on=context.today,
-        due_on=context.today + timedelta(days=settings.payment_terms_days),
-        percent=percent,
-        contract_price=totals.contract_price,
-        contract_amount=amounts.contract_amount,
-        brought_forward=amounts.brought_forward,
-        carried_forward=amounts.carried_forward,
-        amount=amounts.amount,
-        tax=calculate_included_tax(amounts.amount, company.tax_rate),
-        tax_rate=company.tax_rate,
-        current_price=totals.current_price,
-        previously_billed=totals.billed,
-        currency=company.currency,
-        country=company.country,
-        seller_name=company.name,
-        seller_details=list_detail_lines(company, company.tax_number, company.licence_number),
-        buyer_name=buyer_name,
-        site_address=job.address,
-        bank_details=BankDetails.model_validate(settings),
-    )
     context.session.add_all(
-        BilledVariation(variation_id=variation_id, company_id=company.id, claim_id=claim.id)
+        BilledVariation(variation_id=variation_id, company_id=claim.company_id, claim_id=claim.id)
         for variation_id in amounts.variation_ids
     )
 

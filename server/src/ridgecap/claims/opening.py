@@ -4,27 +4,16 @@ The ledger treats it as an issued claim that covers the deposit and some stages.
 those instalments and what it billed is therefore brought forward to the next claim.
 """
 
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
 
-from ridgecap.claims.billing_settings import get_billing_settings
-from ridgecap.claims.ledger import ZERO, sum_amounts
-from ridgecap.claims.models import (
-    BankDetails,
-    Claim,
-    ClaimKind,
-    ClaimSchedule,
-    ClaimStatus,
-    Invoice,
-    OpeningBalance,
-)
+from ridgecap.claims.invoice_snapshot import build_invoice
+from ridgecap.claims.ledger import ZERO, ClaimAmounts, Ledger, sum_amounts
+from ridgecap.claims.models import Claim, ClaimKind, ClaimSchedule, ClaimStatus, OpeningBalance
 from ridgecap.common.errors import NotFoundError, RuleError
-from ridgecap.common.money import calculate_included_tax
-from ridgecap.jobs.models import Job
-from ridgecap.leads.models import Lead
 from ridgecap.transactions.context import Context, WriteContext
 
 OPENING_NAME = "Earlier invoices"
@@ -51,37 +40,21 @@ async def create_opening_claim(
     billed_amount: Decimal,
     due_on: date | None,
 ) -> None:
-    company = context.company
-    settings = await get_billing_settings(context)
-    job = await context.session.get_one(Job, schedule.job_id)
-    lead = await context.session.get_one(Lead, job.lead_id)
-    invoice = Invoice(
-        reference=OPENING_REFERENCE,
-        replaced_references=[],
-        issued_on=context.today,
-        due_on=due_on or context.today + timedelta(days=settings.payment_terms_days),
-        percent=None,
-        contract_price=schedule.contract_price,
+    amounts = ClaimAmounts(
         contract_amount=sum_covered_instalments(opening, schedule),
+        variation_ids=[],
         brought_forward=ZERO,
         carried_forward=ZERO,
         amount=billed_amount,
-        tax=calculate_included_tax(billed_amount, company.tax_rate),
-        tax_rate=company.tax_rate,
-        current_price=schedule.contract_price,
-        previously_billed=ZERO,
-        currency=company.currency,
-        country=company.country,
-        seller_name=company.name,
-        seller_details=[],
-        buyer_name=lead.name,
-        site_address=job.address,
-        bank_details=BankDetails.model_validate(settings),
+    )
+    ledger = Ledger(schedule.contract_price, variation_totals={}, claims=[], payments=[])
+    invoice = await build_invoice(
+        context, schedule.job_id, reference=OPENING_REFERENCE, ledger=ledger, amounts=amounts, due_on=due_on
     )
     context.session.add(
         Claim(
-            company_id=company.id,
-            job_id=job.id,
+            company_id=schedule.company_id,
+            job_id=schedule.job_id,
             kind=ClaimKind.OPENING,
             name=OPENING_NAME,
             status=ClaimStatus.ISSUED,
