@@ -79,6 +79,16 @@ async def test_unsharing_removes_the_document_and_its_events(sales_client, custo
     assert (portal["document"], portal["documentRevision"], portal["event"]) == ([], [], [])
 
 
+async def test_resharing_does_not_reveal_the_earlier_title(sales_client, customer_client, shared_document):
+    path = f"/documents/{shared_document['id']}"
+    await sales_client.patch(path, json={"sharedWithCustomer": False})
+
+    await sales_client.patch(path, json={"title": "Corrected plans", "sharedWithCustomer": True})
+
+    events = (await fetch_portal(customer_client))["event"]
+    assert [event["subjectName"] for event in events] == ["Corrected plans"]
+
+
 async def test_customer_receives_only_the_current_revision(sales_client, customer_client, shared_document):
     revision = await add_revision(sales_client, shared_document)
 

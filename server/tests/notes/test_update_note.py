@@ -22,6 +22,15 @@ async def test_unsharing_hides_note_and_its_event(sales_client, customer_client,
     assert (portal["portalNote"], portal["event"]) == ([], [])
 
 
+async def test_resharing_shows_the_customer_one_event(sales_client, customer_client, note):
+    await update_note(sales_client, note, sharedWithCustomer=True)
+    await update_note(sales_client, note, sharedWithCustomer=False)
+
+    await update_note(sales_client, note, sharedWithCustomer=True)
+
+    assert len((await customer_client.get("/portal")).json()["event"]) == 1
+
+
 async def test_repeated_sharing_records_one_event(sales_client, note):
     await update_note(sales_client, note, sharedWithCustomer=True)
 

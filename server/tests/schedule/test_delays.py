@@ -96,3 +96,13 @@ async def test_unsharing_hides_event_from_customer(supervisor_client, customer_c
     await supervisor_client.patch(f"/delays/{delay['id']}", json={"sharedWithCustomer": False})
 
     assert await list_delay_events(customer_client) == []
+
+
+async def test_resharing_shows_only_the_new_event(supervisor_client, customer_client, stages):
+    delay = (await log_delay(supervisor_client, stages[0], sharedWithCustomer=True)).json()
+    await supervisor_client.patch(f"/delays/{delay['id']}", json={"sharedWithCustomer": False})
+
+    await supervisor_client.patch(f"/delays/{delay['id']}", json={"sharedWithCustomer": True, "dayCount": 1})
+
+    [event] = await list_delay_events(customer_client)
+    assert event["details"]["dueDate"] == "2027-04-19"

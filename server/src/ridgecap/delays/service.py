@@ -8,7 +8,7 @@ from ridgecap.delays.models import CAUSE_LABELS, Delay
 from ridgecap.delays.schemas import DelayCreate, DelayUpdate
 from ridgecap.delays.visibility import select_visible_delays
 from ridgecap.events.models import EventDetails, EventKind
-from ridgecap.events.recording import record_event
+from ridgecap.events.recording import record_event, withdraw_events
 from ridgecap.jobs.schemas import JobOwnedQuery
 from ridgecap.schedule.replanning import replan_job
 from ridgecap.stages.models import JobStage
@@ -47,10 +47,12 @@ async def update_delay(context: WriteContext, delay_id: UUID, body: DelayUpdate)
     if body.stage_id:
         stage_query = select_visible_stages(context.actor).where(JobStage.job_id == delay.job_id)
         await context.fetch_by_id(stage_query, body.stage_id)
-    shared_day_count = delay.day_count if delay.shared_with_customer else None
+    was_shared, previous_day_count = delay.shared_with_customer, delay.day_count
     apply_patch(delay, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
     plan = await replan_job(context, delay.job_id)
-    if delay.shared_with_customer and delay.day_count != shared_day_count:
+    if not delay.shared_with_customer:
+        await withdraw_events(context, delay)
+    elif not was_shared or delay.day_count != previous_day_count:
         await record_delay_shared(context, delay, plan.expected_finish)
     return delay
 

@@ -8,7 +8,7 @@ from ridgecap.documents.models import Document, DocumentRevision
 from ridgecap.documents.schemas import DocumentCreate, DocumentUpdate, RevisionCreate, RevisionQuery
 from ridgecap.documents.visibility import select_visible_documents, select_visible_revisions
 from ridgecap.events.models import EventKind
-from ridgecap.events.recording import record_event
+from ridgecap.events.recording import record_event, withdraw_events
 from ridgecap.files.attachments import get_own_uploads
 from ridgecap.files.models import FileKind
 from ridgecap.jobs.schemas import JobOwnedQuery
@@ -54,7 +54,9 @@ async def update_document(context: WriteContext, document_id: UUID, body: Docume
     document = await get_document(context, document_id)
     was_shared = document.shared_with_customer
     apply_patch(document, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
-    if document.shared_with_customer and not was_shared:
+    if not document.shared_with_customer:
+        await withdraw_events(context, document)
+    elif not was_shared:
         await record_document_event(context, EventKind.DOCUMENT_SHARED, document, context.now)
     return document
 

@@ -67,7 +67,7 @@ class EventDetails(ResponseModel):
 
 
 class Event(CompanyOwnedRecord):
-    """Append-only history, and the source of unread updates."""
+    """Append-only history, and the source of unread updates. Only `audience` can change."""
 
     __tablename__ = "event"
     __table_args__ = (Index(None, "company_id", "created_at"),)

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.models import Record
@@ -65,6 +66,12 @@ async def record_reminder(
         created_at=now,
     )
     await add_event(session, company, event, job)
+
+
+async def withdraw_events(context: WriteContext, subject: Record) -> None:
+    """Call it when `subject` is unshared, so that sharing it again does not bring back its earlier events."""
+    for event in await context.session.scalars(select(Event).where(Event.subject_id == subject.id)):
+        event.audience = EventAudience.STAFF
 
 
 async def add_event(session: AsyncSession, company: Company, event: Event, subject: Record) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import Select
 from ridgecap.common.errors import ForbiddenError, RuleError
 from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.events.models import EventDetails, EventKind
-from ridgecap.events.recording import record_event
+from ridgecap.events.recording import record_event, withdraw_events
 from ridgecap.files.attachments import get_own_uploads
 from ridgecap.jobs.service import get_job
 from ridgecap.members.models import Member, Role
@@ -60,7 +60,9 @@ async def update_note(context: WriteContext, note_id: UUID, body: NoteUpdate) ->
     was_shared = note.shared_with_customer
     apply_patch(note, changes=changes, expected=get_sent_fields(body.expected_values))
     check_has_content(note)
-    if note.shared_with_customer and not was_shared:
+    if not note.shared_with_customer:
+        await withdraw_events(context, note)
+    elif not was_shared:
         await record_note_shared(context, note, occurred_at=context.now)
     return note
 
