@@ -165,6 +165,7 @@ export const buildJob = defineBuilder<'job'>({
   contractDate: '2026-11-02',
   startDate: null,
   originalFinish: null,
+  originalDayCount: null,
   dueFinish: null,
   handoverDate: null,
   maintenanceEndsOn: null,

@@ -103,6 +103,7 @@ export const jobRoutes = [
       isEmailHeld: false,
       status: 'pre_construction',
       originalFinish: null,
+      originalDayCount: null,
       dueFinish: null,
       handoverDate: null,
       maintenanceEndsOn: null,

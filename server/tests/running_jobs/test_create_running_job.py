@@ -130,3 +130,15 @@ async def test_job_starts_on_track(create_job):
 
     assert job.record["dueFinish"] == job.stages[-1].plannedEnd
     assert job.record["dueFinish"] > "2027-03-02"
+
+
+async def test_reopening_a_completed_stage_moves_no_dates(create_job, admin_client):
+    job = await create_job(startDate="2027-03-02")
+
+    reopen_path = f"/stages/{job.stages[0].id}/reopen"
+    (await admin_client.post(reopen_path, json={"reason": "Cracked slab"})).raise_for_status()
+
+    assert [stage["plannedStart"] for stage in await list_items(admin_client, "/stages")][:2] == [
+        None,
+        "2027-03-02",
+    ]

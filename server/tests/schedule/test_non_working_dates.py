@@ -53,6 +53,14 @@ async def test_shutdown_after_work_started_keeps_original_finish(admin_client, j
     assert (await admin_client.get(f"/jobs/{job.id}")).json()["originalFinish"] == "2027-04-16"
 
 
+async def test_shutdown_after_work_started_moves_due_finish(admin_client, job, stages):
+    await admin_client.post(f"/stages/{stages[0].id}/complete")
+
+    await admin_client.post("/shutdowns", json=SHUTDOWN)
+
+    assert (await admin_client.get(f"/jobs/{job.id}")).json()["dueFinish"] == "2027-04-21"
+
+
 async def test_deleting_shutdown_restores_finish(admin_client, job, stages):
     shutdown = (await admin_client.post("/shutdowns", json=SHUTDOWN)).json()
 

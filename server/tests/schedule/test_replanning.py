@@ -137,3 +137,14 @@ async def test_approved_variation_extends_due_finish(
     await customer_client.post(f"/variations/{variation.id}/approve", json=body)
 
     assert await get_job_field(supervisor_client, job, "dueFinish") == "2027-04-21"
+
+
+async def test_corrected_start_date_after_work_started_resets_original_finish(
+    clock, supervisor_client, job, stages
+):
+    clock.set_time("2027-04-13T02:00:00Z")
+    await supervisor_client.post(f"/stages/{stages[0].id}/complete")
+
+    response = await supervisor_client.patch(f"/jobs/{job.id}", json={"startDate": "2027-04-06"})
+
+    assert response.json()["originalFinish"] == "2027-04-19"

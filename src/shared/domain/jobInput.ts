@@ -3,7 +3,7 @@ import type { JobInput } from './planner';
 import type { Delay, Job, JobStage, Variation } from './records';
 
 export interface ScheduleRecords {
-  job: Pick<Job, 'startDate' | 'originalFinish'>;
+  job: Pick<Job, 'startDate' | 'originalFinish' | 'originalDayCount'>;
   stages: readonly JobStage[];
   delays: readonly Pick<Delay, 'stageId' | 'dayCount'>[];
   variations: readonly Variation[];
@@ -23,6 +23,7 @@ export function buildJobInput({ job, stages, delays, variations }: ScheduleRecor
   return {
     startDate: job.startDate,
     originalFinish: job.originalFinish,
+    originalDayCount: job.originalDayCount,
     variationDays: countVariationDays(variations),
     stages: sortBy(stages, stage => stage.order).map(stage => ({
       ...stage,

@@ -8,7 +8,7 @@ export interface JobTiming {
   /** The stage that is furthest past its planned end, and so holds up the job. */
   overdueStage: JobStage | undefined;
   overdueDayCount: number;
-  /** Working days by which `expectedFinish`, moved by `overdueDayCount`, is past the job's `dueFinish`. */
+  /** Working days by which the job would pass its `dueFinish` if `overdueStage` were completed today. */
   lateDayCount: number;
 }
 
@@ -22,13 +22,18 @@ export function countStageDaysLate(
 }
 
 /**
- * The stages that can hold up the job. Work has moved past a stage that precedes a complete one, unless
- * that one was completed ahead of a stage that has not started.
+ * The stages that can hold up the job. As in the planner, work has moved past a stage only once a later
+ * one is complete and the one after that has started.
  */
-function listRemainingStages(orderedStages: readonly JobStage[]): readonly JobStage[] {
+export function listRemainingStages(orderedStages: readonly JobStage[]): JobStage[] {
   const states = orderedStages.map(stage => stage.state);
-  const startedCount = states.includes('not_started') ? states.indexOf('not_started') : states.length;
-  return orderedStages.slice(states.slice(0, startedCount).lastIndexOf('complete') + 1);
+  const startedStates = states.includes('not_started')
+    ? states.slice(0, states.indexOf('not_started'))
+    : states;
+  const passedCount = startedStates.slice(0, -1).lastIndexOf('complete') + 1;
+  return orderedStages
+    .slice(passedCount)
+    .filter(stage => stage.state !== 'complete' && stage.durationDays > 0);
 }
 
 export function calculateJobTiming(
@@ -47,9 +52,14 @@ export function calculateJobTiming(
       overdueDayCount = dayCount;
     }
   }
-  const lateDayCount =
-    job.dueFinish && expectedFinish && currentStage
-      ? workingDays.countDays(job.dueFinish, workingDays.addDays(expectedFinish, overdueDayCount))
-      : overdueDayCount;
+  if (!job.dueFinish || !expectedFinish || !currentStage) {
+    return { expectedFinish, overdueStage, overdueDayCount, lateDayCount: overdueDayCount };
+  }
+
+  // If the next stage is complete, the rest of the plan already follows its actual end.
+  const nextEnd = overdueStage && orderedStages[orderedStages.indexOf(overdueStage) + 1]?.actualEnd;
+  const slipDayCount = Math.min(overdueDayCount, nextEnd ? workingDays.countDays(nextEnd, today) : Infinity);
+  const slippedFinish = workingDays.addDays(expectedFinish, slipDayCount);
+  const lateDayCount = workingDays.countDays(job.dueFinish, slippedFinish > today ? slippedFinish : today);
   return { expectedFinish, overdueStage, overdueDayCount, lateDayCount };
 }

@@ -4,6 +4,7 @@ import { getPreviousDate, type WorkingDays } from './workingDays';
 
 type StageField = 'durationDays' | 'actualStart' | 'actualEnd' | Extract<keyof JobStage, `pinned${string}`>;
 
+/** `durationDays` is 0 for rework on a stage that was complete before the start date, which moves nothing. */
 export interface StageInput extends Pick<JobStage, StageField> {
   delayDays: number;
   isComplete: boolean;
@@ -14,6 +15,9 @@ export interface JobInput {
   stages: readonly StageInput[];
   variationDays: number;
   originalFinish: string | null;
+  originalDayCount: number | null;
+  /** `startDate` replaces another, from which `originalFinish` was planned. */
+  isStartCorrected?: boolean;
 }
 
 export interface StagePlan {
@@ -29,6 +33,8 @@ export interface JobPlan {
   /** Null while the last stage has no end. */
   expectedFinish: string | null;
   originalFinish: string | null;
+  /** The working days from the start date to `originalFinish`, counted when that was planned. */
+  originalDayCount: number | null;
   dueFinish: string | null;
 }
 
@@ -43,8 +49,12 @@ function countShiftDays(stage: StageInput, previousEnd: string | null, workingDa
   return allowedEnd && previousEnd ? workingDays.countDays(allowedEnd, previousEnd) : 0;
 }
 
-function isCompleteBefore({ isComplete, actualEnd }: StageInput, startDate: string): boolean {
-  return isComplete && (actualEnd === null || actualEnd < startDate);
+/** A stage that was complete when its job was added has no `actualEnd`. */
+export function isCompleteBefore(
+  { isComplete, actualEnd }: Pick<StageInput, 'isComplete' | 'actualEnd'>,
+  startDate: string | null,
+): boolean {
+  return actualEnd === null ? isComplete : startDate !== null && actualEnd < startDate;
 }
 
 /** Whether, before `stage` was completed, the next stage was complete and the one after it had started. */
@@ -64,7 +74,7 @@ function planStage(
   workingDays: WorkingDays,
 ): StagePlan {
   const shiftDays = countShiftDays(stage, previousEnd, workingDays);
-  const isDerived = startDate !== null && !isCompleteBefore(stage, startDate);
+  const isDerived = startDate !== null && stage.durationDays > 0 && !isCompleteBefore(stage, startDate);
 
   let start: string | null = null;
   if (stage.pinnedStart) {
@@ -98,22 +108,44 @@ function planStages(
     end = stage.actualEnd ?? plan.end;
     finish = getLaterDate(finish, end);
     const isOverrun = plan.end === null || (end !== null && end > plan.end);
-    const isOverrunIgnored = isOverrun && isCompletedOutOfOrder(stage, stages.slice(index + 1));
+    const isOverrunIgnored =
+      isOverrun && (stage.durationDays === 0 || isCompletedOutOfOrder(stage, stages.slice(index + 1)));
     previousEnd = getLaterDate(previousEnd, isOverrunIgnored ? plan.end : end);
   }
   return { stages: plans, expectedFinish: end && finish };
+}
+
+/** A corrected start date is planned without the progress since then, so it erases no late completion. */
+function planOriginalFinish(job: JobInput, workingDays: WorkingDays): string | null {
+  const stages = job.stages.map(stage => {
+    const isProgressKept = !job.isStartCorrected || isCompleteBefore(stage, job.startDate);
+    return { ...stage, ...(isProgressKept ? {} : { isComplete: false, actualEnd: null }), delayDays: 0 };
+  });
+  return planStages(job.startDate, stages, workingDays).expectedFinish;
 }
 
 export function planJob(job: JobInput, workingDays: WorkingDays): JobPlan {
   const stages = job.stages.map((stage, index) =>
     index === job.stages.length - 1 ? { ...stage, delayDays: stage.delayDays + job.variationDays } : stage,
   );
-  const undelayedStages = stages.map(stage => ({ ...stage, delayDays: 0 }));
-  const originalFinish =
-    job.originalFinish ?? planStages(job.startDate, undelayedStages, workingDays).expectedFinish;
+
+  let { originalFinish, originalDayCount } = job;
+  if (originalFinish === null || job.isStartCorrected) {
+    originalFinish = planOriginalFinish(job, workingDays);
+    originalDayCount = null;
+  }
+
+  let dueFinish = originalFinish;
+  if (job.startDate && originalFinish) {
+    const dayBeforeStart = getPreviousDate(job.startDate);
+    originalDayCount ??= workingDays.countDays(dayBeforeStart, originalFinish);
+    // The job keeps its working days, so a non-working date that is added later is not lateness.
+    dueFinish = getLaterDate(originalFinish, workingDays.addDays(dayBeforeStart, originalDayCount));
+  }
   return {
     ...planStages(job.startDate, stages, workingDays),
     originalFinish,
-    dueFinish: originalFinish && workingDays.addDays(originalFinish, job.variationDays),
+    originalDayCount,
+    dueFinish: dueFinish && workingDays.addDays(dueFinish, job.variationDays),
   };
 }

@@ -1,22 +1,30 @@
 // The local effect of changing a schedule input. Dates are derived again, so a replay never moves them twice.
 import { buildJobInput } from '../domain/jobInput';
-import { planJob, type StagePlan } from '../domain/planner';
+import { type JobInput, planJob, type StagePlan } from '../domain/planner';
 import type { Job } from '../domain/records';
 import { WorkingDays } from '../domain/workingDays';
 import { sortBy } from '../lib/collections';
 import type { RecordEditor, RecordReader } from './RecordTables';
 
+type ReplanOptions = Pick<JobInput, 'isStartCorrected'>;
+
 function readWorkingDays(records: RecordReader): WorkingDays {
   return new WorkingDays(records.listRecords('holidayCalendar'), records.listRecords('shutdown'));
 }
 
-function storePlan(records: RecordEditor, job: Job, workingDays: WorkingDays): Map<string, StagePlan> {
+function storePlan(
+  records: RecordEditor,
+  job: Job,
+  workingDays: WorkingDays,
+  options?: ReplanOptions,
+): Map<string, StagePlan> {
   const stages = sortBy(records.listRecordsBy('jobStage', 'jobId', job.id), stage => stage.order);
   const delays = records.listRecordsBy('delay', 'jobId', job.id);
   const variations = records.listRecordsBy('variation', 'jobId', job.id);
-  const jobPlan = planJob(buildJobInput({ job, stages, delays, variations }), workingDays);
+  const jobPlan = planJob({ ...buildJobInput({ job, stages, delays, variations }), ...options }, workingDays);
   records.updateRecord('job', job.id, {
     originalFinish: jobPlan.originalFinish,
+    originalDayCount: jobPlan.originalDayCount,
     dueFinish: jobPlan.dueFinish,
   });
 
@@ -32,9 +40,13 @@ function storePlan(records: RecordEditor, job: Job, workingDays: WorkingDays): M
 }
 
 /** Returns the plan of each stage, by id. */
-export function replanJobLocally(records: RecordEditor, jobId: string): Map<string, StagePlan> {
+export function replanJobLocally(
+  records: RecordEditor,
+  jobId: string,
+  options?: ReplanOptions,
+): Map<string, StagePlan> {
   const job = records.getRecord('job', jobId);
-  return job ? storePlan(records, job, readWorkingDays(records)) : new Map();
+  return job ? storePlan(records, job, readWorkingDays(records), options) : new Map();
 }
 
 /** The local effect of changing a shutdown. */

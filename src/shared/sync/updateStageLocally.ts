@@ -1,6 +1,6 @@
 import { toBusinessDate } from '../domain/dates';
 import { deriveJobStatus } from '../domain/jobs';
-import type { JobStage } from '../domain/records';
+import type { Job, JobStage } from '../domain/records';
 import type { MutationContext } from './MutationDefinition';
 import type { RecordEditor } from './RecordTables';
 import { replanJobLocally } from './replanLocally';
@@ -13,7 +13,7 @@ export function updateStageLocally(
   records: RecordEditor,
   stageId: string,
   { companyId, createdAt }: MutationContext,
-  transition: (stage: JobStage, workDate: string) => JobStage,
+  transition: (stage: JobStage, workDate: string, job: Job) => JobStage,
 ): void {
   const company = records.getRecord('company', companyId);
   const stage = records.getRecord('jobStage', stageId);
@@ -22,7 +22,7 @@ export function updateStageLocally(
     return;
   }
   const workDate = toBusinessDate(createdAt, company.timezone);
-  const newStage = transition(stage, workDate);
+  const newStage = transition(stage, workDate, job);
   records.updateRecord('jobStage', stageId, newStage);
   if (newStage.actualStart !== stage.actualStart || newStage.actualEnd !== stage.actualEnd) {
     replanJobLocally(records, job.id);

@@ -34,8 +34,9 @@ class Job(CompanyOwnedRecord):
     contract_date: Mapped[date]
     # Without it, only pinned dates are planned.
     start_date: Mapped[date | None]
-    # The planner sets both. `due_finish` is `original_finish` plus the days of approved variations.
+    # The planner sets these three; see `JobPlan`.
     original_finish: Mapped[date | None]
+    original_day_count: Mapped[int | None]
     due_finish: Mapped[date | None]
     handover_date: Mapped[date | None]
     maintenance_ends_on: Mapped[date | None]

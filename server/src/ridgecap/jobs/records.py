@@ -36,6 +36,7 @@ class JobRecord(PortalJob):
     sold_by: UUID
     start_date: date | None
     original_finish: date | None
+    original_day_count: int | None = Field(description="The working days in the original plan.")
     due_finish: date | None
     is_email_held: bool = Field(description="Its customers get no e-mail until an admin invites them.")
     created_at: Timestamp

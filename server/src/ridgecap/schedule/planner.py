@@ -9,6 +9,7 @@ from ridgecap.schedule.working_days import ONE_DAY, WorkingDays
 
 @dataclass(frozen=True)
 class StageInput:
+    # 0 for rework on a stage that was complete before the start date. It has no dates and moves nothing.
     duration_days: int
     delay_days: int = 0
     is_complete: bool = False
@@ -26,6 +27,9 @@ class JobInput:
     stages: Sequence[StageInput]
     variation_days: int = 0
     original_finish: date | None = None
+    original_day_count: int | None = None
+    # `start_date` replaces another, from which `original_finish` was planned.
+    is_start_corrected: bool = False
 
 
 @dataclass(frozen=True)
@@ -42,6 +46,8 @@ class JobPlan:
     stages: list[StagePlan]
     expected_finish: date | None
     original_finish: date | None
+    # The working days from the start date to `original_finish`, counted when that was planned.
+    original_day_count: int | None
     due_finish: date | None
 
 
@@ -51,12 +57,30 @@ def plan_job(job: JobInput, working_days: WorkingDays) -> JobPlan:
         stages[-1] = replace(stages[-1], delay_days=stages[-1].delay_days + job.variation_days)
     plans, expected_finish = plan_stages(job.start_date, stages, working_days)
 
-    original_finish = job.original_finish
-    if original_finish is None:
-        undelayed_stages = [replace(stage, delay_days=0) for stage in stages]
-        _, original_finish = plan_stages(job.start_date, undelayed_stages, working_days)
-    due_finish = original_finish and working_days.add_days(original_finish, job.variation_days)
-    return JobPlan(plans, expected_finish, original_finish, due_finish)
+    original_finish, day_count = job.original_finish, job.original_day_count
+    if original_finish is None or job.is_start_corrected:
+        original_finish, day_count = plan_original_finish(job, working_days), None
+
+    due_finish = original_finish
+    if job.start_date and original_finish:
+        day_before_start = job.start_date - ONE_DAY
+        if day_count is None:
+            day_count = working_days.count_days(day_before_start, original_finish)
+        # The job keeps its working days, so a non-working date that is added later is not lateness.
+        due_finish = max(original_finish, working_days.add_days(day_before_start, day_count))
+    due_finish = due_finish and working_days.add_days(due_finish, job.variation_days)
+    return JobPlan(plans, expected_finish, original_finish, day_count, due_finish)
+
+
+def plan_original_finish(job: JobInput, working_days: WorkingDays) -> date | None:
+    """A corrected start date is planned without the progress since then, so it erases no late completion."""
+    stages = []
+    for stage in job.stages:
+        is_progress_kept = not job.is_start_corrected or is_complete_before(stage, job.start_date)
+        baseline = stage if is_progress_kept else replace(stage, is_complete=False, actual_end=None)
+        stages.append(replace(baseline, delay_days=0))
+    _, finish = plan_stages(job.start_date, stages, working_days)
+    return finish
 
 
 def plan_stages(
@@ -73,7 +97,9 @@ def plan_stages(
         end = stage.actual_end or plan.end
         finish = get_latest_date(finish, end)
         is_overrun = plan.end is None or (end is not None and end > plan.end)
-        is_overrun_ignored = is_overrun and is_completed_out_of_order(stage, stages[index + 1 :])
+        is_overrun_ignored = is_overrun and (
+            stage.duration_days == 0 or is_completed_out_of_order(stage, stages[index + 1 :])
+        )
         previous_end = get_latest_date(previous_end, plan.end if is_overrun_ignored else end)
     return plans, finish if end else None
 
@@ -92,7 +118,9 @@ def plan_stage(
     stage: StageInput, start_date: date | None, previous_end: date | None, working_days: WorkingDays
 ) -> StagePlan:
     shift_days = count_shift_days(stage, previous_end, working_days)
-    is_derived = start_date is not None and not is_complete_before(stage, start_date)
+    is_derived = (
+        start_date is not None and stage.duration_days > 0 and not is_complete_before(stage, start_date)
+    )
 
     start = None
     if stage.pinned_start:
@@ -116,8 +144,11 @@ def count_shift_days(stage: StageInput, previous_end: date | None, working_days:
     return working_days.count_days(allowed_end, previous_end) if allowed_end and previous_end else 0
 
 
-def is_complete_before(stage: StageInput, start_date: date) -> bool:
-    return stage.is_complete and (stage.actual_end is None or stage.actual_end < start_date)
+def is_complete_before(stage: StageInput, start_date: date | None) -> bool:
+    """A stage that was complete when its job was added has no `actual_end`."""
+    if stage.actual_end is None:
+        return stage.is_complete
+    return start_date is not None and stage.actual_end < start_date
 
 
 def get_latest_date(*dates: date | None) -> date | None:

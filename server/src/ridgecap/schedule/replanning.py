@@ -17,10 +17,13 @@ from ridgecap.transactions.context import WriteContext
 from ridgecap.variations.models import Variation, VariationStatus
 
 
-async def replan_job(context: WriteContext, job_id: UUID) -> JobPlan:
+async def replan_job(context: WriteContext, job_id: UUID, *, is_start_corrected: bool = False) -> JobPlan:
     """Call it after changing a start date, duration, pin, delay, actual date or approved variation."""
     job_query = select(Job).where(Job.id == job_id)
-    return (await replan_jobs(context.session, context.company, job_query, context.today))[job_id]
+    plans = await replan_jobs(
+        context.session, context.company, job_query, context.today, is_start_corrected=is_start_corrected
+    )
+    return plans[job_id]
 
 
 async def replan_active_jobs(session: AsyncSession, company: Company, today: date) -> None:
@@ -36,7 +39,12 @@ def reset_original_finish(job: Job) -> None:
 
 
 async def replan_jobs(
-    session: AsyncSession, company: Company, job_query: Select[Job], today: date
+    session: AsyncSession,
+    company: Company,
+    job_query: Select[Job],
+    today: date,
+    *,
+    is_start_corrected: bool = False,
 ) -> dict[UUID, JobPlan]:
     job_ids = job_query.with_only_columns(Job.id)
     working_days = await fetch_working_days(session, company, today)
@@ -51,9 +59,12 @@ async def replan_jobs(
             stages=[build_stage_input(stage, delay_days) for stage, delay_days in stages],
             variation_days=variation_days_by_job_id.get(job.id, 0),
             original_finish=job.original_finish,
+            original_day_count=job.original_day_count,
+            is_start_corrected=is_start_corrected,
         )
         plan = plans[job.id] = plan_job(job_input, working_days)
         job.original_finish, job.due_finish = plan.original_finish, plan.due_finish
+        job.original_day_count = plan.original_day_count
         for (stage, _), stage_plan in zip(stages, plan.stages, strict=True):
             stage.planned_start, stage.planned_end = stage_plan.start, stage_plan.end
     return plans
@@ -80,7 +91,7 @@ async def fetch_variation_days(session: AsyncSession, job_ids: Select[UUID]) -> 
     return {row[0]: row[1] for row in await session.execute(query)}
 
 
-def build_stage_input(stage: JobStage, delay_days: int) -> StageInput:
+def build_stage_input(stage: JobStage, delay_days: int = 0) -> StageInput:
     return StageInput(
         duration_days=stage.duration_days,
         delay_days=delay_days,

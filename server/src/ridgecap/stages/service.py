@@ -18,7 +18,8 @@ from ridgecap.events.recording import record_event
 from ridgecap.jobs.models import Job, JobStatus
 from ridgecap.jobs.schemas import JobOwnedQuery
 from ridgecap.jobs.service import check_handover_unsigned, get_job, refresh_job_status
-from ridgecap.schedule.replanning import replan_job
+from ridgecap.schedule.planner import is_complete_before
+from ridgecap.schedule.replanning import build_stage_input, replan_job
 from ridgecap.stages.models import JobStage, StageState
 from ridgecap.stages.planning import update_stage_plan
 from ridgecap.stages.schemas import StageReopen, StageUpdate
@@ -127,6 +128,8 @@ async def reopen_stage(context: WriteContext, stage_id: UUID, body: StageReopen)
         return stage
     job = await get_job(context, stage.job_id)
     check_handover_unsigned(job)
+    if is_complete_before(build_stage_input(stage), job.start_date):
+        stage.duration_days = 0
     stage.actual_end = None
     await transition_stage(context, job, stage, StageState.IN_PROGRESS, reason=body.reason)
     await replan_job(context, job.id)

@@ -183,6 +183,18 @@ describe('options', () => {
     expect(await screen.findByText('No options yet')).toBeOnTheScreen();
   });
 
+  test('keeps an option that only a closed job uses, and says why', async () => {
+    const { network } = await openCategory();
+    network.stubRefusal(`DELETE /colour-options/${CHARCOAL.id}`, 422, 'option_in_use');
+    await pressButton(/Charcoal/);
+
+    await pressButton('Delete option');
+    await pressButton('Delete');
+
+    await screen.findByText(/past customer has chosen this option.*Deactivate it/);
+    expect(await screen.findByRole('button', { name: 'Charcoal, Included' })).toBeOnTheScreen();
+  });
+
   test('deactivates an option in use instead of deleting it', async () => {
     await openCategory('admin', [CHARCOAL_SELECTION]);
     await pressButton(/Charcoal/);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { calculateJobProgress } from '../../../shared/domain/jobs';
+import { listRemainingStages } from '../../../shared/domain/jobTiming';
 import type { Delay, Job } from '../../../shared/domain/records';
 import {
   type AppForm,
@@ -41,7 +42,7 @@ export function useDelayForm(
   // Conflicts are judged against the values that the form opened with.
   const [originalFields] = useState<DelayFields>(
     delay ?? {
-      stageId: currentStage?.id ?? '',
+      stageId: (listRemainingStages(orderedStages)[0] ?? currentStage)?.id ?? '',
       cause: 'rain',
       dayCount: 1,
       occurredOn: today,

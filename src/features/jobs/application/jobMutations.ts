@@ -22,7 +22,7 @@ export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields>
     records.updateRecord('job', id, patch.changes);
     if (records.getRecord('job', id)?.startDate !== previousStartDate) {
       resetOriginalFinishLocally(records, id);
-      replanJobLocally(records, id);
+      replanJobLocally(records, id, { isStartCorrected: previousStartDate !== null });
     }
   },
   describeChange: (records, { id, patch }) => ({

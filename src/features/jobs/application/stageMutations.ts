@@ -6,6 +6,7 @@ import {
   setChecklistItem,
 } from '../../../shared/domain/checklists';
 import { startStage } from '../../../shared/domain/jobs';
+import { isCompleteBefore } from '../../../shared/domain/planner';
 import {
   getJobStreet,
   type MutationDefinition,
@@ -72,9 +73,14 @@ export const reopenStage: MutationDefinition<{ id: string; reason: string }> = {
   buildRequest: ({ id, reason }) =>
     buildRequest('post', '/stages/{stage_id}/reopen', { path: { stage_id: id }, body: { reason } }),
   applyLocally(records, { id }, context) {
-    updateStageLocally(records, id, context, stage =>
-      stage.state === 'complete' ? { ...stage, state: 'in_progress', actualEnd: null } : stage,
-    );
+    updateStageLocally(records, id, context, (stage, _workDate, job) => {
+      if (stage.state !== 'complete') {
+        return stage;
+      }
+      const isOutsidePlan = isCompleteBefore({ ...stage, isComplete: true }, job.startDate);
+      const durationDays = isOutsidePlan ? 0 : stage.durationDays;
+      return { ...stage, state: 'in_progress', actualEnd: null, durationDays };
+    });
   },
   describeChange: (records, { id, reason }) => ({
     title: t('jobs:changes.reopen', { stage: getStageLabel(records, id) }),

@@ -50,7 +50,7 @@ export function PlanJobSheet({ job, onClose }: { job: Job; onClose(): void }): R
         <Notice
           tone="info"
           title={t('summary.expectedFinish', { date: formatFullDate(expectedFinish) })}
-          message={t('plan.explanation')}
+          message={t(originalFields.startDate ? 'plan.correctionExplanation' : 'plan.explanation')}
         />
       )}
     </FormSheet>

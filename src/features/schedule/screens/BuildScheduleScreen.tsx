@@ -12,7 +12,7 @@ import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { sortBy } from '../../../shared/lib/collections';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { usePermission, useRecord, useRecordsBy, useToday } from '../../../shared/sync';
+import { usePermission, useRecord, useRecordsBy, useToday, useWorkingDays } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -70,12 +70,30 @@ function DelayLog({ jobId }: { jobId: string }): ReactNode {
   );
 }
 
+/** Explains a due finish that differs from the original finish. */
+function DueFinishNote({ job: { id, originalFinish, dueFinish } }: { job: Job }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const workingDays = useWorkingDays();
+  const variationDays = countVariationDays(useRecordsBy('variation', 'jobId', id));
+  if (!originalFinish || !dueFinish || dueFinish === originalFinish) {
+    return null;
+  }
+  const hasShutdownDays = dueFinish > workingDays.addDays(originalFinish, variationDays);
+  return (
+    <Text variant="secondary">
+      {t(hasShutdownDays ? 'job.shutdownDays' : 'job.variationDays', {
+        count: variationDays,
+        date: formatFullDate(dueFinish),
+      })}
+    </Text>
+  );
+}
+
 function BuildSchedule({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation(['schedule', 'jobs']);
   const navigation = useAppNavigation();
   const jobId = job.id;
   const progress = calculateJobProgress(useRecordsBy('jobStage', 'jobId', jobId));
-  const variationDays = countVariationDays(useRecordsBy('variation', 'jobId', jobId));
   const { overdueStage, overdueDayCount } = useJobTiming(job);
   const canPlan = usePermission('manageSite') && progress.currentStage !== undefined;
   const startSheet = useDisclosure();
@@ -114,11 +132,7 @@ function BuildSchedule({ job }: { job: Job }): ReactNode {
         </View>
       </View>
       <JobFinishSummary job={job} />
-      {job.dueFinish && variationDays > 0 && (
-        <Text variant="secondary">
-          {t('job.variationDays', { count: variationDays, date: formatFullDate(job.dueFinish) })}
-        </Text>
-      )}
+      <DueFinishNote job={job} />
       {overdueStage && (
         <Notice
           tone="warning"

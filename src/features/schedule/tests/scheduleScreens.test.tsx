@@ -18,6 +18,7 @@ const JOB = {
   ...UNPLANNED_JOB,
   startDate: '2099-03-02',
   originalFinish: '2099-03-13',
+  originalDayCount: 10,
   dueFinish: '2099-03-13',
 };
 const UNPLANNED_BASE = buildJobStage({ jobId: JOB.id, name: 'Base', order: 0, durationDays: 5 });
@@ -105,6 +106,34 @@ describe('planning', () => {
     await expectFramePlanned('9–13 Mar');
   });
 
+  test('correcting the start date of a job under way leaves it on track', async () => {
+    await renderCompany({ job: [{ ...JOB, status: 'construction' }] });
+    await openSchedule();
+
+    await pressMenuAction('Change start date');
+    await pickDate(/^Start on site/, '2099-03-09');
+    await pressButton('Save');
+
+    await expectFramePlanned('16–20 Mar');
+    expect(screen.getByText('On track')).toBeOnTheScreen();
+  });
+
+  test('reopening a stage that was complete when the job was added moves no dates', async () => {
+    const frame = { ...FRAME, plannedStart: '2099-03-02', plannedEnd: '2099-03-06' };
+    await renderCompany({ jobStage: [{ ...UNPLANNED_BASE, state: 'complete' }, frame] });
+    await openSchedule();
+    await pressButton(/^Base/);
+    await pressButton('Open the stage');
+    await pressButton('Reopen stage');
+    await fillField('Reason', 'Cracked slab');
+    await pressButton('Reopen');
+    await pressButton('Back');
+
+    await logTwoDaysOfRain();
+
+    await expectFramePlanned('2–10 Mar');
+  });
+
   test('sales cannot log a delay', async () => {
     await renderCompany({}, 'sales');
 
@@ -123,6 +152,15 @@ describe('delays', () => {
     await pressButton('Log a delay');
 
     expect(await screen.findByText('The finish moves from 13 Mar 2099 to 16 Mar 2099.')).toBeOnTheScreen();
+  });
+
+  test('a new delay is for the stage that work has reached, not for rework', async () => {
+    await renderCompany({ jobStage: [{ ...UNPLANNED_BASE, state: 'in_progress', durationDays: 0 }, FRAME] });
+    await openSchedule();
+
+    await pressButton('Log a delay');
+
+    expect(await screen.findByRole('button', { name: /^Stage held up.*Frame/ })).toBeOnTheScreen();
   });
 
   test('a queued delay makes the job late, also after a restart', async () => {
@@ -248,6 +286,18 @@ describe('shutdowns', () => {
     await openSchedule();
 
     expect(await screen.findByText('On track')).toBeOnTheScreen();
+  });
+
+  test('a new shutdown leaves a job under way on track', async () => {
+    await renderCompany({ job: [{ ...JOB, status: 'construction' }] }, 'admin');
+
+    await addShutdown('2099-03-05', '2099-03-06');
+    await screen.findByText('Waiting to send');
+    await pressButton('Back');
+    await openSchedule();
+
+    await screen.findByText(/^Shutdowns don't count as late, so the job is due on 17 Mar 2099/);
+    expect(screen.getByText('On track')).toBeOnTheScreen();
   });
 
   test('a shutdown cannot end before it starts', async () => {

@@ -30,10 +30,30 @@ test('a job with no due finish is as late as its overdue stage', () => {
   expect(countDaysLate(null, '2027-03-16')).toBe(2);
 });
 
-test('a reopened stage before a complete one does not hold up the job', () => {
+test('a reopened stage that work has moved past does not hold up the job', () => {
+  const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-19' });
+  const fixing = { ...FIXING, state: 'in_progress' } as const;
+
+  expect(countDaysLate('2027-03-26', '2027-03-22', [FRAME, lockUp, fixing])).toBe(0);
+});
+
+test('completing the next stage early does not hide an overdue one', () => {
+  const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-05' });
+
+  expect(countDaysLate('2027-03-26', '2027-03-16', [FRAME, lockUp, FIXING])).toBe(2);
+});
+
+test('the days until the next stage was completed are not counted twice', () => {
   const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-19' });
 
-  expect(countDaysLate('2027-03-26', '2027-03-22', [FRAME, lockUp, FIXING])).toBe(0);
+  expect(countDaysLate('2027-03-26', '2027-03-22', [FRAME, lockUp, FIXING])).toBe(1);
+});
+
+test('rework makes the job late once its due finish has passed', () => {
+  const lockUp = buildJobStage({ order: 1, state: 'complete', actualEnd: '2027-03-19' });
+  const fixing = { ...FIXING, state: 'complete', actualEnd: '2027-03-26' } as const;
+
+  expect(countDaysLate('2027-03-26', '2027-03-30', [FRAME, lockUp, fixing])).toBe(2);
 });
 
 test('a distant stage that was completed early does not hide an overdue one', () => {

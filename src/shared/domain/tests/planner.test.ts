@@ -17,12 +17,22 @@ test.each(VECTORS)('$name', ({ job, nonWorkingDates, expected }) => {
   const workingDays = new WorkingDays([{ holidays: nonWorkingDates.map(date => ({ date, name: '' })) }], []);
   const stages = job.stages.map(stage => ({ ...STAGE_DEFAULTS, ...stage }));
 
-  const { stages: plans, ...finishes } = planJob(
-    { variationDays: 0, originalFinish: null, ...job, stages },
+  const {
+    stages: plans,
+    expectedFinish,
+    originalFinish,
+    dueFinish,
+  } = planJob(
+    { variationDays: 0, originalFinish: null, originalDayCount: null, ...job, stages },
     workingDays,
   );
 
-  expect({ dates: plans.map(plan => [plan.start, plan.end]), ...finishes }).toEqual(expected);
+  expect({
+    dates: plans.map(plan => [plan.start, plan.end]),
+    expectedFinish,
+    originalFinish,
+    dueFinish,
+  }).toEqual(expected);
 });
 
 test('a shutdown includes both of its dates', () => {
