@@ -8,6 +8,7 @@ from ridgecap.common.schemas import ResponseModel
 class PortalCompany(ResponseModel):
     id: UUID
     name: str
+    logo_path: str | None
     currency: str
     country: str
     timezone: str
@@ -21,7 +22,6 @@ class PortalCompany(ResponseModel):
 class CompanyRecord(PortalCompany):
     tax_number: str | None
     licence_number: str | None
-    logo_path: str | None
     tax_rate: Decimal
     region: str | None
     handover_checklist: list[str]
