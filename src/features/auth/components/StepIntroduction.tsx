@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconTile, Text } from '../../../shared/ui';
+import { IconTile, Text, useIsCompactWindow } from '../../../shared/ui';
 
 interface StepIntroductionProps {
   icon: LucideIcon;
@@ -10,11 +10,12 @@ interface StepIntroductionProps {
 }
 
 export function StepIntroduction({ icon, title, message }: StepIntroductionProps): ReactNode {
+  const isCompact = useIsCompactWindow();
   return (
     <View className="gap-3 py-2">
-      <IconTile icon={icon} />
+      {!isCompact && <IconTile icon={icon} />}
       <View className="gap-1">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Text color="muted-foreground">{message}</Text>

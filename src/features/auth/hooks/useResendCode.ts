@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { type AsyncAction, useAction, useToast } from '../../../shared/ui';
-import { type CodeRouteName, useSendCode } from './useSendCode';
+import type { CodeFlow } from '../domain/codeFlows';
+import { useSendCode } from './useSendCode';
 
-export function useResendCode(routeName: CodeRouteName, email: string): AsyncAction {
+export function useResendCode(flow: CodeFlow, email: string): AsyncAction {
   const { t } = useTranslation('auth');
   const showToast = useToast();
-  const sendCode = useSendCode(routeName);
+  const sendCode = useSendCode(flow);
   return useAction(async () => {
     await sendCode(email);
     showToast(t('code.resent'));

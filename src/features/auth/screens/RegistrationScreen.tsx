@@ -1,38 +1,22 @@
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, TextField } from '../../../shared/forms';
+import { TextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { DetailHeader, ProgressSteps, Screen } from '../../../shared/ui';
-import { NewPasswordField, ResendableCodeField } from '../components/CredentialFields';
+import { CodeEntryStep } from '../components/CodeEntryStep';
+import { NewPasswordField } from '../components/CredentialFields';
 import { PrivacyLink } from '../components/PrivacyLink';
-import { StepIntroduction } from '../components/StepIntroduction';
 import { useRegistrationForm } from '../hooks/useRegistrationForm';
-import { useResendCode } from '../hooks/useResendCode';
 
 export function RegistrationScreen({ route }: ScreenProps<'Registration'>): ReactNode {
   const { t } = useTranslation('auth');
   const { email } = route.params;
   const form = useRegistrationForm(email);
-  const resendCode = useResendCode('Registration', email);
   return (
-    <Screen
-      header={<DetailHeader title={t('registration.title')} />}
-      footer={<SubmitButton form={form} label={t('registration.submit')} />}
+    <CodeEntryStep
+      flow="registration"
+      email={email}
+      codeField={{ form, name: 'code', nextName: 'name', label: t('fields.confirmationCode') }}
     >
-      <ProgressSteps steps={['complete', 'in_progress', 'not_started']} />
-      <StepIntroduction
-        icon={MailCheck}
-        title={t('code.heading')}
-        message={t('registration.codeMessage', { email })}
-      />
-      <ResendableCodeField
-        form={form}
-        name="code"
-        nextName="name"
-        label={t('fields.confirmationCode')}
-        resendCode={resendCode}
-      />
       <TextField
         form={form}
         name="name"
@@ -49,6 +33,6 @@ export function RegistrationScreen({ route }: ScreenProps<'Registration'>): Reac
         hint={t('fields.newPasswordHint')}
       />
       <PrivacyLink />
-    </Screen>
+    </CodeEntryStep>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmailField, PasswordField, SubmitButton } from '../../../shared/forms';
-import { Button, Notice, Text } from '../../../shared/ui';
+import { Button, Notice, Text, useIsCompactWindow } from '../../../shared/ui';
 import { HeroScreen } from '../components/HeroScreen';
 import { Logo } from '../components/Logo';
 import { useSignInScreen } from '../hooks/useSignInScreen';
@@ -10,14 +10,12 @@ import { useSignInScreen } from '../hooks/useSignInScreen';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const { form, signOutMessage, openInvite, openPasswordReset, openRegistration } = useSignInScreen();
+  const isCompact = useIsCompactWindow();
   return (
     <HeroScreen>
       <Logo />
-      {signOutMessage ? (
-        <Notice tone="warning" message={signOutMessage} />
-      ) : (
-        <Text color="muted-foreground">{t('signIn.tagline')}</Text>
-      )}
+      {signOutMessage ? <Notice tone="warning" message={signOutMessage} /> : null}
+      {!signOutMessage && !isCompact && <Text color="muted-foreground">{t('signIn.tagline')}</Text>}
       <EmailField
         form={form}
         name="email"

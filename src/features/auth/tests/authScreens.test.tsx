@@ -171,3 +171,14 @@ describe('registration', () => {
     expect(await screen.findByRole('heading', { name: 'Company setup' })).toBeOnTheScreen();
   });
 });
+
+test.each(['Forgot password?', 'Set up a company'])('%s leads an invitee to their invite', async name => {
+  launchSignedOut();
+  await pressButton(name);
+  await fillField('E-mail', 'member@example.com');
+
+  await pressButton('Use your invite code');
+
+  await screen.findByLabelText('Invite code');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('member@example.com');
+});
