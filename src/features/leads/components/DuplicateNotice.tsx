@@ -9,17 +9,19 @@ interface DuplicateNoticeProps {
   leadId: string;
   phone: string | null;
   email: string | null;
+  /** Shown if no other lead matches. */
+  fallback?: ReactNode;
 }
 
 /** A warning and not an error, because a couple can share one phone. */
-export function DuplicateNotice({ leadId, phone, email }: DuplicateNoticeProps): ReactNode {
+export function DuplicateNotice({ leadId, phone, email, fallback }: DuplicateNoticeProps): ReactNode {
   const { t } = useTranslation('leads');
   const navigation = useAppNavigation();
   const phoneMatch = useRecordsBy('lead', 'phone', phone ?? undefined).find(lead => lead.id !== leadId);
   const emailMatch = useRecordsBy('lead', 'email', email ?? undefined).find(lead => lead.id !== leadId);
   const duplicate = phoneMatch ?? emailMatch;
   if (!duplicate) {
-    return null;
+    return fallback;
   }
   return (
     <ListGroup>

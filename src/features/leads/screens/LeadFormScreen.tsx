@@ -7,15 +7,16 @@ import {
   SelectField,
   SubmitButton,
   TextField,
+  useLastKnownRecord,
 } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
-import { DetailHeader, Screen } from '../../../shared/ui';
+import { DetailHeader, MissingRecordScreen, Screen } from '../../../shared/ui';
 import { FollowUpField } from '../components/FollowUpField';
 import { FormDuplicateNotice } from '../components/FormDuplicateNotice';
 import { LEAD_SOURCES } from '../domain/leadSchema';
 import { useLeadForm } from '../hooks/useLeadForm';
 
-export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
+function LeadForm({ route }: ScreenProps<'LeadForm'>): ReactNode {
   const { t } = useTranslation(['leads', 'common']);
   const { form, id, consultantOptions } = useLeadForm(route.params);
   const isNew = !route.params.leadId;
@@ -76,4 +77,11 @@ export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
       />
     </Screen>
   );
+}
+
+export function LeadFormScreen({ route }: ScreenProps<'LeadForm'>): ReactNode {
+  const { t } = useTranslation('leads');
+  const { leadId } = route.params;
+  const lead = useLastKnownRecord('lead', leadId);
+  return leadId && !lead ? <MissingRecordScreen title={t('form.editTitle')} /> : <LeadForm route={route} />;
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressMenuAction, selectOption } from '../../../../dev/testing/interactions';
+import { pauseFirstSync } from '../../../../dev/testing/pauseFirstSync';
 import { buildLead, buildMember } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { Role } from '../../../shared/domain/records';
@@ -79,6 +80,18 @@ test.each([
   await pressButton(/Amara Okafor has the same/);
 
   expect(await screen.findByRole('heading', { name: 'Amara Okafor' })).toBeOnTheScreen();
+});
+
+test('says that the duplicate check is incomplete during a first sync', async () => {
+  const { network, phone } = await openList();
+  pauseFirstSync(network, 'sales', { lead: [AMARA] });
+  phone.moveToForeground();
+  await screen.findByText(/Loading paused/);
+  await pressButton('Add lead');
+
+  await fillField('Phone', '0491 570 156');
+
+  expect(await screen.findByText(/^Older leads are still loading/)).toBeOnTheScreen();
 });
 
 test('offers a supervisor no way to log a call', async () => {

@@ -175,6 +175,22 @@ describe('form', () => {
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Corner block');
   });
+
+  test('does not reopen for a refused edit of a deleted lead', async () => {
+    const { network, receiveChanges } = await openLead();
+    network.stubRefusal(`PATCH /leads/${AMARA.id}`, 404, 'not_found');
+    await pressButton('Edit');
+    await fillField('Notes', 'Corner block');
+    await pressButton('Save');
+    receiveChanges({}, [{ recordType: 'lead', recordId: AMARA.id }]);
+    await screen.findByText('This is no longer here');
+
+    await pressButton(/1 change was not sent/);
+    await pressButton('Try again');
+
+    await screen.findByRole('heading', { name: 'Edit lead' });
+    expect(screen.queryByLabelText('Notes')).not.toBeOnTheScreen();
+  });
 });
 
 describe('detail', () => {
