@@ -3,7 +3,7 @@ export { LineItemList } from './components/LineItemList';
 export { ReadOnlyLineList } from './components/ReadOnlyLineList';
 export { TotalBanner } from './components/TotalBanner';
 export { calculateLineTotal, calculateSubtotal, exceedsMaxAmount } from './domain/lineAmounts';
-export { isAllowance, type LineItem, type LineKind } from './domain/lineItems';
+export { isAllowance, LINE_KINDS, type LineItem, type LineKind } from './domain/lineItems';
 export {
   describeLines,
   formatKind,

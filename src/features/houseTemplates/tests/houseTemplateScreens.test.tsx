@@ -40,6 +40,18 @@ test('builds a template from the price list without signal', async () => {
   expect(await screen.findByRole('button', { name: /Hakea 21/ })).toHaveTextContent(/1 item · \$118\.50/);
 });
 
+test('offers to set up an empty price list', async () => {
+  await renderApp({ role: 'sales' });
+  await openTab('More');
+  await pressButton(/^House templates/);
+  await pressButton('New template');
+
+  await pressButton('Price list');
+  await pressButton('Add your prices');
+
+  expect(await screen.findByRole('heading', { name: 'Price it once' })).toBeOnTheScreen();
+});
+
 test('a template needs a name', async () => {
   await openTemplates();
   await pressButton('New template');

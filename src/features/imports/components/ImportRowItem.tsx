@@ -27,6 +27,7 @@ export const ImportRowItem = memo(function ImportRowItem({
 }: ImportRowItemProps): ReactNode {
   const { t } = useTranslation('imports');
   const { fillClass, contentColor } = TONES[GROUP_TONES[getRowGroup(row)]];
+  const name = row.values.name ?? row.values.description;
   const details = formatRowDetails(row, formatMoney);
   return (
     <View accessible className="flex-row items-start gap-3 px-4 py-3">
@@ -39,8 +40,8 @@ export const ImportRowItem = memo(function ImportRowItem({
         </Text>
       </View>
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {row.values.name ?? row.values.description ?? row.text}
+        <Text variant={name === undefined ? 'label' : 'bodyStrong'} numberOfLines={3}>
+          {name ?? row.text}
         </Text>
         {details ? <Text variant="secondary">{details}</Text> : null}
         {row.messages.map((message, index) => (

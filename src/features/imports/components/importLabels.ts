@@ -3,10 +3,9 @@ import type { MoneyFormatter } from '../../../shared/domain/money';
 import { formatPhone } from '../../../shared/domain/phones';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { LINE_KINDS } from '../../lineItems';
 import { toColumnLetters } from '../domain/columnMapping';
 import type { ImportColumn, ImportField, ImportRow } from '../domain/importReport';
-
-const LINE_KINDS = ['standard', 'prime_cost', 'provisional_sum', 'credit'] as const;
 
 export function formatColumnName(column: ImportColumn, columnIndex: number): string {
   return column.header || t('imports:columns.unnamed', { letters: toColumnLetters(columnIndex) });

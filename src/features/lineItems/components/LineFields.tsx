@@ -3,11 +3,10 @@ import { type FieldValues, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, type FieldProps, TextField } from '../../../shared/forms';
 import { FilterChips } from '../../../shared/ui';
-import type { LineKind } from '../domain/lineItems';
+import { LINE_KINDS, type LineKind } from '../domain/lineItems';
 import { listSectionNames } from '../domain/sections';
 
 const COMMON_UNITS = ['each', 'metre', 'squareMetre', 'cubicMetre', 'hour', 'set'] as const;
-const LINE_KINDS: LineKind[] = ['standard', 'prime_cost', 'provisional_sum', 'credit'];
 const MAX_SUGGESTION_COUNT = 40;
 
 type LineFieldProps<Values extends FieldValues> = Pick<FieldProps<Values>, 'form' | 'name'>;

@@ -2,7 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PriceListItem } from '../../../shared/domain/records';
-import { useMoneyFormatter } from '../../../shared/sync';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useMoneyFormatter, usePermission } from '../../../shared/sync';
 import { BottomSheet, Button, CheckboxRow, SearchField, Text } from '../../../shared/ui';
 import { formatListPrice, formatSectionName } from '../domain/lineLabels';
 import { groupBySection } from '../domain/sections';
@@ -10,6 +11,27 @@ import type { PriceListSheetProps } from '../hooks/useLineItemEditor';
 import { usePriceListSearch } from '../hooks/usePriceListSearch';
 
 const MAX_RENDERED_ITEM_COUNT = 40;
+
+function EmptyPriceListSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation('lineItems');
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('manageSales');
+
+  function openPriceList(): void {
+    onClose();
+    navigation.navigate('PriceList');
+  }
+
+  return (
+    <BottomSheet
+      title={t('priceList.title')}
+      onClose={onClose}
+      footer={canEdit && <Button label={t('priceList.setUp')} onPress={openPriceList} />}
+    >
+      <Text color="muted-foreground">{t(canEdit ? 'priceList.empty' : 'priceList.emptyReadOnly')}</Text>
+    </BottomSheet>
+  );
+}
 
 /** The selection is kept across searches. */
 export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNode {
@@ -23,13 +45,7 @@ export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNo
   }
 
   if (itemCount === 0) {
-    return (
-      <BottomSheet title={t('priceList.title')} onClose={onClose}>
-        <Text color="muted-foreground" className="pb-4">
-          {t('priceList.empty')}
-        </Text>
-      </BottomSheet>
-    );
+    return <EmptyPriceListSheet onClose={onClose} />;
   }
   return (
     <BottomSheet

@@ -6,6 +6,8 @@ export const MAX_ITEM_COUNT = 1000;
 
 export type LineItem = Schemas['LineItem'];
 export type LineKind = Schemas['LineKind'];
+
+export const LINE_KINDS: readonly LineKind[] = ['standard', 'prime_cost', 'provisional_sum', 'credit'];
 /** `unitPrice` is null where it is hidden from a customer. */
 export type DisplayLine = Omit<LineItem, 'unitPrice'> & { unitPrice: string | null };
 

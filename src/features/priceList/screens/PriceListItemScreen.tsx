@@ -25,6 +25,7 @@ export function PriceListItemScreen({ route }: ScreenProps<'PriceListItem'>): Re
         nextName="unitPrice"
         label={t('lineItems:item.description')}
         placeholder={t('lineItems:item.descriptionPlaceholder')}
+        autoFocus={!route.params.itemId}
         multiline
         className="min-h-[72px]"
       />

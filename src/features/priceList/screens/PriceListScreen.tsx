@@ -1,4 +1,4 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactNode, useMemo } from 'react';
@@ -17,7 +17,7 @@ import { formatSectionName, groupBySection, usePriceListSearch } from '../../lin
 import { PriceListRow } from '../components/PriceListRow';
 
 export function PriceListScreen(): ReactNode {
-  const { t } = useTranslation('priceList');
+  const { t } = useTranslation(['priceList', 'imports']);
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const canEdit = usePermission('manageSales');
@@ -33,8 +33,8 @@ export function PriceListScreen(): ReactNode {
   );
   const hasItems = itemCount > 0;
   const importAction = {
-    label: t('import'),
-    icon: FileSpreadsheet,
+    label: t('imports:open'),
+    icon: FileUp,
     onPress: () => navigation.navigate('Import', { kind: 'priceList' }),
   };
   const addButton = (
