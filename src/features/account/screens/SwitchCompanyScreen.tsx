@@ -26,7 +26,7 @@ export function SwitchCompanyScreen(): ReactNode {
       }
     >
       <CompanyList memberships={memberships} currentCompanyId={currentCompanyId} />
-      <Notice tone="neutral" message={t('companies.hint')} />
+      <Notice tone="neutral" message={t(memberships.length > 1 ? 'companies.hint' : 'companies.joinHint')} />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ export function DeadlineSheet({ onClose }: { onClose(): void }): ReactNode {
         label={t('deadline.field')}
         hint={t('deadline.hint')}
         inputMode="numeric"
+        autoFocus
         selectTextOnFocus
       />
     </FormSheet>

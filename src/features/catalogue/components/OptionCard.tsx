@@ -36,8 +36,8 @@ export function OptionCard({
     >
       <View className="grow overflow-hidden rounded-2xl border border-border bg-card">
         <Swatch hex={option.hex} imagePath={option.imagePath} className="h-16" />
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-3 py-2.5">
-          <Text variant="secondaryStrong" numberOfLines={4} className="shrink">
+        <View className="px-3 py-2.5">
+          <Text variant="secondaryStrong" numberOfLines={4}>
             {option.name}
           </Text>
           <Text variant="secondary" isAmount>

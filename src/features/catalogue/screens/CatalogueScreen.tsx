@@ -31,13 +31,14 @@ export function CatalogueScreen(): ReactNode {
     importOptions,
     saveOrder,
   } = useCatalogueScreen();
+  const importAction = { label: t('imports:open'), icon: FileUp, onPress: importOptions };
   const reorderButton = canEdit && categories.length > 1 && (
     <Button label={t('list.reorder')} variant="link" onPress={reorderSheet.open} />
   );
   return (
     <ListScreen
       layout="cards"
-      header={<DetailHeader title={t('list.title')} />}
+      header={<DetailHeader title={t('list.title')} menuActions={canEdit ? [importAction] : []} />}
       footer={canEdit && <Button label={t('list.add')} icon={Plus} onPress={addCategory} />}
       sections={[
         {
@@ -53,7 +54,9 @@ export function CatalogueScreen(): ReactNode {
           icon={SwatchBook}
           title={t('list.emptyTitle')}
           message={t(canEdit ? 'list.emptyMessage' : 'list.emptyReadOnlyMessage')}
-        />
+        >
+          {canEdit && <Button {...importAction} variant="secondary" />}
+        </EmptyState>
       }
     >
       {!canEdit && <Notice tone="neutral" message={t('list.readOnly')} />}
@@ -64,9 +67,6 @@ export function CatalogueScreen(): ReactNode {
           leading={<IconTile icon={CalendarClock} />}
           onPress={canEdit ? deadlineSheet.open : undefined}
         />
-        {canEdit && (
-          <ListRow title={t('imports:open')} leading={<IconTile icon={FileUp} />} onPress={importOptions} />
-        )}
       </ListGroup>
       {deadlineSheet.isOpen && <DeadlineSheet onClose={deadlineSheet.close} />}
       {reorderSheet.isOpen && (

@@ -25,7 +25,7 @@ export function ProfileCard(): ReactNode {
         <Text variant="cardTitle" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="secondary" numberOfLines={2}>
+        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {email}
         </Text>
         <View className="flex-row flex-wrap gap-1.5 pt-1.5">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Avatar, ListRow, StatusPill, useTheme } from '../../../shared/ui';
+import { ActionSheet, Avatar, ListRow, StatusPill, useIsCompactWindow } from '../../../shared/ui';
 import type { StaffInvite } from '../domain/staffRules';
 import { useInviteRow } from '../hooks/useInviteRow';
 
@@ -8,14 +8,14 @@ const STATUS_TONES = { pending: 'warning', expired: 'danger', saving: 'neutral' 
 
 export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactWindow();
   const { name, status, canManage, menu, menuActions } = useInviteRow(invite);
   return (
     <>
       <ListRow
         title={name}
         subtitle={`${t(`common:roles.${invite.role}`)}\n${invite.email}`}
-        leading={!isLargeText && <Avatar name={name} />}
+        leading={!isCompact && <Avatar name={name} />}
         summary={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={canManage && status !== 'saving' ? menu.open : undefined}
       />

@@ -1,13 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Avatar, ListRow, OptionSheet, StatusPill, useTheme } from '../../../shared/ui';
+import {
+  ActionSheet,
+  Avatar,
+  ListRow,
+  OptionSheet,
+  StatusPill,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { hasDeletedAccount, type StaffMember } from '../domain/staffRules';
 import { useMemberRow } from '../hooks/useMemberRow';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 
 export function MemberRow({ member }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactWindow();
   const { isCurrentMember, isSaving, canReassign, menu, menuActions, roleSheet, changeRole } =
     useMemberRow(member);
   const roleOptions = useRoleOptions();
@@ -20,7 +27,7 @@ export function MemberRow({ member }: { member: StaffMember }): ReactNode {
         title={isCurrentMember ? t('member.ownName', { name }) : name}
         titleColor={member.active ? 'foreground' : 'muted-foreground'}
         subtitle={`${t(`common:roles.${member.role}`)}\n${accountDetail}`}
-        leading={!isLargeText && <Avatar name={name} tone={member.active ? 'info' : 'neutral'} />}
+        leading={!isCompact && <Avatar name={name} tone={member.active ? 'info' : 'neutral'} />}
         summary={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : workPill}
         onPress={menuActions.length > 0 ? menu.open : undefined}
       />

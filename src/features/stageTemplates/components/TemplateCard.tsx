@@ -9,6 +9,8 @@ import { useIsPending } from '../../../shared/sync';
 import { Card, Icon, IconTile, ListRow, type MenuAction, PendingPill, Text } from '../../../shared/ui';
 import { useTemplateActions } from '../hooks/useTemplateActions';
 
+const BULLET = '•';
+
 export interface TemplateMenu {
   title: string;
   actions: MenuAction[];
@@ -54,7 +56,9 @@ export function TemplateCard({ template, position, canEdit, onOpenMenu }: Templa
         <View className="gap-1.5 border-t border-border px-4 py-3">
           {checklist.map((text, index) => (
             <View key={index} className="flex-row gap-2.5">
-              <View className="mt-[7px] size-1.5 rounded-full bg-outline" />
+              <Text aria-hidden variant="secondary">
+                {BULLET}
+              </Text>
               <Text variant="secondary" color="foreground" className="flex-1">
                 {text}
               </Text>
