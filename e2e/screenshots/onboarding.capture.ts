@@ -1,26 +1,12 @@
 import { createCompany, TEST_PASSWORD } from '../../dev/testing/arrangeCompany';
 import { readEmailCode } from '../../dev/testing/readEmailCode';
-import type { TestServer } from '../../dev/testing/startTestServer';
+import { redeemInviteInApp, registerInApp } from '../support/accountFlows';
 import type { AppPage } from '../support/AppPage';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 // These steps need a connection and create records, so they get an empty server.
 test.use({ isSeeded: false });
-
-async function requestCode(app: AppPage, email: string): Promise<void> {
-  await app.fillField('E-mail', email);
-  await app.pressButton('Send code');
-  await app.getField('Confirmation code').waitFor();
-}
-
-async function createAccount(app: AppPage, server: TestServer, email: string): Promise<void> {
-  await app.fillField('Confirmation code', await readEmailCode(server, email));
-  await app.fillField('Your name', 'Harriet Stone');
-  await app.fillField('Password', TEST_PASSWORD);
-  await app.pressButton('Create account');
-  await app.getField('Company name').waitFor();
-}
 
 async function submitCompanySetup(app: AppPage, name: string): Promise<void> {
   await app.fillField('Company name', name);
@@ -42,10 +28,16 @@ test('registration and company setup', async ({ openApp, server }) => {
   await app.pressButton('Set up a company');
   await captureScreen(app, 'onboarding-email');
 
-  await requestCode(app, 'harriet@example.com');
+  await app.fillField('E-mail', 'harriet@example.com');
+  await app.pressButton('Send code');
+  await app.getField('Confirmation code').waitFor();
   await captureScreen(app, 'onboarding-code');
 
-  await createAccount(app, server, 'harriet@example.com');
+  await app.fillField('Confirmation code', await readEmailCode(server, 'harriet@example.com'));
+  await app.fillField('Your name', 'Harriet Stone');
+  await app.fillField('Password', TEST_PASSWORD);
+  await app.pressButton('Create account');
+  await app.getField('Company name').waitFor();
   await captureScreen(app, 'onboarding-setup');
 
   await app.pressButton(/^Country/);
@@ -90,12 +82,78 @@ test('registration and company setup', async ({ openApp, server }) => {
   await captureScreen(app, 'staff-long-text');
 });
 
+test('the set-up checklist, to a first sent quote', async ({ openApp, server }) => {
+  const app = await openApp();
+  await registerInApp(app, server, 'Harriet Stone', 'karri@example.com');
+  await submitCompanySetup(app, 'Karri Homes');
+  await app.pressButton('Continue to Leads');
+  await app.pressButton(/^Get set up/);
+  await app.pressButton(/^Company settings/);
+  await captureScreen(app, 'setup-company-settings');
+
+  await app.pressButton('Back');
+  await app.pressButton('To do: Add your business details');
+  await app.fillField('Phone', '03 5550 1234');
+  await app.fillField('Office address', '2 Foundry Road, Mulgrave');
+  await app.pressButton('Save');
+  await app.pressButton('To do: Add a lead');
+  await app.fillField('Name', 'Callum Reid');
+  await app.fillField('E-mail', 'callum@example.com');
+  await app.pressButton('Save');
+  await app.getByText('Lead added').waitFor();
+  await captureScreen(app, 'setup-first-lead');
+
+  await app.pressButton('Back');
+  await captureScreen(app, 'setup-checklist-progress', app.getByText('Get set up'));
+
+  await app.pressButton('To do: Write a quote');
+  await app.pressButton('Price list');
+  await captureScreen(app, 'setup-price-list-sheet');
+
+  await app.pressButton('Add your prices');
+  await app.pressButton('Add a price');
+  await app.fillField('Description', 'Acacia 24, single storey');
+  await app.fillField('Unit price', '368,900');
+  await app.pressButton('Save');
+  await app.getByRole('button', /Acacia 24/).waitFor();
+  await app.pressButton('Back');
+  await app.pressButton('Price list');
+  await app.getByRole('checkbox', /Acacia 24/).click();
+  await app.pressButton('Add 1 item');
+  await app.pressButton('Send to customer');
+  await app.pressButton('Send quote');
+  await app.getByText('Sent').waitFor();
+  await captureScreen(app, 'setup-first-quote');
+});
+
+test('a category that is deleted elsewhere', async ({ server, signInAs }) => {
+  const company = await createCompany(server);
+  const sales = await signInAs(company.sales);
+  const admin = await signInAs(company.admin);
+  for (const app of [sales, admin]) {
+    await app.openTab('More');
+    await app.pressButton(/^Colour catalogue/);
+  }
+  await captureScreen(admin, 'catalogue-empty');
+
+  await admin.pressButton('Add category');
+  await admin.fillField('Name', 'Benchtop');
+  await admin.pressButton('Save');
+  await sales.pressButton(/^Benchtop/);
+  await admin.pressMenuAction('Delete category');
+  await admin.pressButton('Delete');
+  await sales.getByText('This is no longer here').waitFor();
+  await captureScreen(sales, 'catalogue-category-deleted');
+
+  await admin.pressButton('Back');
+  await admin.pressButton(/^Stage template/);
+  await captureScreen(admin, 'stageTemplates-empty');
+});
+
 test('a member of two companies', async ({ openApp, server }) => {
   async function registerCompany(email: string, name: string): Promise<AppPage> {
     const app = await openApp();
-    await app.pressButton('Set up a company');
-    await requestCode(app, email);
-    await createAccount(app, server, email);
+    await registerInApp(app, server, 'Harriet Stone', email);
     await submitCompanySetup(app, name);
     return app;
   }
@@ -104,11 +162,7 @@ test('a member of two companies', async ({ openApp, server }) => {
   await inviteStaff(invitingAdmin, 'Harriet Stone', 'wattle@example.com');
 
   const invitee = await openApp();
-  await invitee.pressButton('I have an invite code');
-  await invitee.fillField('Invite code', await readEmailCode(server, 'wattle@example.com'));
-  await invitee.fillField('E-mail', 'wattle@example.com');
-  await invitee.fillField('Password', TEST_PASSWORD);
-  await invitee.pressButton('Accept invite');
+  await redeemInviteInApp(invitee, server, 'wattle@example.com');
   await invitee.openTab('More');
   await invitee.pressButton('Sign out');
   await invitee.getByRole('alertdialog', 'Sign out?').waitFor();

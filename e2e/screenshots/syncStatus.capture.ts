@@ -38,6 +38,17 @@ test('first load', async ({ openApp, server }) => {
 
   await app.getByText(/^Loading paused/).waitFor();
   await captureScreen(app, 'syncStatus-banner-loading-paused');
+
+  await app.openTab('More');
+  await app.pressButton(/^Overview/);
+  await app.getByText(/^This page adds up all your records/).waitFor();
+  await captureScreen(app, 'overview-loading');
+
+  await app.pressButton('Back');
+  await app.openTab('Leads');
+  await app.pressButton('Add lead');
+  await app.fillField('Phone', '0412 345 678');
+  await captureScreen(app, 'leads-duplicate-loading', app.getByText(/^Older leads are still loading/));
 });
 
 test('changes that are waiting and not sent', async ({ openApp, server }) => {
