@@ -13,7 +13,7 @@ import { parseApiUrl } from './src/shared/infrastructure/parseApiUrl';
 const crashReporter = createCrashReporter();
 const notifier = createNotifier();
 
-/** MainActivity and AppDelegate pass the `RIDGECAP_API_URL` build setting as `apiUrl`. */
+/** MainActivity and SceneDelegate pass the `RIDGECAP_API_URL` build setting as `apiUrl`. */
 function Root({ apiUrl }) {
   const [services] = useState(() => ({
     ...createNativeServices(parseApiUrl(apiUrl)),

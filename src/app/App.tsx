@@ -1,5 +1,5 @@
 import './i18n';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,10 +11,6 @@ import { SessionRouter } from './SessionRouter';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [sessionManager] = useState(() => new SessionManager(services));
-
-  useEffect(() => {
-    void sessionManager.restoreSession();
-  }, [sessionManager]);
 
   return (
     <ServicesContext value={services}>

@@ -12,6 +12,7 @@ import { useSessionState } from '../shared/session';
 import { InviteLinkHandler, useInviteLinks } from './inviteLinks';
 import { MEMBER_SCREENS } from './memberScreens';
 import { NavigationRoot } from './NavigationRoot';
+import { SessionRestorer } from './SessionRestorer';
 import { WorkspaceProvider } from './WorkspaceProvider';
 
 const NEW_COMPANY_NAVIGATION_STATE = {
@@ -23,7 +24,7 @@ export function SessionRouter(): ReactNode {
   const inviteLinks = useInviteLinks();
   useCrashReportMemberId();
   if (state.status === 'loading') {
-    return null;
+    return <SessionRestorer />;
   }
   if (state.status === 'signedOut') {
     return (

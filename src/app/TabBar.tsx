@@ -10,7 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, Suspense, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { UnreadBadge } from '../features/updates';
 import type { TabParams } from '../shared/navigation';
 import { Icon, Text } from '../shared/ui';
@@ -33,7 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      // iOS has no trait for a tab. VoiceOver reads the children of a tab bar as tabs.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       className="flex-row border-t border-border bg-card px-1"
       style={{ paddingBottom: insets.bottom }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}

@@ -3,7 +3,7 @@ import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../ui';
-import { useAnnouncement } from '../ui/hooks/useAnnouncement';
+import { FieldErrorText } from './FieldErrorText';
 import type { AppForm } from './useAppForm';
 
 interface LabelProps {
@@ -26,7 +26,6 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<LabelProps & { error?: string }>): ReactNode {
   const { t } = useTranslation();
-  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center justify-between gap-2">
@@ -36,11 +35,7 @@ export function FieldFrame({
         {isOptional && <Text variant="caption">{t('states.optional')}</Text>}
       </View>
       {children}
-      {error ? (
-        <Text role="alert" variant="secondary" color="error">
-          {error}
-        </Text>
-      ) : null}
+      <FieldErrorText message={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Section, Text } from '../ui';
+import { Button, Section } from '../ui';
 import { SignaturePad, type SignatureUpload } from '../ui/signature';
+import { FieldErrorText } from './FieldErrorText';
 import type { SigningFormValues } from './signingSchema';
 import { TextField } from './TextField';
 import type { AppForm } from './useAppForm';
@@ -35,11 +36,7 @@ export function SignatureSection({ form, svgRef }: SignatureSectionProps): React
         hasError={fieldState.invalid}
         isDisabled={formState.isSubmitting}
       />
-      {fieldState.error && (
-        <Text role="alert" variant="secondary" color="error" className="-mt-1.5">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldErrorText message={fieldState.error?.message} className="-mt-1.5" />
       <TextField
         form={form}
         name="signerName"

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { Button, Notice } from '../ui';
 import type { ButtonProps } from '../ui/buttons/Button';
-import { useAnnouncement } from '../ui/hooks/useAnnouncement';
 import type { AppForm } from './useAppForm';
 
 interface SubmitButtonProps<Values extends FieldValues> extends Pick<
@@ -19,7 +18,6 @@ export function SubmitButton<Values extends FieldValues>({
 }: SubmitButtonProps<Values>): ReactNode {
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const failureMessage = errors.root?.message;
-  useAnnouncement(failureMessage);
   return (
     <>
       {failureMessage ? <Notice tone="danger" message={failureMessage} /> : null}

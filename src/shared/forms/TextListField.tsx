@@ -5,7 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { type FieldError, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Input, Text } from '../ui';
+import { Button, IconButton, Input } from '../ui';
+import { FieldErrorText } from './FieldErrorText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { MoveButtons } from './MoveButtons';
 import { type TextRow, useTextRows } from './useTextRows';
@@ -84,11 +85,7 @@ export function TextListField<Values extends FieldValues>({
           onSubmitEditing={() => row.text && canInsertRow && insertRow(index + 1)}
           trailing={renderActions(row, index, row.text.trim() || rowLabel)}
         />
-        {error ? (
-          <Text role="alert" variant="secondary" color="error">
-            {error}
-          </Text>
-        ) : null}
+        <FieldErrorText message={error} />
       </View>
     );
   }

@@ -2,6 +2,7 @@ export { ChipsField } from './ChipsField';
 export { Composer } from './Composer';
 export { DateField } from './DateField';
 export { DeclineSheet } from './DeclineSheet';
+export { FieldErrorText } from './FieldErrorText';
 export { FieldFrame, type FieldProps } from './FieldFrame';
 export * from './fieldSchemas';
 export { FormSheet } from './FormSheet';

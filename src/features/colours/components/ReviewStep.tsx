@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ListGroup, Notice, StatusPill, useIsCompactWindow } from '../../../shared/ui';
-import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { useSyncRefreshControl } from '../../../shared/ui/layout/useSyncRefreshControl';
 import type { SelectionDetail } from '../domain/selectionDetails';
 import { SelectionRow } from './SelectionRow';
@@ -29,7 +28,6 @@ export function ReviewStep({
   const chosenSelections = selections.filter(selection => !selection.isMissing);
   const names = missingSelections.map(selection => selection.category.name).join(', ');
   const errorMessage = shouldFlagMissing && names ? t('review.missing', { names }) : undefined;
-  useAnnouncement(errorMessage);
 
   return (
     <ScrollView refreshControl={refreshControl}>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChecklistItem, JobStage } from '../../../shared/domain/records';
 import { Button, Notice, Text } from '../../../shared/ui';
-import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { useStageCompletion } from '../hooks/useStageCompletion';
 
 // The notice is pinned, so a longer list would cover the checklist.
@@ -12,7 +11,6 @@ function UntickedItemsNotice({ items }: { items: ChecklistItem[] }): ReactNode {
   const { t } = useTranslation('jobs');
   const message = t('stage.unticked', { count: items.length });
   const unlistedCount = items.length - MAX_LISTED_ITEM_COUNT;
-  useAnnouncement(message);
   return (
     <Notice tone="danger" message={message}>
       {items.slice(0, MAX_LISTED_ITEM_COUNT).map(item => (

@@ -4,7 +4,7 @@ const MODIFIED_AT_MS = 1_800_000_000_000;
 
 /** The `fs` of react-native-blob-util, with the failures of its iOS and Android implementations. */
 export class FakeFileSystem {
-  readonly dirs = { DocumentDir: '/documents' };
+  readonly dirs = { CacheDir: '/cache', DocumentDir: '/documents' };
   readonly contentsByPath = new Map<string, string>();
   private readonly directories = new Set<string>();
   private platform = 'ios';

@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { type Tone, TONES } from '../theme/tones';
@@ -26,6 +27,8 @@ interface NoticeProps extends PropsWithChildren {
 
 export function Notice({ tone, title, message, icon, children }: NoticeProps): ReactNode {
   const { fillClass, contentColor } = TONES[tone];
+  // On a phone, the alert role alone announces nothing.
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
