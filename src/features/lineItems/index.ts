@@ -15,4 +15,5 @@ export {
 export { createLineFieldsSchema } from './domain/lineSchemas';
 export { groupBySection } from './domain/sections';
 export { usePriceListSearch } from './hooks/usePriceListSearch';
+export { useSectionFilter } from './hooks/useSectionFilter';
 export { default as lineItemStrings } from './strings.en.json';

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
+import { formatPhone } from '../../../shared/domain/phones';
 import { joinDetails } from '../../../shared/domain/text';
 import { type MutationDefinition, type Patch, toPatchBody } from '../../../shared/sync';
 import type { ProfileFields } from '../domain/accountSchemas';
@@ -13,7 +14,7 @@ export const updateProfile: MutationDefinition<{ memberId: string; patch: Patch<
   },
   describeChange: (_records, { patch }) => ({
     title: t('account:profile.change'),
-    text: joinDetails(patch.changes.name, patch.changes.phone),
+    text: joinDetails(patch.changes.name, patch.changes.phone && formatPhone(patch.changes.phone)),
   }),
   getRetryRoute: (_payload, rejectionId) => ({ name: 'Profile', params: { rejectionId } }),
 };

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { buildRequest } from '../../../shared/api';
+import { formatPhone } from '../../../shared/domain/phones';
 import type { Lead } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import {
@@ -25,7 +26,7 @@ function transformLead(records: RecordEditor, leadId: string, transform: (lead: 
 }
 
 function joinTypedText({ name, phone, email, siteAddress, notes }: Partial<LeadFields>): string {
-  return joinDetails(name, phone, email, siteAddress, notes);
+  return joinDetails(name, phone && formatPhone(phone), email, siteAddress, notes);
 }
 
 export const createLead: MutationDefinition<{ id: string; fields: LeadFields }> = {

@@ -15,11 +15,13 @@ interface LeadRowProps {
 export const LeadRow = memo(function LeadRow({ lead, isDue, today }: LeadRowProps): ReactNode {
   const navigation = useAppNavigation();
   const street = lead.siteAddress ? splitAddress(lead.siteAddress).street : t('leads:noAddress');
+  const isOverdue = isDue && lead.followUpOn !== today;
+  const dueTone = isOverdue ? 'danger' : 'info';
   return (
     <ListRow
       title={lead.name}
-      subtitle={joinDetails(isDue && lead.followUpOn !== today && t('leads:followUp.overdue'), street)}
-      leading={<Avatar name={lead.name} tone={isDue ? 'info' : 'neutral'} />}
+      subtitle={joinDetails(isOverdue && t('leads:followUp.overdue'), street)}
+      leading={<Avatar name={lead.name} tone={isDue ? dueTone : 'neutral'} />}
       summary={<LeadStatusPill lead={lead} />}
       onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
     />

@@ -26,6 +26,7 @@ import { LeadMainAction } from '../components/LeadMainAction';
 import { LeadStatusPill } from '../components/LeadStatusPill';
 import { LogCallSheet } from '../components/LogCallSheet';
 import { LostReasonSheet } from '../components/LostReasonSheet';
+import { NotesCard } from '../components/NotesCard';
 import { useLeadDetail } from '../hooks/useLeadDetail';
 
 function LeadDetail({ lead }: { lead: Lead }): ReactNode {
@@ -62,6 +63,7 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
       ) : null}
       <DuplicateNotice leadId={lead.id} phone={lead.phone} email={lead.email} />
       <FollowUpCard lead={lead} canEdit={canEdit} />
+      {lead.notes ? <NotesCard notes={lead.notes} /> : null}
       <LeadQuotesSection leadId={lead.id} />
       <HistorySection lead={lead} onLogCall={canEdit ? callSheet.open : undefined} />
       <Section
@@ -71,7 +73,6 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
         <ListGroup>
           {lead.phone && <DetailRow label={t('fields.phone')} value={formatPhone(lead.phone)} />}
           {lead.email && <DetailRow label={t('fields.email')} value={lead.email} />}
-          {lead.notes && <DetailRow label={t('fields.notes')} value={lead.notes} />}
           <DetailRow label={t('fields.source')} value={t(`source.${lead.source}`)} />
           {(canEdit || lead.jointOwnerId) && <LeadOwnersRow lead={lead} />}
         </ListGroup>

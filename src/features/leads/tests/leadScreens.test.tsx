@@ -204,6 +204,16 @@ describe('detail', () => {
     expect(await screen.findByRole('radio', { name: 'Contacted 1' })).toBeOnTheScreen();
   });
 
+  test('expands long notes on request', async () => {
+    const notes = 'Wants a north-facing living area. '.repeat(10);
+    await renderApp({ role: 'sales', records: { lead: [{ ...AMARA, notes }] } });
+    await pressButton(/Amara Okafor/);
+
+    await pressButton('Show all');
+
+    expect(screen.getByText(/^Wants a north-facing/)).not.toHaveProp('numberOfLines');
+  });
+
   test('deletes a lead after confirmation', async () => {
     await openLead();
 

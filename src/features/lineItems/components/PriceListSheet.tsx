@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { PriceListItem } from '../../../shared/domain/records';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMoneyFormatter, usePermission } from '../../../shared/sync';
-import { BottomSheet, Button, CheckboxRow, SearchField, Text } from '../../../shared/ui';
+import { BottomSheet, Button, CheckboxRow, FilterChips, SearchField, Text } from '../../../shared/ui';
 import { formatListPrice, formatSectionName } from '../domain/lineLabels';
 import { groupBySection } from '../domain/sections';
 import type { PriceListSheetProps } from '../hooks/useLineItemEditor';
 import { usePriceListSearch } from '../hooks/usePriceListSearch';
+import { useSectionFilter } from '../hooks/useSectionFilter';
 
 const MAX_RENDERED_ITEM_COUNT = 40;
 
@@ -33,11 +34,13 @@ function EmptyPriceListSheet({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-/** The selection is kept across searches. */
+/** The selection is kept across searches and sections. */
 export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNode {
   const { t } = useTranslation(['lineItems', 'common']);
   const formatMoney = useMoneyFormatter();
   const { itemCount, matches, search } = usePriceListSearch();
+  const { visibleSections, chips } = useSectionFilter(matches);
+  const visibleItems = visibleSections.flatMap(section => section.lines);
   const [selectedItems, setSelectedItems] = useState<PriceListItem[]>([]);
 
   function setIsSelected(item: PriceListItem, isSelected: boolean): void {
@@ -60,10 +63,11 @@ export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNo
         />
       }
     >
-      <View className="px-4">
+      <View className="gap-2 px-4">
         <SearchField placeholder={t('priceList.search')} {...search} />
+        {chips && <FilterChips {...chips} />}
       </View>
-      {groupBySection(matches.slice(0, MAX_RENDERED_ITEM_COUNT)).map(({ name, lines }) => (
+      {groupBySection(visibleItems.slice(0, MAX_RENDERED_ITEM_COUNT)).map(({ name, lines }) => (
         <View key={name}>
           <Text role="heading" variant="section" className="px-4 pt-4">
             {formatSectionName(name)}
@@ -79,7 +83,7 @@ export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNo
           ))}
         </View>
       ))}
-      {(matches.length === 0 || matches.length > MAX_RENDERED_ITEM_COUNT) && (
+      {(matches.length === 0 || visibleItems.length > MAX_RENDERED_ITEM_COUNT) && (
         <Text variant="secondary" className="p-4 text-center">
           {t(matches.length === 0 ? 'common:states.noMatches' : 'common:states.searchForMore')}
         </Text>

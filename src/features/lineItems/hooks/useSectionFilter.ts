@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChipOption } from '../../../shared/ui';
-import type { DisplayLine } from '../domain/lineItems';
 import { formatSectionName } from '../domain/lineLabels';
 import { groupBySection, type LineSection } from '../domain/sections';
 
@@ -17,7 +16,9 @@ interface SectionFilter<Line> {
   clearFilter(): void;
 }
 
-export function useSectionFilter<Line extends DisplayLine>(lines: readonly Line[]): SectionFilter<Line> {
+export function useSectionFilter<Line extends { section: string }>(
+  lines: readonly Line[],
+): SectionFilter<Line> {
   const { t } = useTranslation(['lineItems', 'common']);
   const [selectedName, setSelectedName] = useState(ALL_SECTIONS);
   const sections = useMemo(() => groupBySection(lines), [lines]);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { isZero } from '../../../shared/domain/money';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { Card, Text } from '../../../shared/ui';
+import { Card, FigureRow, Text } from '../../../shared/ui';
 import type { MonthlyValue } from '../domain/sales';
 
 const SERIES = [
@@ -64,18 +64,15 @@ export function MonthlyChart({ values }: { values: readonly MonthlyValue[] }): R
         ))}
       </View>
       {selectedValue && (
-        <View accessible className="gap-1.5 px-4 pb-4 pt-2">
+        <View className="gap-0.5 px-4 pb-3 pt-2">
           <Text variant="secondaryStrong">{formatMonth(selectedValue.month, 'MMMM YYYY')}</Text>
           {SERIES.map(({ name, fillClass }) => (
-            <View key={name} className="flex-row flex-wrap items-center gap-x-2">
-              <View className={clsx('size-2.5 rounded-full', fillClass)} />
-              <Text variant="secondary" className="grow">
-                {t(`trend.${name}`)}
-              </Text>
-              <Text variant="label" isAmount>
-                {formatMoney(selectedValue[name])}
-              </Text>
-            </View>
+            <FigureRow
+              key={name}
+              label={t(`trend.${name}`)}
+              value={formatMoney(selectedValue[name])}
+              fillClass={fillClass}
+            />
           ))}
         </View>
       )}

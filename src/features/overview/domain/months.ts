@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { toBusinessDate } from '../../../shared/domain/dates';
 
-export const PERIODS = ['all', 'year', 'quarter', 'month'] as const;
+export const PERIODS = ['year', 'quarter', 'month', 'all'] as const;
 
 export type Period = (typeof PERIODS)[number];
 

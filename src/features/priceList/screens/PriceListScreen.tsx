@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMoneyFormatter, usePermission } from '../../../shared/sync';
@@ -9,11 +9,12 @@ import {
   Button,
   DetailHeader,
   EmptyState,
+  FilterChips,
   ListScreen,
   NoMatchesState,
   SearchField,
 } from '../../../shared/ui';
-import { formatSectionName, groupBySection, usePriceListSearch } from '../../lineItems';
+import { formatSectionName, usePriceListSearch, useSectionFilter } from '../../lineItems';
 import { PriceListRow } from '../components/PriceListRow';
 
 export function PriceListScreen(): ReactNode {
@@ -22,15 +23,12 @@ export function PriceListScreen(): ReactNode {
   const formatMoney = useMoneyFormatter();
   const canEdit = usePermission('manageSales');
   const { itemCount, matches, search } = usePriceListSearch();
-  const sections = useMemo(
-    () =>
-      groupBySection(matches).map(({ name, lines }) => ({
-        key: `section/${name}`,
-        title: formatSectionName(name),
-        data: lines,
-      })),
-    [matches],
-  );
+  const { visibleSections, chips } = useSectionFilter(matches);
+  const sections = visibleSections.map(({ name, lines }) => ({
+    key: `section/${name}`,
+    title: formatSectionName(name),
+    data: lines,
+  }));
   const hasItems = itemCount > 0;
   const importAction = {
     label: t('imports:open'),
@@ -55,10 +53,12 @@ export function PriceListScreen(): ReactNode {
       header={<DetailHeader title={t('title')} menuActions={canEdit && hasItems ? [importAction] : []} />}
       footer={canEdit && hasItems && addButton}
       sections={sections}
+      filterKey={`${chips?.value}/${search.value}`}
       renderItem={item => <PriceListRow item={item} canEdit={canEdit} formatMoney={formatMoney} />}
       emptyState={hasItems ? <NoMatchesState /> : noItemsState}
     >
       {hasItems && <SearchField placeholder={t('search')} {...search} />}
+      {chips && <FilterChips {...chips} />}
     </ListScreen>
   );
 }

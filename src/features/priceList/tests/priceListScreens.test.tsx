@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressMenuAction,
+  selectOption,
+} from '../../../../dev/testing/interactions';
 import { buildPriceListItem } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { Role } from '../../../shared/domain/records';
@@ -27,6 +33,23 @@ test('lists a new price without signal', async () => {
   await addPrice('U-1');
 
   expect(await screen.findByRole('button', { name: /Alfresco/ })).toHaveTextContent(/\$1,250\.50/);
+});
+
+test('filters a long list by section', async () => {
+  const upgrades = Array.from({ length: 12 }, () =>
+    buildPriceListItem({ section: 'Upgrades', description: 'Alfresco' }),
+  );
+  await renderApp({
+    role: 'sales',
+    records: { priceListItem: [{ ...PIERS, section: 'Site costs' }, ...upgrades] },
+  });
+  await openTab('More');
+  await pressButton(/^Price list/);
+
+  await selectOption('Site costs 1');
+
+  await screen.findByText('Concrete piers');
+  expect(screen.queryByText('Alfresco')).not.toBeOnTheScreen();
 });
 
 test('refuses a code that is in use', async () => {

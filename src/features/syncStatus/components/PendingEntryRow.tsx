@@ -5,7 +5,7 @@ import { joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime } from '../../../shared/i18n/formatDates';
 import { useObservable } from '../../../shared/lib/Observable';
 import { type QueueEntry, useWorkspace } from '../../../shared/sync';
-import { Button, IconTile, ListRow, Photo } from '../../../shared/ui';
+import { Button, IconTile, ListRow, Photo, useIsCompactWindow } from '../../../shared/ui';
 
 export function PendingEntryRow({
   entry,
@@ -15,6 +15,7 @@ export function PendingEntryRow({
   onSetAside?(): void;
 }): ReactNode {
   const { t } = useTranslation('syncStatus');
+  const isCompact = useIsCompactWindow();
   const upload = useObservable(useWorkspace().files.uploadProgress);
   const { filePaths, description, createdAt } = entry;
   const subtitle =
@@ -29,17 +30,16 @@ export function PendingEntryRow({
           filePaths.length > 0 && t('changes.photos', { count: filePaths.length }),
           description.text,
         );
+  const thumbnail = filePaths[0] ? (
+    <Photo path={filePaths[0]} className="size-11 rounded-xl" />
+  ) : (
+    <IconTile icon={Clock} tone="warning" />
+  );
   return (
     <ListRow
       title={description.title}
       subtitle={subtitle}
-      leading={
-        filePaths[0] ? (
-          <Photo path={filePaths[0]} className="size-11 rounded-xl" />
-        ) : (
-          <IconTile icon={Clock} tone="warning" />
-        )
-      }
+      leading={!isCompact && thumbnail}
       summary={onSetAside && <Button label={t('changes.setAside')} variant="link" onPress={onSetAside} />}
     />
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../../shared/lib/Observable';
 import { useOpenRoute } from '../../../shared/navigation';
 import { type QueueEntry, useQueueEntries, useWorkspace } from '../../../shared/sync';
-import { type AsyncAction, useAction, useConfirm } from '../../../shared/ui';
+import { type AsyncAction, useAction, useConfirm, useToast } from '../../../shared/ui';
 
 const SET_ASIDE_REASON = { code: 'set_aside', message: 'the member removed the entry from the queue' };
 
@@ -28,6 +28,7 @@ export function usePendingChangesScreen(): PendingChangesViewModel {
   const workspace = useWorkspace();
   const { engine, queue } = workspace;
   const confirm = useConfirm();
+  const showToast = useToast();
   const openRoute = useOpenRoute();
   const failure = useObservable(engine.failure);
   const entries = useQueueEntries();
@@ -39,7 +40,12 @@ export function usePendingChangesScreen(): PendingChangesViewModel {
       dependants: entries.filter(other => other !== entry && other.rejection?.id === entry.id),
     }));
 
-  const sendNow = useAction(engine.requestCycle);
+  const sendNow = useAction(async () => {
+    await engine.requestCycle();
+    if (engine.failure.getValue()) {
+      showToast(t('changes.stillWaiting'), 'error');
+    }
+  });
 
   const retryEntry = useAction(async (entry: QueueEntry) => {
     const formRoute = workspace.getMutationDefinition(entry.type).getRetryRoute?.(entry.payload, entry.id);

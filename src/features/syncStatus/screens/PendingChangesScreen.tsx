@@ -1,7 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DetailHeader, StateMessage, ListScreen, Section } from '../../../shared/ui';
+import { Button, DetailHeader, StateMessage, ListScreen, Section, Text } from '../../../shared/ui';
 import { PendingEntryRow } from '../components/PendingEntryRow';
 import { RejectionCard } from '../components/RejectionCard';
 import { usePendingChangesScreen } from '../hooks/usePendingChangesScreen';
@@ -41,6 +41,9 @@ export function PendingChangesScreen(): ReactNode {
           }
         />
       )}
+      trailingContent={
+        pendingEntries.length > 0 && <Text variant="secondary">{t('changes.waitingHint')}</Text>
+      }
       emptyState={
         rejections.length === 0 && (
           <StateMessage

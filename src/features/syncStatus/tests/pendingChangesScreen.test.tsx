@@ -3,6 +3,7 @@ import type { FakeNetwork } from '../../../../dev/fakes/FakeNetwork';
 import { fillField, openTab, pressButton, toggleCheckbox } from '../../../../dev/testing/interactions';
 import { buildChecklistItem, buildJob, buildJobStage } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { queueLead } from './queueChanges';
 
 const JOB = buildJob({ address: '14 Wattlebird Rise, Tarneit' });
 const STAGE = buildJobStage({
@@ -38,6 +39,16 @@ async function saveNote(text: string, photoCount: number) {
 function listTickRoutes({ requests }: FakeNetwork) {
   return requests.map(({ route }) => route).filter(route => route.includes('/checklist/'));
 }
+
+test('says when Send now does not get through', async () => {
+  await renderApp({ role: 'sales' });
+  await queueLead('Test Buyer');
+  await pressButton(/You're offline/);
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText("Still can't get through. Ridgecap will keep trying.")).toBeOnTheScreen();
+});
 
 describe('a note with photos', () => {
   test('is one note and one photo after a lost response and two retries', async () => {
