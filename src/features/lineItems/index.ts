@@ -13,7 +13,6 @@ export {
   formatSignedMoney,
 } from './domain/lineLabels';
 export { createLineFieldsSchema } from './domain/lineSchemas';
-export { groupBySection } from './domain/sections';
 export { usePriceListSearch } from './hooks/usePriceListSearch';
 export { useSectionFilter } from './hooks/useSectionFilter';
 export { default as lineItemStrings } from './strings.en.json';
