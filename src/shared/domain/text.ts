@@ -1,3 +1,5 @@
+import { memoizeByReference } from '../lib/memoizeByReference';
+
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 /** Folds case and accents, so that "nguyen" matches "Nguyễn". */
@@ -22,18 +24,20 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   return normalizedText => words.every(word => normalizedText.includes(word));
 }
 
-/** Memoizes the normalized text of each record, which is immutable, from the first search that reads it. */
-export function createSearchTextCache<Item extends object>(
+/** Returns a search of the text that `listParts` gives each item. Items and lists must be immutable. */
+export function createTextSearch<Item extends object>(
   listParts: (item: Item) => (string | null | undefined)[],
-): (item: Item) => string {
-  const searchTexts = new WeakMap<Item, string>();
-  return item => {
-    let searchText = searchTexts.get(item);
-    if (searchText === undefined) {
-      searchText = normalizeForSearch(listParts(item).join(' '));
-      searchTexts.set(item, searchText);
+): (items: readonly Item[], query: string) => readonly Item[] {
+  // The first saves normalizing every item after one changes, and the second a lookup for each keystroke.
+  const getItemText = memoizeByReference((item: Item) => normalizeForSearch(listParts(item).join(' ')));
+  const listItemTexts = memoizeByReference((items: readonly Item[]) => items.map(getItemText));
+  return (items, query) => {
+    if (!query.trim()) {
+      return items;
     }
-    return searchText;
+    const matchesQuery = createSearchMatcher(query);
+    const texts = listItemTexts(items);
+    return items.filter((_, index) => matchesQuery(texts[index] ?? ''));
   };
 }
 

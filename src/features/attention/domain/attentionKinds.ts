@@ -30,8 +30,8 @@ export const KINDS_BY_ROLE: Record<Role, AttentionKind[]> = {
 export interface AttentionItem {
   id: string;
   job: Job;
-  description: string;
-  status: string;
+  /** A function, because the Jobs tab only counts the items, and formatting hundreds would delay it. */
+  formatText(): { description: string; status: string };
   /** The date or timestamp from which the record has waited. The oldest is listed first. */
   waitingSince: string;
   route: RouteTarget;

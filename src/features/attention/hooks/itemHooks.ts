@@ -33,15 +33,18 @@ export function useLateStageItems(jobsById: JobsById): AttentionItem[] {
     return [...jobsById.values()].flatMap<AttentionItem>(job => {
       const timing = calculateJobTiming(job, stagesByJob.get(job.id) ?? [], today, workingDays);
       const stage = timing.overdueStage;
-      if (!stage?.plannedEnd) {
+      const dueDate = stage?.plannedEnd;
+      if (!dueDate) {
         return [];
       }
       return {
         id: stage.id,
         job,
-        description: t('items.stageDue', { name: stage.name, date: formatShortDate(stage.plannedEnd) }),
-        status: t('items.daysLate', { count: timing.overdueDayCount }),
-        waitingSince: stage.plannedEnd,
+        formatText: () => ({
+          description: t('items.stageDue', { name: stage.name, date: formatShortDate(dueDate) }),
+          status: t('items.daysLate', { count: timing.overdueDayCount }),
+        }),
+        waitingSince: dueDate,
         route: { name: 'StageDetail', params: { stageId: stage.id } },
       };
     });
@@ -54,8 +57,10 @@ export function useColourItems(jobsById: JobsById): AttentionItem[] {
   return useOverdueSelections(jobsById).map(({ job, dueDate }) => ({
     id: job.id,
     job,
-    description: t('items.coloursDue', { date: formatShortDate(dueDate) }),
-    status: t('items.daysLate', { count: countDaysBetween(dueDate, today) }),
+    formatText: () => ({
+      description: t('items.coloursDue', { date: formatShortDate(dueDate) }),
+      status: t('items.daysLate', { count: countDaysBetween(dueDate, today) }),
+    }),
     waitingSince: dueDate,
     route: { name: 'JobSelections', params: { jobId: job.id } },
   }));
@@ -78,11 +83,13 @@ export function useVariationItems(jobsById: JobsById): AttentionItem[] {
     return {
       id,
       job,
-      description: joinDetails(t('items.variation', { number }), reason),
-      status:
-        status === 'sent'
-          ? t('items.variationSent', { date: formatShortDate(waitingSince) })
-          : t('items.variationUnsent'),
+      formatText: () => ({
+        description: joinDetails(t('items.variation', { number }), reason),
+        status:
+          status === 'sent'
+            ? t('items.variationSent', { date: formatShortDate(waitingSince) })
+            : t('items.variationUnsent'),
+      }),
       waitingSince,
       route: { name: 'Variation', params: { variationId: id } },
     };
@@ -108,8 +115,10 @@ export function useClaimItems(
       {
         id,
         job,
-        description: invoice ? joinDetails(name, formatMoney(claim.balance)) : name,
-        status: invoice ? describeClaimState(claim) : formatMoney(claim.amount),
+        formatText: () => ({
+          description: invoice ? joinDetails(name, formatMoney(claim.balance)) : name,
+          status: invoice ? describeClaimState(claim) : formatMoney(claim.amount),
+        }),
         waitingSince: invoice?.dueOn ?? job.contractDate,
         route: hasRecord
           ? { name: 'Claim', params: { jobId, claimId: id } }
@@ -134,8 +143,11 @@ export function useRequestItems(
   function buildItems({ id, jobId, assigneeId, title, createdAt }: MaintenanceRequest): AttentionItem[] {
     const job = (assigneeId === memberId ? allJobsById : jobsById).get(jobId);
     const route = { name: 'RequestDetail', params: { requestId: id } } as const;
-    const status = t('items.raised', { date: formatShortDate(createdAt) });
-    return job ? [{ id, job, description: title, status, waitingSince: createdAt, route }] : [];
+    const formatText: AttentionItem['formatText'] = () => ({
+      description: title,
+      status: t('items.raised', { date: formatShortDate(createdAt) }),
+    });
+    return job ? [{ id, job, formatText, waitingSince: createdAt, route }] : [];
   }
 
   return {

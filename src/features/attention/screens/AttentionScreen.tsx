@@ -21,14 +21,17 @@ export function AttentionScreen({ route: { params } }: ScreenProps<'NeedsAttenti
     <ListScreen
       header={<DetailHeader title={t('title')} />}
       sections={sections}
-      renderItem={({ job, description, status, tone, route }) => (
-        <ListRow
-          title={splitAddress(job.address).street}
-          subtitle={description}
-          summary={<StatusPill label={status} tone={tone} />}
-          onPress={() => openRoute(route)}
-        />
-      )}
+      renderItem={({ job, formatText, tone, route }) => {
+        const { description, status } = formatText();
+        return (
+          <ListRow
+            title={splitAddress(job.address).street}
+            subtitle={description}
+            summary={<StatusPill label={status} tone={tone} />}
+            onPress={() => openRoute(route)}
+          />
+        );
+      }}
       emptyState={<EmptyState icon={CircleCheck} title={t('allClear')} message={t('allClearMessage')} />}
     />
   );

@@ -1,6 +1,6 @@
 import type { JobStatus } from '../../../shared/domain/jobs';
 import type { Job, Lead } from '../../../shared/domain/records';
-import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
+import { createTextSearch } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
 import { getJobStatus } from './jobStatus';
 import { formatJobNumber } from './jobText';
@@ -34,13 +34,10 @@ export function createJobSearch(
   leads: readonly Lead[],
 ): (query: string) => readonly Job[] {
   const namesByLeadId = new Map(leads.map(lead => [lead.id, lead.name]));
-  const getSearchText = createSearchTextCache<Job>(job => [
+  const searchText = createTextSearch<Job>(job => [
     job.address,
     namesByLeadId.get(job.leadId),
     formatJobNumber(job.number),
   ]);
-  return query => {
-    const matchesQuery = createSearchMatcher(query);
-    return query ? jobs.filter(job => matchesQuery(getSearchText(job))) : jobs;
-  };
+  return query => searchText(jobs, query);
 }

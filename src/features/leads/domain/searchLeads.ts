@@ -1,18 +1,17 @@
 import type { Lead } from '../../../shared/domain/records';
-import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
+import { createTextSearch } from '../../../shared/domain/text';
 
 const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
 
-const getSearchText = createSearchTextCache<Lead>(lead => [lead.name, lead.siteAddress, lead.email]);
+const searchText = createTextSearch<Lead>(lead => [lead.name, lead.siteAddress, lead.email]);
 
 export function searchLeads(leads: readonly Lead[], query: string): readonly Lead[] {
-  if (!query.trim()) {
-    return leads;
+  const textMatches = searchText(leads, query);
+  if (!PHONE_QUERY_PATTERN.test(query.trim())) {
+    return textMatches;
   }
-  const matchesQuery = createSearchMatcher(query);
   // A stored number has a country code in place of the leading 0 that people type.
-  const phoneDigits = PHONE_QUERY_PATTERN.test(query) ? query.replace(/\D/g, '').replace(/^0/, '') : null;
-  return leads.filter(
-    lead => matchesQuery(getSearchText(lead)) || (phoneDigits !== null && lead.phone?.includes(phoneDigits)),
-  );
+  const phoneDigits = query.replace(/\D/g, '').replace(/^0/, '');
+  const textMatchSet = new Set(textMatches);
+  return leads.filter(lead => lead.phone?.includes(phoneDigits) || textMatchSet.has(lead));
 }

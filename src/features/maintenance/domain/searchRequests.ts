@@ -1,5 +1,5 @@
 import type { Job, MaintenanceRequest, Member } from '../../../shared/domain/records';
-import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
+import { createTextSearch } from '../../../shared/domain/text';
 
 /** Returns a search by the request's text, the job's address and its owners' names. */
 export function createRequestSearch(
@@ -9,13 +9,10 @@ export function createRequestSearch(
 ): (query: string) => readonly MaintenanceRequest[] {
   const jobsById = new Map(jobs.map(job => [job.id, job]));
   const namesByMemberId = new Map(members.map(member => [member.id, member.name]));
-  const getSearchText = createSearchTextCache<MaintenanceRequest>(({ title, description, area, jobId }) => {
+  const searchText = createTextSearch<MaintenanceRequest>(({ title, description, area, jobId }) => {
     const job = jobsById.get(jobId);
     const ownerNames = [job?.customerMemberId, job?.jointOwnerId].map(id => id && namesByMemberId.get(id));
     return [title, description, area, job?.address, ...ownerNames];
   });
-  return query => {
-    const matchesQuery = createSearchMatcher(query);
-    return query.trim() ? requests.filter(request => matchesQuery(getSearchText(request))) : requests;
-  };
+  return query => searchText(requests, query);
 }

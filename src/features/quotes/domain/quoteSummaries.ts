@@ -1,5 +1,5 @@
 import type { Lead, Quote } from '../../../shared/domain/records';
-import { createSearchMatcher, createSearchTextCache } from '../../../shared/domain/text';
+import { createTextSearch } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
 import { type DisplayStatus, findCurrentVersion, formatReference, getDisplayStatus } from './quoteVersions';
 
@@ -31,16 +31,8 @@ export function listQuoteSummaries(leads: readonly Lead[], quotes: readonly Quot
   return sortBy(summaries, ({ quote }) => getLastActivityAt(quote), 'descending');
 }
 
-const getSearchText = createSearchTextCache<QuoteSummary>(({ leadName, siteAddress, quote }) => [
+export const searchQuoteSummaries = createTextSearch<QuoteSummary>(({ leadName, siteAddress, quote }) => [
   leadName,
   siteAddress,
   formatReference(quote.number),
 ]);
-
-export function searchQuoteSummaries(
-  summaries: readonly QuoteSummary[],
-  query: string,
-): readonly QuoteSummary[] {
-  const matchesQuery = createSearchMatcher(query);
-  return query ? summaries.filter(summary => matchesQuery(getSearchText(summary))) : summaries;
-}

@@ -21,8 +21,7 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: SearchF
 
   function changeText(newText: string): void {
     setText(newText);
-    // Filtering is one uninterruptible step of that render, so it must not start before this frame.
-    requestAnimationFrame(() => startTransition(() => onChange(newText)));
+    startTransition(() => onChange(newText));
   }
 
   return (
