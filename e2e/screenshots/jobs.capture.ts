@@ -62,7 +62,7 @@ test('job and stage', async ({ openApp }) => {
   await app.pressButton(/^Frame/);
   await captureScreen(app, 'jobs-stage-complete');
 
-  await app.pressButton('Reopen stage');
+  await app.pressMenuAction('Reopen stage');
   await captureScreen(app, 'jobs-stage-reopen');
 });
 
@@ -90,14 +90,23 @@ test('conversion and a late job, as sales', async ({ openApp }) => {
   await captureScreen(app, 'jobs-stage-read-only');
 });
 
+test('a late stage', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await app.openTab('Jobs');
+  await app.pressButton(/Late stage$/);
+  await captureScreen(app, 'jobs-stage-late');
+  await app.pressMenuAction('Change working days');
+  await captureScreen(app, 'jobs-stage-duration');
+});
+
 test('customer progress', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('priya.nair@example.com');
   await app.openTab('Progress');
   await captureScreen(app, 'jobs-progress');
 
-  await app.getByRole('heading', 'Fixing').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'jobs-progress-current');
+  await captureScreen(app, 'jobs-progress-current', app.getByText('The roof is on.'));
 });
 
 test('customer with no job', async ({ openApp }) => {

@@ -34,7 +34,7 @@ export function ChecklistSection({
   const [optionsItem, setOptionsItem] = useState<ChecklistItem | null>(null);
   const [reasonItem, setReasonItem] = useState<ChecklistItem | null>(null);
   const total = checklist.length;
-  if (total === 0 && !isEditable) {
+  if (total === 0 && !isEditable && !addSheet.isOpen) {
     return null;
   }
 

@@ -18,6 +18,8 @@ export function CustomerStage({
   progress: JobProgress;
 }): ReactNode {
   const isHighlighted = stage === progress.currentStage || stage.state === 'in_progress';
+  // Earlier stages show no photos, which keeps the current stage near the top of the screen.
+  const latestCompleteStage = progress.orderedStages.filter(({ state }) => state === 'complete').at(-1);
   // Wrapping this in a Card only while highlighted would remount the notes, and close an open photo.
   const content = (
     <View className={clsx('gap-3', isHighlighted && 'rounded-2xl border border-primary-soft bg-card p-4')}>
@@ -30,7 +32,7 @@ export function CustomerStage({
         </View>
         <Text variant="secondary">{describeDatesForCustomer(stage)}</Text>
       </View>
-      <CustomerStageNotes stage={stage} />
+      <CustomerStageNotes stage={stage} hasPreview={stage === latestCompleteStage} />
     </View>
   );
   // The negative margin cancels the list's item spacing, which would break the timeline's line.

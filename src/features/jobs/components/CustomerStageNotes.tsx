@@ -10,18 +10,24 @@ import { SharedNote } from '../../notes';
 const NOTE_PAGE_SIZE = 3;
 const PREVIEW_PHOTO_COUNT = 3;
 
-/** A stage's shared notes, newest first. A complete stage with several starts as one row of photos. */
-export function CustomerStageNotes({ stage }: { stage: PortalJobStage }): ReactNode {
+interface CustomerStageNotesProps {
+  stage: PortalJobStage;
+  /** Whether a row of photos stands in for the notes while they are collapsed. */
+  hasPreview: boolean;
+}
+
+/** A stage's shared notes, newest first. A complete stage collapses them, unless it previews a single one. */
+export function CustomerStageNotes({ stage, hasPreview }: CustomerStageNotesProps): ReactNode {
   const { t } = useTranslation('jobs');
   const notes = sortBy(useRecordsBy('portalNote', 'stageId', stage.id), note => note.createdAt, 'descending');
   const [visibleCount, setVisibleCount] = useState(
-    stage.state === 'complete' && notes.length > 1 ? 0 : NOTE_PAGE_SIZE,
+    stage.state === 'complete' && (notes.length > 1 || !hasPreview) ? 0 : NOTE_PAGE_SIZE,
   );
   const isCollapsed = visibleCount === 0;
   const previewPaths = notes.flatMap(note => note.photoPaths).slice(0, PREVIEW_PHOTO_COUNT);
   return (
     <>
-      {isCollapsed && previewPaths.length > 0 && <PhotoGrid paths={previewPaths} />}
+      {isCollapsed && hasPreview && previewPaths.length > 0 && <PhotoGrid paths={previewPaths} />}
       {notes.slice(0, visibleCount).map(note => (
         <SharedNote key={note.id} note={note} />
       ))}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Job, JobStage } from '../../../shared/domain/records';
 import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
-import { InfoTile, InfoTileRow, Text } from '../../../shared/ui';
+import { Button, InfoTile, InfoTileRow, Text } from '../../../shared/ui';
 import { isPinned } from '../domain/stageText';
 import { StageLateness } from './StageLateness';
 import { StageStatePill } from './StagePills';
@@ -14,10 +14,12 @@ interface StageOverviewProps {
   stage: JobStage;
   /** Without it, the planned dates are read-only. */
   onEditDates?(): void;
+  /** Offered while the stage is late. */
+  onLogDelay?(): void;
 }
 
 /** The stage's site, state, and actual and planned dates. */
-export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): ReactNode {
+export function StageOverview({ job, stage, onEditDates, onLogDelay }: StageOverviewProps): ReactNode {
   const { t } = useTranslation(['jobs', 'common']);
   const missingDateText = t(onEditDates ? 'stage.setDate' : 'stage.noDate');
   const actualDatesText = joinDetails(
@@ -35,7 +37,14 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
         </View>
         {/* Always present, so that the first tick does not move the checklist under the next tap. */}
         <Text variant="secondary">{actualDatesText || t('stage.noWorkYet')}</Text>
-        <StageLateness stage={stage} />
+        <StageLateness
+          stage={stage}
+          action={
+            onLogDelay && (
+              <Button label={t('detail.logDelay')} variant="link" className="-my-3" onPress={onLogDelay} />
+            )
+          }
+        />
       </View>
       <View className="gap-1.5">
         <InfoTileRow>
@@ -52,7 +61,7 @@ export function StageOverview({ job, stage, onEditDates }: StageOverviewProps): 
         </InfoTileRow>
         <Text variant="caption">
           {joinDetails(
-            t('common:dates.workingDays', { count: stage.durationDays }),
+            stage.durationDays > 0 && t('common:dates.workingDays', { count: stage.durationDays }),
             isPinned(stage) && t('stage.pinned'),
           )}
         </Text>

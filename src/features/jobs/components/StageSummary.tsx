@@ -2,12 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { countDoneItems } from '../../../shared/domain/checklists';
 import type { JobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useRecordsBy } from '../../../shared/sync';
 import { Card, Icon, ProgressSteps, Text } from '../../../shared/ui';
-import { describeActualDates, describeChecklist, describePlannedDates } from '../domain/stageText';
+import { describeActualDates, describePlannedDates } from '../domain/stageText';
 import { StageLateness } from './StageLateness';
 import { StagePendingPill, StageStatePill } from './StagePills';
 
@@ -34,7 +35,6 @@ export function StageSummary({
   const navigation = useAppNavigation();
   const noteCount = useRecordsBy('note', 'stageId', stage.id).length;
   const noteText = noteCount > 0 && t('stage.noteCount', { count: noteCount });
-  const checklistText = describeChecklist(stage.checklist);
   const planText = describePlannedDates(stage);
   const actualText = describeActualDates(stage);
 
@@ -62,9 +62,9 @@ export function StageSummary({
     );
   }
   // The pill already says "Not started".
-  const workText = joinDetails(stage.actualStart && actualText, checklistText, noteText);
+  const workText = joinDetails(stage.actualStart && actualText, noteText);
   return (
-    <Card isHighlighted onPress={openStage} className="gap-3">
+    <Card isHighlighted onPress={openStage} className="gap-2">
       <View>
         <StageTitle name={stage.name}>
           <StagePendingPill stageId={stage.id}>
@@ -76,7 +76,17 @@ export function StageSummary({
         <StageLateness stage={stage} />
       </View>
       {stage.checklist.length > 0 && (
-        <ProgressSteps steps={stage.checklist.map(item => (item.done ? 'complete' : 'not_started'))} />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <ProgressSteps steps={stage.checklist.map(item => (item.done ? 'complete' : 'not_started'))} />
+          </View>
+          <Text variant="captionStrong" isAmount>
+            {t('checklist.progress', {
+              doneCount: countDoneItems(stage.checklist),
+              total: stage.checklist.length,
+            })}
+          </Text>
+        </View>
       )}
     </Card>
   );

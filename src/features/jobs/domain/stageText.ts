@@ -1,6 +1,5 @@
 import { t } from 'i18next';
-import { countDoneItems } from '../../../shared/domain/checklists';
-import type { ChecklistItem, JobStage, PortalJobStage } from '../../../shared/domain/records';
+import type { JobStage, PortalJobStage } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatDateRange, formatShortDate } from '../../../shared/i18n/formatDates';
 import type { PlannedDates } from './stageSchemas';
@@ -36,10 +35,4 @@ export function describeDatesForCustomer(stage: PortalJobStage): string {
   }
   const plannedEnd = stage.state === 'in_progress' ? stage.plannedEnd : null;
   return joinDetails(describeActualDates(stage), describePlannedDates({ plannedEnd }));
-}
-
-/** "3 of 5 done", or nothing for an empty `checklist`. */
-export function describeChecklist(checklist: readonly ChecklistItem[]): string {
-  const total = checklist.length;
-  return total > 0 ? t('jobs:checklist.progress', { doneCount: countDoneItems(checklist), total }) : '';
 }

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job, JobStage } from '../../../shared/domain/records';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
-import type { ScreenProps } from '../../../shared/navigation';
+import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
-import { Button, DetailHeader, MissingRecordScreen } from '../../../shared/ui';
+import { DetailHeader, MissingRecordScreen } from '../../../shared/ui';
 import { ChecklistSection } from '../../checklists';
-import { NoteListLayout } from '../../notes';
-import { CompleteStageButton } from '../components/CompleteStageButton';
+import { NoteActions, NoteListLayout } from '../../notes';
+import { NextStageButton } from '../components/NextStageButton';
 import { ReopenStageSheet } from '../components/ReopenStageSheet';
 import { StageOverview } from '../components/StageOverview';
+import { StageWorkActions } from '../components/StageWorkActions';
 import { useStageDetail } from '../hooks/useStageDetail';
 
 interface StageDetailProps {
@@ -27,18 +28,36 @@ function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
     rejectionId,
   );
   const reopenSheet = useDisclosure();
-  const reopenButton = canReopen && (
-    <Button label={t('stage.reopen')} icon={RotateCcw} variant="secondary" onPress={reopenSheet.open} />
-  );
+  const navigation = useAppNavigation();
+  const reopenAction = { label: t('stage.reopen'), icon: RotateCcw, onPress: reopenSheet.open };
+  const openDelayForm = (): void => navigation.navigate('DelayForm', { jobId: job.id });
+
+  function renderFooter(): ReactNode {
+    if (canRecordWork) {
+      return <StageWorkActions stage={stage} />;
+    }
+    return canReopen ? <NextStageButton jobId={job.id} /> : <NoteActions jobId={job.id} stageId={stage.id} />;
+  }
+
   return (
     <>
       <NoteListLayout
         jobId={job.id}
         stageId={stage.id}
-        header={<DetailHeader title={stage.name} menuActions={menuActions} />}
-        footer={canRecordWork ? <CompleteStageButton stage={stage} /> : reopenButton}
+        header={
+          <DetailHeader
+            title={stage.name}
+            menuActions={canReopen ? [reopenAction, ...menuActions] : menuActions}
+          />
+        }
+        footer={renderFooter()}
       >
-        <StageOverview job={job} stage={stage} onEditDates={editDates} />
+        <StageOverview
+          job={job}
+          stage={stage}
+          onEditDates={editDates}
+          onLogDelay={canRecordWork ? openDelayForm : undefined}
+        />
         <ChecklistSection
           parent={{ type: 'jobStage', id: stage.id }}
           checklist={stage.checklist}

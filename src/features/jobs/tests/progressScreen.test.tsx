@@ -60,6 +60,18 @@ test("expands a complete stage's notes on request", async () => {
   expect(await screen.findByText('Day 4')).toBeOnTheScreen();
 });
 
+test('previews the photos of the latest complete stage only', async () => {
+  await openProgress({
+    portalJobStage: [BASE, FRAME].map(stage => ({ ...stage, state: 'complete' })),
+    portalNote: [
+      buildNote({ jobId: JOB.id, stageId: BASE.id, photoPaths: ['/files/slab', '/files/mesh'] }),
+      buildNote({ jobId: JOB.id, stageId: FRAME.id, photoPaths: ['/files/truss'] }),
+    ],
+  });
+
+  expect(await screen.findAllByRole('button', { name: /^Photo \d/ })).toHaveLength(1);
+});
+
 test("shows a stage's earlier notes on request", async () => {
   await openProgress({ portalNote: BASE_NOTES });
 

@@ -7,7 +7,12 @@ import {
   pressMenuAction,
   toggleCheckbox,
 } from '../../../../dev/testing/interactions';
-import { buildChecklistItem, buildJob, buildJobStage } from '../../../../dev/testing/recordBuilders';
+import {
+  buildChecklistItem,
+  buildHandover,
+  buildJob,
+  buildJobStage,
+} from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
 
@@ -73,6 +78,17 @@ describe('checklist', () => {
     expect(await screen.findByText(/^That wasn't saved/)).toBeOnTheScreen();
   });
 
+  test('keeps a new item that is being typed when a colleague completes the stage', async () => {
+    const { receiveChanges } = await openStage({ jobStage: [{ ...STAGE, checklist: [] }] });
+    await pressButton('Add item');
+    await fillField('Item', 'Flashings');
+
+    receiveChanges({ jobStage: [{ ...STAGE, checklist: [], state: 'complete' }] });
+    await screen.findByText('Go to handover', { includeHiddenElements: true });
+
+    expect(screen.getByLabelText('Item')).toHaveDisplayValue('Flashings');
+  });
+
   test('is read-only for sales', async () => {
     await openStage({}, 'sales');
 
@@ -93,7 +109,7 @@ describe('completion', () => {
 
     await pressButton('Mark stage complete');
 
-    expect(await screen.findByText('Tick 1 more item first:')).toBeOnTheScreen();
+    expect(await screen.findByText('Tick 1 more item first')).toBeOnTheScreen();
     expect(screen.getByText('• Windows installed')).toBeOnTheScreen();
   });
 
@@ -110,11 +126,47 @@ describe('completion', () => {
   });
 });
 
+describe('a complete stage', () => {
+  test('leads to the current stage', async () => {
+    const fixing = buildJobStage({ jobId: JOB.id, name: 'Fixing', order: 1, checklist: [WINDOWS] });
+    await openStage({ jobStage: [COMPLETE_STAGE, fixing] });
+
+    await pressButton('Go to Fixing');
+
+    expect(await screen.findByRole('checkbox', { name: 'Windows installed' })).toBeOnTheScreen();
+  });
+
+  test('leads to the handover if no stage is left', async () => {
+    await openStage({ jobStage: [COMPLETE_STAGE], handover: [buildHandover({ jobId: JOB.id })] });
+
+    await pressButton('Go to handover');
+
+    expect(await screen.findByRole('button', { name: 'Confirm handover' })).toBeOnTheScreen();
+  });
+});
+
+test('a photo is filed under the open stage', async () => {
+  const frame = buildJobStage({ jobId: JOB.id, name: 'Frame' });
+  await openStage({ jobStage: [frame, { ...STAGE, order: 1 }] });
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByRole('button', { name: 'Stage, Lock-up' })).toBeOnTheScreen();
+});
+
+test('a late stage offers to log a delay', async () => {
+  await openStage({ jobStage: [{ ...STAGE, plannedStart: '2020-03-02', plannedEnd: '2020-03-13' }] });
+
+  await pressButton('Log a delay');
+
+  expect(await screen.findByRole('heading', { name: 'Log a delay' })).toBeOnTheScreen();
+});
+
 describe('reopening', () => {
   test('needs a reason', async () => {
     await openStage({ jobStage: [COMPLETE_STAGE] });
 
-    await pressButton('Reopen stage');
+    await pressMenuAction('Reopen stage');
     await pressButton('Reopen');
 
     expect(await screen.findByText('Say why the stage is being reopened')).toBeOnTheScreen();
@@ -123,7 +175,7 @@ describe('reopening', () => {
   test('returns the stage to in progress', async () => {
     await openStage({ jobStage: [COMPLETE_STAGE] });
 
-    await pressButton('Reopen stage');
+    await pressMenuAction('Reopen stage');
     await fillField('Reason', 'Failed inspection');
     await pressButton('Reopen');
 
@@ -132,6 +184,8 @@ describe('reopening', () => {
 
   test('is not offered after handover', async () => {
     await openStage({ job: [{ ...JOB, handoverDate: '2020-03-15' }], jobStage: [COMPLETE_STAGE] });
+
+    await pressButton('More options');
 
     expect(screen.queryByRole('button', { name: 'Reopen stage' })).not.toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, Text } from '../../../shared/ui';
+import { Button, IconButton, Text, useTheme } from '../../../shared/ui';
 import { useNoteDraft, useTakeNotePhoto } from '../hooks/noteDraftHooks';
 
 /** The pinned actions that add a note or a photo to a job, filed under `stageId`. */
@@ -12,6 +13,13 @@ export function NoteActions({ jobId, stageId }: { jobId: string; stageId: string
   const navigation = useAppNavigation();
   const draft = useNoteDraft(jobId);
   const takePhoto = useTakeNotePhoto(jobId, stageId);
+  // With large text, two labelled buttons would need a row each.
+  const { isLargeText } = useTheme();
+  const writeProps = {
+    label: t(draft ? 'actions.finish' : 'actions.write'),
+    isDisabled: takePhoto.isRunning,
+    onPress: () => navigation.navigate('NoteForm', { jobId, stageId }),
+  };
   return (
     <>
       {draft && (
@@ -19,18 +27,16 @@ export function NoteActions({ jobId, stageId }: { jobId: string; stageId: string
           {t('actions.unsavedDraft', { count: draft.photoPaths.length })}
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          label={t(draft ? 'actions.finish' : 'actions.write')}
-          variant="secondary"
-          className="grow"
-          isDisabled={takePhoto.isRunning}
-          onPress={() => navigation.navigate('NoteForm', { jobId, stageId })}
-        />
+      <View className="flex-row items-center gap-3">
+        {isLargeText ? (
+          <IconButton {...writeProps} icon={Pencil} variant="tinted" />
+        ) : (
+          <Button {...writeProps} variant="secondary" className="grow" />
+        )}
         <Button
           label={t('actions.takePhoto')}
           icon={Camera}
-          className="grow-[3]"
+          className="shrink grow-[3]"
           isBusy={takePhoto.isRunning}
           onPress={takePhoto.run}
         />

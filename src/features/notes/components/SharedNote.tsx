@@ -11,13 +11,15 @@ export function SharedNote({ note }: { note: PortalNote }): ReactNode {
   const authorName = useMemberName(note.authorId);
   return (
     <View className="gap-2">
-      {note.text ? (
-        <Text variant="secondary" color="foreground" selectable>
-          {note.text}
-        </Text>
-      ) : null}
+      <View className="gap-0.5">
+        <Text variant="caption">{joinDetails(authorName, formatRelativeTime(note.createdAt))}</Text>
+        {note.text ? (
+          <Text variant="secondary" color="foreground" selectable>
+            {note.text}
+          </Text>
+        ) : null}
+      </View>
       {note.photoPaths.length > 0 && <PhotoGrid paths={note.photoPaths} />}
-      <Text variant="caption">{joinDetails(authorName, formatRelativeTime(note.createdAt))}</Text>
     </View>
   );
 }

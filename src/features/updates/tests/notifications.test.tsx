@@ -130,7 +130,7 @@ async function openReopenSheet() {
     records: { job: [JOB], jobStage: stages, event: events },
   });
   phone.notifier.pressNotification('Base');
-  await pressButton('Reopen stage');
+  await pressMenuAction('Reopen stage');
   await screen.findByLabelText('Reason');
   return phone;
 }
