@@ -39,7 +39,7 @@ Feature: Jobs
     When they open the stage "Site works"
     And they tick "Site cleared"
     And they tap "Mark stage complete"
-    Then they see "Tick 1 more item first:"
+    Then they see "Tick 1 more item first"
     And the server has the stage "Site works" with the state "in_progress"
     When they tick "Set-out confirmed"
     And they tap "Mark stage complete"
