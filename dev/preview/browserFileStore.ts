@@ -3,6 +3,8 @@ import type { FileInfo, FileStore } from '../../src/shared/ports';
 
 const MODIFIED_AT_HEADER = 'x-modified-at';
 const cachePromise = caches.open('files');
+// A file keeps its URI, as it does on a phone. A new object URL would reload the image or PDF that shows it.
+const urisByVersion = new Map<string, string>();
 
 async function readFile(name: string): Promise<File | undefined> {
   const response = await (await cachePromise).match(`/${name}`);
@@ -45,7 +47,13 @@ async function getFileInfo(name: string): Promise<FileInfo> {
 export const browserFileStore: FileStore = {
   async getUri(name) {
     const file = await readFile(name);
-    return file ? URL.createObjectURL(file) : null;
+    if (!file) {
+      return null;
+    }
+    const version = `${name}@${file.lastModified}`;
+    const uri = urisByVersion.get(version) ?? URL.createObjectURL(file);
+    urisByVersion.set(version, uri);
+    return uri;
   },
   async copyFromUri(sourceUri, name) {
     await writeFile(name, await (await fetch(sourceUri)).blob());

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import DEMO_ACCOUNTS from '../../dev/demo-accounts.json';
+import { drawSitePhoto } from './drawSitePhoto';
 
 type Name = string | RegExp;
 type AriaRole = Parameters<Page['getByRole']>[0];
@@ -49,9 +50,9 @@ export class AppPage {
     await this.pressButton('Done');
   }
 
-  /** Adds a screenshot of the page to a photo field. */
+  /** Adds a picture of a timber frame to a photo field. */
   async addPhoto(): Promise<void> {
-    const buffer = await this.page.screenshot({ type: 'jpeg' });
+    const buffer = await drawSitePhoto(this.page);
     await this.pressButton('Add photo');
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
@@ -84,6 +85,7 @@ export class AppPage {
       throw new Error(`no demo account has the role or e-mail ${roleOrEmail}`);
     }
     await this.signIn(account.email, account.password);
+    await this.getByText(/^Loading your records…/).waitFor({ state: 'hidden' });
   }
 
   private excludeCovered(locator: Locator): Locator {

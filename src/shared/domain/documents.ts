@@ -4,7 +4,6 @@ import { sortBy } from '../lib/collections';
 import type {
   ColourCategory,
   ColourOption,
-  Company,
   Defect,
   DocumentRevision,
   Handover,
@@ -71,7 +70,7 @@ export function indexCurrentRevisions(revisions: readonly DocumentRevision[]): M
 }
 
 /** The fields of `company` that the server prints as they are now. Its name and numbers are the contract's. */
-export function getLetterhead(company: PortalCompany & Partial<Pick<Company, 'logoPath'>>): unknown[] {
+export function getLetterhead(company: PortalCompany): unknown[] {
   return [company.address, company.phone, company.email, company.logoPath];
 }
 

@@ -9,6 +9,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
   /** The field that the return key moves to. */
   nextName?: Path<Values>;
+  /** A field whose error this one can resolve. It is validated again on each change. */
+  dependentName?: Path<Values>;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -18,9 +20,14 @@ export function TextField<Values extends FieldValues>({
   hint,
   isOptional,
   nextName,
+  dependentName,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { deps: dependentName },
+  });
   const returnKeyProps: InputProps = nextName
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
     : {};
