@@ -85,12 +85,12 @@ export function useLeadsScreen(): LeadsViewModel {
     filter,
     filterOptions: [
       { value: 'all', label: t('common:states.all'), count: counts.all },
+      ...(canAddLead ? [{ value: 'mine' as const, label: t('list.mine'), count: counts.own }] : []),
       ...LEAD_STATUSES.map(status => ({
         value: status,
         label: t(`status.${status}`),
         count: counts.byStatus[status] ?? 0,
       })),
-      ...(canAddLead ? [{ value: 'mine' as const, label: t('list.mine'), count: counts.own }] : []),
     ],
     setQuery,
     setFilter,

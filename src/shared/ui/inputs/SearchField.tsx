@@ -4,6 +4,7 @@ import { type ReactNode, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../Icon';
+import { useTheme } from '../theme/ThemeProvider';
 import { Input } from './Input';
 
 interface SearchFieldProps {
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 /** Paints each keystroke at once. The results follow in a render that the next keystroke can interrupt. */
 export function SearchField({ placeholder, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [text, setText] = useState(value);
 
   function changeText(newText: string): void {
@@ -28,7 +30,7 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: SearchF
     <Input
       role="searchbox"
       aria-label={placeholder}
-      placeholder={placeholder}
+      placeholder={isLargeText ? t('actions.search') : placeholder}
       value={text}
       onChangeText={changeText}
       autoFocus={autoFocus}
