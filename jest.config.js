@@ -17,7 +17,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 180_000,
-  // Each test file leaves a copy of the app in its worker's heap.
+  // A worker's heap grows with each test file. A worker that is restarted after its last file can miss Jest's
+  // 500 ms exit timeout, and Jest then warns that it "failed to exit gracefully" although no handle is open.
   workerIdleMemoryLimit: '1GB',
   transform: { '^.+\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
