@@ -35,7 +35,7 @@ export function SettingsForm({ title, company, params }: SettingsFormProps): Rea
         <TextListField
           form={form}
           name="handoverChecklist"
-          label={t('fields.handoverChecklist')}
+          label={t('form.checklistLabel')}
           hint={t('form.checklistHint')}
           addLabel={t('form.addChecklistItem')}
           placeholder={t('form.checklistPlaceholder')}

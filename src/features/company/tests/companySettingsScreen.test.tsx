@@ -44,7 +44,7 @@ test('adds an item to the handover checklist', async () => {
   const network = await openSettings('admin', /^Handover checklist/);
 
   await pressButton('Add item');
-  await fillField('Handover checklist 2', 'Meter readings taken');
+  await fillField('Things to tick off 2', 'Meter readings taken');
   await pressButton('Save');
 
   expect(await network.waitForRequestBody('PATCH /company')).toMatchObject({

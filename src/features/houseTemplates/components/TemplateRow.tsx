@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { House, ListRow, PendingPill, useIsCompactWindow } from '../../../shared/ui';
 import { useIsPending } from '../../../shared/sync';
-import { getThumbnailColors } from '../domain/thumbnailColors';
 import type { TemplateSummary } from '../hooks/useTemplateSummaries';
 
 export function TemplateRow({
@@ -16,7 +15,7 @@ export function TemplateRow({
   const isPending = useIsPending(template.id);
   const thumbnail = (
     <View aria-hidden className="w-[72px] overflow-hidden rounded-lg">
-      <House phase="complete" colors={getThumbnailColors(template.id)} aspectRatio={1.4} />
+      <House phase="complete" colors={template.thumbnailColors} aspectRatio={1.4} />
     </View>
   );
   return (

@@ -1,18 +1,16 @@
 import type { HouseColors } from '../../../shared/ui';
 
-const ROOF_COLORS = ['#3A4048', '#2F4A5E', '#7B3428', '#6F7B62', '#8E8C86'];
-const WALL_COLORS = ['#C9B8A3', '#A8553F', '#ECE8DF', '#A9ABA8', '#5B6068', '#8A6F60', '#A9C0D1'];
-const DOOR_COLORS = ['#A8672F', '#D9A441', '#22344F'];
+// The first scheme is the house's default colours.
+const COLOR_SCHEMES: Partial<HouseColors>[] = [
+  {},
+  { roof: '#8E8C86', walls: '#A8553F', garageDoor: '#ECE8DF', frontDoor: '#22344F' },
+  { roof: '#2F4A5E', walls: '#ECE8DF', garageDoor: '#2F4A5E', frontDoor: '#D9A441' },
+  { roof: '#7B3428', walls: '#E6DCC3', garageDoor: '#5C4638', frontDoor: '#2F4A3C' },
+  { roof: '#1C1E22', walls: '#5B6068', garageDoor: '#A8672F', frontDoor: '#A8672F' },
+  { roof: '#6F7B62', walls: '#C4C7CB', garageDoor: '#6F7B62', frontDoor: '#7B3428' },
+];
 
-/** Colours that tell one template's thumbnail from the next. They depend only on `templateId`, a UUID. */
-export function getThumbnailColors(templateId: string): Partial<HouseColors> {
-  // The list lengths are coprime, so one seed reaches every combination.
-  const seed = parseInt(templateId.slice(-6), 16);
-  const roof = ROOF_COLORS[seed % ROOF_COLORS.length];
-  return {
-    roof,
-    garageDoor: roof,
-    walls: WALL_COLORS[seed % WALL_COLORS.length],
-    frontDoor: DOOR_COLORS[seed % DOOR_COLORS.length],
-  };
+/** Colours that tell the template at `index` in the list from its neighbours. */
+export function getThumbnailColors(index: number): Partial<HouseColors> {
+  return COLOR_SCHEMES[index % COLOR_SCHEMES.length] ?? {};
 }

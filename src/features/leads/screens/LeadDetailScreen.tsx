@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../shared/domain/phones';
 import type { Lead } from '../../../shared/domain/records';
+import { useLastKnownRecord } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import {
@@ -16,6 +17,7 @@ import {
   RecordHeading,
   Screen,
   Section,
+  useHasOpenOverlay,
 } from '../../../shared/ui';
 import { LeadOwnersRow } from '../../owners';
 import { LeadQuotesSection } from '../../quotes';
@@ -100,6 +102,9 @@ function LeadDetail({ lead }: { lead: Lead }): ReactNode {
 
 export function LeadDetailScreen({ route }: ScreenProps<'LeadDetail'>): ReactNode {
   const { t } = useTranslation('leads');
-  const lead = useRecord('lead', route.params.leadId);
+  const currentLead = useRecord('lead', route.params.leadId);
+  const lastKnownLead = useLastKnownRecord('lead', route.params.leadId);
+  // An open sheet outlives a deletion elsewhere, so that saving it keeps its text under "Not sent".
+  const lead = useHasOpenOverlay() ? lastKnownLead : currentLead;
   return lead ? <LeadDetail lead={lead} /> : <MissingRecordScreen title={t('detail.title')} />;
 }

@@ -41,7 +41,13 @@ function LeadForm({ route }: ScreenProps<'LeadForm'>): ReactNode {
         label={t('fields.phone')}
         hint={isNew ? t('form.contactHint') : undefined}
       />
-      <EmailField form={form} name="email" nextName="siteAddress" label={t('fields.email')} />
+      <EmailField
+        form={form}
+        name="email"
+        nextName="siteAddress"
+        dependentName="phone"
+        label={t('fields.email')}
+      />
       <FormDuplicateNotice form={form} leadId={id} />
       <TextField
         form={form}

@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { fillField, pressButton, pressMenuAction, selectOption } from '../../../../dev/testing/interactions';
-import { buildLead, buildQuote, CURRENT_MEMBER_ID } from '../../../../dev/testing/recordBuilders';
+import {
+  buildLead,
+  buildMember,
+  buildQuote,
+  CURRENT_MEMBER_ID,
+} from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import type { Quote } from '../../../shared/domain/records';
 
@@ -64,6 +69,17 @@ describe('form', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Add a phone number or an e-mail')).toBeOnTheScreen();
+  });
+
+  test('clears the contact error once an e-mail is typed', async () => {
+    await openNewLeadForm();
+    await fillField('Name', 'Test Buyer');
+    await pressButton('Save');
+    await screen.findByText('Add a phone number or an e-mail');
+
+    await fillField('E-mail', 'buyer@example.com');
+
+    await waitFor(() => expect(screen.queryByText('Add a phone number or an e-mail')).toBeNull());
   });
 
   test('keeps an invalid phone in its field', async () => {
@@ -240,6 +256,22 @@ describe('detail', () => {
     expect(
       await screen.findByText("This lead has an accepted quote, so it can't be deleted."),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps a call note that is being typed when the lead is deleted elsewhere', async () => {
+    const { network, receiveChanges } = await openLead();
+    network.stubRefusal(`POST /leads/${AMARA.id}/calls`, 404, 'not_found');
+    await pressButton('Log call');
+    await fillField('Note', 'Wants a second visit');
+
+    // The consultant's new name, behind the sheet, shows that the pull has been applied.
+    const member = buildMember({ id: CURRENT_MEMBER_ID, name: 'Renamed Consultant' });
+    receiveChanges({ member: [member] }, [{ recordType: 'lead', recordId: AMARA.id }]);
+    await screen.findByText('Renamed Consultant', { includeHiddenElements: true });
+    await pressButton('Save call');
+    await pressButton(/1 change was not sent/);
+
+    expect(await screen.findByText('Wants a second visit')).toBeOnTheScreen();
   });
 
   test('says when the lead was deleted elsewhere', async () => {
