@@ -14,7 +14,7 @@ function Checklist({ onDismiss }: { onDismiss(): void }): ReactNode {
   return (
     <Card isFlush isHighlighted>
       <View className="gap-3 p-4">
-        <View className="flex-row items-center gap-3">
+        <View className="-mr-3 flex-row items-center gap-3">
           <View className="flex-1">
             <Text role="heading" variant="cardTitle">
               {t('title')}

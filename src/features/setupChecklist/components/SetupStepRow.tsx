@@ -37,7 +37,11 @@ export function SetupStepRow({ step: { key, isDone, route }, number, isNext }: S
         {isDone ? (
           <Icon icon={Check} color={TONES.success.contentColor} size={16} strokeWidth={2.5} />
         ) : (
-          <Text variant="captionStrong" color={isNext ? 'on-primary' : 'foreground'}>
+          <Text
+            variant="captionStrong"
+            color={isNext ? 'on-primary' : 'foreground'}
+            maxFontSizeMultiplier={1.4}
+          >
             {number}
           </Text>
         )}
