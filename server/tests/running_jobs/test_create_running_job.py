@@ -142,3 +142,13 @@ async def test_reopening_a_completed_stage_moves_no_dates(create_job, admin_clie
         None,
         "2027-03-02",
     ]
+
+
+async def test_note_on_a_completed_stage_gives_it_no_start(create_job, admin_client):
+    job = await create_job()
+    stage_id = job.stages[0].id
+
+    note = {"jobId": job.record["id"], "stageId": stage_id, "text": "The slab in September"}
+    (await admin_client.post("/notes", json=note)).raise_for_status()
+
+    assert (await admin_client.get(f"/stages/{stage_id}")).json()["actualStart"] is None

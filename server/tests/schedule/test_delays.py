@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from ridgecap.mail.models import OutboxEmail
 from tests.schedule.support import get_planned_finish, log_delay
+from tests.sync.support import pull_page
 
 
 async def list_delay_events(customer_client):
@@ -106,3 +107,13 @@ async def test_resharing_shows_only_the_new_event(supervisor_client, customer_cl
 
     [event] = await list_delay_events(customer_client)
     assert event["details"]["dueDate"] == "2027-04-19"
+
+
+async def test_unsharing_does_not_send_the_event_to_staff_again(supervisor_client, stages):
+    delay = (await log_delay(supervisor_client, stages[0], sharedWithCustomer=True)).json()
+    cursor = (await pull_page(supervisor_client))["cursor"]
+
+    await supervisor_client.patch(f"/delays/{delay['id']}", json={"sharedWithCustomer": False})
+
+    page = (await supervisor_client.get("/sync", params={"cursor": cursor})).json()
+    assert [name for name, records in page["records"].items() if records] == ["delay"]

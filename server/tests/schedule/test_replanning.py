@@ -148,3 +148,12 @@ async def test_corrected_start_date_after_work_started_resets_original_finish(
     response = await supervisor_client.patch(f"/jobs/{job.id}", json={"startDate": "2027-04-06"})
 
     assert response.json()["originalFinish"] == "2027-04-19"
+
+
+async def test_rework_with_no_duration_can_be_given_one(factory, supervisor_client, stages):
+    await factory.update_row(stages[0], duration_days=0)
+    body = {"durationDays": 2, "expectedValues": {"durationDays": 0}}
+
+    response = await supervisor_client.patch(f"/stages/{stages[0].id}", json=body)
+
+    assert response.json()["plannedEnd"] == "2027-04-06"

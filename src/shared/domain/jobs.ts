@@ -53,6 +53,10 @@ export function deriveJobStatus(
 
 /** Returns `stage` after a tick or a note on `workDate`. A stage that has started keeps its state. */
 export function startStage<Stage extends PortalJobStage>(stage: Stage, workDate: string): Stage {
+  if (stage.state === 'complete' && stage.actualEnd === null) {
+    // It was complete when its job was added, so its dates are unknown.
+    return stage;
+  }
   return {
     ...stage,
     state: stage.state === 'not_started' ? 'in_progress' : stage.state,

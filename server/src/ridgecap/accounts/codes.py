@@ -1,10 +1,10 @@
 """The one-time codes that invites, registration and password resets send by e-mail."""
 
-import hmac
 import re
 import secrets
 
 from ridgecap.common.errors import RuleError
+from ridgecap.common.keyed_hash import compute_keyed_hash
 from ridgecap.settings import Settings
 
 CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
@@ -29,5 +29,4 @@ def normalize_code(code: str) -> str:
 
 def hash_code(code: str, *, email: str, settings: Settings) -> str:
     """Return an HMAC, because an unkeyed hash of a 40-bit code can be reversed by exhaustive search."""
-    key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.new(key, f"code:{email}:{normalize_code(code)}".encode(), "sha256").hexdigest()
+    return compute_keyed_hash(f"code:{email}:{normalize_code(code)}", settings)

@@ -1,6 +1,5 @@
 """Fixed-window counters in PostgreSQL, which every process shares."""
 
-import hmac
 import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -11,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.attempts.models import AttemptCounter
 from ridgecap.common.errors import ApiError
+from ridgecap.common.keyed_hash import compute_keyed_hash
 from ridgecap.settings import Settings
 
 FAILURE_WINDOW = timedelta(minutes=15)
@@ -33,8 +33,7 @@ class AttemptLimit:
 
 def hash_key(key: str, settings: Settings) -> str:
     """Return an HMAC, so that the table holds no e-mail or client address."""
-    secret = settings.jwt_secret.get_secret_value().encode()
-    return hmac.new(secret, f"attempt:{key}".encode(), "sha256").hexdigest()
+    return compute_keyed_hash(f"attempt:{key}", settings)
 
 
 async def increment_counter(session: AsyncSession, limit: AttemptLimit, now: datetime) -> None:

@@ -15,6 +15,7 @@ from ridgecap.claims.shares import Shares, read_shares, validate_shares
 from ridgecap.claims.visibility import select_visible_schedules
 from ridgecap.common.errors import RuleError
 from ridgecap.jobs.models import Job
+from ridgecap.stages.listing import list_job_stages
 from ridgecap.stages.models import JobStage, StageState
 from ridgecap.transactions.context import Context, WriteContext
 
@@ -32,7 +33,7 @@ async def create_claim_schedule(context: WriteContext, job: Job, contract_price:
 
 
 async def build_claim_schedule(context: Context, job: Job, contract_price: Decimal) -> ClaimSchedule:
-    stages = await list_stages(context, job.id)
+    stages = await list_job_stages(context, job.id)
     shares = copy_shares(read_shares(await get_billing_settings(context)), stages)
     return ClaimSchedule(
         id=job.id,
@@ -68,7 +69,7 @@ def build_instalments(
 
 async def update_schedule(context: WriteContext, job_id: UUID, body: ScheduleUpdate) -> ClaimSchedule:
     schedule = await get_schedule(context, job_id)
-    stages = await list_stages(context, job_id)
+    stages = await list_job_stages(context, job_id)
     current_shares = read_schedule_shares(schedule)
     shares = validate_shares(body, current_shares=current_shares, stage_ids={stage.id for stage in stages})
     if shares == current_shares:
@@ -86,7 +87,7 @@ async def replace_instalments(context: WriteContext, schedule: ClaimSchedule, sh
     job_id = schedule.job_id
     if any(claim.status is ClaimStatus.ISSUED for claim in await list_instalment_claims(context, job_id)):
         raise RuleError("schedule_locked", f"job {job_id} has a claim with status=issued")
-    stages = await list_stages(context, job_id)
+    stages = await list_job_stages(context, job_id)
     schedule.instalments = build_instalments(schedule.contract_price, shares, stages)
     if opening_claim := await find_opening_claim(context, job_id):
         update_opening_coverage(opening_claim, schedule)
@@ -107,7 +108,7 @@ async def refresh_draft_claims(context: WriteContext, job_id: UUID) -> None:
     if schedule is None:
         return
     claims_by_stage_id = {claim.stage_id: claim for claim in await list_instalment_claims(context, job_id)}
-    stages = await list_stages(context, job_id)
+    stages = await list_job_stages(context, job_id)
     claimable_ids = {None, *(stage.id for stage in stages if stage.state is StageState.COMPLETE)}
     for instalment in await list_claimable_instalments(context, schedule):
         claim = claims_by_stage_id.pop(instalment.stage_id, None)
@@ -127,11 +128,6 @@ def build_draft(context: Context, job_id: UUID, instalment: Instalment) -> Claim
         status=ClaimStatus.DRAFT,
         created_at=context.now,
     )
-
-
-async def list_stages(context: Context, job_id: UUID) -> Sequence[JobStage]:
-    query = select(JobStage).where(JobStage.job_id == job_id).order_by(JobStage.order)
-    return (await context.session.scalars(query)).all()
 
 
 async def list_instalment_claims(context: Context, job_id: UUID) -> Sequence[Claim]:

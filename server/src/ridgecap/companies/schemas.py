@@ -8,6 +8,7 @@ from phonenumbers import SUPPORTED_REGIONS
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
+from ridgecap.checklists.schemas import ChecklistTexts
 from ridgecap.common.fields import (
     DECIMAL_STRING_SCHEMA,
     Email,
@@ -101,7 +102,7 @@ class CompanyFields(RequestModel):
     address: ShortText | None = None
     selection_deadline_days: DayCount = UNSET
     maintenance_period_days: DayCount = UNSET
-    handover_checklist: Annotated[list[RequiredShortText], Field(max_length=100)] = UNSET
+    handover_checklist: ChecklistTexts = UNSET
     quote_inclusions: LongText = UNSET
     quote_exclusions: LongText = UNSET
     quote_terms: LongText = UNSET

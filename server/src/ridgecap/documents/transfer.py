@@ -10,13 +10,13 @@ from uuid import UUID, uuid5
 from anyio import to_thread
 from fastapi.responses import StreamingResponse
 
-from ridgecap.common.errors import NotFoundError
 from ridgecap.documents.content import prepare_content
 from ridgecap.documents.models import Document, DocumentRevision
 from ridgecap.files.models import FileKind, StoredFile
 from ridgecap.files.schemas import ImageSize
 from ridgecap.files.service import IMAGE_LIMITER, reserve_content
-from ridgecap.files.storage import get_image_key, stream_object
+from ridgecap.files.storage import get_image_key
+from ridgecap.files.streaming import create_streaming_response
 from ridgecap.members.models import Member
 from ridgecap.resources import Resources
 
@@ -66,19 +66,9 @@ def format_content_disposition(document: Document, revision: DocumentRevision) -
 async def create_download_response(
     resources: Resources, document: Document, revision: DocumentRevision, file: StoredFile
 ) -> StreamingResponse:
-    key = get_document_key(file)
-    try:
-        size_bytes = (await resources.object_store.head_async(key))["size"]
-    except FileNotFoundError:
-        raise NotFoundError(f"the content of revision {revision.id} is not in the object store") from None
-    return StreamingResponse(
-        stream_object(resources.object_store, key, size_bytes),
+    return await create_streaming_response(
+        resources.object_store,
+        get_document_key(file),
         media_type=revision.content_type,
-        headers={
-            "Content-Disposition": format_content_disposition(document, revision),
-            "Content-Length": str(size_bytes),
-            # Unsharing revokes access, so an HTTP cache must not answer for the server.
-            "Cache-Control": "no-store",
-            "X-Content-Type-Options": "nosniff",
-        },
+        content_disposition=format_content_disposition(document, revision),
     )

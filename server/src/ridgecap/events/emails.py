@@ -50,7 +50,10 @@ async def enqueue_event_emails(
     content = await build_email_content(session, company, event, subject)
     # One edit can record several events about a record. Each member is e-mailed only the first of them.
     emailed_records: set[tuple[UUID, UUID]] = session.info.setdefault(EMAILED_RECORDS_KEY, set())
-    for member in await list_party_members(session, event, subject, parties):
+    members = await list_party_members(
+        session, subject, parties, job_id=event.job_id, actor_id=event.actor_id
+    )
+    for member in members:
         is_duplicate = (member.id, subject.id) in emailed_records or await has_new_invite(
             session, member, event
         )

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.models import Record
-from ridgecap.events.models import Event, EventKind
+from ridgecap.events.models import EventKind
 from ridgecap.jobs.models import Job
 from ridgecap.leads.models import Lead
 from ridgecap.maintenance.models import MaintenanceRequest
@@ -68,7 +68,7 @@ async def get_current_seller_id(session: AsyncSession, seller_id: UUID, lead_id:
 
 
 async def get_party_member_ids(
-    session: AsyncSession, event: Event, subject: Record
+    session: AsyncSession, subject: Record, job_id: UUID | None
 ) -> dict[Party, list[UUID | None]]:
     if isinstance(subject, Quote):
         seller_id = await get_current_seller_id(session, subject.created_by, subject.lead_id)
@@ -76,7 +76,7 @@ async def get_party_member_ids(
             Party.CUSTOMER: [subject.customer_member_id, subject.joint_owner_id],
             Party.SELLER: [seller_id],
         }
-    job = await session.get_one(Job, event.job_id)
+    job = await session.get_one(Job, job_id)
     return {
         Party.CUSTOMER: [*job.owner_ids],
         Party.SELLER: [await get_current_seller_id(session, job.sold_by, job.lead_id)],
@@ -86,15 +86,15 @@ async def get_party_member_ids(
 
 
 async def list_party_members(
-    session: AsyncSession, event: Event, subject: Record, parties: set[Party]
+    session: AsyncSession, subject: Record, parties: set[Party], *, job_id: UUID | None, actor_id: UUID | None
 ) -> list[Member]:
-    """Return the active members who are one of `parties` to `event`, except its actor."""
-    member_ids = await get_party_member_ids(session, event, subject)
+    """Return the active members who are one of `parties` to `subject`, except `actor_id`."""
+    member_ids = await get_party_member_ids(session, subject, job_id)
     is_concerned = Member.id.in_([member_id for party in parties for member_id in member_ids.get(party, [])])
     query = select(Member).where(
-        Member.company_id == event.company_id,
+        Member.company_id == subject.get_company_id(),
         Member.active,
-        Member.id.is_distinct_from(event.actor_id),
+        Member.id.is_distinct_from(actor_id),
         is_concerned | (Member.role == Role.ADMIN) if Party.ADMINS in parties else is_concerned,
     )
     return list(await session.scalars(query))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.models import Record
@@ -70,15 +70,19 @@ async def record_reminder(
 
 async def withdraw_events(context: WriteContext, subject: Record) -> None:
     """Call it when `subject` is unshared, so that sharing it again does not bring back its earlier events."""
-    for event in await context.session.scalars(select(Event).where(Event.subject_id == subject.id)):
-        event.audience = EventAudience.STAFF
+    # A bulk statement bypasses the change log, through which a socket would announce the events again.
+    await context.session.execute(
+        update(Event).where(Event.subject_id == subject.id).values(audience=EventAudience.STAFF)
+    )
 
 
 async def add_event(session: AsyncSession, company: Company, event: Event, subject: Record) -> None:
     parties = PARTIES_BY_KIND[event.kind]
     if event.audience is EventAudience.STAFF:
         parties = parties - {Party.CUSTOMER}
-    recipients = await list_party_members(session, event, subject, parties)
+    recipients = await list_party_members(
+        session, subject, parties, job_id=event.job_id, actor_id=event.actor_id
+    )
     event.recipient_ids = [member.id for member in recipients]
     session.add(event)
     await enqueue_event_emails(session, company, event, subject)

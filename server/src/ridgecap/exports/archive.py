@@ -13,10 +13,10 @@ from ridgecap.claims.schemas import AccountingQuery
 from ridgecap.exports.documents import list_documents
 from ridgecap.exports.member_context import load_member_context
 from ridgecap.exports.models import Export
-from ridgecap.exports.photos import Photo, index_photos
 from ridgecap.exports.progress import ExportProgress
 from ridgecap.exports.rows import stream_rows
 from ridgecap.exports.tables import Table, iterate_tables
+from ridgecap.exports.uploads import Upload, index_uploads
 from ridgecap.files.storage import read_object
 from ridgecap.pdf.formatting import format_date
 from ridgecap.resources import Resources
@@ -46,20 +46,20 @@ async def write_entries(archive: ZipFile, resources: Resources, export: Export) 
         context = await load_member_context(resources, session, export.requested_by)
         tables = list(iterate_tables())
         documents = await list_documents(context)
-        photos_by_path = await index_photos(context)
-        progress = ExportProgress(resources, export.id, len(tables) + len(documents) + len(photos_by_path))
+        uploads_by_path = await index_uploads(context)
+        progress = ExportProgress(resources, export.id, len(tables) + len(documents) + len(uploads_by_path))
 
         archive.writestr("README.txt", format_readme(context))
         # No table holds the previous values of corrected and deleted payments.
         archive.writestr("accounting.csv", await build_accounting_csv(context, AccountingQuery()))
         for table in tables:
-            await write_table(archive, context, table, stream_rows(context, table, photos_by_path))
+            await write_table(archive, context, table, stream_rows(context, table, uploads_by_path))
             await progress.finish_step()
         for render_document, record_id in documents:
             document = await render_document(context, resources.object_store, record_id)
             archive.writestr(document.archive_name, document.content)
             await progress.finish_step()
-    await write_photos(archive, resources, photos_by_path.values(), progress)
+    await write_uploads(archive, resources, uploads_by_path.values(), progress)
 
 
 def format_readme(context: Context) -> str:
@@ -86,17 +86,17 @@ async def write_table(
             writer.writerow(row)
 
 
-async def write_photos(
-    archive: ZipFile, resources: Resources, photos: Iterable[Photo], progress: ExportProgress
+async def write_uploads(
+    archive: ZipFile, resources: Resources, uploads: Iterable[Upload], progress: ExportProgress
 ) -> None:
-    """A photo that the object store has lost is listed, so that it cannot block every export."""
+    """A file that the object store has lost is listed, so that it cannot block every export."""
     missing_names = []
-    for photo in photos:
-        content = await read_object(resources.object_store, photo.object_key)
+    for upload in uploads:
+        content = await read_object(resources.object_store, upload.object_key)
         if content is None:
-            missing_names.append(photo.archive_name)
+            missing_names.append(upload.archive_name)
         else:
-            archive.writestr(photo.archive_name, content, ZIP_STORED)
+            archive.writestr(upload.archive_name, content, ZIP_STORED)
         await progress.finish_step()
     if missing_names:
         archive.writestr("missing-photos.txt", "\n".join(missing_names))

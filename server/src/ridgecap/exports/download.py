@@ -7,13 +7,14 @@ from uuid import UUID
 
 from fastapi.responses import StreamingResponse
 
-from ridgecap.common.errors import ForbiddenError, NotFoundError, RuleError
+from ridgecap.common.errors import ForbiddenError, RuleError
+from ridgecap.common.keyed_hash import compute_keyed_hash
 from ridgecap.exports.member_context import load_member_context
 from ridgecap.exports.models import ExportStatus
 from ridgecap.exports.records import ExportLink
 from ridgecap.exports.schemas import ExportLinkQuery
 from ridgecap.exports.service import get_export
-from ridgecap.files.storage import stream_object
+from ridgecap.files.streaming import create_streaming_response
 from ridgecap.resources import Resources
 from ridgecap.settings import Settings
 from ridgecap.transactions.context import Context
@@ -22,8 +23,7 @@ LINK_LIFETIME = timedelta(minutes=5)
 
 
 def sign_link(settings: Settings, export_id: UUID, member_id: UUID, expires: int) -> str:
-    key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.new(key, f"export:{export_id}:{member_id}:{expires}".encode(), "sha256").hexdigest()
+    return compute_keyed_hash(f"export:{export_id}:{member_id}:{expires}", settings)
 
 
 async def create_link(context: Context, export_id: UUID) -> ExportLink:
@@ -55,17 +55,10 @@ async def create_download_response(
         # The member is read again, so that deactivating or demoting them revokes their links.
         context = await load_member_context(resources, session, link.member)
         export = await get_export(context, export_id)
-    try:
-        size_bytes = (await resources.object_store.head_async(export.object_key))["size"]
-    except FileNotFoundError:
-        raise NotFoundError(f"the archive of export {export_id} is not in the object store") from None
     filename = f"ridgecap-export-{context.company.to_business_date(export.created_at)}.zip"
-    return StreamingResponse(
-        stream_object(resources.object_store, export.object_key, size_bytes),
+    return await create_streaming_response(
+        resources.object_store,
+        export.object_key,
         media_type="application/zip",
-        headers={
-            "Content-Disposition": f'attachment; filename="{filename}"',
-            "Content-Length": str(size_bytes),
-            "Cache-Control": "no-store",
-        },
+        content_disposition=f'attachment; filename="{filename}"',
     )

@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.orm import selectinload
 
 from ridgecap.exports.cells import format_cell
-from ridgecap.exports.photos import Photo
 from ridgecap.exports.tables import Column, Table
+from ridgecap.exports.uploads import Upload
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
 from ridgecap.transactions.context import Context
 
@@ -13,24 +13,24 @@ from ridgecap.transactions.context import Context
 BATCH_SIZE = 100
 
 
-def read_value(row: object, column: Column, photos_by_path: Mapping[str, Photo]) -> object:
+def read_value(row: object, column: Column, uploads_by_path: Mapping[str, Upload]) -> object:
     value = row
     for name in column:
         value = None if value is None else getattr(value, name)
-    return replace_file_paths(value, photos_by_path)
+    return replace_file_paths(value, uploads_by_path)
 
 
-def replace_file_paths(value: object, photos_by_path: Mapping[str, Photo]) -> object:
+def replace_file_paths(value: object, uploads_by_path: Mapping[str, Upload]) -> object:
     """Replace each API path of a file with that file's name in the archive."""
     if isinstance(value, list):
-        return [replace_file_paths(item, photos_by_path) for item in value]
-    if isinstance(value, str) and value in photos_by_path:
-        return photos_by_path[value].archive_name
+        return [replace_file_paths(item, uploads_by_path) for item in value]
+    if isinstance(value, str) and value in uploads_by_path:
+        return uploads_by_path[value].archive_name
     return value
 
 
 async def stream_rows(
-    context: Context, table: Table, photos_by_path: Mapping[str, Photo]
+    context: Context, table: Table, uploads_by_path: Mapping[str, Upload]
 ) -> AsyncIterator[list[str]]:
     query = VISIBILITY_QUERIES[table.record_type](context.actor)
     sort_columns = [
@@ -44,5 +44,5 @@ async def stream_rows(
         record = context.serialize(table.record_schema, entity)
         parent_cells = [str(entity.id)] if table.child_field else []
         for row in getattr(record, table.child_field) if table.child_field else [record]:
-            values = [read_value(row, column, photos_by_path) for column in table.columns]
+            values = [read_value(row, column, uploads_by_path) for column in table.columns]
             yield parent_cells + [format_cell(value, timezone) for value in values]

@@ -1,4 +1,3 @@
-from collections.abc import AsyncIterator
 from contextlib import suppress
 from uuid import UUID
 
@@ -8,8 +7,6 @@ from ridgecap.files.schemas import ImageSize
 from ridgecap.logs.configuration import get_logger
 
 logger = get_logger(__name__)
-
-STREAM_CHUNK_BYTES = 4 * 1024 * 1024
 
 
 def create_object_store(storage_url: str) -> ObjectStore:
@@ -31,13 +28,6 @@ async def read_object(store: ObjectStore, key: str) -> bytes | None:
         logger.error("object_missing", object_key=key)
         return None
     return bytes(await result.bytes_async())
-
-
-async def stream_object(store: ObjectStore, key: str, size_bytes: int) -> AsyncIterator[bytes]:
-    # One request for each chunk: obstore ends a request after 30 s, however slow the consumer is.
-    for start in range(0, size_bytes, STREAM_CHUNK_BYTES):
-        end = min(start + STREAM_CHUNK_BYTES, size_bytes)
-        yield bytes(await store.get_range_async(key, start=start, end=end))
 
 
 async def delete_object(store: ObjectStore, key: str) -> None:

@@ -7,12 +7,12 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
-import structlog
 from sqlalchemy import URL
 
 from ridgecap.live.topics import NOTIFY_CHANNEL, ChangeNotification
+from ridgecap.logs.configuration import get_logger
 
-logger = structlog.get_logger()
+logger = get_logger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 LISTENER_APPLICATION_NAME = "ridgecap-listener"

@@ -1,10 +1,9 @@
-"""Who is notified of a message: the other side of the thread."""
+"""Who is notified of a message: the other side of the thread. An event for each would flood the updates."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 
-from ridgecap.events.models import Event
 from ridgecap.events.recipients import Party, list_party_members
 from ridgecap.jobs.models import Job
 from ridgecap.members.models import STAFF_ROLES, Member
@@ -22,9 +21,10 @@ async def list_recipient_ids(context: WriteContext, job: Job) -> list[UUID]:
 
 
 async def list_party_ids(context: WriteContext, job: Job, parties: set[Party]) -> list[UUID]:
-    # Never stored: an event for each message would flood the updates and the job's history.
-    event = Event(company_id=job.company_id, job_id=job.id, actor_id=context.actor.id)
-    return [member.id for member in await list_party_members(context.session, event, job, parties)]
+    members = await list_party_members(
+        context.session, job, parties, job_id=job.id, actor_id=context.actor.id
+    )
+    return [member.id for member in members]
 
 
 async def list_staff_author_ids(context: WriteContext, job: Job) -> list[UUID]:

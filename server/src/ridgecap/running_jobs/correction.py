@@ -10,7 +10,7 @@ from ridgecap.claims.billing_settings import get_billing_settings
 from ridgecap.claims.models import BankDetails, Claim, OpeningBalance
 from ridgecap.claims.notifications import record_claim_event
 from ridgecap.claims.opening import check_opening_amounts, get_opening_claim
-from ridgecap.claims.schedules import get_schedule, list_stages, read_schedule_shares, replace_instalments
+from ridgecap.claims.schedules import get_schedule, read_schedule_shares, replace_instalments
 from ridgecap.common.errors import NotFoundError
 from ridgecap.common.money import calculate_included_tax
 from ridgecap.common.patching import apply_patch, get_sent_fields
@@ -20,6 +20,7 @@ from ridgecap.jobs.service import get_job
 from ridgecap.quotes.service import get_quote
 from ridgecap.running_jobs.sale import update_quote_price
 from ridgecap.running_jobs.schemas import OpeningBalanceFields, OpeningBalanceUpdate
+from ridgecap.stages.listing import list_job_stages
 from ridgecap.transactions.context import WriteContext
 
 
@@ -73,7 +74,7 @@ def dump_sent_values(body: OpeningBalanceFields | None) -> dict[str, Any]:
 
 
 async def write_opening_values(context: WriteContext, claim: Claim, values: OpeningValues) -> None:
-    stages = await list_stages(context, claim.job_id)
+    stages = await list_job_stages(context, claim.job_id)
     stage_ids = [stage.id for stage in stages if stage.id in values.stage_ids]
     if len(stage_ids) < len(values.stage_ids):
         raise NotFoundError(f"stageIds has an id that is not a stage of job {claim.job_id}")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from ridgecap.claims.models import OpeningBalance
 from ridgecap.claims.opening import check_opening_amounts, create_opening_claim, get_opening_claim
-from ridgecap.claims.schedules import build_claim_schedule, list_stages
+from ridgecap.claims.schedules import build_claim_schedule
 from ridgecap.common.errors import NotFoundError, RuleError
 from ridgecap.events.models import EventKind
 from ridgecap.events.recording import record_event
@@ -19,6 +19,7 @@ from ridgecap.running_jobs.correction import read_opening_values
 from ridgecap.running_jobs.sale import create_accepted_quote, create_won_lead
 from ridgecap.running_jobs.schemas import RunningJobCreate
 from ridgecap.schedule.replanning import replan_job
+from ridgecap.stages.listing import list_job_stages
 from ridgecap.stages.models import StageState
 from ridgecap.transactions.context import WriteContext
 
@@ -63,7 +64,7 @@ async def check_is_same_home(context: WriteContext, job: Job, body: RunningJobCr
     """A form keeps its `id` after a lost response, and its values can be edited before the retry."""
     customer = await context.session.get_one(Member, job.customer_member_id)
     opening = read_opening_values(await get_opening_claim(context, job.id))
-    stages = await list_stages(context, job.id)
+    stages = await list_job_stages(context, job.id)
     stored_values = {
         "email": customer.email,
         "address": job.address,
@@ -80,7 +81,7 @@ async def check_is_same_home(context: WriteContext, job: Job, body: RunningJobCr
 
 async def mark_stages_complete(context: WriteContext, job: Job, template_ids: Collection[UUID]) -> list[UUID]:
     """Return the ids of the stages. Who did the work and when is unknown, so neither is recorded."""
-    stages = [stage for stage in await list_stages(context, job.id) if stage.template_id in template_ids]
+    stages = [stage for stage in await list_job_stages(context, job.id) if stage.template_id in template_ids]
     if len(stages) < len(set(template_ids)):
         raise NotFoundError("completedTemplateIds has an id that is not an active stage template")
     for stage in stages:

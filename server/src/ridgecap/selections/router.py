@@ -4,9 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ridgecap.common.pagination import Page
+from ridgecap.jobs.schemas import JobOwnedQuery
 from ridgecap.selections import service, submission
 from ridgecap.selections.records import SelectionRecord, SubmittedSelections
-from ridgecap.selections.schemas import SelectionQuery, SelectionSubmit, SelectionUnlock, SelectionUpdate
+from ridgecap.selections.schemas import SelectionSubmit, SelectionUnlock, SelectionUpdate
 from ridgecap.transactions.dependencies import CustomerWrite, MemberRead, StaffWrite
 
 router = APIRouter(tags=["selections"])
@@ -14,7 +15,7 @@ router = APIRouter(tags=["selections"])
 
 @router.get("/selections")
 async def list_selections(
-    context: MemberRead, query: Annotated[SelectionQuery, Query()]
+    context: MemberRead, query: Annotated[JobOwnedQuery, Query()]
 ) -> Page[SelectionRecord]:
     selections = service.select_selections(context, query.job_id)
     return await context.fetch_page(Page[SelectionRecord], selections, query)

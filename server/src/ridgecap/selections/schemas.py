@@ -3,12 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ridgecap.common.fields import Money, RequiredLongText
-from ridgecap.common.pagination import PageQuery
 from ridgecap.common.schemas import RequestModel
-
-
-class SelectionQuery(PageQuery):
-    job_id: UUID | None = None
 
 
 class SelectionFields(RequestModel):

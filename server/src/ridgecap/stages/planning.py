@@ -3,12 +3,11 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import func, select
-
 from ridgecap.common.errors import RuleError
 from ridgecap.common.patching import check_conflicts, get_sent_fields
 from ridgecap.jobs.service import get_job
 from ridgecap.schedule.replanning import replan_job, reset_original_finish
+from ridgecap.stages.listing import list_job_stages
 from ridgecap.stages.models import JobStage
 from ridgecap.stages.schemas import StageUpdate
 from ridgecap.transactions.context import WriteContext
@@ -47,8 +46,7 @@ def check_plan_conflicts(stage: JobStage, changes: dict[str, Any], expected: dic
 async def pin_dates(context: WriteContext, stage: JobStage, dates: dict[str, date | None]) -> None:
     """Record the pin with the slippage that it already includes, so that only later slippage moves it."""
     job_plan = await replan_job(context, stage.job_id)
-    index_query = select(func.count()).where(JobStage.job_id == stage.job_id, JobStage.order < stage.order)
-    plan = job_plan.stages[await context.session.scalar(index_query) or 0]
+    plan = job_plan.stages[(await list_job_stages(context, stage.job_id)).index(stage)]
     stage.pinned_start = dates.get("planned_start", stage.pinned_start and plan.start)
     stage.pinned_end = dates.get("planned_end", stage.pinned_end and plan.end)
     stage.pinned_previous_end = plan.previous_end

@@ -1,3 +1,5 @@
+from typing import Literal
+
 from ridgecap.common.fields import BusinessDate, ClientTimestamp, DurationDays, RequiredLongText
 from ridgecap.common.schemas import UNSET, RequestModel
 
@@ -5,12 +7,14 @@ from ridgecap.common.schemas import UNSET, RequestModel
 class StageFields(RequestModel):
     """A date pins the stage, and null unpins it. `durationDays` unpins the end."""
 
-    duration_days: DurationDays = UNSET
+    # Rework outside the plan has a duration of 0, which can be expected but not set.
+    duration_days: DurationDays | Literal[0] = UNSET
     planned_start: BusinessDate | None = None
     planned_end: BusinessDate | None = None
 
 
 class StageUpdate(StageFields):
+    duration_days: DurationDays = UNSET
     expected_values: StageFields | None = None
 
 

@@ -90,6 +90,9 @@ def check_stage_incomplete(stage: JobStage) -> None:
 
 async def start_stage(context: WriteContext, stage: JobStage, occurred_at: datetime | None) -> None:
     """Call it for every tick and note. A stage that has already started keeps its state."""
+    if stage.state is StageState.COMPLETE and stage.actual_end is None:
+        # It was complete when its job was added, so its dates are unknown.
+        return
     previous_start = stage.actual_start
     update_actual_start(stage, get_work_date(context, occurred_at))
     if stage.actual_start != previous_start:

@@ -20,8 +20,14 @@ describe('startStage', () => {
     });
   });
 
+  test('gives no start to a stage that was complete when its job was added', () => {
+    expect(startStage(buildJobStage({ state: 'complete' }), '2027-03-12').actualStart).toBeNull();
+  });
+
   test('keeps a complete stage complete', () => {
-    expect(startStage(buildJobStage({ state: 'complete' }), '2027-03-12').state).toBe('complete');
+    const stage = buildJobStage({ state: 'complete', actualEnd: '2027-03-11' });
+
+    expect(startStage(stage, '2027-03-12').state).toBe('complete');
   });
 
   test.each([

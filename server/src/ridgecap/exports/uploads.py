@@ -15,15 +15,17 @@ ROOT_DIRECTORIES = {FileKind.PHOTO: "photos", FileKind.DOCUMENT: "documents"}
 
 
 @dataclass(frozen=True, slots=True)
-class Photo:
+class Upload:
+    """A photo, signature or document revision."""
+
     object_key: str
     archive_name: str
 
 
-async def index_photos(context: Context) -> dict[str, Photo]:
+async def index_uploads(context: Context) -> dict[str, Upload]:
     """Return each file that a record refers to, by API path. A job's files share a directory."""
     company = context.company
-    photos_by_path: dict[str, Photo] = {}
+    uploads_by_path: dict[str, Upload] = {}
     for model, condition in FILE_REFERENCES.items():
         job_number_column = (
             select(Job.number).where(Job.id == model.job_id).scalar_subquery()
@@ -39,9 +41,9 @@ async def index_photos(context: Context) -> dict[str, Photo]:
             directory = format_job_number(job_number) if job_number else model.__tablename__
             upload_date = company.to_business_date(file.created_at)
             extension = mimetypes.guess_extension(file.content_type)
-            photo = Photo(
+            upload = Upload(
                 object_key=get_image_key(company.id, file.storage_id, ImageSize.FULL),
                 archive_name=f"{ROOT_DIRECTORIES[file.kind]}/{directory}/{upload_date}-{file.id}{extension}",
             )
-            photos_by_path.setdefault(file.path, photo)
-    return photos_by_path
+            uploads_by_path.setdefault(file.path, upload)
+    return uploads_by_path
