@@ -8,10 +8,31 @@ async function openChart(app: AppPage, role: string): Promise<void> {
   await app.pressButton('Site schedule');
 }
 
+async function panChart({ page }: AppPage): Promise<void> {
+  await page.mouse.move(340, 400);
+  await page.mouse.down();
+  await page.mouse.move(40, 400, { steps: 10 });
+  await page.mouse.up();
+}
+
 test('chart, schedule and delays', async ({ openApp }) => {
   const app = await openApp();
   await openChart(app, 'supervisor');
   await captureScreen(app, 'schedule-chart');
+
+  await panChart(app);
+  await captureScreen(app, 'schedule-chart-panned');
+
+  await app.pressButton('Today');
+  await app.selectOption('Weeks');
+  await captureScreen(app, 'schedule-chart-weeks');
+
+  await app.selectOption('Fit');
+  await captureScreen(app, 'schedule-chart-fit');
+
+  await app.pressButton('Reading the chart');
+  await captureScreen(app, 'schedule-chart-key');
+  await app.pressButton('Close');
 
   await app.pressButton(/^14 Wattlebird/);
   await captureScreen(app, 'schedule-job');
@@ -26,7 +47,7 @@ test('chart, schedule and delays', async ({ openApp }) => {
   await captureScreen(app, 'schedule-delay-new');
 
   await app.pressButton('Save');
-  await captureScreen(app, 'schedule-job-offline');
+  await captureScreen(app, 'schedule-job-offline', app.getByRole('heading', /^Delays/));
 
   await app.pressButton(/^Fixing/);
   await captureScreen(app, 'schedule-stage-menu');
@@ -55,6 +76,7 @@ test('an overdue stage, as sales', async ({ openApp }) => {
   await openChart(app, 'sales');
   await captureScreen(app, 'schedule-chart-sales');
 
+  await app.selectOption(/^Late/);
   await app.pressButton(/^21 Kurrajong/);
   await captureScreen(app, 'schedule-overdue-read-only');
 });

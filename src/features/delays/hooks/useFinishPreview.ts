@@ -3,7 +3,7 @@ import { buildJobInput } from '../../../shared/domain/jobInput';
 import { calculateJobProgress } from '../../../shared/domain/jobs';
 import { planJob } from '../../../shared/domain/planner';
 import type { Delay, Job } from '../../../shared/domain/records';
-import { formatFullDate } from '../../../shared/i18n/formatDates';
+import { formatShortDate } from '../../../shared/i18n/formatDates';
 import { useRecordsBy, useWorkingDays } from '../../../shared/sync';
 
 /** Describes the job's finish once `delay` is saved, in place of the record `delayId` if there is one. */
@@ -25,6 +25,6 @@ export function useFinishPreview(
     return t('form.finishUnknown');
   }
   return newFinish === oldFinish
-    ? t('form.finishStays', { date: formatFullDate(oldFinish) })
-    : t('form.finishMoves', { oldDate: formatFullDate(oldFinish), newDate: formatFullDate(newFinish) });
+    ? t('form.finishStays', { date: formatShortDate(oldFinish) })
+    : t('form.finishMoves', { oldDate: formatShortDate(oldFinish), newDate: formatShortDate(newFinish) });
 }

@@ -2,8 +2,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Delay, Job } from '../../../shared/domain/records';
+import { splitAddress } from '../../../shared/domain/text';
 import {
-  ChipsField,
   DateField,
   SelectField,
   SubmitButton,
@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import { DetailHeader, ListGroup, MissingRecordScreen, Notice, Screen } from '../../../shared/ui';
+import { DayCountField } from '../components/DayCountField';
 import { DELAY_CAUSES } from '../domain/delaySchema';
 import { useDelayForm } from '../hooks/useDelayForm';
 
@@ -29,23 +30,21 @@ function DelayForm({ job, delay, rejectionId }: DelayFormProps): ReactNode {
   return (
     <Screen
       header={
-        <DetailHeader title={t(delay ? 'form.editTitle' : 'form.newTitle')} menuActions={menuActions} />
+        <DetailHeader
+          title={t(delay ? 'form.editTitle' : 'form.newTitle')}
+          subtitle={splitAddress(job.address).street}
+          menuActions={menuActions}
+        />
       }
       footer={<SubmitButton form={form} label={t('common:actions.save')} />}
     >
-      <ChipsField
+      <SelectField
         form={form}
         name="cause"
         label={t('form.cause')}
         options={DELAY_CAUSES.map(cause => ({ value: cause, label: t(`causes.${cause}`) }))}
       />
-      <TextField
-        form={form}
-        name="dayCount"
-        label={t('form.dayCount')}
-        inputMode="numeric"
-        selectTextOnFocus
-      />
+      <DayCountField form={form} />
       <Notice tone="info" icon={CalendarClock} message={finishPreview} />
       <ListGroup>
         <SwitchField

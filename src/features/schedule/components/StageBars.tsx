@@ -1,117 +1,112 @@
-import clsx from 'clsx';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { addDays } from '../../../shared/domain/dates';
+import { calculateJobProgress } from '../../../shared/domain/jobs';
 import type { JobStage } from '../../../shared/domain/records';
+import { useToday } from '../../../shared/sync';
 import { Text } from '../../../shared/ui';
-import { calculateSpan, type TimeScale } from '../domain/timeScale';
+import { calculateSpan } from '../domain/timeScale';
+import type { Viewport } from '../hooks/useTimeline';
+import { BAR_STYLES, MARK_CLASSES } from './chartMarks';
+import {
+  MIN_LABELLED_WIDTH,
+  StickyLabel,
+  TimelineBlock,
+  TimelineLayer,
+  TimelineMarker,
+} from './TimelineLayer';
 
-const FILL_CLASSES = {
-  planned: 'bg-primary-soft',
-  late: 'bg-destructive',
-  actual: 'bg-positive',
-  today: 'bg-foreground',
-};
-
-interface BarProps {
-  scale: TimeScale;
-  firstDate: string | null;
-  lastDate: string | null;
-  className: string;
-}
-
-function Bar({ scale, firstDate, lastDate, className }: BarProps): ReactNode {
-  const span = firstDate && lastDate ? calculateSpan(scale, firstDate, lastDate) : null;
-  if (!span?.width) {
-    return null;
-  }
-  return (
-    <View
-      className="absolute inset-y-0 min-w-1 pr-px"
-      style={{ left: `${span.left}%`, width: `${span.width}%` }}
-    >
-      <View className={clsx('flex-1 rounded-sm', className)} />
-    </View>
-  );
-}
-
-function DateLine({
-  scale,
-  date,
-  className,
-}: {
-  scale: TimeScale;
-  date: string;
-  className: string;
-}): ReactNode {
-  const { left } = calculateSpan(scale, date, date);
-  return <View className={clsx('absolute inset-y-0', className)} style={{ left: `${left}%` }} />;
-}
-
-interface StageBarsProps {
-  scale: TimeScale;
-  stages: readonly JobStage[];
-  dueFinish: string | null;
+interface StageBarProps {
+  viewport: Viewport;
+  stage: JobStage;
   today: string;
 }
 
-/** Planned dates above actual ones. It is decorative: the caller states the dates in text. */
-export function StageBars({ scale, stages, dueFinish, today }: StageBarsProps): ReactNode {
-  const firstLateDate = dueFinish && addDays(dueFinish, 1);
+function PlannedBar({ viewport, stage, today, hasLabel }: StageBarProps & { hasLabel: boolean }): ReactNode {
+  const firstDate = stage.plannedStart ?? stage.plannedEnd;
+  const lastDate = stage.plannedEnd ?? stage.plannedStart;
+  if (!firstDate || !lastDate) {
+    return null;
+  }
+  const range = { firstDate, lastDate };
+  const span = calculateSpan(viewport.scale, range);
+  const isOverdue = stage.state !== 'complete' && stage.plannedEnd !== null && stage.plannedEnd < today;
+  const { boxClass, textColor } = BAR_STYLES[isOverdue ? 'overdue' : stage.state];
   return (
-    <View aria-hidden className="gap-0.5 py-1.5">
-      {scale.tickDates.map(date => (
-        <DateLine key={date} scale={scale} date={date} className="w-px bg-border" />
-      ))}
-      <View className="h-2.5">
-        {stages.map(({ id, plannedStart, plannedEnd }) => (
-          <Bar
-            key={id}
-            scale={scale}
-            firstDate={plannedStart ?? plannedEnd}
-            lastDate={plannedEnd ?? plannedStart}
-            className={FILL_CLASSES.planned}
-          />
-        ))}
-        {stages.map(({ id, plannedStart, plannedEnd }) => (
-          <Bar
-            key={id}
-            scale={scale}
-            firstDate={
-              firstLateDate && plannedStart && plannedStart > firstLateDate ? plannedStart : firstLateDate
-            }
-            lastDate={plannedEnd}
-            className={FILL_CLASSES.late}
-          />
-        ))}
-      </View>
-      <View className="h-2.5">
-        {stages.map(({ id, state, actualStart, actualEnd }) => (
-          <Bar
-            key={id}
-            scale={scale}
-            firstDate={actualStart}
-            lastDate={state === 'in_progress' ? today : actualEnd}
-            className={FILL_CLASSES.actual}
-          />
-        ))}
-      </View>
-      <DateLine scale={scale} date={today} className={clsx('w-0.5', FILL_CLASSES.today)} />
-    </View>
+    <TimelineBlock
+      viewport={viewport}
+      range={range}
+      className={`bottom-3.5 top-1 min-w-1 justify-center overflow-hidden rounded-md border ${boxClass}`}
+    >
+      {hasLabel && span.width >= MIN_LABELLED_WIDTH && (
+        <StickyLabel viewport={viewport} span={span}>
+          <Text
+            variant="captionStrong"
+            color={textColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="pl-1.5"
+          >
+            {stage.name}
+          </Text>
+        </StickyLabel>
+      )}
+    </TimelineBlock>
   );
 }
 
-export function ChartLegend(): ReactNode {
-  const { t } = useTranslation('schedule');
+function ActualLine({ viewport, stage, today }: StageBarProps): ReactNode {
+  const firstDate = stage.actualStart;
+  const lastDate = stage.state === 'in_progress' ? today : stage.actualEnd;
   return (
-    <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
-      {(['planned', 'actual', 'late', 'today'] as const).map(key => (
-        <View key={key} className="flex-row items-center gap-1.5">
-          <View className={clsx(key === 'today' ? 'h-3 w-0.5' : 'size-2.5 rounded-sm', FILL_CLASSES[key])} />
-          <Text variant="caption">{t(`legend.${key}`)}</Text>
-        </View>
-      ))}
+    firstDate &&
+    lastDate && (
+      <TimelineBlock
+        viewport={viewport}
+        range={{ firstDate, lastDate }}
+        className={`bottom-1.5 min-w-1 ${MARK_CLASSES.actual}`}
+      />
+    )
+  );
+}
+
+interface StageBarsProps {
+  viewport: Viewport;
+  stages: readonly JobStage[];
+  /** Marked, with a line from it to the finish of `stages` if that is later. */
+  dueFinish: string | null;
+  hasLabels?: boolean;
+}
+
+/** One track of a chart: the planned dates as bars, and the actual dates as lines below them. */
+export function StageBars({ viewport, stages, dueFinish, hasLabels = false }: StageBarsProps): ReactNode {
+  const today = useToday();
+  const { orderedStages, expectedFinish } = calculateJobProgress(stages);
+  return (
+    <View className={hasLabels ? 'h-[42px]' : 'h-[34px]'}>
+      <TimelineLayer viewport={viewport}>
+        <TimelineMarker viewport={viewport} date={today}>
+          <View className={MARK_CLASSES.today} />
+        </TimelineMarker>
+        {orderedStages.map(stage => (
+          <Fragment key={stage.id}>
+            <PlannedBar viewport={viewport} stage={stage} today={today} hasLabel={hasLabels} />
+            <ActualLine viewport={viewport} stage={stage} today={today} />
+          </Fragment>
+        ))}
+        {dueFinish && expectedFinish && (
+          <>
+            <TimelineBlock
+              viewport={viewport}
+              range={{ firstDate: addDays(dueFinish, 1), lastDate: expectedFinish }}
+              className={`bottom-1.5 ${MARK_CLASSES.late}`}
+            />
+            <TimelineMarker viewport={viewport} date={dueFinish}>
+              <View className={`mb-1 mt-auto ${MARK_CLASSES.dueFinish}`} />
+            </TimelineMarker>
+          </>
+        )}
+      </TimelineLayer>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
@@ -9,17 +10,18 @@ import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useAppNavigation } from '../../../shared/navigation';
 import { ActionSheet, Icon, Text } from '../../../shared/ui';
 import { describeActualDates, describePlannedDates, isPinned, useStagePlanEditor } from '../../jobs';
-import type { TimeScale } from '../domain/timeScale';
+import { hasChartDates } from '../domain/timeScale';
+import type { Viewport } from '../hooks/useTimeline';
 import { StageBars } from './StageBars';
 
 interface StageChartRowProps {
   job: Job;
   stage: JobStage;
-  scale: TimeScale;
-  today: string;
+  viewport: Viewport;
+  isLast: boolean;
 }
 
-export function StageChartRow({ job, stage, scale, today }: StageChartRowProps): ReactNode {
+export function StageChartRow({ job, stage, viewport, isLast }: StageChartRowProps): ReactNode {
   const { t } = useTranslation(['schedule', 'jobs']);
   const { navigate } = useAppNavigation();
   const menu = useDisclosure();
@@ -29,6 +31,7 @@ export function StageChartRow({ job, stage, scale, today }: StageChartRowProps):
     icon: ListChecks,
     onPress: () => navigate('StageDetail', { stageId: stage.id }),
   };
+  const hasDates = hasChartDates(stage);
   const datesText = joinDetails(
     describePlannedDates(stage),
     stage.state !== 'not_started' && describeActualDates(stage),
@@ -39,25 +42,23 @@ export function StageChartRow({ job, stage, scale, today }: StageChartRowProps):
       <Pressable
         role="button"
         onPress={actions.length > 0 ? menu.open : openAction.onPress}
-        className="min-h-11 justify-center px-4 py-2.5 active:bg-muted"
+        className={clsx('border-border active:opacity-60', !isLast && 'border-b')}
       >
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
-            {stage.name}
-          </Text>
-          {isPinned(stage) && <Icon icon={Pin} color="muted-foreground" size={14} />}
-          <Text variant="secondary" isAmount>
-            {t('job.dayCount', { count: stage.durationDays })}
-          </Text>
-        </View>
-        {datesText ? (
-          <>
-            <Text variant="caption" className="pb-1">
-              {datesText}
+        <View className={clsx('bg-card px-4', hasDates ? 'pb-1 pt-2' : 'py-3')}>
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+              {stage.name}
             </Text>
-            <StageBars scale={scale} stages={[stage]} dueFinish={job.dueFinish} today={today} />
-          </>
-        ) : null}
+            {isPinned(stage) && <Icon icon={Pin} color="muted-foreground" size={14} />}
+            <Text variant="secondary" isAmount>
+              {t('job.dayCount', { count: stage.durationDays })}
+            </Text>
+          </View>
+          {datesText ? <Text variant="caption">{datesText}</Text> : null}
+        </View>
+        {hasDates && (
+          <StageBars viewport={viewport} stages={[stage]} dueFinish={isLast ? job.dueFinish : null} />
+        )}
       </Pressable>
       {menu.isOpen && (
         <ActionSheet title={stage.name} actions={[...actions, openAction]} onClose={menu.close} />

@@ -4,16 +4,17 @@ import { isOwnJob } from '../../../shared/domain/jobs';
 import type { Job } from '../../../shared/domain/records';
 import { sortBy } from '../../../shared/lib/collections';
 import { useCurrentMember, useRecords, useRecordsBy, useToday } from '../../../shared/sync';
-import type { ChipOption, ListSection } from '../../../shared/ui';
+import type { ChipOption } from '../../../shared/ui';
 import { useActiveJobTimings } from '../../jobs';
-import { createTimeScale, type TimeScale } from '../domain/timeScale';
+import { type Timeline, useTimeline } from './useTimeline';
 
 type JobFilter = 'all' | 'own' | 'late';
 
 interface ScheduleChartViewModel {
   hasJobs: boolean;
-  scale: TimeScale;
-  sections: ListSection<Job>[];
+  timeline: Timeline;
+  /** In order of finish. Jobs with none are last. */
+  visibleJobs: Job[];
   filter: JobFilter;
   filterOptions: ChipOption<JobFilter>[];
   setFilter(filter: JobFilter): void;
@@ -28,29 +29,20 @@ export function useScheduleChart(): ScheduleChartViewModel {
   const timings = useActiveJobTimings();
   const [filter, setFilter] = useState<JobFilter>('all');
 
-  const scale = useMemo(
-    () =>
-      createTimeScale(
-        stages.filter(stage => timings.has(stage.jobId)),
-        today,
-      ),
-    [stages, timings, today],
-  );
+  const activeStages = useMemo(() => stages.filter(stage => timings.has(stage.jobId)), [stages, timings]);
+  const timeline = useTimeline(activeStages, today, 'months');
   const getFinish = (job: Job): string => timings.get(job.id)?.expectedFinish ?? '';
   const jobsByFilter = {
     all: jobs,
     own: jobs.filter(job => isOwnJob(job, member.id)),
     late: jobs.filter(job => timings.get(job.id)?.lateDayCount),
   };
-  const visibleJobs = sortBy(jobsByFilter[filter], getFinish);
+  const sortedJobs = sortBy(jobsByFilter[filter], getFinish);
 
   return {
     hasJobs: jobs.length > 0,
-    scale,
-    sections: [
-      { key: 'planned', data: visibleJobs.filter(job => getFinish(job)) },
-      { key: 'unplanned', title: t('chart.unplanned'), data: visibleJobs.filter(job => !getFinish(job)) },
-    ],
+    timeline,
+    visibleJobs: [...sortedJobs.filter(job => getFinish(job)), ...sortedJobs.filter(job => !getFinish(job))],
     filter,
     filterOptions: [
       { value: 'all', label: t('common:states.all'), count: jobs.length },

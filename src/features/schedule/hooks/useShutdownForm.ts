@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Shutdown } from '../../../shared/domain/records';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
@@ -52,6 +53,15 @@ export function useShutdownForm(
     onSubmit: saveShutdown,
   });
   useUnsavedChangesGuard(form, shutdown || rejectionId ? undefined : 'newShutdown');
+
+  // The last day follows the first, so that its picker opens in the right month.
+  const selectedStartDate = useWatch({ control: form.control, name: 'startDate' });
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (getValues('endDate') < selectedStartDate) {
+      setValue('endDate', selectedStartDate, { shouldDirty: true, shouldValidate: true });
+    }
+  }, [getValues, setValue, selectedStartDate]);
 
   const deletion = useAction(async (id: string) => {
     const isConfirmed = await confirm({

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { countDelayDays, countVariationDays } from '../../../shared/domain/jobInput';
 import { calculateJobProgress } from '../../../shared/domain/jobs';
-import type { Job, JobStage } from '../../../shared/domain/records';
+import type { Job } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { sortBy } from '../../../shared/lib/collections';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { usePermission, useRecord, useRecordsBy, useToday, useWorkingDays } from '../../../shared/sync';
+import { usePermission, useRecord, useRecordsBy, useWorkingDays } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -27,31 +27,7 @@ import {
 } from '../../../shared/ui';
 import { DelayRow } from '../../delays';
 import { JobFinishSummary, JobSchedulePill, PlanJobSheet, useJobTiming } from '../../jobs';
-import { MonthAxis } from '../components/MonthAxis';
-import { ChartLegend } from '../components/StageBars';
-import { StageChartRow } from '../components/StageChartRow';
-import { createTimeScale } from '../domain/timeScale';
-
-function StageChart({ job, stages }: { job: Job; stages: JobStage[] }): ReactNode {
-  const { t } = useTranslation('schedule');
-  const today = useToday();
-  const scale = createTimeScale(stages, today);
-  return (
-    <Section title={t('job.stages')}>
-      <ListGroup>
-        {stages.some(stage => stage.plannedStart ?? stage.plannedEnd ?? stage.actualStart) && (
-          <View className="gap-2.5 px-4 pb-2 pt-3">
-            <ChartLegend />
-            <MonthAxis scale={scale} />
-          </View>
-        )}
-        {stages.map(stage => (
-          <StageChartRow key={stage.id} job={job} stage={stage} scale={scale} today={today} />
-        ))}
-      </ListGroup>
-    </Section>
-  );
-}
+import { StageChart } from '../components/StageChart';
 
 function DelayLog({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -111,6 +87,7 @@ function BuildSchedule({ job }: { job: Job }): ReactNode {
     <Button
       label={t('jobs:detail.logDelay')}
       icon={CloudRain}
+      variant={job.startDate ? 'primary' : 'secondary'}
       onPress={() => navigation.navigate('DelayForm', { jobId })}
     />
   );
@@ -142,8 +119,8 @@ function BuildSchedule({ job }: { job: Job }): ReactNode {
           })}
         />
       )}
+      <StageChart job={job} orderedStages={progress.orderedStages} />
       <DelayLog jobId={jobId} />
-      <StageChart job={job} stages={progress.orderedStages} />
       {startSheet.isOpen && <PlanJobSheet job={job} onClose={startSheet.close} />}
     </Screen>
   );

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import {
   fillField,
   openTab,
@@ -11,6 +12,7 @@ import {
 import { buildDelay, buildJob, buildJobStage, buildShutdown } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import type { RecordSet, Role } from '../../../shared/domain/records';
+import { PINCH_GESTURE_ID } from '../hooks/useTimeline';
 
 // 2099-03-02 is a Monday.
 const UNPLANNED_JOB = buildJob({ address: '14 Wattlebird Rise, Clyde North' });
@@ -163,6 +165,16 @@ describe('delays', () => {
     expect(await screen.findByRole('button', { name: /^Stage held up.*Frame/ })).toBeOnTheScreen();
   });
 
+  test('the plus button adds a day without the keyboard', async () => {
+    await renderCompany();
+    await openSchedule();
+    await pressButton('Log a delay');
+
+    await pressButton('One day more');
+
+    expect(await screen.findByText('The finish moves from 13 Mar 2099 to 17 Mar 2099.')).toBeOnTheScreen();
+  });
+
   test('a queued delay makes the job late, also after a restart', async () => {
     const { phone } = await renderCompany();
     await openSchedule();
@@ -234,20 +246,51 @@ test('a job with no start date cannot swap a pinned finish for working days', as
 });
 
 describe('chart', () => {
-  test("a row opens its job's schedule", async () => {
-    await renderCompany();
+  async function openChart() {
     await openTab('Jobs');
     await pressButton('Site schedule');
+  }
+
+  test("a row opens its job's schedule", async () => {
+    await renderCompany();
+    await openChart();
 
     await pressButton('Base · finishes 13 Mar 2099');
 
     expect(await screen.findByText('Start on site 2 Mar 2099')).toBeOnTheScreen();
   });
 
+  test('zooming to weeks labels each Monday', async () => {
+    await renderCompany();
+    await openChart();
+
+    await selectOption('Weeks');
+
+    expect(await screen.findAllByText(/^Mon \d+$/, { includeHiddenElements: true })).not.toHaveLength(0);
+  });
+
+  test.each([
+    [2, 'Weeks'],
+    [1.1, 'Months'],
+    [0.5, 'Fit'],
+  ])('a pinch with a scale of %d zooms to %s', async (scale, expected) => {
+    await renderCompany();
+    await openChart();
+    await screen.findByRole('radio', { name: 'Months', checked: true });
+    const pinch = createGestureController(PINCH_GESTURE_ID);
+
+    await act(async () => {
+      pinch.begin();
+      pinch.activate();
+      pinch.end({ scale });
+    });
+
+    expect(await screen.findByRole('radio', { name: expected, checked: true })).toBeOnTheScreen();
+  });
+
   test('the late filter leaves out a job that is on track', async () => {
     await renderCompany();
-    await openTab('Jobs');
-    await pressButton('Site schedule');
+    await openChart();
 
     await selectOption('Late 0');
 
@@ -298,6 +341,17 @@ describe('shutdowns', () => {
 
     await screen.findByText(/^Shutdowns don't count as late, so the job is due on 17 Mar 2099/);
     expect(screen.getByText('On track')).toBeOnTheScreen();
+  });
+
+  test('the last day follows a later first day', async () => {
+    await renderCompany({}, 'admin');
+    await openTab('More');
+    await pressButton(/^Non-working days/);
+    await pressButton('Add a shutdown');
+
+    await pickDate(/^First day off/, '2099-03-05');
+
+    expect(await screen.findByRole('button', { name: /^Last day off.*5 Mar 2099/ })).toBeOnTheScreen();
   });
 
   test('a shutdown cannot end before it starts', async () => {
