@@ -126,7 +126,7 @@ describe('planning', () => {
     await openSchedule();
     await pressButton(/^Base/);
     await pressButton('Open the stage');
-    await pressButton('Reopen stage');
+    await pressMenuAction('Reopen stage');
     await fillField('Reason', 'Cracked slab');
     await pressButton('Reopen');
     await pressButton('Back');
@@ -255,7 +255,7 @@ describe('chart', () => {
     await renderCompany();
     await openChart();
 
-    await pressButton('Base · finishes 13 Mar 2099');
+    await pressButton('Starts 2 Mar 2099 · finishes 13 Mar 2099');
 
     expect(await screen.findByText('Start on site 2 Mar 2099')).toBeOnTheScreen();
   });
