@@ -95,8 +95,7 @@ test('unlocking a selection', async ({ openApp }) => {
   await app.signInToDemo('admin');
   await openDemoJob(app, '38 Paperbark Crescent');
   await app.pressButton('Colours');
-  await app.getByText(/^Unlocked:/).scrollIntoViewIfNeeded();
-  await captureScreen(app, 'colours-staff-locked');
+  await captureScreen(app, 'colours-staff-locked', app.getByText(/^Unlocked:/));
 
   await app.pressButton(/^Roof/);
   await app.pressButton('Unlock');

@@ -74,6 +74,23 @@ test('document of another job without signal', async ({ openApp }) => {
   await captureScreen(app, 'documents-offline');
 });
 
+test('document that a colleague deletes', async ({ openApp }) => {
+  const [app, colleagueApp] = await Promise.all([openApp(), openApp()]);
+  await openJobDocuments(colleagueApp, 'admin', /Priya Nair/);
+  await colleagueApp.pressButton('Add document');
+  await chooseImage(colleagueApp, 'Fence_sketch.png');
+  await colleagueApp.getByText('Fence_sketch.png').waitFor();
+  await colleagueApp.pressButton('Save');
+  await openJobDocuments(app, 'supervisor', /Priya Nair/);
+  await app.pressButton(/^Fence sketch/);
+
+  await colleagueApp.pressButton('Options for Fence sketch');
+  await colleagueApp.pressButton('Delete document');
+  await colleagueApp.pressButton('Delete');
+  await app.getByRole('button', 'Go back').waitFor();
+  await captureScreen(app, 'documents-deleted');
+});
+
 test('documents of a customer', async ({ openApp }) => {
   const app = await openApp();
   await app.signInToDemo('daniel.osei@example.com');

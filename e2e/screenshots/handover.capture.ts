@@ -27,8 +27,7 @@ test('handover that is ready to sign', async ({ openApp }) => {
   await app.pressButton('Save');
   await app.getByRole('checkbox', /Keys/).click();
   await app.pressButton('Confirm handover');
-  await app.getField("Signer's name").scrollIntoViewIfNeeded();
-  await captureScreen(app, 'handover-missing');
+  await captureScreen(app, 'handover-missing', app.getByRole('img', 'Signature pad'));
 
   await app.getByRole('checkbox', /Keys/).click();
   await app.selectOption('Nikos Papadopoulos');
@@ -40,6 +39,14 @@ test('handover that is ready to sign', async ({ openApp }) => {
   await app.pressButton('Confirm handover');
   await app.getByText(/needs a connection/).waitFor();
   await captureScreen(app, 'handover-offline');
+});
+
+test('handover before the last stage', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('supervisor');
+  await openDemoJob(app, '14 Wattlebird Rise');
+  await app.pressButton('Handover');
+  await captureScreen(app, 'handover-not-ready');
 });
 
 test('handover for a sales consultant', async ({ openApp }) => {
@@ -57,8 +64,7 @@ test('signed handover', async ({ openApp }) => {
   await app.pressButton('Handover');
   await captureScreen(app, 'handover-signed');
 
-  await app.getByRole('button', /Second garage remote/).scrollIntoViewIfNeeded();
-  await captureScreen(app, 'handover-signed-defects');
+  await captureScreen(app, 'handover-signed-defects', app.getByRole('button', /Second garage remote/));
 });
 
 test('handover for the customer', async ({ openApp }) => {

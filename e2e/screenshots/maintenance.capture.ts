@@ -10,6 +10,9 @@ test('staff maintenance', async ({ openApp }) => {
   await captureScreen(app, 'maintenance-no-matches', app.getByText('No matches'));
 
   await app.pressButton('Clear search');
+  await app.pressButton('Raise a request');
+  await captureScreen(app, 'maintenance-job-picker');
+  await app.pressButton('Close');
   await app.pressButton(/Water stain on the ceiling/);
   await app.pressButton(/^Assigned to/);
   await captureScreen(app, 'maintenance-assignee');
@@ -26,6 +29,38 @@ test('staff maintenance', async ({ openApp }) => {
   await app.fillField('Comment', 'The painter can come on Thursday morning. Will someone be home?');
   await app.pressButton('Send comment');
   await captureScreen(app, 'maintenance-history');
+});
+
+test('no requests yet', async ({ openApp }) => {
+  const app = await openApp();
+  // Requests cannot be deleted, so the demo company's are removed from each pull.
+  await app.page.route(/\/sync(\?|$)/, async route => {
+    const response = await route.fetch();
+    const page = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...page, records: { ...page.records, maintenanceRequest: [] } },
+    });
+  });
+  await app.signInToDemo('supervisor');
+  await app.openTab('Maintenance');
+  await app.getByText('No requests yet').waitFor();
+  await captureScreen(app, 'maintenance-empty');
+});
+
+test('a request that the server refuses', async ({ openApp }) => {
+  const app = await openApp();
+  await app.signInToDemo('daniel.osei@example.com');
+  await app.page.route('**/maintenance-requests', async route => {
+    const postData = { ...route.request().postDataJSON(), title: '' };
+    await route.fulfill({ response: await route.fetch({ postData }) });
+  });
+  await app.openTab('Requests');
+  await app.pressButton('Raise a request');
+  await app.fillField('Title', 'The back door sticks');
+  await app.pressButton('Send request');
+  await app.getByRole('button', 'See why').waitFor();
+  await captureScreen(app, 'requests-not-sent');
 });
 
 test('customer requests', async ({ openApp }) => {
@@ -106,7 +141,7 @@ for (const role of STAFF_ROLES) {
     await app.pressButton(/Water stain on the ceiling/);
     await captureScreen(app, `maintenance-detail-${role}`);
 
-    await app.pressButton(/Open the job/);
+    await app.pressMenuAction('Open the job');
     await app.pressButton('Requests');
     await captureScreen(app, `maintenance-job-${role}`);
 

@@ -1,4 +1,5 @@
 export { colourMutations } from './application/selectionMutations';
+export { HousePreview } from './components/HousePreview';
 export { useHouseColors, useSelectionSummary } from './hooks/selectionHooks';
 export { useOverdueSelections } from './hooks/useOverdueSelections';
 export { colourScreens } from './routes';

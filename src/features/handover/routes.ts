@@ -6,7 +6,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Handover: { jobId: string };
-      DefectForm: { jobId: string; defectId?: string; rejectionId?: string };
+      /** `area` prefills a new defect. */
+      DefectForm: { jobId: string; area?: string; defectId?: string; rejectionId?: string };
     }
   }
 }

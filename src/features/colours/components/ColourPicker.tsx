@@ -86,7 +86,7 @@ export function ColourPicker({ jobId, summary }: { jobId: string; summary: Selec
       {/* A new key resets the scroll offset, which brings the first option or the error into view. */}
       {currentSelection ? (
         <CategoryStep key={step} selection={currentSelection}>
-          {isCompact && housePreview}
+          {isCompact && currentSelection.category.housePart && housePreview}
         </CategoryStep>
       ) : (
         <ReviewStep

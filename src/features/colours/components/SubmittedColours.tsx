@@ -1,11 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
+import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, useMoneyFormatter } from '../../../shared/sync';
-import { ListScreen, Notice, TabHeader } from '../../../shared/ui';
+import { IconButton, ListScreen, Notice, TabHeader } from '../../../shared/ui';
 import { JobSwitcher } from '../../customerJob';
 import { PaperworkLink } from '../../documents';
 import { isApplicable } from '../domain/selectionDetails';
@@ -18,19 +20,35 @@ import { UpgradeFooter } from './UpgradeFooter';
 
 export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
   const { t } = useTranslation('colours');
+  const navigation = useAppNavigation();
   const builder = useCompany().name;
   const formatMoney = useMoneyFormatter();
   const selections = useSelectionDetails(job.id).filter(isApplicable);
   const upgradeTotal = useUpgradeTotal(job.id);
   const submittedByText = useSubmittedByText(selections);
   const isQueued = selections.some(selection => selection.status === 'submitted');
+  const canRequestChange = !isQueued && !job.handoverDate;
   return (
     <ListScreen
       header={<TabHeader title={t('title')} subtitle={splitAddress(job.address).street} />}
-      footer={<UpgradeFooter label={t('upgradeTotal')} totalText={formatMoney(upgradeTotal)} />}
+      footer={
+        <UpgradeFooter label={t('upgradeTotal')} totalText={formatMoney(upgradeTotal)}>
+          {canRequestChange && (
+            <IconButton
+              icon={MessageCircle}
+              variant="tinted"
+              label={t('locked.requestChange')}
+              onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
+            />
+          )}
+        </UpgradeFooter>
+      }
       sections={[{ key: 'selections', data: selections }]}
       renderItem={selection => (
-        <SelectionRow selection={selection} statusPill={<SelectionStatusPill selection={selection} />} />
+        <SelectionRow
+          selection={selection}
+          statusPill={isQueued && <SelectionStatusPill selection={selection} />}
+        />
       )}
     >
       <JobSwitcher />
@@ -47,7 +65,12 @@ export function SubmittedColours({ job }: { job: PortalJob }): ReactNode {
           tone="success"
           icon={Lock}
           title={t('locked.title')}
-          message={[submittedByText, t('locked.message', { builder })].filter(Boolean).join(' ')}
+          message={[
+            submittedByText,
+            t(canRequestChange ? 'locked.message' : 'locked.handedOverMessage', { builder }),
+          ]
+            .filter(Boolean)
+            .join(' ')}
         />
       )}
       <PaperworkLink jobId={job.id} kind="colourSchedule" />

@@ -27,6 +27,7 @@ export function UnlockSheet({ selection, onClose }: UnlockSheetProps): ReactNode
         label={t('unlock.reason')}
         hint={t('unlock.reasonHint')}
         multiline
+        autoFocus
       />
     </FormSheet>
   );

@@ -1,3 +1,4 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,6 +57,16 @@ function JobSelections({ job }: { job: Job }): ReactNode {
   return (
     <ListScreen
       header={<DetailHeader title={t('staff.title')} />}
+      footer={
+        summary.isOpen && (
+          <Button
+            label={t('staff.sendMessage')}
+            icon={MessageCircle}
+            variant="secondary"
+            onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
+          />
+        )
+      }
       sections={[{ key: 'selections', data: selections }]}
       renderItem={renderSelection}
       emptyState={

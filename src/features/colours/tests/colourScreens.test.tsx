@@ -58,6 +58,24 @@ async function submitColours() {
   await pressButton('Submit and lock');
 }
 
+describe('locked colours', () => {
+  test('lead to the messages', async () => {
+    await openColours([LOCKED_ROOF]);
+
+    await pressButton('Message your builder');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  test('do not suggest a change after handover', async () => {
+    const { receiveChanges } = await openColours([LOCKED_ROOF]);
+
+    receiveChanges({ portalJob: [{ ...JOB, handoverDate: '2020-09-01' }] });
+
+    expect(await screen.findByText('Keep them handy for touch-ups and repairs.')).toBeOnTheScreen();
+  });
+});
+
 describe('choosing', () => {
   test('adds each choice to the running total', async () => {
     await openColours([EMPTY_ROOF, EMPTY_BRICKS]);

@@ -27,7 +27,7 @@ export function DetailFields<Values extends DocumentFields>({
         form={form}
         {...getFieldProps('title')}
         placeholder={t('form.titlePlaceholder')}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <ChipsField
         form={form}

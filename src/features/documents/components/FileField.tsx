@@ -6,13 +6,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DOCUMENT_MEGABYTES, PDF_TYPE } from '../../../shared/domain/documents';
 import { type AppForm, FieldFrame } from '../../../shared/forms';
-import { ActionTiles, IconTile, ListGroup, ListRow } from '../../../shared/ui';
+import { ActionTiles, IconTile, ListGroup, ListRow, useTheme } from '../../../shared/ui';
 import type { DocumentFormValues } from '../domain/documentSchema';
 import { formatFileSize } from '../domain/fileText';
 import { useFileField } from '../hooks/useFileField';
 
 export function FileField({ form, jobId }: { form: AppForm<DocumentFormValues>; jobId: string }): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
+  const { isLargeText } = useTheme();
   const { file, error, chooseFile, takePhoto } = useFileField(form, jobId);
   return (
     <FieldFrame
@@ -25,7 +26,11 @@ export function FileField({ form, jobId }: { form: AppForm<DocumentFormValues>; 
           <ListRow
             title={file.label}
             subtitle={formatFileSize(file.sizeBytes)}
-            leading={<IconTile icon={file.contentType === PDF_TYPE ? FileText : Image} tone="success" />}
+            leading={
+              !isLargeText && (
+                <IconTile icon={file.contentType === PDF_TYPE ? FileText : Image} tone="success" />
+              )
+            }
           />
         </ListGroup>
       )}

@@ -5,8 +5,8 @@ import type { DocumentRecord, DocumentRevision } from '../../../shared/domain/re
 import { joinDetails } from '../../../shared/domain/text';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
-import { useMemberName, useRecord } from '../../../shared/sync';
-import { Button, DetailHeader, MissingRecordScreen, Notice, Text } from '../../../shared/ui';
+import { useRecord } from '../../../shared/sync';
+import { Button, DetailHeader, MissingRecordScreen, Notice } from '../../../shared/ui';
 import { FileViewer } from '../components/FileViewer';
 import { formatSharedFileName } from '../domain/fileText';
 import { useRevisions } from '../hooks/documentHooks';
@@ -22,19 +22,21 @@ function RevisionViewer({ document, revision, currentNumber }: RevisionViewerPro
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
   const actions = useDocumentActions(document, navigation.goBack);
-  const authorName = useMemberName(revision.addedBy);
   const { number, contentType, createdAt } = revision;
   const isSuperseded = number < currentNumber;
   const nameSuffix = t(isSuperseded ? 'viewer.supersededFileSuffix' : 'viewer.fileSuffix', { number });
   return (
     <FileViewer
-      header={<DetailHeader title={document.title} menuActions={isSuperseded ? [] : actions} />}
+      header={
+        <DetailHeader
+          title={document.title}
+          subtitle={joinDetails(t('revisions.name', { number }), formatFullDate(createdAt))}
+          menuActions={isSuperseded ? [] : actions}
+        />
+      }
       file={getRevisionFile(revision)}
       sharedFileName={formatSharedFileName(document.title, nameSuffix, contentType)}
     >
-      <Text variant="secondary" className="text-center">
-        {joinDetails(t('revisions.name', { number }), formatFullDate(createdAt), authorName)}
-      </Text>
       {isSuperseded && (
         <>
           <Notice tone="danger" title={t('revisions.superseded')} message={t('viewer.supersededMessage')} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { splitAddress } from '../../../shared/domain/text';
 import { PendingPill, RecordHeading, StatusPill } from '../../../shared/ui';
 import type { HandoverViewModel } from '../hooks/useHandover';
 
@@ -20,7 +20,7 @@ export function HandoverHeading({ viewModel }: { viewModel: HandoverViewModel })
   return (
     <RecordHeading
       title={street}
-      subtitle={joinDetails(!isCustomer && customerName, locality)}
+      subtitle={isCustomer ? locality : customerName}
       action={
         <PendingPill recordId={handover.id}>
           <StatusPill label={t(labelKey)} tone={tone} />

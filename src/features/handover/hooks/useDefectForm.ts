@@ -1,24 +1,37 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
 import { generateId } from '../../../shared/lib/generateId';
 import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, useMutate, useRecord, useRejectedPayload } from '../../../shared/sync';
+import { useToast } from '../../../shared/ui';
 import { createDefect, updateDefect } from '../application/handoverMutations';
 import { createDefectSchema, type DefectFormValues } from '../domain/handoverSchemas';
 
-const BLANK_DEFECT: DefectFormValues = { description: '', area: '', photoPaths: [] };
+interface DefectFormViewModel {
+  form: AppForm<DefectFormValues>;
+  /** Saves, and then opens a blank form for the same area. */
+  submitAndAddAnother(): void;
+}
 
 export function useDefectForm({
   jobId,
+  area: initialArea = '',
   defectId,
   rejectionId,
-}: RouteParams['DefectForm']): AppForm<DefectFormValues> {
+}: RouteParams['DefectForm']): DefectFormViewModel {
+  const { t } = useTranslation('handover');
+  const showToast = useToast();
   const navigation = useAppNavigation();
   const mutate = useMutate();
   // Conflicts are judged against the values that the form opened with.
-  const [{ description, area, photoPaths }] = useState(useRecord('defect', defectId) ?? BLANK_DEFECT);
+  const [{ description, area, photoPaths }] = useState(
+    useRecord('defect', defectId) ?? { description: '', area: initialArea, photoPaths: [] },
+  );
   const rejectedCreate = useRejectedPayload(createDefect, rejectionId);
   const rejectedUpdate = useRejectedPayload(updateDefect, rejectionId);
+
+  const shouldAddAnotherRef = useRef(false);
 
   async function saveDefect(fields: DefectFormValues): Promise<void> {
     const patch = buildPatch({ description, area, photoPaths }, fields);
@@ -27,7 +40,12 @@ export function useDefectForm({
     } else if (patch) {
       await mutate(updateDefect, { id: defectId, jobId, patch }, { rejectionId });
     }
-    navigation.goBack();
+    if (shouldAddAnotherRef.current) {
+      navigation.replace('DefectForm', { jobId, area: fields.area });
+      showToast(t('defectForm.saved'));
+    } else {
+      navigation.goBack();
+    }
   }
 
   const form = useAppForm({
@@ -42,5 +60,14 @@ export function useDefectForm({
     onSubmit: saveDefect,
   });
   useUnsavedChangesGuard(form, defectId || rejectionId ? undefined : `newDefect:${jobId}`);
-  return form;
+
+  function submitDefect(shouldAddAnother: boolean): void {
+    shouldAddAnotherRef.current = shouldAddAnother;
+    form.submit();
+  }
+
+  return {
+    form: { ...form, submit: () => submitDefect(false) },
+    submitAndAddAnother: () => submitDefect(true),
+  };
 }

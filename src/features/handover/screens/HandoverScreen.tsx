@@ -17,12 +17,14 @@ import {
 import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import { ChecklistSection } from '../../checklists';
 import { UnpaidBalanceNotice } from '../../claims';
+import { HousePreview } from '../../colours';
 import { PaperworkLink } from '../../documents';
 import { DefectsSection } from '../components/DefectsSection';
 import { HandoverHeading } from '../components/HandoverHeading';
 import { RemainingStagesCard } from '../components/RemainingStagesCard';
 import { SignedSummary } from '../components/SignedSummary';
 import { type HandoverViewModel, useHandover } from '../hooks/useHandover';
+import { useIsSigningShown } from '../hooks/useIsSigningShown';
 import { useSigningForm } from '../hooks/useSigningForm';
 
 function HandoverChecklist({ viewModel }: { viewModel: HandoverViewModel }): ReactNode {
@@ -64,8 +66,9 @@ function HandoverSigning({ viewModel }: { viewModel: HandoverViewModel }): React
   return (
     <Screen header={<DetailHeader title={t('title')} />} footer={footer} isRefreshable>
       <HandoverHeading viewModel={viewModel} />
+      {isCustomer && !isCompact && <HousePreview jobId={handover.jobId} />}
+      {isCustomer && <Text>{t('customerIntro')}</Text>}
       <UnpaidBalanceNotice jobId={handover.jobId} />
-      {isCustomer && <Notice tone="info" message={t('customerIntro')} />}
       <HandoverChecklist viewModel={viewModel} />
       {checklistMessage ? <Notice tone={canEdit ? 'danger' : 'warning'} message={checklistMessage} /> : null}
       <DefectsSection viewModel={viewModel} />
@@ -114,11 +117,12 @@ function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): Reac
 export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactNode {
   const { t } = useTranslation('handover');
   const viewModel = useHandover(route.params.jobId);
+  const isSigningShown = useIsSigningShown(viewModel?.canSign ?? false);
   if (!viewModel) {
     return <MissingRecordScreen title={t('title')} jobId={route.params.jobId} />;
   }
   // A notification can change the params of this screen, and a drawing must not move to another job.
-  return viewModel.canSign ? (
+  return isSigningShown ? (
     <HandoverSigning key={viewModel.job.id} viewModel={viewModel} />
   ) : (
     <HandoverOverview viewModel={viewModel} />

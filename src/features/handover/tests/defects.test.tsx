@@ -41,6 +41,30 @@ test('sends a new defect with its area and photo', async () => {
   });
 });
 
+test('starts another defect in the same area', async () => {
+  await openHandover();
+  await pressButton('Add defect');
+  await fillField('Description', 'Door catches');
+  await selectOption('Laundry');
+
+  await pressButton('Save and add another');
+  await screen.findByText('Defect added');
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Area')).toHaveDisplayValue('Laundry');
+});
+
+test('closes on Save after a refused attempt to add another', async () => {
+  await openHandover();
+  await pressButton('Add defect');
+  await pressButton('Save and add another');
+  await fillField('Description', 'Door catches');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Door catches/ })).toBeOnTheScreen();
+});
+
 test('reopens a refused defect with its description', async () => {
   const { network } = await openHandover();
   network.stubRefusal('POST /defects', 403, 'forbidden');

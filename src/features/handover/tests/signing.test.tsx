@@ -201,3 +201,14 @@ describe('who is signing', () => {
     expect(screen.queryByText('Who is signing?')).toBeNull();
   });
 });
+
+test('keeps a checklist item that is being typed when the owner signs on their own phone', async () => {
+  const { receiveChanges } = await openHandover();
+  await pressButton('Add item');
+  await fillField('Item', 'Letterbox key');
+
+  receiveChanges(SIGNED_RECORDS);
+  await screen.findByText('Signed', { includeHiddenElements: true });
+
+  expect(screen.getByLabelText('Item')).toHaveDisplayValue('Letterbox key');
+});

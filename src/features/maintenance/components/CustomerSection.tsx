@@ -1,15 +1,12 @@
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../shared/domain/records';
-import { useAppNavigation } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
-import { ActionTiles, IconTile, ListGroup, ListRow, Section, useContactActions } from '../../../shared/ui';
+import { ActionTiles, Section, useContactActions } from '../../../shared/ui';
 
 /** The contact actions reach the owner who raised the request, or else the first owner. */
 export function CustomerSection({ job, raisedBy }: { job: Job; raisedBy: string }): ReactNode {
   const { t } = useTranslation('maintenance');
-  const navigation = useAppNavigation();
   const isJointOwner = raisedBy === job.jointOwnerId;
   const customer = useRecord('member', isJointOwner ? raisedBy : job.customerMemberId);
   const lead = useRecord('lead', job.leadId);
@@ -21,14 +18,6 @@ export function CustomerSection({ job, raisedBy }: { job: Job; raisedBy: string 
   return (
     <Section title={t('detail.customer', { name: customer?.name ?? '' })}>
       <ActionTiles actions={contactActions} />
-      <ListGroup>
-        <ListRow
-          title={t('detail.openJob')}
-          subtitle={job.address}
-          leading={<IconTile icon={HardHat} />}
-          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
-        />
-      </ListGroup>
     </Section>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { getFirstName, joinDetails, splitAddress } from '../../../shared/domain/text';
-import { formatRelativeDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
+import { formatShortDate, formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useMemberName, usePermission, useRecord } from '../../../shared/sync';
-import { IconTile, Photo, StatusPill, Text } from '../../../shared/ui';
+import { IconTile, Photo, StatusPill, Text, useTheme } from '../../../shared/ui';
 import { getVisitDate, isUnassigned, isUrgent } from '../domain/requestStatus';
 import { RequestStatusPill } from './RequestStatusPill';
 
@@ -22,6 +22,7 @@ export const RequestRow = memo(function RequestRow({
 }: RequestRowProps): ReactNode {
   const { t } = useTranslation('maintenance');
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const isStaff = usePermission('actAsStaff');
   const job = useRecord('job', shouldShowAddress ? request.jobId : null);
   const assigneeName = useMemberName(request.assigneeId);
@@ -30,9 +31,13 @@ export const RequestRow = memo(function RequestRow({
   const visitDate = getVisitDate(request);
   const details = joinDetails(
     assigneeName && getFirstName(assigneeName),
-    visitDate
-      ? t('list.visit', { date: formatWeekdayDate(visitDate) })
-      : formatRelativeDate(request.createdAt),
+    isStaff && isUnassigned(request) && t('unassigned'),
+    visitDate ? t('list.visit', { date: formatWeekdayDate(visitDate) }) : formatShortDate(request.createdAt),
+  );
+  const thumbnail = photoPath ? (
+    <Photo path={photoPath} className="size-11 rounded-xl" />
+  ) : (
+    <IconTile icon={Wrench} tone={isUrgent(request) ? 'danger' : 'neutral'} />
   );
   return (
     <Pressable
@@ -40,11 +45,7 @@ export const RequestRow = memo(function RequestRow({
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
       className="flex-row gap-3 px-4 py-3 active:bg-muted"
     >
-      {photoPath ? (
-        <Photo path={photoPath} className="size-11 rounded-xl" />
-      ) : (
-        <IconTile icon={Wrench} tone={isUrgent(request) ? 'danger' : 'neutral'} />
-      )}
+      {!isLargeText && thumbnail}
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={3}>
           {request.title}
@@ -53,7 +54,7 @@ export const RequestRow = memo(function RequestRow({
         <View className="flex-row flex-wrap items-center gap-1.5 pt-2">
           <RequestStatusPill request={request} />
           {isUrgent(request) && <StatusPill label={t('priority.urgent')} tone="danger" />}
-          {isStaff && isUnassigned(request) && <StatusPill label={t('unassigned')} tone="neutral" />}
+
           <Text variant="caption" className="shrink pl-0.5">
             {details}
           </Text>

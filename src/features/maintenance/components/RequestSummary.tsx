@@ -22,12 +22,12 @@ export function RequestSummary({ request, rejectionId }: RequestSummaryProps): R
   return (
     <>
       <View className="gap-2">
-        <Text role="heading" variant="heading" selectable>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} selectable>
           {request.title}
         </Text>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <RequestStatusPill request={request} />
-          <Text variant="secondary" className="flex-1">
+          <Text variant="secondary" className="shrink">
             {joinDetails(job && splitAddress(job.address).street, request.area)}
           </Text>
         </View>

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MaintenanceRequest } from '../../../shared/domain/records';
+import type { Job, MaintenanceRequest } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
-import { useCurrentMember, useRecords } from '../../../shared/sync';
+import { useCurrentMember, useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption, ListSection } from '../../../shared/ui';
 import { groupRequests } from '../domain/groupRequests';
+import { getMaintenanceCover } from '../domain/maintenanceCover';
 import { isFinished, isUrgent, REQUEST_STATUSES } from '../domain/requestStatus';
 import { createRequestSearch } from '../domain/searchRequests';
 
@@ -16,6 +17,8 @@ type RequestFilter = (typeof REQUEST_FILTERS)[number];
 interface MaintenanceViewModel {
   subtitle: string;
   hasRequests: boolean;
+  /** The jobs on which a request can be raised today. */
+  coveredJobs: Job[];
   sections: ListSection<MaintenanceRequest>[];
   query: string;
   filter: RequestFilter;
@@ -38,6 +41,7 @@ function filterRequests(
 export function useMaintenanceScreen(): MaintenanceViewModel {
   const { t } = useTranslation('maintenance');
   const { id: memberId } = useCurrentMember();
+  const today = useToday();
   const requests = useRecords('maintenanceRequest');
   const jobs = useRecords('job');
   const members = useRecords('member');
@@ -70,6 +74,7 @@ export function useMaintenanceScreen(): MaintenanceViewModel {
       urgentCount > 0 && t('list.urgentCount', { count: urgentCount }),
     ),
     hasRequests: requests.length > 0,
+    coveredJobs: jobs.filter(job => getMaintenanceCover(job.maintenanceEndsOn, today)?.hasEnded === false),
     sections,
     query,
     filter,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
+import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany } from '../../../shared/sync';
 import { Button, EmptyState, IconButton, ListScreen, Screen, TabHeader } from '../../../shared/ui';
 import { JobSwitcher, useCustomerJob } from '../../customerJob';
@@ -14,6 +15,7 @@ import { useJobRequests } from '../hooks/useJobRequests';
 function CustomerRequests({ job }: { job: PortalJob }): ReactNode {
   const { t } = useTranslation('maintenance');
   const { name: builder } = useCompany();
+  const navigation = useAppNavigation();
   const { cover, sections, coverEndedSheet, raiseRequest } = useJobRequests(job.id);
   const emptyState = cover ? (
     <EmptyState
@@ -28,7 +30,13 @@ function CustomerRequests({ job }: { job: PortalJob }): ReactNode {
       housePhase="lockUp"
       title={t('customer.notStartedTitle')}
       message={t('customer.notStartedMessage', { builder })}
-    />
+    >
+      <Button
+        label={t('customer.sendMessage')}
+        variant="secondary"
+        onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
+      />
+    </EmptyState>
   );
   return (
     <ListScreen
@@ -62,7 +70,7 @@ export function CustomerRequestsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={t('customer.title')} subtitle={builder} />} isRefreshable>
       <EmptyState
-        housePhase="slab"
+        housePhase="complete"
         title={t('customer.noJobTitle')}
         message={t('customer.noJobMessage', { builder })}
       />

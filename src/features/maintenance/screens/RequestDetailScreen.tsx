@@ -1,3 +1,4 @@
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MaintenanceRequest } from '../../../shared/domain/records';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
 import { usePermission, useRecord } from '../../../shared/sync';
-import { Button, DetailHeader, IconButton, Notice, ScreenFrame, Section } from '../../../shared/ui';
+import { Button, DetailHeader, Notice, ScreenFrame, Section } from '../../../shared/ui';
 import { useSyncRefreshControl } from '../../../shared/ui/layout/useSyncRefreshControl';
 import { CommentComposer } from '../components/CommentComposer';
 import { HistoryRow } from '../components/HistoryRow';
@@ -37,17 +38,19 @@ function RequestDetail({ request, rejectionId }: RequestDetailProps): ReactNode 
     ),
     [bottomInset],
   );
-  const editButton = (
-    <IconButton
-      icon={Pencil}
-      label={t('form.editTitle')}
-      onPress={() => navigation.navigate('RequestForm', { jobId: request.jobId, requestId: request.id })}
-    />
-  );
+  const { id: requestId, jobId } = request;
+  const staffActions = [
+    {
+      label: t('form.editTitle'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('RequestForm', { jobId, requestId }),
+    },
+    { label: t('detail.openJob'), icon: HardHat, onPress: () => navigation.navigate('JobDetail', { jobId }) },
+  ];
   return (
     <ScreenFrame
-      header={<DetailHeader title={t('detail.title')} action={isStaff && editButton} />}
-      footer={<CommentComposer requestId={request.id} rejectionId={rejectionId} onSend={expectNewEntry} />}
+      header={<DetailHeader title={t('detail.title')} menuActions={isStaff ? staffActions : []} />}
+      footer={<CommentComposer requestId={requestId} rejectionId={rejectionId} onSend={expectNewEntry} />}
     >
       <FlatList
         ref={listRef}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { splitAddress } from '../../../shared/domain/text';
 import { ChipsField, PhotoField, SubmitButton, TextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useJob } from '../../../shared/sync';
 import { DetailHeader, Screen } from '../../../shared/ui';
 import { AreaField } from '../components/AreaField';
 import { CoverEndedSheet } from '../components/CoverEndedSheet';
@@ -12,10 +14,16 @@ import { useRequestForm } from '../hooks/useRequestForm';
 export function RequestFormScreen({ route }: ScreenProps<'RequestForm'>): ReactNode {
   const { t } = useTranslation(['maintenance', 'common']);
   const { form, cover, coverEndedSheet } = useRequestForm(route.params);
+  const job = useJob(route.params.jobId);
   const isNew = !route.params.requestId;
   return (
     <Screen
-      header={<DetailHeader title={t(isNew ? 'form.newTitle' : 'form.editTitle')} />}
+      header={
+        <DetailHeader
+          title={t(isNew ? 'form.newTitle' : 'form.editTitle')}
+          subtitle={job && splitAddress(job.address).street}
+        />
+      }
       footer={<SubmitButton form={form} label={t(isNew ? 'form.send' : 'common:actions.save')} />}
     >
       <TextField

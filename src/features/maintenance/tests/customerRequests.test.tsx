@@ -33,6 +33,14 @@ describe('list', () => {
     expect(await screen.findByText('For after you move in')).toBeOnTheScreen();
   });
 
+  test('leads to the messages before handover', async () => {
+    await openRequestsTab({ portalJob: [buildJob({ status: 'construction' })] });
+
+    await pressButton('Message your builder');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+  });
+
   test('offers no request before handover', async () => {
     await openRequestsTab({ portalJob: [buildJob({ status: 'construction' })] });
 
@@ -64,7 +72,7 @@ describe('list', () => {
     await pressButton(/Tap drips/);
 
     await screen.findByText('A visit is booked for Fri 1 Mar 2097.');
-    expect(screen.queryByRole('button', { name: /Status|Edit request|Open the job/ })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Status|More options/ })).not.toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import {
   openTab,
   pickDate,
   pressButton,
+  pressMenuAction,
   selectOption,
 } from '../../../../dev/testing/interactions';
 import {
@@ -86,9 +87,37 @@ describe('list', () => {
     expect(screen.queryByText('Tap drips')).not.toBeOnTheScreen();
   });
 
+  test('says when nothing is assigned to the member', async () => {
+    await openMaintenanceTab({ maintenanceRequest: [TAP_REQUEST] });
+
+    await selectOption('Mine 0');
+
+    expect(await screen.findByText('Nothing is assigned to you')).toBeOnTheScreen();
+  });
+
+  test('raises a request for the chosen home', async () => {
+    const { network } = await openMaintenanceTab();
+
+    await pressButton('Raise a request');
+    await selectOption('1 Test Street');
+    await fillField('Title', 'Gutter overflows');
+    await pressButton('Send request');
+
+    expect(await network.waitForRequestBody('POST /maintenance-requests')).toMatchObject({ jobId: JOB.id });
+  });
+
+  test('offers no request if no home is covered', async () => {
+    await openMaintenanceTab({
+      job: [{ ...JOB, maintenanceEndsOn: '2021-03-15' }, buildJob({ status: 'construction' })],
+    });
+
+    await screen.findByText('Tap drips');
+    expect(screen.queryByRole('button', { name: 'Raise a request' })).not.toBeOnTheScreen();
+  });
+
   test("adds a request raised by staff to the job's list", async () => {
     await openRequest();
-    await pressButton(/Open the job/);
+    await pressMenuAction('Open the job');
     await pressButton('Requests');
 
     await pressButton('Raise a request');
@@ -200,7 +229,7 @@ describe('triage', () => {
   test('sends only the edited field, with its previous value', async () => {
     const { network } = await openRequest();
 
-    await pressButton('Edit request');
+    await pressMenuAction('Edit request');
     await selectOption('Laundry');
     await pressButton('Save');
 

@@ -4,14 +4,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Message } from '../../../shared/domain/records';
 import { joinDetails } from '../../../shared/domain/text';
-import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useIsPending, useMemberName } from '../../../shared/sync';
-import { ActionSheet, Icon, type MenuAction, Text } from '../../../shared/ui';
+import { Button, Icon, Text } from '../../../shared/ui';
 import { formatMessageTime } from '../domain/messageText';
-import { useRejectedMessageActions } from '../hooks/useRejectedMessageActions';
+import { type MessageRejection, useMessageRejection } from '../hooks/useMessageRejection';
 import { AuthorLabel } from './AuthorLabel';
 import { MessagePhotos } from './MessagePhotos';
 
@@ -78,33 +77,29 @@ function Bubble({ message, isFirstOfGroup, state, authorName }: BubbleProps): Re
   );
 }
 
-function RejectedMessageButton({ actions }: { actions: MenuAction[] }): ReactNode {
-  const { t } = useTranslation('messages');
-  const sheet = useDisclosure();
+function RejectionActions({ reason, retry, discard }: MessageRejection): ReactNode {
+  const { t } = useTranslation(['messages', 'common']);
   return (
-    <>
-      <Pressable
-        role="button"
-        onPress={sheet.open}
-        className="min-h-11 justify-center self-end active:opacity-60"
-      >
-        <Text variant="secondaryStrong" color="error">
-          {t('rejected.options')}
-        </Text>
-      </Pressable>
-      {sheet.isOpen && <ActionSheet title={t('rejected.title')} actions={actions} onClose={sheet.close} />}
-    </>
+    <View className="items-end pt-1">
+      <Text variant="caption" color="error" className="text-right">
+        {reason}
+      </Text>
+      <View className="flex-row gap-5">
+        <Button label={t('rejected.discard')} variant="link" onPress={discard} />
+        <Button label={t('common:actions.retry')} variant="link" onPress={retry} />
+      </View>
+    </View>
   );
 }
 
 export function OwnMessageBubble(props: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
   const deliveryState = useIsPending(props.message.id) ? 'pending' : 'sent';
-  const rejectedActions = useRejectedMessageActions(props.message.id);
+  const rejection = useMessageRejection(props.message.id);
   return (
     <>
-      <Bubble {...props} state={rejectedActions ? 'rejected' : deliveryState} authorName={t('states.you')} />
-      {rejectedActions && <RejectedMessageButton actions={rejectedActions} />}
+      <Bubble {...props} state={rejection ? 'rejected' : deliveryState} authorName={t('states.you')} />
+      {rejection && <RejectionActions {...rejection} />}
     </>
   );
 }

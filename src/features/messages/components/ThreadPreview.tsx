@@ -50,7 +50,11 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
           </Text>
           {lastMessage && (
             <PendingPill recordId={lastMessage.id}>
-              <Text variant={isUnread ? 'captionStrong' : 'caption'} color={isUnread ? 'link' : undefined}>
+              <Text
+                variant={isUnread ? 'captionStrong' : 'caption'}
+                color={isUnread ? 'link' : undefined}
+                className="shrink-0"
+              >
                 {time}
               </Text>
             </PendingPill>
@@ -66,8 +70,8 @@ export function ThreadPreview({ jobId, thread, title, leading, placeholder }: Th
             {preview}
           </Text>
           {isUnread && (
-            <View className="min-w-[22px] items-center rounded-full bg-primary px-1.5 py-[3px]">
-              <Text variant="captionStrong" color="on-primary" maxFontSizeMultiplier={1.4}>
+            <View className="h-[22px] min-w-[22px] items-center justify-center rounded-full bg-primary px-1.5">
+              <Text variant="captionStrong" color="on-primary" maxFontSizeMultiplier={1.2}>
                 {Math.min(unreadCount, MAX_SHOWN_COUNT)}
               </Text>
             </View>

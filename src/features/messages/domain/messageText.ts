@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { Message } from '../../../shared/domain/records';
-import { formatRelativeDate } from '../../../shared/i18n/formatDates';
+import { formatRelativeDate, formatTime } from '../../../shared/i18n/formatDates';
 import { isDelayed } from './threadRows';
 
 /** The text, or else "Photo" or "3 photos". */
@@ -13,9 +13,9 @@ export function formatPreview({ text, photoPaths }: Pick<Message, 'text' | 'phot
 export function formatMessageTime(message: Message): string {
   const { createdAt, occurredAt } = message;
   if (!isDelayed(message)) {
-    return dayjs(createdAt).format('h:mm a');
+    return formatTime(createdAt);
   }
-  const time = dayjs(occurredAt).format('h:mm a');
+  const time = formatTime(occurredAt);
   return dayjs(occurredAt).isSame(createdAt, 'day')
     ? t('messages:thread.writtenAt', { time })
     : t('messages:thread.writtenOn', { time, day: formatRelativeDate(occurredAt) });

@@ -44,6 +44,7 @@ export function InboxScreen(): ReactNode {
     <ListScreen
       header={<DetailHeader title={t('title')} />}
       sections={sections}
+      filterKey={`${filter}/${query}`}
       renderItem={entry => <InboxRow entry={entry} />}
       emptyState={query ? <NoMatchesState /> : emptyState}
     >

@@ -82,7 +82,6 @@ describe('sending', () => {
     network.stubRefusal('POST /messages', 422, 'invalid_input');
     await sendText('When can we visit?');
 
-    await pressButton('Try again or discard');
     await pressButton('Try again');
 
     await waitFor(() => expect(network.listRequests('POST /messages')).toHaveLength(2));

@@ -18,10 +18,12 @@ export const NoteCard = memo(function NoteCard({ note }: { note: Note }): ReactN
   return (
     <Card className="gap-2.5">
       <View className="-my-2.5 -mr-2.5 flex-row items-center gap-1">
-        <Text variant="secondaryStrong" className="flex-1">
-          {byline}
-        </Text>
-        <PendingPill recordId={note.id} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-2">
+          <Text variant="secondaryStrong" className="shrink">
+            {byline}
+          </Text>
+          <PendingPill recordId={note.id} />
+        </View>
         <IconButton icon={Ellipsis} variant="subtle" label={t('card.options')} onPress={menu.open} />
       </View>
       {note.text ? <Text selectable>{note.text}</Text> : null}

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCurrentMember, useMemberName, useMutate } from '../../../shared/sync';
-import { type MenuAction, useAction, useConfirm } from '../../../shared/ui';
+import { type MenuAction, useAction, useConfirm, useContactActions } from '../../../shared/ui';
 import { deleteNote, setNoteSharing } from '../application/noteMutations';
 
 interface NoteCardViewModel {
@@ -24,6 +24,11 @@ export function useNoteCard(note: Note): NoteCardViewModel {
   const member = useCurrentMember();
   const authorName = useMemberName(note.authorId);
   const isAuthor = note.authorId === member.id;
+  const canEdit = isAuthor || member.role === 'admin';
+  // Both platforms' maps apps take "latitude,longitude" as a search.
+  const mapActions = useContactActions({ address: note.lat === null ? null : `${note.lat},${note.lng}` }).map(
+    action => ({ ...action, label: t('card.openLocation') }),
+  );
 
   const sharing = useAction((isShared: boolean) => mutate(setNoteSharing, { id: note.id, isShared }));
 
@@ -53,6 +58,6 @@ export function useNoteCard(note: Note): NoteCardViewModel {
 
   return {
     byline: joinDetails(isAuthor ? t('common:states.you') : authorName, formatRelativeTime(note.createdAt)),
-    menuActions: isAuthor || member.role === 'admin' ? [sharingAction, ...authorActions] : [sharingAction],
+    menuActions: [sharingAction, ...mapActions, ...(canEdit ? authorActions : [])],
   };
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { fillField, openTab, pressButton, toggleSwitch } from '../../../../dev/testing/interactions';
 import { buildJob, buildJobStage, buildMember, buildNote } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
@@ -268,4 +269,14 @@ test('shares a photo from the viewer', async () => {
   await waitFor(() =>
     expect(phone.sharedFiles).toMatchObject([{ fileName: 'photo-1.jpg', mimeType: 'image/jpeg' }]),
   );
+});
+
+test("opens a note's location in the maps app", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openJob([{ ...OWN_NOTE, lat: -38.1, lng: 145.34 }]);
+
+  await pressButton('Note options');
+  await pressButton('Show on the map');
+
+  expect(openUrl).toHaveBeenCalledWith('maps:?q=-38.1%2C145.34');
 });

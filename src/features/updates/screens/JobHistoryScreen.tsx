@@ -1,14 +1,16 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { splitAddress } from '../../../shared/domain/text';
 import { sortBy } from '../../../shared/lib/collections';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecordsBy } from '../../../shared/sync';
+import { useJob, useRecordsBy } from '../../../shared/sync';
 import { DetailHeader, EmptyState, JobDetailGate, ListScreen } from '../../../shared/ui';
 import { EventRow } from '../components/EventRow';
 
 export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>): ReactNode {
   const { t } = useTranslation('updates');
+  const job = useJob(route.params.jobId);
   const events = sortBy(
     useRecordsBy('event', 'jobId', route.params.jobId),
     event => event.occurredAt,
@@ -16,7 +18,7 @@ export function JobHistoryScreen({ route }: ScreenProps<'JobHistory'>): ReactNod
   );
   return (
     <ListScreen
-      header={<DetailHeader title={t('history.title')} />}
+      header={<DetailHeader title={t('history.title')} subtitle={job && splitAddress(job.address).street} />}
       sections={[{ key: 'history', data: events }]}
       renderItem={event => <EventRow event={event} isInJobHistory />}
       emptyState={

@@ -1,12 +1,17 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { translateErrorCode } from '../../../shared/i18n/translateError';
 import { useQueueEntries, useWorkspace } from '../../../shared/sync';
-import { type MenuAction, useAction, useConfirm } from '../../../shared/ui';
+import { useAction, useConfirm } from '../../../shared/ui';
 
-/** Returns what the member can do with a refused message, or null if it was not refused. */
-export function useRejectedMessageActions(messageId: string): MenuAction[] | null {
-  const { t } = useTranslation(['messages', 'common']);
+export interface MessageRejection {
+  reason: string;
+  retry(): void;
+  discard(): void;
+}
+
+/** Returns null unless the message was refused. */
+export function useMessageRejection(messageId: string): MessageRejection | null {
+  const { t } = useTranslation('messages');
   const { engine, queue } = useWorkspace();
   const confirm = useConfirm();
   const rejection = useQueueEntries().find(entry => entry.targetId === messageId)?.rejection;
@@ -31,13 +36,9 @@ export function useRejectedMessageActions(messageId: string): MenuAction[] | nul
   if (!rejection) {
     return null;
   }
-  return [
-    { label: t('common:actions.retry'), icon: RotateCcw, onPress: () => retry.run(rejection.id) },
-    {
-      label: t('rejected.discard'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => discard.run(rejection.id),
-    },
-  ];
+  return {
+    reason: translateErrorCode(rejection.code, rejection.message),
+    retry: () => retry.run(rejection.id),
+    discard: () => discard.run(rejection.id),
+  };
 }
