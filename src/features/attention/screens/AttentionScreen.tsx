@@ -19,7 +19,7 @@ export function AttentionScreen({ route: { params } }: ScreenProps<'NeedsAttenti
     }));
   return (
     <ListScreen
-      header={<DetailHeader title={t('title')} />}
+      header={<DetailHeader title={t('title')} subtitle={t(params.isOwnOnly ? 'ownJobs' : 'allJobs')} />}
       sections={sections}
       renderItem={({ job, formatText, tone, route }) => {
         const { description, status } = formatText();

@@ -6,6 +6,9 @@ import { useMemberName } from '../../../shared/sync';
 import { Text } from '../../../shared/ui';
 import { type GalleryPhoto, getSharing } from '../domain/photoGroups';
 
+// The caption is drawn over the photo, which larger text would cover.
+const MAX_FONT_SCALE = 1.4;
+
 export function PhotoCaption({ photo }: { photo: GalleryPhoto }): ReactNode {
   const { t } = useTranslation('gallery');
   const { note, groupName } = photo;
@@ -13,15 +16,20 @@ export function PhotoCaption({ photo }: { photo: GalleryPhoto }): ReactNode {
   const sharing = getSharing(photo);
   return (
     <>
-      <Text variant="bodyStrong" color="on-primary">
+      <Text variant="bodyStrong" color="on-primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {joinDetails(groupName, formatFullDate(note.createdAt))}
       </Text>
       {note.text ? (
-        <Text variant="secondary" color="on-primary" numberOfLines={4}>
+        <Text variant="secondary" color="on-primary" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={4}>
           {note.text}
         </Text>
       ) : null}
-      <Text variant="caption" color="on-primary" className="opacity-80">
+      <Text
+        variant="caption"
+        color="on-primary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="opacity-80"
+      >
         {joinDetails(authorName, sharing && t(sharing))}
       </Text>
     </>
