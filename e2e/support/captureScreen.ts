@@ -5,13 +5,12 @@ import type { AppPage } from './AppPage';
 import { scaleText, setWindowFontScale } from './screenshots/fontScale';
 import { listAccessibilityFaults } from './screenshots/listAccessibilityFaults';
 import { listTextFaults } from './screenshots/listTextFaults';
+import { waitForPdf } from './screenshots/waitForPdf';
 import { CAPTURE_ANNOTATION, FAULT_ANNOTATION, formatCapture } from './screenshots/CaptureReporter';
 
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'build/screenshots');
 // Layout settles after a resize with no event that marks the end.
 const SETTLE_DELAY_MS = 250;
-// Chromium's PDF plug-in is grey until it has drawn, and tells the page nothing.
-const PDF_DRAW_DELAY_MS = 2_000;
 const LOADING_PHOTO_SELECTOR = ':is([role="img"], [aria-hidden="true"])[aria-busy="true"]:visible';
 
 // The default variant is last, so that the test continues in it.
@@ -29,12 +28,6 @@ const SELECTED_VARIANTS = VARIANTS.slice(-Number(process.env.SCREENSHOT_VARIANTS
 async function waitForPhotos(page: Page): Promise<void> {
   await expect(page.locator(LOADING_PHOTO_SELECTOR)).toHaveCount(0);
   await page.waitForFunction(() => Array.from(document.images).every(image => image.complete));
-}
-
-async function waitForPdf(page: Page): Promise<void> {
-  if ((await page.locator('iframe:visible').count()) > 0) {
-    await page.waitForTimeout(PDF_DRAW_DELAY_MS);
-  }
 }
 
 async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
