@@ -56,4 +56,6 @@ test('a home under way whose customer is not invited', async ({ openApp }) => {
 
   await app.pressButton('Correct opening balance');
   await captureScreen(app, 'running-correction');
+  await app.pressButton(/^Contract price and stages/);
+  await captureScreen(app, 'running-correction-stages', app.getField('Contract price'));
 });

@@ -22,56 +22,80 @@ export const CLAIM_TONES: Record<ClaimState, Tone> = {
   void: 'neutral',
 };
 
-interface ClaimCardProps {
+interface CardFrameProps {
   claim: ClaimView;
-  /** For a list that spans jobs. */
-  shouldNameJob?: boolean;
+  title: string;
+  subtitle: string;
+  amount: string;
+  /** Shown beside the claim's state if it is partly paid. */
+  partPaymentText: string;
 }
 
-export function ClaimCard({ claim, shouldNameJob }: ClaimCardProps): ReactNode {
-  const { t } = useTranslation('claims');
-  const formatAmount = useAmountFormatter();
+function CardFrame({ claim, title, subtitle, amount, partPaymentText }: CardFrameProps): ReactNode {
   const { isLargeText } = useTheme();
   const openClaim = useOpenClaim();
-  const { street, customerName } = useJobParties(claim.jobId);
-  const { name, invoice, amount, balance, state } = claim;
-  const { fillClass, contentColor } = TONES[CLAIM_TONES[state]];
-  const issueDetails = invoice
-    ? joinDetails(invoice.reference, formatShortDate(invoice.issuedOn))
-    : t('claim.notIssued');
-  const variationCount = claim.variations.length;
+  const { fillClass, contentColor } = TONES[CLAIM_TONES[claim.state]];
+  const isCancelled = claim.state === 'void' && amount === claim.amount;
   return (
     <Card isFlush onPress={() => openClaim(claim)}>
       <View className="px-4 py-3">
         <View className={isLargeText ? 'flex-col' : 'flex-row items-start justify-between gap-3'}>
           <Text variant="bodyStrong" className="shrink">
-            {shouldNameJob ? street : name}
+            {title}
           </Text>
           <AmountText
             amount={amount}
-            color={state === 'void' ? 'muted-foreground' : 'foreground'}
-            className={state === 'void' ? 'line-through' : 'no-underline'}
+            color={isCancelled ? 'muted-foreground' : 'foreground'}
+            className={isCancelled ? 'line-through' : 'no-underline'}
           />
         </View>
-        <Text variant="secondary">
-          {shouldNameJob
-            ? joinDetails(name, invoice?.reference, customerName)
-            : joinDetails(
-                issueDetails,
-                variationCount > 0 && t('claim.variationCount', { count: variationCount }),
-              )}
-        </Text>
+        <Text variant="secondary">{subtitle}</Text>
       </View>
       <View className={clsx('flex-row flex-wrap justify-between gap-x-3 px-4 py-2', fillClass)}>
         <Text variant="captionStrong" color={contentColor}>
           {describeClaimState(claim)}
         </Text>
-        {isUnpaid(claim) && balance !== amount && (
+        {isUnpaid(claim) && claim.balance !== claim.amount && (
           <Text variant="captionStrong" color={contentColor} isAmount>
-            {t('claim.balanceLeft', { amount: formatAmount(balance) })}
+            {partPaymentText}
           </Text>
         )}
       </View>
     </Card>
+  );
+}
+
+/** For one job's list, whose amounts add up to what was billed. */
+export function ClaimCard({ claim }: { claim: ClaimView }): ReactNode {
+  const { t } = useTranslation('claims');
+  const formatAmount = useAmountFormatter();
+  const { invoice, variations } = claim;
+  return (
+    <CardFrame
+      claim={claim}
+      title={claim.name}
+      subtitle={joinDetails(
+        invoice ? joinDetails(invoice.reference, formatShortDate(invoice.issuedOn)) : t('claim.notIssued'),
+        variations.length > 0 && t('claim.variationCount', { count: variations.length }),
+      )}
+      amount={claim.amount}
+      partPaymentText={t('claim.balanceLeft', { amount: formatAmount(claim.balance) })}
+    />
+  );
+}
+
+/** For the list across jobs, whose amounts add up to what is owed. */
+export function ReceivableCard({ claim }: { claim: ClaimView }): ReactNode {
+  const { t } = useTranslation('claims');
+  const formatAmount = useAmountFormatter();
+  const { street, customerName } = useJobParties(claim.jobId);
+  return (
+    <CardFrame
+      claim={claim}
+      title={street}
+      subtitle={joinDetails(claim.name, claim.invoice?.reference, customerName)}
+      amount={claim.invoice ? claim.balance : claim.amount}
+      partPaymentText={t('claim.billedAmount', { amount: formatAmount(claim.amount) })}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, usePermission, useRecord } from '../../../shared/sync';
 import { Button, DetailRow, ListGroup, Notice } from '../../../shared/ui';
 import { useOwners } from '../../owners';
+import { hasPaymentMethod } from '../domain/bankDetails';
 import type { ClaimView } from '../domain/claimViews';
 import { BankDetailsSection } from './BankDetailsSection';
 
@@ -19,7 +20,7 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
   const job = useRecord('job', claim.jobId);
   const owners = useOwners(job);
   const recipientEmails = owners.map(owner => owner.email).filter(Boolean);
-  const hasBankDetails = Boolean(settings?.accountNumber || settings?.paymentInstructions);
+  const hasBankDetails = settings !== undefined && hasPaymentMethod(settings);
   const canEdit = usePermission('manageClaims');
   if (!canEdit) {
     return <Notice tone="neutral" message={t('issue.readOnly')} />;
@@ -57,7 +58,7 @@ export function DraftReview({ claim }: { claim: ClaimView }): ReactNode {
           <DetailRow label={t('issue.recipient')} value={recipientEmails.join('\n')} />
         </ListGroup>
       ) : null}
-      {settings && hasBankDetails && isPositive(claim.amount) && <BankDetailsSection details={settings} />}
+      {hasBankDetails && isPositive(claim.amount) && <BankDetailsSection details={settings} />}
     </>
   );
 }

@@ -6,16 +6,15 @@ import { isNegative, negateMoney } from '../../../shared/domain/money';
 import { joinDetails } from '../../../shared/domain/text';
 import { Icon, ListGroup, ListRow } from '../../../shared/ui';
 import { describeClaimState } from '../domain/claimLabels';
-import { isUnpaid } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
 import { AmountBreakdown } from './AmountBreakdown';
 import { AmountRow } from './AmountRow';
 import { BalanceBanner } from './BalanceBanner';
 import { listPriceSegments } from './priceSegments';
 
-function OwingBanner({ account: { totals, invoicedClaims } }: { account: JobAccount }): ReactNode {
+function OwingBanner({ account }: { account: JobAccount }): ReactNode {
   const { t } = useTranslation('claims');
-  const oldestClaim = invoicedClaims.filter(isUnpaid).at(-1);
+  const { totals, oldestUnpaidClaim: oldestClaim } = account;
   if (isNegative(totals.owing)) {
     return (
       <BalanceBanner

@@ -3,9 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isNegative, isZero, negateMoney, subtractMoney } from '../../../shared/domain/money';
-import { type AppForm, SubmitButton } from '../../../shared/forms';
+import { type AppForm, FieldErrorText, SubmitButton } from '../../../shared/forms';
 import { DetailHeader, Input, ListGroup, Screen, StatusPill, Text } from '../../../shared/ui';
-import { useAnnouncement } from '../../../shared/ui/hooks/useAnnouncement';
 import type { ScheduleFormValues } from '../domain/claimSchemas';
 import {
   buildInstalments,
@@ -27,7 +26,6 @@ interface PercentRowProps {
 function PercentRow({ form, index, row, amount }: PercentRowProps): ReactNode {
   const { t } = useTranslation('claims');
   const { field, fieldState } = useController({ control: form.control, name: `percents.${index}` });
-  useAnnouncement(fieldState.error?.message);
   return (
     <View className="gap-1 py-2 pl-4 pr-2">
       <View className="flex-row items-center gap-3">
@@ -59,11 +57,7 @@ function PercentRow({ form, index, row, amount }: PercentRowProps): ReactNode {
           />
         </View>
       </View>
-      {fieldState.error && (
-        <Text role="alert" variant="secondary" color="error">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldErrorText message={fieldState.error?.message} />
     </View>
   );
 }

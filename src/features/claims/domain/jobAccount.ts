@@ -8,6 +8,7 @@ import {
   type ClaimVariation,
   type ClaimView,
   type Invoice,
+  isUnpaid,
 } from './claimViews';
 import {
   calculateAdjustment,
@@ -35,6 +36,7 @@ export interface JobAccount {
   drafts: ClaimView[];
   /** Issued and void claims, newest first. */
   invoicedClaims: ClaimView[];
+  oldestUnpaidClaim: ClaimView | undefined;
   /** The instalments with no draft, issued claim or opening balance. */
   upcomingInstalments: ClaimSchedule['instalments'];
   /** Newest first. */
@@ -136,6 +138,9 @@ export function buildJobAccount(records: JobMoneyRecords, today: string): JobAcc
   const ledger = buildLedger(records, invoicedClaims, variations);
   const totals = calculateTotals(ledger);
   const balances = calculateBalances(ledger);
+  const invoicedViews = invoicedClaims.map(claim =>
+    buildInvoicedView(claim, balances[claim.id] ?? ZERO, today),
+  );
   const opening = invoicedClaims.find(claim => claim.opening)?.opening;
   const claimableInstalments = schedule.instalments.filter(
     instalment => !opening || !coversInstalment(opening, instalment),
@@ -151,9 +156,8 @@ export function buildJobAccount(records: JobMoneyRecords, today: string): JobAcc
     drafts: isFullyIssued
       ? listAdjustmentDrafts(schedule.jobId, ledger, variations)
       : listDrafts(records, ledger, variations),
-    invoicedClaims: invoicedClaims
-      .map(claim => buildInvoicedView(claim, balances[claim.id] ?? ZERO, today))
-      .reverse(),
+    invoicedClaims: [...invoicedViews].reverse(),
+    oldestUnpaidClaim: invoicedViews.find(isUnpaid),
     upcomingInstalments: claimableInstalments.filter(({ stageId }) => !findInstalmentClaim(records, stageId)),
     payments: sortBy(records.payments, payment => payment.paidOn + payment.createdAt, 'descending'),
     isScheduleLocked: issuedCount > 0,

@@ -1,5 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
 import { addDays } from '../../../shared/domain/dates';
@@ -23,6 +25,7 @@ interface ClaimViewModel {
   /** For a draft, the due date if it is issued today. Undefined if nothing is payable. */
   dueOn: string | undefined;
   payments: Payment[];
+  isStaff: boolean;
   canEdit: boolean;
   issueLabel: string;
   issueClaim: AsyncAction;
@@ -40,6 +43,7 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
   const showToast = useToast();
   const formatAmount = useAmountFormatter();
   const today = useToday();
+  const isStaff = usePermission('actAsStaff');
   const canEdit = usePermission('manageClaims');
   const settings = useRecord('billingSettings', useCompany().id);
   const { street, customerName } = useJobParties(claim.jobId);
@@ -74,11 +78,23 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
   });
 
   const recordPayment = (): void => navigate('PaymentForm', { jobId, claimId });
-  const menuActions: MenuAction[] = [];
-  if (claim.state === 'paid') {
+  const menuActions: MenuAction[] = [
+    isStaff
+      ? {
+          label: t('claim.openJob'),
+          icon: HardHat,
+          onPress: () => navigate('JobDetail', { jobId }, { pop: true }),
+        }
+      : {
+          label: t('claim.askQuestion'),
+          icon: MessageCircle,
+          onPress: () => navigate('JobMessages', { jobId }),
+        },
+  ];
+  if (canEdit && claim.state === 'paid') {
     menuActions.push({ label: t('payment.record'), icon: Banknote, onPress: recordPayment });
   }
-  if (invoice && !claim.opening && claim.state !== 'void') {
+  if (canEdit && invoice && !claim.opening && claim.state !== 'void') {
     menuActions.push({ label: t('void.action'), icon: Ban, isDestructive: true, onPress: voidSheet.open });
   }
 
@@ -88,10 +104,11 @@ export function useClaimScreen(account: JobAccount, claim: ClaimView): ClaimView
     issuedOn: invoice?.issuedOn ?? today,
     dueOn: isPayable ? (invoice?.dueOn ?? draftDueOn) : undefined,
     payments: account.payments.filter(payment => payment.claimId === claimId),
+    isStaff,
     canEdit,
     issueLabel,
     issueClaim,
-    menuActions: canEdit ? menuActions : [],
+    menuActions,
     voidSheet,
     openPdf: () => navigate('ClaimPdf', { claimId }),
     recordPayment,

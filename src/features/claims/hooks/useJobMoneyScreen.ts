@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../shared/navigation';
 import { usePermission } from '../../../shared/sync';
 import type { Action } from '../../../shared/ui';
-import { type ClaimView, isUnpaid } from '../domain/claimViews';
+import type { ClaimView } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
 import { useJobParties } from './useJobParties';
 import { useOpenClaim } from './useOpenClaim';
@@ -29,7 +29,7 @@ export function useJobMoneyScreen(account: JobAccount): JobMoneyViewModel {
   const openClaim = useOpenClaim();
   const isStaff = usePermission('actAsStaff');
   const canEdit = usePermission('manageClaims');
-  const { schedule, drafts, invoicedClaims, isScheduleLocked, refundClaimId } = account;
+  const { schedule, drafts, invoicedClaims, oldestUnpaidClaim, isScheduleLocked, refundClaimId } = account;
   const { jobId } = schedule;
   const hasSchedule = schedule.instalments.length > 0;
   const scheduleAction = {
@@ -38,17 +38,26 @@ export function useJobMoneyScreen(account: JobAccount): JobMoneyViewModel {
     onPress: () => navigate('JobClaimSchedule', { jobId }),
   };
 
-  function getMainAction(): Action | undefined {
+  function getCustomerAction(): Action | undefined {
+    return (
+      oldestUnpaidClaim && {
+        label: t('bank.howToPay'),
+        icon: Banknote,
+        onPress: () => openClaim(oldestUnpaidClaim),
+      }
+    );
+  }
+
+  function getAdminAction(): Action | undefined {
     const [draft] = drafts;
     if (draft) {
       return { label: t('money.reviewDraft'), icon: ReceiptText, onPress: () => openClaim(draft) };
     }
-    const claimId = invoicedClaims.filter(isUnpaid).at(-1)?.id;
-    if (claimId) {
+    if (oldestUnpaidClaim) {
       return {
         label: t('payment.record'),
         icon: Banknote,
-        onPress: () => navigate('PaymentForm', { jobId, claimId }),
+        onPress: () => navigate('PaymentForm', { jobId, claimId: oldestUnpaidClaim.id }),
       };
     }
     return hasSchedule ? undefined : scheduleAction;
@@ -69,12 +78,13 @@ export function useJobMoneyScreen(account: JobAccount): JobMoneyViewModel {
       onPress: () => navigate('PaymentForm', { jobId, claimId: refundClaimId, isRefund: true }),
     });
   }
+  const staffAction = canEdit ? getAdminAction() : undefined;
 
   return {
     ...useJobParties(jobId),
     claims: isStaff ? [...drafts, ...invoicedClaims] : invoicedClaims,
     noScheduleMessage: hasSchedule ? undefined : t(isStaff ? 'money.noSchedule' : 'money.noScheduleCustomer'),
-    mainAction: canEdit ? getMainAction() : undefined,
+    mainAction: isStaff ? staffAction : getCustomerAction(),
     menuActions: canEdit ? menuActions : [],
     openVariations: () => navigate('JobVariations', { jobId }),
   };

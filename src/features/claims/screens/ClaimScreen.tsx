@@ -5,11 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import type { ScreenProps } from '../../../shared/navigation';
-import { usePermission } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
-  DetailRow,
   IconTile,
   InfoTile,
   InfoTileRow,
@@ -18,17 +16,20 @@ import {
   MissingRecordScreen,
   RecordHeading,
   Screen,
+  Section,
   StatusPill,
 } from '../../../shared/ui';
 import { EmailHoldNotice } from '../../emailHold';
-import { BankDetailsSection } from '../components/BankDetailsSection';
+import { BalanceBanner } from '../components/BalanceBanner';
 import { CLAIM_TONES } from '../components/ClaimCard';
 import { ClaimLines } from '../components/ClaimLines';
 import { DraftReview } from '../components/DraftReview';
+import { InvoicePaymentDetails } from '../components/InvoicePaymentDetails';
 import { OpeningNotice } from '../components/OpeningNotice';
 import { PaymentsSection } from '../components/PaymentsSection';
 import { VoidNotice } from '../components/VoidNotice';
 import { VoidSheet } from '../components/VoidSheet';
+import { describeClaimState } from '../domain/claimLabels';
 import { type ClaimView, isUnpaid } from '../domain/claimViews';
 import type { JobAccount } from '../domain/jobAccount';
 import { useClaimScreen } from '../hooks/useClaimScreen';
@@ -37,15 +38,10 @@ import { useJobAccount } from '../hooks/useJobAccount';
 function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView }): ReactNode {
   const { t } = useTranslation('claims');
   const viewModel = useClaimScreen(account, claim);
-  const { dueOn, payments, canEdit, issueClaim, voidSheet } = viewModel;
+  const { dueOn, payments, isStaff, canEdit, issueClaim, voidSheet } = viewModel;
   const { invoice, state, opening } = claim;
-  const isStaff = usePermission('actAsStaff');
-  // A customer opens a claim to pay it, so they see this before the PDF and the payments.
-  const bankDetails = invoice && !opening && isUnpaid(claim) && (
-    <BankDetailsSection details={invoice.bankDetails}>
-      <DetailRow label={t('bank.reference')} value={invoice.reference} />
-    </BankDetailsSection>
-  );
+  // A customer opens a claim to pay it, so they see this before its lines.
+  const bankDetails = invoice && !opening && isUnpaid(claim) && <InvoicePaymentDetails invoice={invoice} />;
   const footer = invoice ? (
     isUnpaid(claim) && (
       <Button label={t('payment.record')} icon={Banknote} onPress={viewModel.recordPayment} />
@@ -68,12 +64,21 @@ function ClaimDetail({ account, claim }: { account: JobAccount; claim: ClaimView
       />
       {!opening && <EmailHoldNotice jobId={claim.jobId} subject="invoice" />}
       <VoidNotice account={account} claimId={claim.id} />
+      {isUnpaid(claim) && (
+        <BalanceBanner
+          label={t('claim.balance')}
+          amount={claim.balance}
+          caption={describeClaimState(claim)}
+        />
+      )}
       <InfoTileRow>
         <InfoTile label={viewModel.issuedOnLabel} value={formatFullDate(viewModel.issuedOn)} />
         {dueOn ? <InfoTile label={t('claim.dueDate')} value={formatFullDate(dueOn)} /> : null}
       </InfoTileRow>
-      <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
       {!isStaff && bankDetails}
+      <Section title={t('claim.lines')}>
+        <ClaimLines claim={claim} contractPrice={account.totals.contractPrice} payments={payments} />
+      </Section>
       {opening && <OpeningNotice jobId={claim.jobId} />}
       {invoice && !opening && (
         <ListGroup>

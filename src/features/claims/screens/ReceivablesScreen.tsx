@@ -7,7 +7,7 @@ import { useMoneyFormatter } from '../../../shared/sync';
 import { ActionSheet, Button, Card, DetailHeader, EmptyState, ListScreen } from '../../../shared/ui';
 import { AmountBreakdown } from '../components/AmountBreakdown';
 import { BalanceBanner } from '../components/BalanceBanner';
-import { ClaimCard } from '../components/ClaimCard';
+import { ReceivableCard } from '../components/ClaimCard';
 import type { AgeGroup } from '../domain/receivables';
 import { useAccountingExport } from '../hooks/useAccountingExport';
 import { type Receivables, useReceivables } from '../hooks/useReceivables';
@@ -25,6 +25,7 @@ function AgeSummary({ receivables }: { receivables: Receivables }): ReactNode {
   const formatMoney = useMoneyFormatter();
   const { ageGroups, total, overdueTotal, overdueCount } = receivables;
   const segments = ageGroups
+    .filter(group => group.claims.length > 0)
     .map(group => ({
       label: t(`receivables.ages.${group.key}`),
       amount: group.total,
@@ -78,7 +79,7 @@ export function ReceivablesScreen(): ReactNode {
           data: claims,
         })),
       ]}
-      renderItem={claim => <ClaimCard claim={claim} shouldNameJob />}
+      renderItem={claim => <ReceivableCard claim={claim} />}
       emptyState={
         <EmptyState
           icon={CircleCheck}

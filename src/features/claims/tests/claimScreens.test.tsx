@@ -177,6 +177,25 @@ describe('customer', () => {
     expect(await screen.findByText('00456789')).toBeOnTheScreen();
   });
 
+  test('Money leads to the oldest unpaid claim', async () => {
+    await renderApp({ role: 'customer', records: { ...records, claim: [DEPOSIT, FRAME_CLAIM] } });
+    await pressButton(/^Money/);
+
+    await pressButton('How to pay');
+
+    expect(await screen.findByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
+  });
+
+  test('an invoice without bank details says whom to ask', async () => {
+    const bankDetails = { accountName: '', bankCode: '', accountNumber: '', paymentInstructions: '' };
+    const claim = [{ ...DEPOSIT, invoice: { ...DEPOSIT.invoice!, bankDetails } }];
+    await renderApp({ role: 'customer', records: { ...records, claim } });
+
+    await pressButton(/Deposit · \d+ days overdue/);
+
+    expect(await screen.findByText(/how to pay INV-0001/)).toBeOnTheScreen();
+  });
+
   test('handover warns of the unpaid balance, billed or not', async () => {
     await renderApp({
       role: 'customer',
@@ -193,6 +212,15 @@ describe('customer', () => {
 
     expect(await screen.findByText('$940.00 is unpaid')).toBeOnTheScreen();
   });
+});
+
+test('a part-paid receivable leads with its balance', async () => {
+  await renderApp({ role: 'admin', records: { ...STAFF_RECORDS, payment: [buildDepositPayment('60.00')] } });
+  await openTab('More');
+
+  await pressButton(/^Receivables/);
+
+  expect(await screen.findByRole('button', { name: '$40.00' })).toBeOnTheScreen();
 });
 
 test("shares the accountant's CSV from the receivables", async () => {

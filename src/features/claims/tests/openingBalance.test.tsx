@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, pressMenuAction } from '../../../../dev/testing/interactions';
+import { buildVariation } from '../../../../dev/testing/recordBuilders';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import type { Claim } from '../../../shared/domain/records';
+import type { Claim, RecordSet } from '../../../shared/domain/records';
 import { buildJobAccount } from '../domain/jobAccount';
 import { previewOpeningBalance } from '../domain/openingBalance';
 import { DEPOSIT, FRAME, FRAME_CLAIM, JOB, LEAD, SCHEDULE, SETTINGS } from './fixtures';
@@ -30,7 +31,7 @@ function buildAccount(claims: Claim[]) {
   return buildJobAccount({ schedule: SCHEDULE, claims, payments: [], variations: [] }, '2025-03-01');
 }
 
-async function openMoney() {
+async function openMoney(records: RecordSet = {}) {
   const app = await renderApp({
     role: 'admin',
     records: {
@@ -40,6 +41,7 @@ async function openMoney() {
       jobStage: [FRAME],
       claimSchedule: [SCHEDULE],
       claim: [buildOpeningClaim(), DRAFT_FRAME],
+      ...records,
     },
   });
   await openTab('Jobs');
@@ -91,6 +93,28 @@ test('a correction sends only the changed amount', async () => {
     paidAmount: '5.00',
     expectedValues: { paidAmount: '50.00' },
   });
+});
+
+test('the contract price can be corrected', async () => {
+  const { network } = await openMoney();
+  await pressMenuAction('Correct opening balance');
+  await pressButton(/^Contract price and stages/);
+
+  await fillField('Contract price', '1200');
+  await pressButton('Save');
+
+  expect(await network.waitForRequestBody(`PATCH /jobs/${JOB.id}/opening-balance`)).toMatchObject({
+    contractPrice: '1200.00',
+  });
+});
+
+test('a correction has no preview that would leave out an approved variation', async () => {
+  await openMoney({ variation: [buildVariation({ jobId: JOB.id, status: 'approved', total: '64.00' })] });
+
+  await pressMenuAction('Correct opening balance');
+
+  await screen.findByLabelText('Already billed');
+  expect(screen.queryByText('Where this leaves the job')).toBeNull();
 });
 
 test('issuing a claim while e-mails are held says that none is sent', async () => {

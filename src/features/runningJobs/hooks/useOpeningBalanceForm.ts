@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildRequest } from '../../../shared/api';
+import { isZero } from '../../../shared/domain/money';
 import { sortByOrder } from '../../../shared/domain/ordering';
 import { type AppForm, useAppForm, useUnsavedChangesGuard } from '../../../shared/forms';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -21,7 +22,7 @@ interface OpeningBalanceViewModel {
   form: AppForm<OpeningFields>;
   rows: ScheduleRow[];
   stageIds: string[];
-  /** Undefined while an amount is invalid, and once later claims make the figures depend on them too. */
+  /** Undefined while an amount is invalid, and once a later claim, payment or variation affects the figures. */
   preview: OpeningPreview | undefined;
   setStageIds(stageIds: string[]): void;
 }
@@ -58,7 +59,8 @@ export function useOpeningBalanceForm(account: JobAccount, stored: OpeningFields
   useUnsavedChangesGuard(form);
   const values = useWatch({ control: form.control });
   const opening = createOpeningSchema().safeParse(values).data;
-  const hasLaterRecords = account.isScheduleLocked || account.payments.length > 0;
+  const hasLaterRecords =
+    account.isScheduleLocked || account.payments.length > 0 || !isZero(account.totals.variationTotal);
 
   return {
     form,
