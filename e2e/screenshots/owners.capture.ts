@@ -21,6 +21,7 @@ test('owners for sales', async ({ openApp }) => {
   await captureScreen(app, 'owners-lead-entry', app.getByText('Add a joint owner'));
 
   await app.pressButton(/^Add a joint owner/);
+  await app.pressButton('Close');
   await captureScreen(app, 'owners-single');
 
   await app.pressButton('Add a joint owner');

@@ -196,3 +196,8 @@ test("a customer's accepted quote", async ({ openApp }) => {
   const app = await openQuotesTab(await openApp(), 'priya.nair@example.com');
   await captureScreen(app, 'quotes-customer-accepted');
 });
+
+test("a customer's several quotes", async ({ openApp }) => {
+  const app = await openQuotesTab(await openApp(), 'daniel.osei@example.com');
+  await captureScreen(app, 'quotes-customer-several');
+});

@@ -4,8 +4,8 @@ import { OwnersScreen } from './screens/OwnersScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** A job's owners are those of its lead. */
-      Owners: { leadId: string };
+      /** A job's owners are those of its lead. `isAdding` opens the screen with its add sheet. */
+      Owners: { leadId: string; isAdding?: boolean };
     }
   }
 }

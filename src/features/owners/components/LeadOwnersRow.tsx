@@ -15,7 +15,7 @@ export function LeadOwnersRow({ lead }: { lead: Lead }): ReactNode {
       title={name ?? t('addLink')}
       subtitle={t(name ? 'jointOwner' : 'addHint')}
       leading={name ? <Avatar name={name} tone="info" /> : <IconTile icon={UserPlus} />}
-      onPress={() => navigate('Owners', { leadId: lead.id })}
+      onPress={() => navigate('Owners', { leadId: lead.id, isAdding: !lead.jointOwnerId })}
     />
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Member } from '../../../shared/domain/records';
-import { Avatar, Button, Card, IconButton, Text } from '../../../shared/ui';
-import { usePortalAccess } from '../../quotes';
+import { Avatar, Button, Card, IconButton, Text, useTheme } from '../../../shared/ui';
+import { formatWrappableEmail, usePortalAccess } from '../../quotes';
 import { AccessLine } from './AccessLine';
 
 interface OwnerCardProps {
@@ -18,25 +18,28 @@ interface OwnerCardProps {
 
 export function OwnerCard({ leadId, name, email, member, onRemove }: OwnerCardProps): ReactNode {
   const { t } = useTranslation(['owners', 'quotes']);
+  const { isLargeText } = useTheme();
   const { access, canResendInvite, resendInvite } = usePortalAccess(leadId, member);
   return (
     <Card isFlush>
-      <View className="gap-2 py-3.5 pl-4 pr-2">
-        <View className="flex-row items-center gap-3">
-          <Avatar name={name} tone="info" />
-          <Text variant="cardTitle" className="flex-1">
-            {name}
-          </Text>
-          {onRemove && (
+      <View className="flex-row items-center gap-3 py-3.5 pl-4 pr-2">
+        {!isLargeText && <Avatar name={name} tone="info" />}
+        <View className="flex-1">
+          <Text variant="cardTitle">{name}</Text>
+          {email !== '' && (
+            <Text variant="secondary">{email ? formatWrappableEmail(email) : t('noEmail')}</Text>
+          )}
+        </View>
+        {onRemove && (
+          <View className="-ml-3">
             <IconButton
               icon={UserMinus}
               label={t('remove.label', { name })}
               variant="subtle"
               onPress={onRemove}
             />
-          )}
-        </View>
-        {email !== '' && <Text variant="secondary">{email ?? t('noEmail')}</Text>}
+          </View>
+        )}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border px-4">
         <AccessLine access={access} />

@@ -1,8 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildRequest, type Schemas } from '../../../shared/api';
 import type { Lead, Member } from '../../../shared/domain/records';
 import { useObservable } from '../../../shared/lib/Observable';
-import { type Disclosure, useDisclosure } from '../../../shared/lib/useDisclosure';
 import { usePermission, useRecord, useWorkspace } from '../../../shared/sync';
 import { type AsyncAction, useAction, useConfirm, useToast } from '../../../shared/ui';
 import { useRecipient } from '../../quotes';
@@ -14,17 +14,18 @@ interface OwnersViewModel {
   jointOwner: Member | undefined;
   canEdit: boolean;
   isOffline: boolean;
-  addSheet: Disclosure;
+  isAddSheetOpen: boolean;
+  setIsAddSheetOpen(isOpen: boolean): void;
   addOwner(body: Schemas['JointOwnerCreate']): Promise<void>;
   removeOwner: AsyncAction<[owner: Member]>;
 }
 
-export function useOwnersScreen(lead: Lead): OwnersViewModel {
+export function useOwnersScreen(lead: Lead, isAdding: boolean): OwnersViewModel {
   const { t } = useTranslation('owners');
   const workspace = useWorkspace();
   const confirm = useConfirm();
   const showToast = useToast();
-  const addSheet = useDisclosure();
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(isAdding);
   const canEdit = usePermission('manageSales');
   const isOffline = useObservable(workspace.engine.failure) === 'offline';
   const { member: firstOwner, email: firstOwnerEmail } = useRecipient(lead);
@@ -33,7 +34,7 @@ export function useOwnersScreen(lead: Lead): OwnersViewModel {
   async function addOwner(body: Schemas['JointOwnerCreate']): Promise<void> {
     const path = { lead_id: lead.id };
     await workspace.sendOnline(buildRequest('post', '/leads/{lead_id}/owners', { path, body }));
-    addSheet.close();
+    setIsAddSheetOpen(false);
     showToast(t('add.done'));
   }
 
@@ -52,5 +53,15 @@ export function useOwnersScreen(lead: Lead): OwnersViewModel {
     }
   });
 
-  return { firstOwner, firstOwnerEmail, jointOwner, canEdit, isOffline, addSheet, addOwner, removeOwner };
+  return {
+    firstOwner,
+    firstOwnerEmail,
+    jointOwner,
+    canEdit,
+    isOffline,
+    isAddSheetOpen,
+    setIsAddSheetOpen,
+    addOwner,
+    removeOwner,
+  };
 }

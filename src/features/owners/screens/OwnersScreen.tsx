@@ -11,10 +11,19 @@ import { AddOwnerSheet } from '../components/AddOwnerSheet';
 import { OwnerCard } from '../components/OwnerCard';
 import { useOwnersScreen } from '../hooks/useOwnersScreen';
 
-function Owners({ lead }: { lead: Lead }): ReactNode {
+function Owners({ lead, isAdding }: { lead: Lead; isAdding: boolean }): ReactNode {
   const { t } = useTranslation('owners');
-  const { firstOwner, firstOwnerEmail, jointOwner, canEdit, isOffline, addSheet, addOwner, removeOwner } =
-    useOwnersScreen(lead);
+  const {
+    firstOwner,
+    firstOwnerEmail,
+    jointOwner,
+    canEdit,
+    isOffline,
+    isAddSheetOpen,
+    setIsAddSheetOpen,
+    addOwner,
+    removeOwner,
+  } = useOwnersScreen(lead, isAdding);
   const [job] = useRecordsBy('job', 'leadId', lead.id);
   const address = job?.address ?? lead.siteAddress;
 
@@ -34,7 +43,8 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
       isRefreshable
       header={<DetailHeader title={t('title')} />}
       footer={
-        canEdit && !jointOwner && <Button label={t('addLink')} icon={UserPlus} onPress={addSheet.open} />
+        canEdit &&
+        !jointOwner && <Button label={t('addLink')} icon={UserPlus} onPress={() => setIsAddSheetOpen(true)} />
       }
     >
       <RecordHeading
@@ -64,8 +74,8 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
         <Notice tone="info" icon={Users} title={t('single.title')} message={t('single.message')} />
       )}
       {!canEdit && <Notice tone="neutral" message={t('readOnly')} />}
-      {addSheet.isOpen && (
-        <AddOwnerSheet message={describeInvite()} onAdd={addOwner} onClose={addSheet.close} />
+      {isAddSheetOpen && (
+        <AddOwnerSheet message={describeInvite()} onAdd={addOwner} onClose={() => setIsAddSheetOpen(false)} />
       )}
     </Screen>
   );
@@ -74,5 +84,9 @@ function Owners({ lead }: { lead: Lead }): ReactNode {
 export function OwnersScreen({ route }: ScreenProps<'Owners'>): ReactNode {
   const { t } = useTranslation('owners');
   const lead = useRecord('lead', route.params.leadId);
-  return lead ? <Owners lead={lead} /> : <MissingRecordScreen title={t('title')} />;
+  return lead ? (
+    <Owners lead={lead} isAdding={route.params.isAdding ?? false} />
+  ) : (
+    <MissingRecordScreen title={t('title')} />
+  );
 }

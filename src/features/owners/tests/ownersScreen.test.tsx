@@ -51,6 +51,15 @@ test('adds a joint owner from the job', async () => {
   });
 });
 
+test("the lead's row opens the form without a second tap", async () => {
+  await renderApp({ role: 'sales', records: { lead: [buildLead({ name: PRIYA.name })] } });
+  await pressButton(/Priya Nair/);
+
+  await pressButton(/^Add a joint owner/);
+
+  expect(await screen.findByRole('button', { name: 'Add owner' })).toBeOnTheScreen();
+});
+
 test('shows a refused e-mail at its field', async () => {
   const { network } = await openJobOwners(null);
   const body = { code: 'already_owner', message: '', fields: { email: 'already_owner' } };

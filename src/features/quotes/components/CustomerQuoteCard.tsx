@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PortalQuote } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
+import { formatShortDate } from '../../../shared/i18n/formatDates';
 import { useToday } from '../../../shared/sync';
 import { Card, House, StatusPill, Text, useIsCompactWindow } from '../../../shared/ui';
 import { getDisplayStatus } from '../domain/quoteVersions';
-import { isValidOn } from '../domain/validity';
+import { isAwaitingAnswer } from '../domain/validity';
 import { formatVersionLabel } from './quoteLabels';
 import { QuoteStatusPill } from './QuoteStatusPill';
 
@@ -20,23 +21,35 @@ export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCar
   const isCompact = useIsCompactWindow();
   const today = useToday();
   const isActive = quote.status === 'sent' || quote.status === 'accepted';
+  const canAccept = isAwaitingAnswer(quote, today);
   const siteAddress = quote.snapshot?.siteAddress;
   return (
     <Card isFlush onPress={onPress}>
-      {isActive && !isCompact && <House phase="complete" aspectRatio={2.2} />}
-      <View className="px-4 py-3">
-        <Text variant="cardTitle">
-          {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
-        </Text>
-        <View className="flex-row items-center gap-3">
-          <Text variant="secondary" className="flex-1">
-            {formatVersionLabel(quote)}
+      <View className="flex-row items-center gap-3 px-4 py-3">
+        {isActive && !isCompact && (
+          <View className="-ml-1 w-[104px] overflow-hidden rounded-xl">
+            <House phase="complete" aspectRatio={1.4} />
+          </View>
+        )}
+        <View className="flex-1">
+          <Text variant="cardTitle">
+            {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
           </Text>
-          {quote.status === 'sent' && isValidOn(quote, today) ? (
-            <StatusPill label={t('customer.toReview')} tone="warning" />
-          ) : (
-            <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
-          )}
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+            <Text variant="secondary" className={isCompact ? 'w-auto grow' : 'w-full'}>
+              {formatVersionLabel(quote)}
+            </Text>
+            {canAccept ? (
+              <StatusPill label={t('customer.toReview')} tone="warning" />
+            ) : (
+              <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
+            )}
+            {canAccept && quote.validUntil ? (
+              <Text variant="caption">
+                {t('validity.until', { date: formatShortDate(quote.validUntil) })}
+              </Text>
+            ) : null}
+          </View>
         </View>
       </View>
       <View className="border-t border-border">{children}</View>

@@ -6,27 +6,16 @@ import type { PortalQuote } from '../../../shared/domain/records';
 import { DeclineSheet } from '../../../shared/forms';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useToday } from '../../../shared/sync';
-import {
-  ActionTiles,
-  Button,
-  ListGroup,
-  Notice,
-  Section,
-  Text,
-  useIsCompactWindow,
-} from '../../../shared/ui';
+import { ActionTiles, Button, ListGroup, Notice, Section, Text } from '../../../shared/ui';
 import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { getDisplayStatus } from '../domain/quoteVersions';
 import { hasExpired } from '../domain/validity';
 import { useCustomerQuote } from '../hooks/useCustomerQuote';
-import { ConditionsRow } from './ConditionsRow';
 import { ConditionsSheet } from './ConditionsSheet';
 import { CustomerQuoteCard } from './CustomerQuoteCard';
 import { DocumentLinks } from './DocumentLinks';
 import { ExpiryNotice } from './ExpiryNotice';
 import { OutcomeNotice } from './OutcomeNotice';
-import { PdfRow } from './PdfRow';
-import { formatValidity } from './quoteLabels';
 import { SignedPageRow } from './SignedPageRow';
 import { SubtotalRows } from './SubtotalRows';
 
@@ -37,19 +26,7 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
     useCustomerQuote(quote);
   const conditionsSheet = useDisclosure();
   const canRespond = quote.status === 'sent';
-  // In a compact window these details follow the lines, so that the first line is visible without scrolling.
-  const isCompact = useIsCompactWindow();
-  const validityText = canRespond && quote.validUntil ? formatValidity(quote.validUntil) : null;
-  const versionDetails = (
-    <>
-      {quote.paperPhotoPath ? (
-        <ListGroup>
-          <SignedPageRow photoPath={quote.paperPhotoPath} />
-        </ListGroup>
-      ) : null}
-      {canRespond && quote.version > 1 && <Notice tone="info" message={t('customer.revised')} />}
-    </>
-  );
+
   return (
     <>
       <ReadOnlyLineList
@@ -59,12 +36,12 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
         trailingContent={
           <>
             <SubtotalRows subtotal={quote.subtotal} discount={quote.discount} />
-            {isCompact && (
-              <>
-                {validityText ? <Notice tone="neutral" message={validityText} /> : null}
-                {versionDetails}
-              </>
-            )}
+            {quote.paperPhotoPath ? (
+              <ListGroup>
+                <SignedPageRow photoPath={quote.paperPhotoPath} />
+              </ListGroup>
+            ) : null}
+            {canRespond && quote.version > 1 && <Notice tone="info" message={t('customer.revised')} />}
             {contactActions.length > 0 && (
               <Section title={t('customer.questions', { company: companyName })}>
                 <ActionTiles actions={contactActions} />
@@ -105,18 +82,8 @@ export function CustomerQuoteView({ quote, header }: { quote: PortalQuote; heade
         <OutcomeNotice quote={quote} status={getDisplayStatus(quote)} audience="customer" />
         <ExpiryNotice quote={quote} audience="customer" />
         <CustomerQuoteCard quote={quote}>
-          {isCompact ? (
-            <DocumentLinks quoteId={quote.id} onOpenConditions={conditionsSheet.open} />
-          ) : (
-            <>
-              <PdfRow quote={quote} />
-              <View className="border-t border-border">
-                <ConditionsRow subtitle={validityText} onPress={conditionsSheet.open} />
-              </View>
-            </>
-          )}
+          <DocumentLinks quoteId={quote.id} onOpenConditions={conditionsSheet.open} />
         </CustomerQuoteCard>
-        {!isCompact && versionDetails}
       </ReadOnlyLineList>
       {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       {declineSheet.isOpen && (

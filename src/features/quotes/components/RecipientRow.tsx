@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Lead, Member } from '../../../shared/domain/records';
 import { useRecord } from '../../../shared/sync';
 import { Button, IconTile, ListRow } from '../../../shared/ui';
+import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { usePortalAccess } from '../hooks/usePortalAccess';
 import { useRecipient } from '../hooks/useRecipient';
 
@@ -21,7 +22,7 @@ function AccessRow({ leadId, email, member }: AccessRowProps): ReactNode {
     <View>
       <ListRow
         title={t(`recipient.access.${access}`)}
-        subtitle={email}
+        subtitle={email && formatWrappableEmail(email)}
         maxLineCount={0}
         leading={<IconTile icon={Mail} tone={access === 'joined' ? 'success' : 'warning'} />}
       />

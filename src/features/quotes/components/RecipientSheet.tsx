@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Quote } from '../../../shared/domain/records';
+import type { Lead, Quote } from '../../../shared/domain/records';
 import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
 import { useMutate, useRejectedPayload } from '../../../shared/sync';
 import { Notice } from '../../../shared/ui';
 import { changeRecipient } from '../application/sendMutations';
+import { formatWrappableEmail } from '../domain/formatWrappableEmail';
+import { useRecipient } from '../hooks/useRecipient';
 
 interface RecipientSheetProps {
   quote: Quote;
+  lead: Lead;
   rejectionId: string | undefined;
   onClose(): void;
 }
 
-export function RecipientSheet({ quote, rejectionId, onClose }: RecipientSheetProps): ReactNode {
+export function RecipientSheet({ quote, lead, rejectionId, onClose }: RecipientSheetProps): ReactNode {
   const { t } = useTranslation('quotes');
   const mutate = useMutate();
+  const currentEmail = useRecipient(lead).email;
   const rejectedChange = useRejectedPayload(changeRecipient, rejectionId);
   const form = useAppForm({
     schema: z.object({ email: createEmailSchema() }),
@@ -36,7 +40,15 @@ export function RecipientSheet({ quote, rejectionId, onClose }: RecipientSheetPr
       submitLabel={t('recipient.changeConfirm')}
       onClose={onClose}
     >
-      <EmailField form={form} name="email" label={t('recipient.newEmail')} autoFocus />
+      <EmailField
+        form={form}
+        name="email"
+        label={t('recipient.newEmail')}
+        hint={
+          currentEmail ? t('recipient.current', { email: formatWrappableEmail(currentEmail) }) : undefined
+        }
+        autoFocus
+      />
       <Notice tone="warning" message={t('recipient.changeMessage')} />
     </FormSheet>
   );

@@ -7,6 +7,7 @@ import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../s
 import { useRecord, useRecordsBy } from '../../../shared/sync';
 import { Avatar, IconTile, ListGroup, ListRow, Notice, Text } from '../../../shared/ui';
 import { TotalBanner } from '../../lineItems';
+import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import type { QuoteFields } from '../domain/quoteFields';
 import { useRecipient } from '../hooks/useRecipient';
 import { summarizeConditions } from './quoteLabels';
@@ -34,14 +35,14 @@ export function SendQuoteSheet({ lead, fields, total, onSend, onClose }: SendQuo
       <ListGroup>
         <ListRow
           title={lead.name}
-          subtitle={recipient.email ?? t('send.noEmail')}
+          subtitle={recipient.email ? formatWrappableEmail(recipient.email) : t('send.noEmail')}
           maxLineCount={0}
           leading={<Avatar name={lead.name} tone="info" />}
         />
         {jointOwner?.active && (
           <ListRow
             title={jointOwner.name}
-            subtitle={jointOwner.email}
+            subtitle={formatWrappableEmail(jointOwner.email)}
             maxLineCount={0}
             leading={<Avatar name={jointOwner.name} tone="info" />}
           />

@@ -19,7 +19,7 @@ export function SignedPageRow({ photoPath, recordedBy }: SignedPageRowProps): Re
       <ListRow
         title={t('paper.view')}
         subtitle={name && t('paper.recordedBy', { name })}
-        leading={<Photo path={photoPath} className="size-11 rounded-xl" />}
+        leading={<Photo path={photoPath} className="size-11 rounded-xl border border-border" />}
         onPress={viewer.open}
       />
       {viewer.isOpen && <PhotoViewer paths={[photoPath]} initialIndex={0} onClose={viewer.close} />}

@@ -21,7 +21,7 @@ export function formatSiteLabel(siteAddress: string | null, version: number): st
   return joinDetails(siteAddress && splitAddress(siteAddress).street, t('quotes:version', { version }));
 }
 
-export function formatValidity(validUntil: string | null): string {
+function formatValidity(validUntil: string | null): string {
   return validUntil
     ? t('quotes:validity.until', { date: formatFullDate(validUntil) })
     : t('quotes:validity.unlimited');

@@ -8,3 +8,7 @@ export function isValidOn({ validUntil }: Pick<Quote, 'validUntil'>, date: strin
 export function hasExpired(quote: Pick<Quote, 'status' | 'validUntil'>, today: string): boolean {
   return quote.status === 'sent' && !isValidOn(quote, today);
 }
+
+export function isAwaitingAnswer(quote: Pick<Quote, 'status' | 'validUntil'>, today: string): boolean {
+  return quote.status === 'sent' && isValidOn(quote, today);
+}

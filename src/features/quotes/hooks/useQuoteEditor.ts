@@ -78,27 +78,31 @@ export function useQuoteEditor(params: RouteParams['QuoteEditor']): QuoteEditorV
     return code !== null;
   }
 
+  function validateForSave(): boolean {
+    return !showRuleError(findSaveError(fields, versions));
+  }
+
   const saveDraft = useAction(async () => {
-    if (!showRuleError(findSaveError(fields, versions))) {
+    if (validateForSave()) {
       await workingCopy.saveChanges();
       showToast(t('editor.saved'));
     }
   });
 
   const pdfPreview = useAction(async () => {
-    if (!showRuleError(findSaveError(fields, versions))) {
+    if (validateForSave()) {
       navigation.navigate('QuotePdf', { quoteId: await workingCopy.saveChanges() });
     }
   });
 
   const lineImport = useAction(async () => {
-    if (!showRuleError(findSaveError(fields, versions))) {
+    if (validateForSave()) {
       navigation.navigate('Import', { kind: 'quoteLines', quoteId: await workingCopy.saveChanges() });
     }
   });
 
   const duplication = useAction(async () => {
-    if (!showRuleError(findSaveError(fields, versions))) {
+    if (validateForSave()) {
       await workingCopy.saveAsNewVersion();
       showToast(t('editor.duplicated'));
     }

@@ -1,9 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortBy } from '../../../shared/lib/collections';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, useMoneyFormatter, useRecords } from '../../../shared/sync';
-import { EmptyState, ListRow, ListScreen, TabHeader } from '../../../shared/ui';
+import { EmptyState, Icon, ListRow, ListScreen, TabHeader } from '../../../shared/ui';
 import { CustomerQuoteCard } from '../components/CustomerQuoteCard';
 import { CustomerQuoteView } from '../components/CustomerQuoteView';
 
@@ -34,6 +35,7 @@ export function CustomerQuotesScreen(): ReactNode {
           <ListRow
             title={formatMoney(quote.total)}
             subtitle={t('lineItems:itemCount', { count: quote.items.length })}
+            trailing={<Icon icon={ChevronRight} color="muted-foreground" />}
           />
         </CustomerQuoteCard>
       )}

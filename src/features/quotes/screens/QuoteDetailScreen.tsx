@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Lead, Quote } from '../../../shared/domain/records';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import type { ScreenProps } from '../../../shared/navigation';
-import { useRecord } from '../../../shared/sync';
+import { useRecord, useToday } from '../../../shared/sync';
 import {
   Button,
   DetailHeader,
@@ -31,6 +31,7 @@ import { SignedPageRow } from '../components/SignedPageRow';
 import { SubtotalRows } from '../components/SubtotalRows';
 import { UnloadedItemsState } from '../components/UnloadedItemsState';
 import { toQuoteFields } from '../domain/quoteFields';
+import { isAwaitingAnswer } from '../domain/validity';
 import { useQuoteDetail } from '../hooks/useQuoteDetail';
 
 interface QuoteDetailProps {
@@ -44,6 +45,7 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
   const detail = useQuoteDetail(quote, rejectionId);
   const { status, itemsQuery, versionOptions, mainAction, previousVersion, openSheetName, closeSheet } =
     detail;
+  const today = useToday();
   const conditionsSheet = useDisclosure();
   return (
     <>
@@ -61,7 +63,9 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
         footer={
           <>
             <TotalBanner total={quote.total} snapshot={quote.snapshot} />
-            {mainAction && <Button {...mainAction} variant={status === 'sent' ? 'secondary' : 'primary'} />}
+            {mainAction && (
+              <Button {...mainAction} variant={isAwaitingAnswer(quote, today) ? 'secondary' : 'primary'} />
+            )}
           </>
         }
       >
@@ -97,7 +101,7 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
         {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       </ReadOnlyLineList>
       {openSheetName === 'recipient' && (
-        <RecipientSheet quote={quote} rejectionId={rejectionId} onClose={closeSheet} />
+        <RecipientSheet quote={quote} lead={lead} rejectionId={rejectionId} onClose={closeSheet} />
       )}
       {openSheetName === 'extension' && (
         <ExtendSheet quote={quote} rejectionId={rejectionId} onClose={closeSheet} />

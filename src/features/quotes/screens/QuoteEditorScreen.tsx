@@ -1,3 +1,4 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,12 +32,23 @@ import { useIsEditedQuoteLoading } from '../hooks/useWorkingCopy';
 
 function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteEditor'] }): ReactNode {
   const { t } = useTranslation(['quotes', 'common']);
-  // In a compact window, the full footer would leave too little room for the items.
+  // In a compact window, `detailRows` and `subtotalRows` follow the items, which would otherwise be out of view.
   const isCompact = useIsCompactWindow();
   const { isLargeText } = useTheme();
   const editor = useQuoteEditor(params);
   const { fields, totals, notice, previousVersion, templates, saveDraft, editFields } = editor;
   const { conditionsSheet, discountSheet, sendSheet } = editor;
+  const hasItems = fields.items.length > 0;
+  const detailRows = hasItems && (
+    <ListGroup>
+      <ConditionsRow subtitle={summarizeConditions(fields)} onPress={conditionsSheet.open} />
+      {previousVersion && (
+        <ChangesRow previousVersion={previousVersion} fields={fields} total={totals.total} />
+      )}
+    </ListGroup>
+  );
+  const conditionsAction = { label: t('conditions.title'), icon: ScrollText, onPress: conditionsSheet.open };
+  const menuActions = isCompact ? [conditionsAction, ...editor.menuActions] : editor.menuActions;
   const subtotalRows = (
     <SubtotalRows subtotal={totals.subtotal} discount={fields.discount} onEditDiscount={discountSheet.open} />
   );
@@ -45,11 +57,12 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
       <LineItemList
         items={fields.items}
         onChange={items => editFields({ items })}
-        header={<DetailHeader title={formatQuoteTitle(editor.number)} menuActions={editor.menuActions} />}
+        header={<DetailHeader title={formatQuoteTitle(editor.number)} menuActions={menuActions} />}
         trailingContent={
           <>
-            {fields.items.length === 0 && <Text variant="secondary">{t('editor.emptyHint')}</Text>}
+            {!hasItems && <Text variant="secondary">{t('editor.emptyHint')}</Text>}
             {isCompact && subtotalRows}
+            {isCompact && detailRows}
           </>
         }
         footer={
@@ -90,16 +103,10 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
             message={t(`editor.notices.${notice}`, { version: editor.version })}
           />
         )}
-        {fields.items.length === 0 ? (
+        {!hasItems && (
           <TemplateShortcuts onSelect={templates.applyTemplate} onShowAll={templates.pickerSheet.open} />
-        ) : (
-          <ListGroup>
-            <ConditionsRow subtitle={summarizeConditions(fields)} onPress={conditionsSheet.open} />
-            {previousVersion && (
-              <ChangesRow previousVersion={previousVersion} fields={fields} total={totals.total} />
-            )}
-          </ListGroup>
         )}
+        {!isCompact && detailRows}
       </LineItemList>
       {conditionsSheet.isOpen && (
         <ConditionsFormSheet conditions={fields} onSave={editFields} onClose={conditionsSheet.close} />

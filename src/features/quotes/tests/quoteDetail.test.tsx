@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressMenuAction, selectOption } from '../../../../dev/testing/interactions';
 import { buildJob, buildLead, buildQuote } from '../../../../dev/testing/recordBuilders';
 import type { Quote } from '../../../shared/domain/records';
+import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { CUSTOMER, DRAFT, LEAD, openCurrentQuote, openQuotesTab, SENT_QUOTE, setDiscount } from './fixtures';
 
 const ACCEPTED_QUOTE: Quote = { ...SENT_QUOTE, status: 'accepted' };
@@ -102,7 +103,7 @@ describe('recipient', () => {
     await fillField('New e-mail', 'partner@example.com');
     await pressButton('Send to this address');
 
-    expect(await screen.findByText('partner@example.com')).toBeOnTheScreen();
+    expect(await screen.findByText(formatWrappableEmail('partner@example.com'))).toBeOnTheScreen();
   });
 
   test('resends the invite of a customer who has not joined', async () => {

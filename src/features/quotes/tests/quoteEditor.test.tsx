@@ -8,6 +8,7 @@ import {
 } from '../../../../dev/testing/interactions';
 import { buildLineItem } from '../../../../dev/testing/recordBuilders';
 import * as lineLabels from '../../lineItems/domain/lineLabels';
+import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { addItem, DRAFT, LEAD, openCurrentQuote, openQuotesTab, SENT_QUOTE, setDiscount } from './fixtures';
 
 async function openNewQuote() {
@@ -108,7 +109,7 @@ describe('sending', () => {
 
     await pressButton('Send to customer');
 
-    expect(await screen.findByText('amara@example.com')).toBeOnTheScreen();
+    expect(await screen.findByText(formatWrappableEmail('amara@example.com'))).toBeOnTheScreen();
     expect(screen.getByRole('summary')).toHaveTextContent(/\$1,000\.00/);
   });
 
