@@ -5,13 +5,22 @@ import type { PortalJob } from '../../../shared/domain/records';
 import { splitAddress } from '../../../shared/domain/text';
 import { useOpenRoute } from '../../../shared/navigation';
 import { useRecordsBy, useToday } from '../../../shared/sync';
-import { Card, InfoTile, InfoTileRow, ProgressSteps, StatusPill, Text } from '../../../shared/ui';
+import {
+  Card,
+  InfoTile,
+  InfoTileRow,
+  ProgressSteps,
+  StatusPill,
+  Text,
+  useIsCompactWindow,
+} from '../../../shared/ui';
 import { JobCover, JobStatusPill } from '../../jobs';
 import { summarizeJob } from '../domain/summarizeJob';
 
 /** The house, its stage and its next dates. Opens the Progress tab. */
 export function JobCard({ job }: { job: PortalJob }): ReactNode {
   const openRoute = useOpenRoute();
+  const isCompact = useIsCompactWindow();
   const stages = useRecordsBy('portalJobStage', 'jobId', job.id);
   const progress = calculateJobProgress(stages);
   const { subtitle, facts } = summarizeJob(job, progress, useToday());
@@ -33,11 +42,14 @@ export function JobCard({ job }: { job: PortalJob }): ReactNode {
           <Text variant="secondary">{subtitle}</Text>
         </View>
         <ProgressSteps steps={progress.orderedStages.map(stage => stage.state)} />
-        <InfoTileRow>
-          {facts.map(({ label, value }) => (
-            <InfoTile key={label} label={label} value={value} />
-          ))}
-        </InfoTileRow>
+        {/* At 320 points, a full date needs the extra width to stay on one line. */}
+        <View className={isCompact ? '-mx-2 -mb-2' : 'm-0'}>
+          <InfoTileRow>
+            {facts.map(({ label, value }) => (
+              <InfoTile key={label} label={label} value={value} />
+            ))}
+          </InfoTileRow>
+        </View>
       </View>
     </Card>
   );

@@ -6,7 +6,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useTranslation } from 'react-i18next';
 import type { PortalJob } from '../../../shared/domain/records';
-import { joinDetails } from '../../../shared/domain/text';
+import { joinDetails, splitAddress } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
 import type { RouteTarget } from '../../../shared/navigation';
 import { useMoneyFormatter, useRecordsBy, useToday } from '../../../shared/sync';
@@ -34,7 +34,7 @@ export function useQuoteTasks(): CustomerTask[] {
     .map(quote => ({
       key: quote.id,
       title: t('needsYou.quote'),
-      subtitle: joinDetails(formatMoney(quote.total), quote.snapshot?.siteAddress),
+      subtitle: joinDetails(formatMoney(quote.total), splitAddress(quote.snapshot?.siteAddress ?? '').street),
       icon: FileText,
       route: { name: 'CustomerQuote', params: { quoteId: quote.id } },
     }));

@@ -8,7 +8,7 @@ import { useObservable } from '../../../shared/lib/Observable';
 import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, useWorkspace } from '../../../shared/sync';
-import { Button, Notice, useToast } from '../../../shared/ui';
+import { Button, Text, useToast } from '../../../shared/ui';
 
 export function ResponseButtons({ variationId }: { variationId: string }): ReactNode {
   const { t } = useTranslation('variations');
@@ -30,7 +30,11 @@ export function ResponseButtons({ variationId }: { variationId: string }): React
 
   return (
     <>
-      {isOffline && <Notice tone="warning" message={t('response.offline')} />}
+      {isOffline && (
+        <Text variant="caption" className="-my-1 text-center">
+          {t('response.offline')}
+        </Text>
+      )}
       <View className="flex-row gap-2.5">
         <Button
           label={t('response.decline')}

@@ -1,8 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Variation } from '../../../shared/domain/records';
-import { joinDetails, splitAddress } from '../../../shared/domain/text';
+import { splitAddress } from '../../../shared/domain/text';
 import { formatShortDate } from '../../../shared/i18n/formatDates';
 import { useAppNavigation } from '../../../shared/navigation';
 import { usePermission } from '../../../shared/sync';
@@ -24,6 +25,7 @@ export function VariationDetail({ variation }: { variation: Variation }): ReactN
   const contract = useContract(variation.jobId);
   const menuActions = useWithdrawActions(variation);
   const { id: variationId, number, status, sentAt, signaturePath } = variation;
+  const canRespond = status === 'sent' && !isStaff;
   const pdfButton = status === 'approved' && (
     <Button
       label={t('detail.pdf')}
@@ -35,12 +37,26 @@ export function VariationDetail({ variation }: { variation: Variation }): ReactN
   return (
     <ReadOnlyLineList
       items={variation.items}
-      header={<DetailHeader title={t('numberedTitle', { number })} menuActions={menuActions} />}
-      footer={status === 'sent' && !isStaff ? <ResponseButtons variationId={variationId} /> : pdfButton}
+      header={
+        <DetailHeader
+          title={t('numberedTitle', { number })}
+          subtitle={contract && splitAddress(contract.job.address).street}
+          menuActions={menuActions}
+        />
+      }
+      footer={canRespond ? <ResponseButtons variationId={variationId} /> : pdfButton}
       trailingContent={
         <>
           {variation.items.length > 0 && (
             <TotalBanner total={variation.total} snapshot={contract?.snapshot} />
+          )}
+          {canRespond && (
+            <Button
+              label={t('response.askQuestion')}
+              icon={MessageCircle}
+              variant="link"
+              onPress={() => navigate('JobMessages', { jobId: variation.jobId })}
+            />
           )}
           {signaturePath !== null && (
             <Section title={t('common:signature.title')}>
@@ -56,10 +72,7 @@ export function VariationDetail({ variation }: { variation: Variation }): ReactN
     >
       <VariationHeading
         variation={variation}
-        caption={joinDetails(
-          contract && splitAddress(contract.job.address).street,
-          sentAt && t('detail.sentOn', { date: formatShortDate(sentAt) }),
-        )}
+        caption={sentAt ? t('detail.sentOn', { date: formatShortDate(sentAt) }) : t('detail.notSent')}
       />
       {status === 'sent' && <EmailHoldNotice jobId={variation.jobId} subject="variation" />}
       <VariationOutcome variation={variation} />

@@ -4,6 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitAddress } from '../../../shared/domain/text';
+import { sortBy } from '../../../shared/lib/collections';
 import { type ScreenProps, useAppNavigation } from '../../../shared/navigation';
 import { usePermission, useRecordsBy } from '../../../shared/sync';
 import {
@@ -15,7 +16,6 @@ import {
   ListRow,
   ListScreen,
   MissingRecordScreen,
-  RecordHeading,
 } from '../../../shared/ui';
 import { ContractPriceCard } from '../components/ContractPriceCard';
 import { VariationRow } from '../components/VariationRow';
@@ -29,9 +29,7 @@ export function JobVariationsScreen({ route }: ScreenProps<'JobVariations'>): Re
   const isStaff = usePermission('actAsStaff');
   const contract = useContract(jobId);
   const allowances = useAllowances(jobId);
-  const variations = [...useRecordsBy('variation', 'jobId', jobId)].sort(
-    (left, right) => right.number - left.number,
-  );
+  const variations = sortBy(useRecordsBy('variation', 'jobId', jobId), ({ number }) => number, 'descending');
 
   if (!contract) {
     return <MissingRecordScreen title={t('list.title')} />;
@@ -39,7 +37,7 @@ export function JobVariationsScreen({ route }: ScreenProps<'JobVariations'>): Re
   const closedVariations = variations.filter(variation => !isPending(variation) && !isApproved(variation));
   return (
     <ListScreen
-      header={<DetailHeader title={t('list.title')} />}
+      header={<DetailHeader title={t('list.title')} subtitle={splitAddress(contract.job.address).street} />}
       footer={
         isStaff && (
           <Button label={t('list.add')} icon={Plus} onPress={() => navigate('VariationEditor', { jobId })} />
@@ -59,7 +57,6 @@ export function JobVariationsScreen({ route }: ScreenProps<'JobVariations'>): Re
         />
       }
     >
-      <RecordHeading title={splitAddress(contract.job.address).street} />
       <ContractPriceCard contract={contract} />
       {allowances.length > 0 && (
         <ListGroup>

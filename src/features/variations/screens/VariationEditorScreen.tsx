@@ -7,7 +7,7 @@ import { splitAddress } from '../../../shared/domain/text';
 import { SubmitButton, TextField } from '../../../shared/forms';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
-import { Button, DetailHeader, Notice } from '../../../shared/ui';
+import { Button, DetailHeader, Notice, useTheme } from '../../../shared/ui';
 import { LineItemList, ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { VariationDetail } from '../components/VariationDetail';
 import { useContract } from '../hooks/contractHooks';
@@ -21,7 +21,8 @@ interface VariationEditorProps {
 }
 
 function VariationEditor({ params, variation, onWithdrawn }: VariationEditorProps): ReactNode {
-  const { t } = useTranslation('variations');
+  const { t } = useTranslation(['variations', 'common']);
+  const { isLargeText } = useTheme();
   const contract = useContract(params.jobId);
   const menuActions = useWithdrawActions(variation, onWithdrawn);
   const { form, items, total, setItems, saveDraft } = useVariationEditor(params, variation);
@@ -39,7 +40,12 @@ function VariationEditor({ params, variation, onWithdrawn }: VariationEditorProp
     trailingContent: <TotalBanner total={total} snapshot={contract?.snapshot} />,
     footer: (
       <View className="flex-row items-end gap-2.5">
-        <Button label={t('editor.save')} variant="secondary" onPress={saveDraft} className="flex-1" />
+        <Button
+          label={t(isLargeText ? 'common:actions.save' : 'editor.save')}
+          variant="secondary"
+          onPress={saveDraft}
+          className="flex-1"
+        />
         <View className="flex-1 gap-3">
           <SubmitButton form={form} label={t('editor.send')} icon={Send} />
         </View>
