@@ -108,8 +108,8 @@ function HandoverOverview({ viewModel }: { viewModel: HandoverViewModel }): Reac
       {jobStatus === 'handover' && <UnpaidBalanceNotice jobId={handover.jobId} />}
       {!isSigned && jobStatus !== 'handover' && <RemainingStagesCard viewModel={viewModel} />}
       {!isSigned && !canEdit && !isCustomer && <Notice tone="neutral" message={t('readOnly')} />}
-      <HandoverChecklist viewModel={viewModel} />
       <DefectsSection viewModel={viewModel} />
+      <HandoverChecklist viewModel={viewModel} />
     </Screen>
   );
 }

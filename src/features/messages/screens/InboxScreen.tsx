@@ -12,20 +12,20 @@ import {
   ListScreen,
   NoMatchesState,
   SearchField,
-  useTheme,
+  useIsCompactWindow,
 } from '../../../shared/ui';
 import { ThreadPreview } from '../components/ThreadPreview';
 import { type InboxEntry, useInboxScreen } from '../hooks/inboxHooks';
 
 function InboxRow({ entry: { job, thread } }: { entry: InboxEntry }): ReactNode {
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactWindow();
   const customerName = useRecord('lead', job.leadId)?.name ?? '';
   return (
     <ThreadPreview
       jobId={job.id}
       thread={thread}
       title={splitAddress(job.address).street}
-      leading={!isLargeText && <Avatar name={customerName} tone={thread?.unreadCount ? 'info' : 'neutral'} />}
+      leading={!isCompact && <Avatar name={customerName} tone={thread?.unreadCount ? 'info' : 'neutral'} />}
       placeholder={customerName}
     />
   );

@@ -74,6 +74,8 @@ export function EventRow({
     <ListRow
       title={title}
       subtitle={subtitle}
+      // A reopened stage's reason is shown nowhere else.
+      maxLineCount={isInJobHistory ? 0 : 3}
       leading={<IconTile {...EVENT_ICONS[event.kind]} />}
       onPress={() => openEvent(event)}
     />
