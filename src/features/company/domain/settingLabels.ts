@@ -24,7 +24,7 @@ export function formatSettings(fields: CompanyFields): Record<SettingName, strin
     allowanceMarginPercent: t('company:settings.allowanceMargin', {
       rate: Number(fields.allowanceMarginPercent),
     }),
-    handoverChecklist: fields.handoverChecklist.map(text => `• ${text}`).join('\n'),
+    handoverChecklist: fields.handoverChecklist.join(', '),
   };
 }
 

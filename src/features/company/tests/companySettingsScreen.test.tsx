@@ -118,3 +118,9 @@ test('is read-only for a supervisor', async () => {
   await screen.findByText('365 days after handover');
   expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
 });
+
+test('lists the handover checklist for a supervisor', async () => {
+  await openSettings('supervisor', /^Handover checklist/);
+
+  expect(await screen.findByText('Keys and remotes')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { type AppForm, FieldFrame } from '../../../shared/forms';
-import { Icon, IconTile, ListGroup, ListRow } from '../../../shared/ui';
+import { Icon, IconTile, ListGroup, ListRow, useIsCompactWindow } from '../../../shared/ui';
 import type { InviteFields } from '../domain/inviteSchema';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 
@@ -17,6 +17,7 @@ const ROLE_ICONS = { sales: Handshake, supervisor: HardHat, admin: ShieldCheck }
 export function RoleField({ form }: { form: AppForm<InviteFields> }): ReactNode {
   const { t } = useTranslation('staff');
   const { field } = useController({ control: form.control, name: 'role' });
+  const isCompact = useIsCompactWindow();
   const roleOptions = useRoleOptions();
   return (
     <FieldFrame label={t('form.role')}>
@@ -38,7 +39,9 @@ export function RoleField({ form }: { form: AppForm<InviteFields> }): ReactNode 
                   title={label}
                   subtitle={description}
                   maxLineCount={0}
-                  leading={<IconTile icon={ROLE_ICONS[value]} tone={isSelected ? 'info' : 'neutral'} />}
+                  leading={
+                    !isCompact && <IconTile icon={ROLE_ICONS[value]} tone={isSelected ? 'info' : 'neutral'} />
+                  }
                   trailing={
                     <Icon
                       icon={isSelected ? CircleCheck : Circle}

@@ -40,9 +40,9 @@ export function RejectionCard({
       {dependants.map(dependant => (
         <EntryContent key={dependant.id} entry={dependant} />
       ))}
-      <View className="flex-row gap-3">
-        <Button label={t('changes.discard')} variant="secondary" onPress={onDiscard} className="flex-1" />
-        <Button label={t('common:actions.retry')} onPress={onRetry} className="flex-1" />
+      <View className="flex-row flex-wrap gap-3">
+        <Button label={t('changes.discard')} variant="secondary" onPress={onDiscard} className="grow" />
+        <Button label={t('common:actions.retry')} onPress={onRetry} className="grow" />
       </View>
       {dependants.length > 0 && !entry.isCreate && (
         <Button label={t('changes.skip')} variant="link" onPress={onSkip} />
