@@ -14,6 +14,7 @@ import {
   SearchField,
   Skeleton,
   TabHeader,
+  useIsCompactWindow,
 } from '../../../shared/ui';
 import { SetupChecklistLink } from '../../setupChecklist';
 import { LeadRow } from '../components/LeadRow';
@@ -37,6 +38,7 @@ export function LeadsScreen(): ReactNode {
     addLead,
     importLeads,
   } = useLeadsScreen();
+  const isCompact = useIsCompactWindow();
   const header = (
     <TabHeader
       title={t('list.title')}
@@ -59,7 +61,7 @@ export function LeadsScreen(): ReactNode {
       <Screen header={header} isRefreshable>
         <SetupChecklistLink />
         <EmptyState
-          housePhase="frame"
+          housePhase={isCompact ? undefined : 'frame'}
           title={t('list.emptyTitle')}
           message={t(canAddLead ? 'list.emptyMessage' : 'list.emptyReadOnlyMessage')}
         >
