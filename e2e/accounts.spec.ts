@@ -76,13 +76,12 @@ test('resetting and changing a password each sign out the other phone', async ({
 
 test('one account works in two companies, and carries on after one deactivates it', async ({
   server,
-  openApp,
+  signInAs,
 }) => {
   const [banksia, wattle] = await Promise.all([createCompany(server), createCompany(server)]);
   await wattle.admin.api.sendRequest(buildRequest('patch', '/company', { body: { name: 'Wattle Homes' } }));
   const { email } = banksia.sales;
-  const app = await openApp();
-  await app.signIn(email, TEST_PASSWORD);
+  const app = await signInAs(banksia.sales);
 
   await test.step('leave a change unsent in the first company', async () => {
     await app.page.route(`${server.apiUrl}/me`, route => route.abort());
@@ -130,15 +129,11 @@ test('one account works in two companies, and carries on after one deactivates i
 
 test('deactivation signs a consultant out and offers to reassign their leads', async ({
   server,
-  openApp,
+  signInAs,
 }) => {
   const { admin, sales } = await createCompany(server);
   await createLead(sales, { name: 'Tuan Nguyen', phone: '0412 345 678' });
-  const [adminApp, salesApp] = await Promise.all([openApp(), openApp()]);
-  await Promise.all([
-    adminApp.signIn(admin.email, TEST_PASSWORD),
-    salesApp.signIn(sales.email, TEST_PASSWORD),
-  ]);
+  const [adminApp, salesApp] = await Promise.all([signInAs(admin), signInAs(sales)]);
 
   await openFromMore(adminApp, /^Staff/);
   await adminApp.pressButton(/^Test Consultant/);

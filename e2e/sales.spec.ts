@@ -1,9 +1,4 @@
-import {
-  createCompany,
-  fetchStaffRecords,
-  generateEmail,
-  TEST_PASSWORD,
-} from '../dev/testing/arrangeCompany';
+import { createCompany, fetchStaffRecords, generateEmail } from '../dev/testing/arrangeCompany';
 import { createLead } from '../dev/testing/arrangeJob';
 import type { AppPage } from './support/AppPage';
 import { chooseSpreadsheet } from './support/chooseSpreadsheet';
@@ -54,15 +49,14 @@ async function countTaps({ page }: AppPage, performSteps: () => Promise<void>): 
 }
 
 test('a consultant imports prices, builds a template and quotes a whole house', async ({
-  openApp,
   server,
+  signInAs,
 }) => {
   test.slow();
   const { sales } = await createCompany(server);
   await createLead(sales, { name: 'Mei Lin', email: generateEmail('mei') });
   const buyer = await createLead(sales, { name: 'Amara Okafor', email: generateEmail('amara') });
-  const app = await openApp();
-  await app.signIn(sales.email, TEST_PASSWORD);
+  const app = await signInAs(sales);
 
   await test.step('import the price list', async () => {
     await app.openTab('More');

@@ -74,13 +74,13 @@ def run_worker_in_thread(settings: Settings) -> Iterator[None]:
 
 
 @contextmanager
-def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Iterator[dict[str, object]]:
+def run_test_server(*, should_seed: bool) -> Iterator[dict[str, object]]:
     with (
         open_temporary_database() as database_url,
         TemporaryDirectory(prefix="ridgecap-files-") as storage_directory,
         socket.create_server((HOST, 0)) as smtp_socket,
-        socket.create_server((HOST, inbox_port)) as inbox_socket,
-        socket.create_server((HOST, api_port)) as api_socket,
+        socket.create_server((HOST, 0)) as inbox_socket,
+        socket.create_server((HOST, 0)) as api_socket,
     ):
         migrate_database(database_url)
         settings = create_local_settings(
@@ -104,8 +104,6 @@ def run_test_server(*, api_port: int, inbox_port: int, should_seed: bool) -> Ite
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--api-port", type=int, default=0, help="default: a free port")
-    parser.add_argument("--inbox-port", type=int, default=0, help="default: a free port")
     parser.add_argument("--seed", action="store_true", help="create the demo company")
     arguments = parser.parse_args()
 
@@ -114,9 +112,7 @@ def main() -> None:
         signal.signal(signal_number, lambda _number, _frame: stop_event.set())
 
     minimize_password_cost()
-    with run_test_server(
-        api_port=arguments.api_port, inbox_port=arguments.inbox_port, should_seed=arguments.seed
-    ) as description:
+    with run_test_server(should_seed=arguments.seed) as description:
         print(json.dumps(description), flush=True)
         stop_event.wait()
 

@@ -12,10 +12,10 @@ export const leadRoutes = [
     const phone = body.phone ? parsePhone(body.phone, country) : null;
     checkRule(phone || !body.phone, 'invalid_phone', `phone is not a valid number for country=${country}`);
     checkRule(phone || email, 'contact_required', 'a lead requires phone or email');
-    const assigneeId = body.assigneeId ?? context.mutationContext.memberId;
+    const assigneeId = body.assigneeId ?? context.actor.id;
     const followUpOn = body.followUpOn ?? null;
     const fields = { name, phone, email, siteAddress, source, notes, assigneeId, followUpOn };
-    createLead.applyLocally(context.records, { id, fields }, context.mutationContext);
+    context.applyMutation(createLead, { id, fields });
     return context.getRecord('lead', id);
   }),
 

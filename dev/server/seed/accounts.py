@@ -7,7 +7,7 @@ from dev.server.seed.outbox import read_latest_code
 from dev.server.seed.timeline import Process
 from ridgecap.accounts.access_tokens import decode_access_token
 
-FIRST_UNREAD_DAY = -13
+CUSTOMER_FIRST_UNREAD_DAY = -13
 DEMO_ACCOUNTS: list[dict[str, str]] = json.loads(
     (PROJECT_DIRECTORY / "dev" / "demo-accounts.json").read_bytes()
 )
@@ -32,19 +32,19 @@ async def build_credentials(context: SeedContext, email: str) -> JsonObject:
 
 async def register_account(context: SeedContext, *, email: str, name: str) -> ApiClient:
     client = context.create_client()
-    await client.send("POST", "/auth/register/code", {"email": email})
+    await client.send_request("POST", "/auth/register/code", {"email": email})
     credentials = await build_credentials(context, email)
-    session = await client.send("POST", "/auth/register", {**credentials, "name": name})
+    session = await client.send_request("POST", "/auth/register", {**credentials, "name": name})
     return create_session_client(context, session)
 
 
 async def redeem_invite(context: SeedContext, email: str) -> ApiClient:
     credentials = await build_credentials(context, email)
-    session = await context.create_client().send("POST", "/auth/invite/redeem", credentials)
+    session = await context.create_client().send_request("POST", "/auth/invite/redeem", credentials)
     return create_session_client(context, session)
 
 
 async def simulate_reading_updates(context: SeedContext, member: ApiClient, day: int) -> Process:
     """Leave only the events from `day` onwards unread."""
     yield context.timeline.to_time(day, 6)
-    await member.send("POST", "/updates/read", {"readAt": context.timeline.get_time()})
+    await member.send_request("POST", "/updates/read", {"readAt": context.timeline.get_time()})

@@ -8,4 +8,6 @@ async def simulate_calls(
 ) -> Process:
     for call in calls:
         yield context.timeline.to_time(call.day, 13)
-        await consultant.send("POST", f"/leads/{lead_id}/calls", {"outcome": call.outcome, "note": call.note})
+        await consultant.send_request(
+            "POST", f"/leads/{lead_id}/calls", {"outcome": call.outcome, "note": call.note}
+        )

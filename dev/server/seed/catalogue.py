@@ -14,9 +14,9 @@ async def simulate_catalogue(context: SeedContext) -> Process:
     for photo in DEMO_DATA.option_photos:
         option = context.options[photo.category, photo.option]
         image_path = await admin.upload_image(render_texture(photo.texture, option["hex"]))
-        await admin.send("PATCH", f"/colour-options/{option['id']}", {"imagePath": image_path})
+        await admin.send_request("PATCH", f"/colour-options/{option['id']}", {"imagePath": image_path})
 
     discontinued = DEMO_DATA.discontinued_option
     yield context.timeline.to_time(discontinued.day, 10)
     option = context.options[discontinued.category, discontinued.option]
-    await admin.send("PATCH", f"/colour-options/{option['id']}", {"active": False})
+    await admin.send_request("PATCH", f"/colour-options/{option['id']}", {"active": False})

@@ -16,8 +16,8 @@ async def simulate_checklist_changes(context: SeedContext, job: SeededJob) -> Pr
     for stage in await job.supervisor.list_records(f"/stages?jobId={job.id}"):
         url = f"/stages/{stage['id']}/checklist"
         if text := ADDED_ITEMS.get(stage["name"]):
-            await job.supervisor.send("POST", url, {"text": text})
+            await job.supervisor.send_request("POST", url, {"text": text})
         for item in stage["checklist"]:
             if reason := NOT_APPLICABLE_REASONS.get(item["text"]):
                 body = {"done": True, "notApplicableReason": reason}
-                await job.supervisor.send("PUT", f"{url}/{item['id']}", body)
+                await job.supervisor.send_request("PUT", f"{url}/{item['id']}", body)

@@ -31,7 +31,7 @@ async def simulate_claim(context: SeedContext, job: SeededJob, name: str, draft_
         yield timeline.to_time(issue_day + 1, 9)
         reason = "Your lender asked for a new invoice dated after their inspection."
         body = {"expectedAmount": str(claim.get_invoice().amount), "reason": reason}
-        await admin.send("POST", f"/claims/{claim.id}/void", body)
+        await admin.send_request("POST", f"/claims/{claim.id}/void", body)
         claim = await issue_draft(context, job, name)
     if claim is None or outcome == "unpaid" or payment_day >= 0:
         return
@@ -45,7 +45,7 @@ async def simulate_claim(context: SeedContext, job: SeededJob, name: str, draft_
         "paidOn": timeline.to_date(payment_day),
         "reference": "Loan drawdown" if claim.stage_id else "Bank transfer",
     }
-    await admin.send("POST", "/payments", payment)
+    await admin.send_request("POST", "/payments", payment)
 
 
 async def issue_draft(context: SeedContext, job: SeededJob, name: str) -> Claim | None:

@@ -25,12 +25,14 @@ async def simulate_colours(context: SeedContext, job: SeededJob, spec: ColoursSp
 
     if len(options) == len(selections):
         total = sum(Decimal(option["upgradePrice"]) for option in options.values())
-        await job.customer.send("POST", "/selections/submit", {"jobId": job.id, "expectedTotal": str(total)})
+        await job.customer.send_request(
+            "POST", "/selections/submit", {"jobId": job.id, "expectedTotal": str(total)}
+        )
         context.timeline.add_process(simulate_colour_approval(context, job, spec.day))
 
     if spec.unlock:
         yield context.timeline.to_time(spec.unlock.day, 9)
         selection_id = selection_ids[options[spec.unlock.category]["categoryId"]]
-        await job.supervisor.send(
+        await job.supervisor.send_request(
             "POST", f"/selections/{selection_id}/unlock", {"reason": spec.unlock.reason}
         )

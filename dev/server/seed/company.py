@@ -12,7 +12,7 @@ from dev.server.seed.schedule import create_shutdown
 from dev.server.seed.specs import DEMO_DATA, StaffSpec
 from dev.server.seed.timeline import Process
 
-FIRST_UNREAD_DAY = -1
+STAFF_FIRST_UNREAD_DAY = -1
 
 
 async def simulate_company(context: SeedContext) -> Process:
@@ -21,17 +21,19 @@ async def simulate_company(context: SeedContext) -> Process:
 
     yield timeline.to_time(founder.day, 9)
     account = await register_account(context, email=founder.email, name=founder.name)
-    admin = create_session_client(context, await account.send("POST", "/companies", DEMO_DATA.company))
+    admin = create_session_client(
+        context, await account.send_request("POST", "/companies", DEMO_DATA.company)
+    )
     logo_path = await admin.upload_image(render_logo())
-    await admin.send("PATCH", "/company", {**DEMO_DATA.company_settings, "logoPath": logo_path})
-    await admin.send("PATCH", "/billing-settings", DEMO_DATA.billing_settings)
+    await admin.send_request("PATCH", "/company", {**DEMO_DATA.company_settings, "logoPath": logo_path})
+    await admin.send_request("PATCH", "/billing-settings", DEMO_DATA.billing_settings)
     await create_price_list(admin)
     await create_house_templates(admin)
     await create_shutdown(admin, timeline.today)
     context.staff[founder.key] = admin
 
     timeline.add_process(simulate_catalogue(context))
-    timeline.add_process(simulate_reading_updates(context, admin, FIRST_UNREAD_DAY))
+    timeline.add_process(simulate_reading_updates(context, admin, STAFF_FIRST_UNREAD_DAY))
     for employee in employees:
         timeline.add_process(simulate_employee(context, employee))
 
@@ -41,7 +43,7 @@ async def simulate_employee(context: SeedContext, spec: StaffSpec) -> Process:
     admin = context.staff["admin"]
 
     yield timeline.to_time(spec.day, 9)
-    await admin.send("POST", "/invites", {"email": spec.email, "name": spec.name, "role": spec.role})
+    await admin.send_request("POST", "/invites", {"email": spec.email, "name": spec.name, "role": spec.role})
     if spec.is_pending:
         return
 
@@ -50,7 +52,7 @@ async def simulate_employee(context: SeedContext, spec: StaffSpec) -> Process:
     context.staff[spec.key] = employee
 
     if spec.deactivation_day is None:
-        timeline.add_process(simulate_reading_updates(context, employee, FIRST_UNREAD_DAY))
+        timeline.add_process(simulate_reading_updates(context, employee, STAFF_FIRST_UNREAD_DAY))
     else:
         yield timeline.to_time(spec.deactivation_day, 17)
-        await admin.send("PATCH", f"/members/{employee.member_id}", {"active": False})
+        await admin.send_request("PATCH", f"/members/{employee.member_id}", {"active": False})

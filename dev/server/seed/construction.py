@@ -27,7 +27,7 @@ async def simulate_construction(context: SeedContext, job: SeededJob) -> Process
     yield timeline.to_time(job.spec.contract_day, 15)
     stages = await job.supervisor.list_records(f"/stages?jobId={job.id}")
     start_day = job.spec.start_day
-    await job.supervisor.send("PATCH", f"/jobs/{job.id}", {"startDate": timeline.to_date(start_day)})
+    await job.supervisor.send_request("PATCH", f"/jobs/{job.id}", {"startDate": timeline.to_date(start_day)})
     for stage in stages:
         days = range(start_day, start_day + stage["durationDays"])
         timeline.add_process(simulate_stage(context, job, stage, days))
@@ -64,7 +64,7 @@ async def simulate_stage(context: SeedContext, job: SeededJob, stage: JsonObject
 
     if len(ticks) == len(stage["checklist"]):
         yield timeline.to_time(days[-1], 16)
-        await job.supervisor.send("POST", f"/stages/{stage['id']}/complete")
+        await job.supervisor.send_request("POST", f"/stages/{stage['id']}/complete")
         timeline.add_process(simulate_claim(context, job, stage["name"], days[-1]))
 
 
@@ -84,4 +84,4 @@ async def simulate_note(
         "lng": longitude,
         "sharedWithCustomer": spec.is_shared,
     }
-    await author.send("POST", "/notes", body)
+    await author.send_request("POST", "/notes", body)

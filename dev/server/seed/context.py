@@ -28,18 +28,24 @@ class ApiClient:
     def member_id(self) -> str | None:
         return str(self.claims.member_id) if self.claims else None
 
-    async def send(self, method: str, path: str, body: JsonObject | None = None) -> JsonObject:
+    async def send_request(self, method: str, path: str, body: JsonObject | None = None) -> JsonObject:
         response = await self.http_client.request(
             method, path, json=jsonable_encoder(body), headers=self.build_headers()
         )
         return parse_response(response)
 
     async def list_records(self, path: str) -> list[JsonObject]:
-        return list((await self.send("GET", path))["items"])
+        return list((await self.send_request("GET", path))["items"])
 
     async def upload_image(self, content: bytes) -> str:
         response = await self.http_client.post(
             "/files", files={"file": content}, headers=self.build_headers()
+        )
+        return str(parse_response(response)["path"])
+
+    async def upload_document(self, content: bytes) -> str:
+        response = await self.http_client.post(
+            "/document-files", content=content, headers=self.build_headers()
         )
         return str(parse_response(response)["path"])
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 import typst
 
-from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob, parse_response
+from dev.server.seed.context import ApiClient, JsonObject, SeedContext, SeededJob
 from dev.server.seed.timeline import Process
 from ridgecap.documents.models import DocumentCategory
 from ridgecap.pdf.formatting import format_date
@@ -51,7 +51,7 @@ OCCUPANCY_PERMIT = NoticeSpec(
 async def simulate_documents(context: SeedContext, job: SeededJob, address: str) -> Process:
     timeline = context.timeline
     admin = context.staff["admin"]
-    company_name = (await admin.send("GET", "/company"))["name"]
+    company_name = (await admin.send_request("GET", "/company"))["name"]
 
     async def add_notice(spec: NoticeSpec) -> None:
         issue_date = format_date(timeline.get_time())
@@ -71,8 +71,8 @@ async def simulate_documents(context: SeedContext, job: SeededJob, address: str)
     revision_day = job.spec.contract_day + REVISION_DELAY_DAYS
     if revision_day < 0:
         yield timeline.to_time(revision_day, 14)
-        body = {"documentId": plan["id"], "filePath": await upload_file(admin, render_plan(2))}
-        await admin.send("POST", "/document-revisions", body)
+        body = {"documentId": plan["id"], "filePath": await admin.upload_document(render_plan(2))}
+        await admin.send_request("POST", "/document-revisions", body)
         await add_notice(PERMIT)
     if job.spec.handover:
         yield timeline.to_time(job.spec.handover.day - 1, 14)
@@ -88,13 +88,6 @@ def render_drawing(template_name: str, **data: object) -> bytes:
     )
 
 
-async def upload_file(client: ApiClient, content: bytes) -> str:
-    response = await client.http_client.post(
-        "/document-files", content=content, headers=client.build_headers()
-    )
-    return str(parse_response(response)["path"])
-
-
 async def add_document(
     client: ApiClient,
     job: SeededJob,
@@ -105,4 +98,6 @@ async def add_document(
     is_shared: bool,
 ) -> JsonObject:
     body = {"jobId": job.id, "title": title, "category": category, "sharedWithCustomer": is_shared}
-    return await client.send("POST", "/documents", body | {"filePath": await upload_file(client, content)})
+    return await client.send_request(
+        "POST", "/documents", body | {"filePath": await client.upload_document(content)}
+    )

@@ -25,7 +25,7 @@ async def simulate_job(
         "address": lead["siteAddress"],
         "supervisorId": supervisor.member_id,
     }
-    record = await consultant.send("POST", f"/leads/{lead['id']}/convert", body)
+    record = await consultant.send_request("POST", f"/leads/{lead['id']}/convert", body)
     joint_owner = (
         await add_joint_owner(context, spec.joint_owner, lead["id"], consultant) if spec.joint_owner else None
     )

@@ -9,16 +9,18 @@ async def simulate_request(context: SeedContext, job: SeededJob, spec: RequestSp
     fields = spec.model_dump(include={"title", "description", "area", "priority"})
     photo_paths = await upload_photos(context, job, job.customer, spec.photos)
     body = {**fields, "jobId": job.id, "photoPaths": photo_paths}
-    request = await job.customer.send("POST", "/maintenance-requests", body)
+    request = await job.customer.send_request("POST", "/maintenance-requests", body)
 
     for update in spec.updates:
         yield context.timeline.to_time(update.day, 10)
-        await job.supervisor.send(
+        await job.supervisor.send_request(
             "PATCH", f"/maintenance-requests/{request['id']}", build_changes(context, update)
         )
         if update.reply:
             yield context.timeline.to_time(update.day, 18)
-            await job.customer.send("POST", "/comments", {"requestId": request["id"], "text": update.reply})
+            await job.customer.send_request(
+                "POST", "/comments", {"requestId": request["id"], "text": update.reply}
+            )
 
 
 def build_changes(context: SeedContext, update: RequestUpdateSpec) -> JsonObject:

@@ -27,4 +27,4 @@ async def simulate_running_job(context: SeedContext) -> Process:
         "billedAmount": "120000.00",
         "paidAmount": "98000.00",
     }
-    await admin.send("POST", "/running-jobs", body)
+    await admin.send_request("POST", "/running-jobs", body)

@@ -9,7 +9,7 @@ async def create_shutdown(admin: ApiClient, today: date) -> None:
     """Create the next Christmas break. One in the past would overlap the simulated work."""
     year = today.year if today < date(today.year, 12, 22) else today.year + 1
     period = {"startDate": date(year, 12, 22), "endDate": date(year + 1, 1, 9)}
-    await admin.send("POST", "/shutdowns", {"name": "Christmas break", **period})
+    await admin.send_request("POST", "/shutdowns", {"name": "Christmas break", **period})
 
 
 async def simulate_delay(context: SeedContext, job: SeededJob, spec: DelaySpec, stage_id: str) -> Process:
@@ -22,4 +22,4 @@ async def simulate_delay(context: SeedContext, job: SeededJob, spec: DelaySpec, 
         "note": spec.note,
         "sharedWithCustomer": spec.is_shared,
     }
-    await job.supervisor.send("POST", "/delays", body)
+    await job.supervisor.send_request("POST", "/delays", body)

@@ -21,7 +21,7 @@ async def simulate_variation(
             "items": [item._asdict() for item in spec.items],
             "extraWorkingDays": spec.extra_working_days,
         }
-        draft = await job.supervisor.send("POST", "/variations", body)
+        draft = await job.supervisor.send_request("POST", "/variations", body)
     if spec.status is not VariationStatus.DRAFT:
         context.timeline.add_process(simulate_outcome(context, job, draft, spec))
 
@@ -40,28 +40,28 @@ async def simulate_outcome(
     context: SeedContext, job: SeededJob, draft: JsonObject, spec: OutcomeSpec
 ) -> Process:
     path = f"/variations/{draft['id']}"
-    await job.supervisor.send("POST", f"{path}/send", {"expectedTotal": draft["total"]})
+    await job.supervisor.send_request("POST", f"{path}/send", {"expectedTotal": draft["total"]})
 
     yield context.timeline.to_time(spec.day, 16)
     if spec.status is VariationStatus.APPROVED:
         signature_path = await job.customer.upload_image(render_signature(job.customer_name))
         body = {"signerName": job.customer_name, "signaturePath": signature_path}
-        await job.customer.send("POST", f"{path}/approve", body)
+        await job.customer.send_request("POST", f"{path}/approve", body)
     elif spec.status is VariationStatus.DECLINED:
-        await (job.joint_owner or job.customer).send(
+        await (job.joint_owner or job.customer).send_request(
             "POST", f"{path}/decline", {"reason": spec.decline_reason}
         )
     elif spec.status is VariationStatus.WITHDRAWN:
-        await job.supervisor.send("POST", f"{path}/withdraw")
+        await job.supervisor.send_request("POST", f"{path}/withdraw")
 
 
 async def record_allowance_cost(job: SeededJob, spec: AllowanceCostSpec) -> JsonObject:
     """Return the variation that the cost drafts."""
-    job_record = await job.supervisor.send("GET", f"/jobs/{job.id}")
-    quote = await job.supervisor.send("GET", f"/quotes/{job_record['quoteId']}")
+    job_record = await job.supervisor.send_request("GET", f"/jobs/{job.id}")
+    quote = await job.supervisor.send_request("GET", f"/quotes/{job_record['quoteId']}")
     [item_id] = [item["id"] for item in quote["items"] if item["description"] == spec.allowance]
     body = {"jobId": job.id, "itemId": item_id, "actualCost": spec.actual_cost}
-    await job.supervisor.send("POST", "/allowance-costs", body)
+    await job.supervisor.send_request("POST", "/allowance-costs", body)
     return (await list_variations(job))[-1]
 
 
