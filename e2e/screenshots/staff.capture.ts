@@ -9,14 +9,14 @@ test('staff for an admin', async ({ openApp }) => {
   await captureScreen(app, 'staff-list');
 
   await app.setOffline(true);
-  await app.pressButton(/sales@example.com/);
+  await app.pressButton(/sales.?@example.com/);
   await captureScreen(app, 'staff-member-menu');
 
   await app.pressButton('Change role');
   await captureScreen(app, 'staff-role');
 
   await app.pressButton('Close');
-  await app.pressButton(/sales@example.com/);
+  await app.pressButton(/sales.?@example.com/);
   await app.pressButton('Deactivate');
   await captureScreen(app, 'staff-deactivate');
 

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ScreenMap } from '../../shared/navigation';
 import { withCompleteReplica } from '../../shared/ui';
 import type { AttentionKind } from './domain/attentionKinds';
@@ -12,4 +13,6 @@ declare global {
   }
 }
 
-export const attentionScreens: ScreenMap = { NeedsAttention: withCompleteReplica(AttentionScreen) };
+export const attentionScreens: ScreenMap = {
+  NeedsAttention: withCompleteReplica(AttentionScreen, () => t('attention:title')),
+};

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ScreenMap } from '../../shared/navigation';
 import { withCompleteReplica } from '../../shared/ui';
 import { BillingSettingsScreen } from './screens/BillingSettingsScreen';
@@ -39,5 +40,5 @@ export const claimScreens: ScreenMap = {
   JobClaimSchedule: JobScheduleScreen,
   CompanyClaimSchedule: CompanyScheduleScreen,
   BillingSettings: BillingSettingsScreen,
-  Receivables: withCompleteReplica(ReceivablesScreen),
+  Receivables: withCompleteReplica(ReceivablesScreen, () => t('claims:receivables.title')),
 };

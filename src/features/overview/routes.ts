@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { ScreenMap } from '../../shared/navigation';
 import { withCompleteReplica } from '../../shared/ui';
 import type { Period } from './domain/months';
@@ -17,7 +18,7 @@ declare global {
 }
 
 export const overviewScreens: ScreenMap = {
-  Overview: withCompleteReplica(OverviewScreen),
+  Overview: withCompleteReplica(OverviewScreen, () => t('overview:title')),
   OverviewJobs: OverviewJobsScreen,
   OverviewLeads: OverviewLeadsScreen,
 };

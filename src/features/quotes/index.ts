@@ -1,7 +1,6 @@
 export { quoteMutations } from './application/quoteMutations';
 export { LeadQuoteButton } from './components/LeadQuoteButton';
 export { LeadQuotesSection } from './components/LeadQuotesSection';
-export { formatWrappableEmail } from './domain/formatWrappableEmail';
 export { hasExpired } from './domain/validity';
 export { type PortalAccess, usePortalAccess } from './hooks/usePortalAccess';
 export { useRecipient } from './hooks/useRecipient';

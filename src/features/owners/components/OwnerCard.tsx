@@ -2,9 +2,10 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import type { Member } from '../../../shared/domain/records';
 import { Avatar, Button, Card, IconButton, Text, useTheme } from '../../../shared/ui';
-import { formatWrappableEmail, usePortalAccess } from '../../quotes';
+import { usePortalAccess } from '../../quotes';
 import { AccessLine } from './AccessLine';
 
 interface OwnerCardProps {

@@ -2,10 +2,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import type { Lead, Member } from '../../../shared/domain/records';
 import { useRecord } from '../../../shared/sync';
 import { Button, IconTile, ListRow } from '../../../shared/ui';
-import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { usePortalAccess } from '../hooks/usePortalAccess';
 import { useRecipient } from '../hooks/useRecipient';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import type { Lead, Quote } from '../../../shared/domain/records';
 import { createEmailSchema, EmailField, FormSheet, useAppForm } from '../../../shared/forms';
 import { useMutate, useRejectedPayload } from '../../../shared/sync';
 import { Notice } from '../../../shared/ui';
 import { changeRecipient } from '../application/sendMutations';
-import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { useRecipient } from '../hooks/useRecipient';
 
 interface RecipientSheetProps {

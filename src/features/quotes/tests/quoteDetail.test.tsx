@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressMenuAction, selectOption } from '../../../../dev/testing/interactions';
 import { buildJob, buildLead, buildQuote } from '../../../../dev/testing/recordBuilders';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import type { Quote } from '../../../shared/domain/records';
-import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { CUSTOMER, DRAFT, LEAD, openCurrentQuote, openQuotesTab, SENT_QUOTE, setDiscount } from './fixtures';
 
 const ACCEPTED_QUOTE: Quote = { ...SENT_QUOTE, status: 'accepted' };

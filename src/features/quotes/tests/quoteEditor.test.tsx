@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import {
   fillField,
   openTab,
@@ -8,7 +9,6 @@ import {
 } from '../../../../dev/testing/interactions';
 import { buildLineItem } from '../../../../dev/testing/recordBuilders';
 import * as lineLabels from '../../lineItems/domain/lineLabels';
-import { formatWrappableEmail } from '../domain/formatWrappableEmail';
 import { addItem, DRAFT, LEAD, openCurrentQuote, openQuotesTab, SENT_QUOTE, setDiscount } from './fixtures';
 
 async function openNewQuote() {

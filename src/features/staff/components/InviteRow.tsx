@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import { ActionSheet, Avatar, ListRow, StatusPill, useIsCompactWindow } from '../../../shared/ui';
 import type { StaffInvite } from '../domain/staffRules';
 import { useInviteRow } from '../hooks/useInviteRow';
@@ -14,7 +15,7 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
     <>
       <ListRow
         title={name}
-        subtitle={`${t(`common:roles.${invite.role}`)}\n${invite.email}`}
+        subtitle={`${t(`common:roles.${invite.role}`)}\n${formatWrappableEmail(invite.email)}`}
         leading={!isCompact && <Avatar name={name} />}
         summary={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={canManage && status !== 'saving' ? menu.open : undefined}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import {
   ActionSheet,
   Avatar,
@@ -19,7 +20,9 @@ export function MemberRow({ member }: { member: StaffMember }): ReactNode {
     useMemberRow(member);
   const roleOptions = useRoleOptions();
   const { name } = member;
-  const accountDetail = hasDeletedAccount(member) ? t('member.accountDeleted') : member.email;
+  const accountDetail = hasDeletedAccount(member)
+    ? t('member.accountDeleted')
+    : formatWrappableEmail(member.email);
   const workPill = canReassign ? <StatusPill label={t('status.hasWork')} tone="warning" /> : undefined;
   return (
     <>

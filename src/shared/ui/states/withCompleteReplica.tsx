@@ -1,4 +1,3 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsFirstSyncRunning } from '../../sync';
@@ -12,6 +11,7 @@ import { StateMessage } from './EmptyState';
  */
 export function withCompleteReplica<Props extends object>(
   WrappedScreen: ComponentType<Props>,
+  getTitle: () => string,
 ): ComponentType<Props> {
   return function CompleteReplicaScreen(props: Props): ReactNode {
     const { t } = useTranslation();
@@ -19,9 +19,9 @@ export function withCompleteReplica<Props extends object>(
       return <WrappedScreen {...props} />;
     }
     return (
-      <Screen header={<DetailHeader title={t('states.loading')} />}>
+      <Screen header={<DetailHeader title={getTitle()} />}>
         <StateMessage
-          icon={CloudDownload}
+          housePhase="frame"
           title={t('states.syncingTitle')}
           message={t('states.syncingTotalsMessage')}
         />
