@@ -181,7 +181,7 @@ test('a member of two companies', async ({ openApp, server }) => {
   await invitee.pressButton(/Jarrah Living/);
   await invitee.getByRole('tab', 'Leads').waitFor();
   await invitingAdmin.getByText('Team · 2').waitFor();
-  await invitingAdmin.pressButton(/wattle@example.com/);
+  await invitingAdmin.pressButton(/wattle.?@example.com/);
   await invitingAdmin.pressButton('Deactivate');
   await invitingAdmin.getByRole('alertdialog', 'Deactivate Harriet Stone?').waitFor();
   await invitingAdmin.pressButton('Deactivate');

@@ -59,7 +59,9 @@ function JobDocuments({ job }: { job: PortalJob }): ReactNode {
         title={splitAddress(job.address).street}
         subtitle={totalCount > 0 ? t('list.count', { count: totalCount }) : null}
       />
-      {isSearchable && <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />}
+      {isSearchable && (
+        <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} />
+      )}
     </ListScreen>
   );
 }

@@ -52,7 +52,9 @@ export function HouseTemplatesScreen(): ReactNode {
       emptyState={hasTemplates ? <NoMatchesState /> : noTemplatesState}
       trailingContent={hasTemplates && canEdit && <Text variant="secondary">{t('list.hint')}</Text>}
     >
-      {hasTemplates && <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />}
+      {hasTemplates && (
+        <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} />
+      )}
     </ListScreen>
   );
 }

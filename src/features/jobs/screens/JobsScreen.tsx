@@ -79,7 +79,7 @@ export function JobsScreen({ renderSummary }: JobsScreenProps): ReactNode {
       />
       {query !== null && (
         <View className="px-5 pt-4">
-          <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} autoFocus />
+          <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} autoFocus />
         </View>
       )}
     </>

@@ -79,7 +79,7 @@ export function LeadsScreen(): ReactNode {
       renderItem={lead => <LeadRow lead={lead} isDue={dueLeads.has(lead)} today={today} />}
       emptyState={isLoading ? <Skeleton /> : <NoMatchesState />}
     >
-      <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
+      <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} />
       <FilterChips label={t('list.filter')} options={filterOptions} value={filter} onChange={setFilter} />
     </ListScreen>
   );

@@ -38,7 +38,7 @@ function EmptyPriceListSheet({ onClose }: { onClose(): void }): ReactNode {
 export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNode {
   const { t } = useTranslation(['lineItems', 'common']);
   const formatMoney = useMoneyFormatter();
-  const { itemCount, matches, search } = usePriceListSearch();
+  const { itemCount, matches, query, setQuery } = usePriceListSearch();
   const { visibleSections, chips } = useSectionFilter(matches);
   const visibleItems = visibleSections.flatMap(section => section.lines);
   const [selectedItems, setSelectedItems] = useState<PriceListItem[]>([]);
@@ -64,7 +64,7 @@ export function PriceListSheet({ onAdd, onClose }: PriceListSheetProps): ReactNo
       }
     >
       <View className="gap-2 px-4">
-        <SearchField placeholder={t('priceList.search')} {...search} />
+        <SearchField placeholder={t('priceList.search')} initialValue={query} onChange={setQuery} />
         {chips && <FilterChips {...chips} />}
       </View>
       {groupBySection(visibleItems.slice(0, MAX_RENDERED_ITEM_COUNT)).map(({ name, lines }) => (

@@ -8,7 +8,8 @@ interface PriceListSearch {
   itemCount: number;
   /** Ordered by section, then by description. */
   matches: PriceListItem[];
-  search: { value: string; onChange(query: string): void };
+  query: string;
+  setQuery(query: string): void;
 }
 
 export function usePriceListSearch(): PriceListSearch {
@@ -28,5 +29,5 @@ export function usePriceListSearch(): PriceListSearch {
     return searchIndex.filter(entry => matchesQuery(entry.text)).map(entry => entry.item);
   }, [searchIndex, query]);
 
-  return { itemCount: items.length, matches, search: { value: query, onChange: setQuery } };
+  return { itemCount: items.length, matches, query, setQuery };
 }

@@ -49,7 +49,7 @@ export function MaintenanceScreen(): ReactNode {
       >
         {hasRequests && (
           <>
-            <SearchField placeholder={t('list.search')} value={query} onChange={setQuery} />
+            <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} />
             <FilterChips
               label={t('list.filter')}
               options={filterOptions}

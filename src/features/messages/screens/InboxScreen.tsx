@@ -48,7 +48,7 @@ export function InboxScreen(): ReactNode {
       renderItem={entry => <InboxRow entry={entry} />}
       emptyState={query ? <NoMatchesState /> : emptyState}
     >
-      <SearchField placeholder={t('inbox.search')} value={query} onChange={setQuery} />
+      <SearchField placeholder={t('inbox.search')} initialValue={query} onChange={setQuery} />
       <FilterChips label={t('inbox.filter')} options={filterOptions} value={filter} onChange={setFilter} />
     </ListScreen>
   );

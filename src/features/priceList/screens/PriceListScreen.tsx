@@ -22,7 +22,7 @@ export function PriceListScreen(): ReactNode {
   const navigation = useAppNavigation();
   const formatMoney = useMoneyFormatter();
   const canEdit = usePermission('manageSales');
-  const { itemCount, matches, search } = usePriceListSearch();
+  const { itemCount, matches, query, setQuery } = usePriceListSearch();
   const { visibleSections, chips } = useSectionFilter(matches);
   const sections = visibleSections.map(({ name, lines }) => ({
     key: `section/${name}`,
@@ -53,11 +53,11 @@ export function PriceListScreen(): ReactNode {
       header={<DetailHeader title={t('title')} menuActions={canEdit && hasItems ? [importAction] : []} />}
       footer={canEdit && hasItems && addButton}
       sections={sections}
-      filterKey={`${chips?.value}/${search.value}`}
+      filterKey={`${chips?.value}/${query}`}
       renderItem={item => <PriceListRow item={item} canEdit={canEdit} formatMoney={formatMoney} />}
       emptyState={hasItems ? <NoMatchesState /> : noItemsState}
     >
-      {hasItems && <SearchField placeholder={t('search')} {...search} />}
+      {hasItems && <SearchField placeholder={t('search')} initialValue={query} onChange={setQuery} />}
       {chips && <FilterChips {...chips} />}
     </ListScreen>
   );

@@ -22,7 +22,8 @@ interface QuotesViewModel {
   canCreateQuote: boolean;
   leadPicker: Disclosure;
   sections: ListSection<QuoteSummary>[];
-  search: { value: string; onChange(query: string): void };
+  query: string;
+  setQuery(query: string): void;
   filter: { value: QuoteFilter; options: ChipOption<QuoteFilter>[]; onChange(filter: QuoteFilter): void };
 }
 
@@ -64,7 +65,8 @@ export function useQuotesScreen(): QuotesViewModel {
     canCreateQuote,
     leadPicker,
     sections,
-    search: { value: query, onChange: setQuery },
+    query,
+    setQuery,
     filter: { value: filter, options: filterOptions, onChange: setFilter },
   };
 }

@@ -22,7 +22,8 @@ export function QuotesScreen(): ReactNode {
   const { t } = useTranslation('quotes');
   const formatMoney = useMoneyFormatter();
   const openQuote = useOpenQuote();
-  const { subtitle, hasQuotes, canCreateQuote, leadPicker, sections, search, filter } = useQuotesScreen();
+  const { subtitle, hasQuotes, canCreateQuote, leadPicker, sections, query, setQuery, filter } =
+    useQuotesScreen();
   const createButton = (
     <IconButton icon={Plus} variant="primary" label={t('newTitle')} onPress={leadPicker.open} />
   );
@@ -42,7 +43,7 @@ export function QuotesScreen(): ReactNode {
           <TabHeader title={t('list.title')} subtitle={subtitle} action={canCreateQuote && createButton} />
         }
         sections={sections}
-        filterKey={`${filter.value}/${search.value}`}
+        filterKey={`${filter.value}/${query}`}
         renderItem={({ leadName, quote, status }) => (
           <QuoteRow
             quote={quote}
@@ -57,7 +58,7 @@ export function QuotesScreen(): ReactNode {
       >
         {hasQuotes && (
           <>
-            <SearchField placeholder={t('list.search')} {...search} />
+            <SearchField placeholder={t('list.search')} initialValue={query} onChange={setQuery} />
             <FilterChips label={t('list.filter')} {...filter} />
           </>
         )}

@@ -9,17 +9,16 @@ import { Input } from './Input';
 
 interface SearchFieldProps {
   placeholder: string;
-  /** Read only when the field mounts. */
-  value: string;
+  initialValue: string;
   onChange(value: string): void;
   autoFocus?: boolean;
 }
 
 /** Paints each keystroke at once. The results follow in a render that the next keystroke can interrupt. */
-export function SearchField({ placeholder, value, onChange, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, initialValue, onChange, autoFocus }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const [text, setText] = useState(value);
+  const [text, setText] = useState(initialValue);
 
   function changeText(newText: string): void {
     setText(newText);

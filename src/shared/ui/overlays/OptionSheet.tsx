@@ -34,7 +34,7 @@ function OptionList<Value>({ options, value, onSelect }: OptionListProps<Value>)
     <View role="radiogroup">
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <View className="px-4 pb-2">
-          <SearchField placeholder={t('actions.search')} value={query} onChange={setQuery} />
+          <SearchField placeholder={t('actions.search')} initialValue={query} onChange={setQuery} />
         </View>
       )}
       {matchingOptions.slice(0, MAX_RENDERED_OPTION_COUNT).map(option => (
