@@ -4,9 +4,11 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import { createBrowserServices } from './createBrowserServices';
 import { followFontScale } from './followFontScale';
+import { ignoreClicksAfterDrags } from './ignoreClicksAfterDrags';
 import { reportMissingTranslations } from './reportMissingTranslations';
 
 followFontScale();
+ignoreClicksAfterDrags();
 reportMissingTranslations();
 
 // The end-to-end tests set this key to the address of their own server.
