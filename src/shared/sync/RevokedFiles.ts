@@ -14,6 +14,7 @@ function listPortalFileIds(records: RecordReader): string[] {
       .flatMap(job => listPhotoRecords(records, job.id))
       .flatMap(record => record.photoPaths),
     ...records.listRecords('colourOption').flatMap(option => option.imagePath ?? []),
+    ...records.listRecords('selection').flatMap(selection => selection.lockedOption?.imagePath ?? []),
     ...quotes.flatMap(quote => quote.paperPhotoPath ?? []),
     ...[...variations, ...records.listRecords('handover')].flatMap(record => record.signaturePath ?? []),
   ];

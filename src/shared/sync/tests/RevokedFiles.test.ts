@@ -26,6 +26,7 @@ test.each([
   ['maintenanceRequest', { photoPaths: [PATH] }],
   ['message', { photoPaths: [PATH] }],
   ['colourOption', { imagePath: PATH }],
+  ['selection', { lockedOption: { imagePath: PATH } }],
   ['portalQuote', { paperPhotoPath: PATH }],
   ['handover', { signaturePath: PATH }],
   ['variation', { signaturePath: PATH }],
