@@ -4,8 +4,8 @@ import { DelayFormScreen } from './screens/DelayFormScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** Without `delayId`, it logs a new delay. */
-      DelayForm: { jobId: string; delayId?: string; rejectionId?: string };
+      /** Without `delayId`, it logs a new delay, which `stageId` prefills. */
+      DelayForm: { jobId: string; stageId?: string; delayId?: string; rejectionId?: string };
     }
   }
 }

@@ -12,7 +12,7 @@ import {
   useUnsavedChangesGuard,
 } from '../../../shared/forms';
 import { generateId } from '../../../shared/lib/generateId';
-import { useAppNavigation } from '../../../shared/navigation';
+import { type RouteParams, useAppNavigation } from '../../../shared/navigation';
 import { buildPatch, useMutate, useRecordsBy, useRejectedPayload, useToday } from '../../../shared/sync';
 import { type MenuAction, type SelectOption, useAction, useConfirm, useToast } from '../../../shared/ui';
 import { createDelay, deleteDelay, updateDelay } from '../application/delayMutations';
@@ -29,7 +29,7 @@ interface DelayFormViewModel {
 export function useDelayForm(
   job: Job,
   delay: Delay | undefined,
-  rejectionId: string | undefined,
+  { stageId: initialStageId, rejectionId }: RouteParams['DelayForm'],
 ): DelayFormViewModel {
   const { t } = useTranslation(['delays', 'common']);
   const navigation = useAppNavigation();
@@ -42,7 +42,7 @@ export function useDelayForm(
   // Conflicts are judged against the values that the form opened with.
   const [originalFields] = useState<DelayFields>(
     delay ?? {
-      stageId: (listRemainingStages(orderedStages)[0] ?? currentStage)?.id ?? '',
+      stageId: initialStageId ?? (listRemainingStages(orderedStages)[0] ?? currentStage)?.id ?? '',
       cause: 'rain',
       dayCount: 1,
       occurredOn: today,

@@ -11,7 +11,7 @@ import {
   TextField,
   useLastKnownRecord,
 } from '../../../shared/forms';
-import type { ScreenProps } from '../../../shared/navigation';
+import type { RouteParams, ScreenProps } from '../../../shared/navigation';
 import { useRecord } from '../../../shared/sync';
 import { DetailHeader, ListGroup, MissingRecordScreen, Notice, Screen } from '../../../shared/ui';
 import { DayCountField } from '../components/DayCountField';
@@ -21,12 +21,12 @@ import { useDelayForm } from '../hooks/useDelayForm';
 interface DelayFormProps {
   job: Job;
   delay: Delay | undefined;
-  rejectionId: string | undefined;
+  params: RouteParams['DelayForm'];
 }
 
-function DelayForm({ job, delay, rejectionId }: DelayFormProps): ReactNode {
+function DelayForm({ job, delay, params }: DelayFormProps): ReactNode {
   const { t } = useTranslation(['delays', 'common']);
-  const { form, stageOptions, finishPreview, menuActions } = useDelayForm(job, delay, rejectionId);
+  const { form, stageOptions, finishPreview, menuActions } = useDelayForm(job, delay, params);
   return (
     <Screen
       header={
@@ -70,11 +70,11 @@ function DelayForm({ job, delay, rejectionId }: DelayFormProps): ReactNode {
 
 export function DelayFormScreen({ route }: ScreenProps<'DelayForm'>): ReactNode {
   const { t } = useTranslation('delays');
-  const { jobId, delayId, rejectionId } = route.params;
+  const { jobId, delayId } = route.params;
   const job = useRecord('job', jobId);
   const delay = useLastKnownRecord('delay', delayId);
   if (!job || (delayId && !delay)) {
     return <MissingRecordScreen title={t('form.editTitle')} />;
   }
-  return <DelayForm job={job} delay={delay} rejectionId={rejectionId} />;
+  return <DelayForm job={job} delay={delay} params={route.params} />;
 }

@@ -30,7 +30,7 @@ function StageDetail({ job, stage, rejectionId }: StageDetailProps): ReactNode {
   const reopenSheet = useDisclosure();
   const navigation = useAppNavigation();
   const reopenAction = { label: t('stage.reopen'), icon: RotateCcw, onPress: reopenSheet.open };
-  const openDelayForm = (): void => navigation.navigate('DelayForm', { jobId: job.id });
+  const openDelayForm = (): void => navigation.navigate('DelayForm', { jobId: job.id, stageId: stage.id });
 
   function renderFooter(): ReactNode {
     if (canRecordWork) {

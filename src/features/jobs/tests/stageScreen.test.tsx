@@ -162,6 +162,16 @@ test('a late stage offers to log a delay', async () => {
   expect(await screen.findByRole('heading', { name: 'Log a delay' })).toBeOnTheScreen();
 });
 
+test('a delay is logged against the open stage', async () => {
+  const frame = buildJobStage({ jobId: JOB.id, name: 'Frame', state: 'in_progress' });
+  const lateStage = { ...STAGE, order: 1, plannedStart: '2020-03-02', plannedEnd: '2020-03-13' };
+  await openStage({ jobStage: [frame, lateStage] });
+
+  await pressButton('Log a delay');
+
+  expect(await screen.findByRole('button', { name: 'Stage held up, Lock-up' })).toBeOnTheScreen();
+});
+
 describe('reopening', () => {
   test('needs a reason', async () => {
     await openStage({ jobStage: [COMPLETE_STAGE] });
