@@ -30,7 +30,7 @@ export function MoneyField<Values extends FieldValues>(
       inputMode="decimal"
       leading={<Text color="muted-foreground">{currencySymbol}</Text>}
       {...props}
-      value={amount ? formatMoney(amount).replace(currencySymbol, '').trim() : text}
+      value={amount ? formatMoney(amount).replace(/^\D+|\D+$/g, '') : text}
       selection={selection}
       onFocus={startEditing}
       onBlur={() => setIsFocused(false)}

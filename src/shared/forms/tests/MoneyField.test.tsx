@@ -27,9 +27,9 @@ function PriceForm({ price }: { price: string }) {
   );
 }
 
-async function renderPriceField(price: string) {
+async function renderPriceField(price: string, company = buildCompany()) {
   const phone = new FakePhone();
-  stubPulls(phone.network, 'admin', { company: [buildCompany()] });
+  stubPulls(phone.network, 'admin', { company: [company] });
   const workspace = await openWorkspace(phone, await storeSession(phone, buildSession('admin')));
   await workspace.engine.requestCycle();
   render(
@@ -50,6 +50,12 @@ test('groups the digits of a typed amount on blur', async () => {
   await userEvent.type(input, '485000');
 
   expect(input).toHaveDisplayValue('485,000.00');
+});
+
+test('omits the whole of a currency symbol that has a full stop', async () => {
+  const input = await renderPriceField('1250', buildCompany({ currency: 'DKK', country: 'DK' }));
+
+  expect(input).toHaveDisplayValue('1.250,00');
 });
 
 test('shows the ungrouped text while focused', async () => {
