@@ -150,6 +150,18 @@ async def test_corrected_start_date_after_work_started_resets_original_finish(
     assert response.json()["originalFinish"] == "2027-04-19"
 
 
+async def test_clearing_start_date_before_correcting_it_erases_no_lateness(
+    clock, supervisor_client, job, stages
+):
+    clock.set_time("2027-04-13T02:00:00Z")
+    await supervisor_client.post(f"/stages/{stages[0].id}/complete")
+    await supervisor_client.patch(f"/jobs/{job.id}", json={"startDate": None})
+
+    response = await supervisor_client.patch(f"/jobs/{job.id}", json={"startDate": "2027-04-06"})
+
+    assert response.json()["originalFinish"] == "2027-04-19"
+
+
 async def test_rework_with_no_duration_can_be_given_one(factory, supervisor_client, stages):
     await factory.update_row(stages[0], duration_days=0)
     body = {"durationDays": 2, "expectedValues": {"durationDays": 0}}

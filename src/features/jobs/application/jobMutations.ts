@@ -20,9 +20,12 @@ export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields>
   applyLocally(records, { id, patch }) {
     const previousStartDate = records.getRecord('job', id)?.startDate;
     records.updateRecord('job', id, patch.changes);
-    if (records.getRecord('job', id)?.startDate !== previousStartDate) {
+    const job = records.getRecord('job', id);
+    if (job && job.startDate !== previousStartDate) {
       resetOriginalFinishLocally(records, id);
-      replanJobLocally(records, id, { isStartCorrected: previousStartDate !== null });
+      // `originalDayCount` outlives a cleared start date, so clearing it first erases no lateness.
+      const isStartCorrected = job.startDate !== null && job.originalDayCount !== null;
+      replanJobLocally(records, id, { isStartCorrected });
     }
   },
   describeChange: (records, { id, patch }) => ({
