@@ -31,7 +31,7 @@ test('a screen that was waiting appears when the first sync ends', async () => {
 
   receiveChanges({});
 
-  expect(await screen.findByRole('heading', { name: 'Overview' })).toBeOnTheScreen();
+  expect(await screen.findByText('Win rate')).toBeOnTheScreen();
 });
 
 test('the Jobs tab does not say that nothing needs attention', async () => {
