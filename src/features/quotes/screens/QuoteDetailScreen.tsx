@@ -16,6 +16,7 @@ import {
 import { SaveAsTemplateSheet } from '../../houseTemplates';
 import { ReadOnlyLineList, TotalBanner } from '../../lineItems';
 import { ChangesRow } from '../components/ChangesRow';
+import { ChangesSheet } from '../components/ChangesSheet';
 import { ConditionsRow } from '../components/ConditionsRow';
 import { ConditionsSheet } from '../components/ConditionsSheet';
 import { ExpiryNotice } from '../components/ExpiryNotice';
@@ -47,6 +48,7 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
     detail;
   const today = useToday();
   const conditionsSheet = useDisclosure();
+  const changesSheet = useDisclosure();
   return (
     <>
       <ReadOnlyLineList
@@ -95,9 +97,17 @@ function QuoteDetail({ quote, lead, rejectionId }: QuoteDetailProps): ReactNode 
             subtitle={quote.respondedAt ? null : summarizeConditions(quote)}
           />
           {previousVersion && (
-            <ChangesRow previousVersion={previousVersion} fields={toQuoteFields(quote)} total={quote.total} />
+            <ChangesRow previousVersion={previousVersion} total={quote.total} onPress={changesSheet.open} />
           )}
         </ListGroup>
+        {changesSheet.isOpen && previousVersion && (
+          <ChangesSheet
+            previousVersion={previousVersion}
+            fields={toQuoteFields(quote)}
+            total={quote.total}
+            onClose={changesSheet.close}
+          />
+        )}
         {conditionsSheet.isOpen && <ConditionsSheet quote={quote} onClose={conditionsSheet.close} />}
       </ReadOnlyLineList>
       {openSheetName === 'recipient' && (

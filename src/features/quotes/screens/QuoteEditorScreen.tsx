@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Lead } from '../../../shared/domain/records';
 import { useLastKnownRecord } from '../../../shared/forms';
+import { useDisclosure } from '../../../shared/lib/useDisclosure';
 import type { RouteParams, ScreenProps } from '../../../shared/navigation';
 import {
   Button,
@@ -21,6 +22,7 @@ import {
 import { SaveAsTemplateSheet, TemplatePickerSheet, TemplateShortcuts } from '../../houseTemplates';
 import { LineItemList, TotalBanner } from '../../lineItems';
 import { ChangesRow } from '../components/ChangesRow';
+import { ChangesSheet } from '../components/ChangesSheet';
 import { ConditionsFormSheet } from '../components/ConditionsFormSheet';
 import { ConditionsRow } from '../components/ConditionsRow';
 import { DiscountSheet } from '../components/DiscountSheet';
@@ -38,12 +40,13 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
   const editor = useQuoteEditor(params);
   const { fields, totals, notice, previousVersion, templates, saveDraft, editFields } = editor;
   const { conditionsSheet, discountSheet, sendSheet } = editor;
+  const changesSheet = useDisclosure();
   const hasItems = fields.items.length > 0;
   const detailRows = hasItems && (
     <ListGroup>
       <ConditionsRow subtitle={summarizeConditions(fields)} onPress={conditionsSheet.open} />
       {previousVersion && (
-        <ChangesRow previousVersion={previousVersion} fields={fields} total={totals.total} />
+        <ChangesRow previousVersion={previousVersion} total={totals.total} onPress={changesSheet.open} />
       )}
     </ListGroup>
   );
@@ -108,6 +111,14 @@ function QuoteEditor({ lead, params }: { lead: Lead; params: RouteParams['QuoteE
         )}
         {!isCompact && detailRows}
       </LineItemList>
+      {changesSheet.isOpen && previousVersion && (
+        <ChangesSheet
+          previousVersion={previousVersion}
+          fields={fields}
+          total={totals.total}
+          onClose={changesSheet.close}
+        />
+      )}
       {conditionsSheet.isOpen && (
         <ConditionsFormSheet conditions={fields} onSave={editFields} onClose={conditionsSheet.close} />
       )}
