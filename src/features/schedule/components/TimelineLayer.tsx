@@ -14,7 +14,7 @@ const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, bottom
 
 /** Fills its parent, and pans with the chart. It is decorative: the rows state their dates in text. */
 export function TimelineLayer({ viewport: { scale, offset }, children }: LayerProps): ReactNode {
-  const panStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.value }] }), [offset]);
+  const panStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -offset.value }] }));
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
       <Animated.View style={[styles.layer, { width: scale.width }, panStyle]}>{children}</Animated.View>
@@ -60,6 +60,6 @@ export function StickyLabel({
     const hiddenWidth = clamp(offset.value - left, 0, width);
     const hasRoom = hiddenWidth === 0 || width - hiddenWidth >= MIN_LABELLED_WIDTH;
     return { opacity: hasRoom ? 1 : 0, transform: [{ translateX: hiddenWidth }] };
-  }, [offset, left, width]);
+  });
   return <Animated.View style={style}>{children}</Animated.View>;
 }

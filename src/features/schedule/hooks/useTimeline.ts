@@ -68,10 +68,7 @@ export function useTimeline(
   const focusDay = useSharedValue(toDayNumber(initialDate));
   const minDay = toDayNumber(firstDate) + (FOCUS_POSITION * viewportWidth) / dayWidth;
   const maxDay = minDay + (scale.width - viewportWidth) / dayWidth;
-  const offset = useDerivedValue(
-    () => (clamp(focusDay.value, minDay, maxDay) - minDay) * dayWidth,
-    [focusDay, minDay, maxDay, dayWidth],
-  );
+  const offset = useDerivedValue(() => (clamp(focusDay.value, minDay, maxDay) - minDay) * dayWidth);
 
   // From iOS 26, a drag to the right anywhere on the screen would go back instead of panning.
   const navigation = useAppNavigation();

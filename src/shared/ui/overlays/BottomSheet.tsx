@@ -28,7 +28,7 @@ const styles = StyleSheet.create({ sheet: { flexShrink: 1 } });
 function KeyboardSpacer({ minHeight }: { minHeight: number }): ReactNode {
   // `height` is a translation, so it is negative while the keyboard is open.
   const { height } = useReanimatedKeyboardAnimation();
-  const style = useAnimatedStyle(() => ({ height: Math.max(minHeight, -height.value) }), [height, minHeight]);
+  const style = useAnimatedStyle(() => ({ height: Math.max(minHeight, -height.value) }));
   return <Animated.View style={style} />;
 }
 

@@ -75,7 +75,7 @@ export function ZoomableImage({ uri, viewport, isZoomed, onZoomChange }: Zoomabl
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.value;
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  }, [transform]);
+  });
 
   return (
     <GestureDetector gesture={gesture}>
