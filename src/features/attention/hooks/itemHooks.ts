@@ -59,7 +59,7 @@ export function useColourItems(jobsById: JobsById): AttentionItem[] {
     job,
     formatText: () => ({
       description: t('items.coloursDue', { date: formatShortDate(dueDate) }),
-      status: t('items.daysLate', { count: countDaysBetween(dueDate, today) }),
+      status: t('items.daysOverdue', { count: countDaysBetween(dueDate, today) }),
     }),
     waitingSince: dueDate,
     route: { name: 'JobSelections', params: { jobId: job.id } },

@@ -24,6 +24,11 @@ export function RowsStep({ model, draft }: { model: ImportViewModel; draft: Impo
   const isResult = draft.step === 'result';
   const step = isResult ? 'result' : 'preview';
   const records = t(`kinds.${model.kind}.count`, { count: writtenCount });
+  const remainingCount = draft.report.rows.length - writtenCount - failedCount;
+  const summaries = [
+    failedCount > 0 ? t(`${step}.failedCount`, { count: failedCount }) : t(`${step}.subtitle`),
+    ...(remainingCount > 0 ? [t('remainingCount', { count: remainingCount })] : []),
+  ];
   const previewAction =
     writtenCount > 0
       ? { label: t('preview.confirm', { records }), onPress: model.confirmImport }
@@ -41,7 +46,7 @@ export function RowsStep({ model, draft }: { model: ImportViewModel; draft: Impo
       <ProgressSteps steps={['complete', 'complete', isResult ? 'complete' : 'in_progress']} />
       <RecordHeading
         title={writtenCount > 0 ? t(`${step}.title`, { records }) : t('nothingNew')}
-        subtitle={failedCount > 0 ? t(`${step}.failedCount`, { count: failedCount }) : t(`${step}.subtitle`)}
+        subtitle={summaries.join(' ')}
         action={isResult && <IconTile icon={CircleCheck} tone="success" />}
       />
       {!isResult && <PreviewNotices report={draft.report} />}

@@ -107,6 +107,15 @@ test('goes back from the preview to the columns', async () => {
   expect(await screen.findByText('Check the columns')).toBeOnTheScreen();
 });
 
+test('counts the rows that are neither imported nor refused', async () => {
+  await openImport({ ...LEADS_REPORT, rows: [{ ...LEADS_REPORT.rows[0]!, outcome: 'skipped' }] });
+  await pressButton('Choose a file');
+
+  await pressButton('Preview rows');
+
+  expect(await screen.findByText(/1 row is skipped or already there/)).toBeOnTheScreen();
+});
+
 test('blocks the preview while a required column is missing', async () => {
   await openImport({ ...LEADS_REPORT, missingFields: ['name'] });
 

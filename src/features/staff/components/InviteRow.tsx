@@ -15,6 +15,7 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactNode {
     <>
       <ListRow
         title={name}
+        maxLineCount={0}
         subtitle={`${t(`common:roles.${invite.role}`)}\n${formatWrappableEmail(invite.email)}`}
         leading={!isCompact && <Avatar name={name} />}
         summary={<StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}

@@ -30,6 +30,7 @@ export function MemberRow({ member }: { member: StaffMember }): ReactNode {
         title={isCurrentMember ? t('member.ownName', { name }) : name}
         titleColor={member.active ? 'foreground' : 'muted-foreground'}
         subtitle={`${t(`common:roles.${member.role}`)}\n${accountDetail}`}
+        maxLineCount={0}
         leading={!isCompact && <Avatar name={name} tone={member.active ? 'info' : 'neutral'} />}
         summary={isSaving ? <StatusPill label={t('status.saving')} tone="neutral" /> : workPill}
         onPress={menuActions.length > 0 ? menu.open : undefined}
