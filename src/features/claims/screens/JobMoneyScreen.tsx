@@ -12,6 +12,7 @@ import {
   RecordHeading,
   Screen,
   Section,
+  Text,
 } from '../../../shared/ui';
 import { AmountText } from '../components/AmountText';
 import { ClaimCard } from '../components/ClaimCard';
@@ -58,6 +59,7 @@ function JobMoney({ account }: { account: JobAccount }): ReactNode {
               />
             ))}
           </ListGroup>
+          <Text variant="caption">{t('money.upcomingHint')}</Text>
         </Section>
       )}
       <PaymentsSection payments={account.payments} />

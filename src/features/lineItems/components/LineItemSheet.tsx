@@ -15,7 +15,7 @@ import {
   useAppForm,
 } from '../../../shared/forms';
 import { useMoneyFormatter } from '../../../shared/sync';
-import { Button, IconButton, Text, useTheme } from '../../../shared/ui';
+import { Button, IconButton, Text, useIsCompactWindow } from '../../../shared/ui';
 import { calculateTypedLineTotal } from '../domain/lineAmounts';
 import { formatQuantity, formatSignedMoney } from '../domain/lineLabels';
 import { createLineItemSchema, type LineItemFormValues } from '../domain/lineSchemas';
@@ -84,7 +84,7 @@ function PositionField({ form, itemCount }: FormProps & { itemCount: number }): 
 
 export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineItemSheetProps): ReactNode {
   const { t } = useTranslation('lineItems');
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactWindow();
   const { id, ...fields } = item;
   const sectionItems = items.filter(({ section }) => section === item.section);
   const index = sectionItems.findIndex(other => other.id === id);
@@ -143,8 +143,8 @@ export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineIt
         </View>
       </View>
       <UnitChips form={form} name="unit" />
-      <View className={clsx('gap-3', !isLargeText && 'flex-row')}>
-        <View className={clsx(!isLargeText && 'flex-1')}>
+      <View className={clsx('gap-3', !isCompact && 'flex-row')}>
+        <View className={clsx(!isCompact && 'flex-1')}>
           <MoneyField
             form={form}
             name="unitPrice"
@@ -152,7 +152,7 @@ export function LineItemSheet({ item, items, onSave, onRemove, onClose }: LineIt
             onSubmitEditing={form.submit}
           />
         </View>
-        <View className={clsx(!isLargeText && 'flex-1')}>
+        <View className={clsx(!isCompact && 'flex-1')}>
           <LineTotal form={form} />
         </View>
       </View>

@@ -255,7 +255,7 @@ describe('chart', () => {
     await renderCompany();
     await openChart();
 
-    await pressButton('Starts 2 Mar 2099 · finishes 13 Mar 2099');
+    await pressButton('Starts 2 Mar 2099 · home done 13 Mar 2099');
 
     expect(await screen.findByText('Start on site 2 Mar 2099')).toBeOnTheScreen();
   });
