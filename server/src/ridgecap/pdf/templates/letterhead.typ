@@ -32,6 +32,10 @@
 // Typst never breaks inside a word, so a long URL or product code would overrun its column.
 // This splits each word longer than `max-length` into boxes. A zero-width space would alter copied text.
 #let wrappable-text(value, max-length: 24) = {
+  // Compiling the regex for every value would double the time of a long document.
+  if value.split().all(word => word.len() <= max-length) {
+    return value
+  }
   show regex("[!-~\\p{Latin}\\p{Greek}\\p{Cyrillic}]{" + str(max-length + 1) + ",}"): word => {
     word.text.clusters().chunks(6).map(chunk => box(chunk.join())).join()
   }
