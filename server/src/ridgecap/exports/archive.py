@@ -1,16 +1,18 @@
 """Writing an export's ZIP archive to a temporary file, one entry at a time, and storing it."""
 
+import asyncio
 import csv
 from collections.abc import AsyncIterator, Iterable
 from io import TextIOWrapper
 from pathlib import Path
 from tempfile import TemporaryFile
+from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 from zoneinfo import ZoneInfo
 
 from ridgecap.claims.accounting import build_accounting_csv
 from ridgecap.claims.schemas import AccountingQuery
-from ridgecap.exports.documents import list_documents
+from ridgecap.exports.documents import DocumentLoader, DocumentSource, list_documents, render_document
 from ridgecap.exports.member_context import load_member_context
 from ridgecap.exports.models import Export
 from ridgecap.exports.progress import ExportProgress
@@ -25,6 +27,8 @@ from ridgecap.transactions.context import Context
 README_TEMPLATE = Path(__file__).with_name("archive_readme.txt").read_text(encoding="utf-8")
 # S3 accepts 10,000 parts, which limits an archive to 156 GiB.
 UPLOAD_PART_BYTES = 16 * 1024 * 1024
+# Enough to keep the render threads busy. A loaded document holds its images in memory.
+MAX_PENDING_DOCUMENT_COUNT = 4
 
 
 async def store_archive(resources: Resources, export: Export) -> int:
@@ -55,10 +59,7 @@ async def write_entries(archive: ZipFile, resources: Resources, export: Export) 
         for table in tables:
             await write_table(archive, context, table, stream_rows(context, table, uploads_by_path))
             await progress.finish_step()
-        for render_document, record_id in documents:
-            document = await render_document(context, resources.object_store, record_id)
-            archive.writestr(document.archive_name, document.content)
-            await progress.finish_step()
+        await write_documents(archive, resources, context, documents, progress)
     await write_uploads(archive, resources, uploads_by_path.values(), progress)
 
 
@@ -84,6 +85,29 @@ async def write_table(
         writer.writerow(table.headers)
         async for row in rows:
             writer.writerow(row)
+
+
+async def write_documents(
+    archive: ZipFile,
+    resources: Resources,
+    context: Context,
+    documents: Iterable[tuple[DocumentLoader, UUID]],
+    progress: ExportProgress,
+) -> None:
+    """A session runs one query at a time, so documents load in turn while earlier ones render in threads."""
+    pending_slots = asyncio.Semaphore(MAX_PENDING_DOCUMENT_COUNT)
+
+    async def write_document(source: DocumentSource) -> None:
+        document = await render_document(source)
+        archive.writestr(document.archive_name, document.content)
+        pending_slots.release()
+
+    async with asyncio.TaskGroup() as task_group:
+        for load_document, record_id in documents:
+            await pending_slots.acquire()
+            source = await load_document(context, resources.object_store, record_id)
+            task_group.create_task(write_document(source))
+            await progress.finish_step()
 
 
 async def write_uploads(

@@ -1,6 +1,6 @@
-"""The PDFs of an export. A record type that has a PDF adds its renderer to DOCUMENT_RENDERERS."""
+"""The PDFs of an export. A record type that has a PDF adds its loader to DOCUMENT_LOADERS."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Mapping
 from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID
@@ -23,65 +23,67 @@ from ridgecap.variations.visibility import select_approved_variations
 
 
 @dataclass(frozen=True)
-class RenderedDocument:
+class DocumentSource:
     # Unique within the company. It is extracted as a path, so it must not contain users' text.
+    archive_name: str
+    template_name: str
+    data: Mapping[str, object]
+
+
+@dataclass(frozen=True)
+class RenderedDocument:
     archive_name: str
     content: bytes
 
 
-DocumentRenderer = Callable[[Context, ObjectStore, UUID], Awaitable[RenderedDocument]]
+DocumentLoader = Callable[[Context, ObjectStore, UUID], Awaitable[DocumentSource]]
 
 
-async def render_quote(context: Context, object_store: ObjectStore, quote_id: UUID) -> RenderedDocument:
+async def load_quote(context: Context, object_store: ObjectStore, quote_id: UUID) -> DocumentSource:
     quote = await build_quote_document(context, object_store, quote_id)
-    content = await render_pdf("quote.typ", asdict(quote))
-    return RenderedDocument(f"quotes/{quote.reference}-v{quote.version}.pdf", content)
+    return DocumentSource(f"quotes/{quote.reference}-v{quote.version}.pdf", "quote.typ", asdict(quote))
 
 
-async def render_variation(
-    context: Context, object_store: ObjectStore, variation_id: UUID
-) -> RenderedDocument:
+async def load_variation(context: Context, object_store: ObjectStore, variation_id: UUID) -> DocumentSource:
     variation = await build_variation_document(context, object_store, variation_id)
-    content = await render_pdf("variation.typ", asdict(variation))
-    return RenderedDocument(f"variations/{variation.filename}", content)
+    return DocumentSource(f"variations/{variation.filename}", "variation.typ", asdict(variation))
 
 
-async def render_invoice(context: Context, object_store: ObjectStore, claim_id: UUID) -> RenderedDocument:
+async def load_invoice(context: Context, object_store: ObjectStore, claim_id: UUID) -> DocumentSource:
     invoice = await build_invoice_document(context, object_store, claim_id)
-    content = await render_pdf("invoice.typ", asdict(invoice))
-    return RenderedDocument(f"invoices/{invoice.reference}.pdf", content)
+    return DocumentSource(f"invoices/{invoice.reference}.pdf", "invoice.typ", asdict(invoice))
 
 
-async def render_colour_schedule(
-    context: Context, object_store: ObjectStore, job_id: UUID
-) -> RenderedDocument:
+async def load_colour_schedule(context: Context, object_store: ObjectStore, job_id: UUID) -> DocumentSource:
     schedule = await build_colour_schedule(context, object_store, job_id)
-    content = await render_pdf("colour_schedule.typ", asdict(schedule))
-    return RenderedDocument(f"paperwork/{schedule.filename}", content)
+    return DocumentSource(f"paperwork/{schedule.filename}", "colour_schedule.typ", asdict(schedule))
 
 
-async def render_certificate(
-    context: Context, object_store: ObjectStore, handover_id: UUID
-) -> RenderedDocument:
+async def load_certificate(context: Context, object_store: ObjectStore, handover_id: UUID) -> DocumentSource:
     certificate = await build_handover_certificate(context, object_store, handover_id)
-    content = await render_pdf("handover_certificate.typ", asdict(certificate))
-    return RenderedDocument(f"paperwork/{certificate.filename}", content)
+    return DocumentSource(
+        f"paperwork/{certificate.filename}", "handover_certificate.typ", asdict(certificate)
+    )
 
 
 # Each query selects the records that have a PDF.
-DOCUMENT_RENDERERS: list[tuple[Callable[[Member], Select[Any]], DocumentRenderer]] = [
-    (select_visible_quotes, render_quote),
-    (select_approved_variations, render_variation),
-    (select_numbered_claims, render_invoice),
-    (select_jobs_with_choices, render_colour_schedule),
-    (select_signed_handovers, render_certificate),
+DOCUMENT_LOADERS: list[tuple[Callable[[Member], Select[Any]], DocumentLoader]] = [
+    (select_visible_quotes, load_quote),
+    (select_approved_variations, load_variation),
+    (select_numbered_claims, load_invoice),
+    (select_jobs_with_choices, load_colour_schedule),
+    (select_signed_handovers, load_certificate),
 ]
 
 
-async def list_documents(context: Context) -> list[tuple[DocumentRenderer, UUID]]:
-    documents: list[tuple[DocumentRenderer, UUID]] = []
-    for select_records, renderer in DOCUMENT_RENDERERS:
+async def list_documents(context: Context) -> list[tuple[DocumentLoader, UUID]]:
+    documents: list[tuple[DocumentLoader, UUID]] = []
+    for select_records, load_document in DOCUMENT_LOADERS:
         query = select_records(context.actor)
         record_ids = await context.session.scalars(query.with_only_columns(query.selected_columns.id))
-        documents.extend((renderer, record_id) for record_id in record_ids)
+        documents.extend((load_document, record_id) for record_id in record_ids)
     return documents
+
+
+async def render_document(source: DocumentSource) -> RenderedDocument:
+    return RenderedDocument(source.archive_name, await render_pdf(source.template_name, source.data))

@@ -7,7 +7,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ridgecap.common.task_queue import enqueue_task
-from ridgecap.exports.documents import RenderedDocument, render_invoice
+from ridgecap.exports.documents import RenderedDocument, load_invoice, render_document
 from ridgecap.exports.member_context import load_member_context
 from ridgecap.mail.models import InvoiceAttachment, OutboxEmail
 from ridgecap.mail.outbox import DELIVER_EMAIL_TASK
@@ -49,7 +49,7 @@ async def render_attachment(
     resources: Resources, session: AsyncSession, attachment: InvoiceAttachment
 ) -> RenderedDocument:
     context = await load_member_context(resources, session, attachment.reader_id)
-    return await render_invoice(context, resources.object_store, attachment.claim_id)
+    return await render_document(await load_invoice(context, resources.object_store, attachment.claim_id))
 
 
 async def record_failure(session: AsyncSession, email: OutboxEmail, now: datetime) -> None:
