@@ -41,6 +41,19 @@ async def test_period_includes_both_of_its_dates(job, deposit, admin_client):
     assert rows == [("2027-02-25",), ("2027-02-26",)]
 
 
+async def test_period_includes_an_unpaid_invoice(deposit, admin_client):
+    rows = await fetch_rows(admin_client, "Type", startDate="2027-03-01", endDate="2027-03-01")
+
+    assert rows == [("Invoice",)]
+
+
+async def test_period_includes_the_void_of_an_earlier_invoice(job, deposit, clock, admin_client):
+    clock.advance_time(days=3)
+    await job.void_claim(deposit)
+
+    assert await fetch_rows(admin_client, "Type", startDate="2027-03-02") == [("Void",)]
+
+
 async def test_formula_stays_text(job, deposit, admin_client):
     await job.record_payment(deposit, "1.00", reference="=1+1")
 

@@ -8,7 +8,7 @@ from io import StringIO
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import Date, func, select
 
 from ridgecap.claims.models import Claim
 from ridgecap.claims.schemas import AccountingQuery
@@ -85,23 +85,29 @@ def describe_payment(prefix: str, payment: Payment | ReversedPayment) -> str:
 
 
 async def list_accounting_rows(context: Context, period: AccountingQuery) -> list[AccountingRow]:
-    claims = await context.session.scalars(select_invoiced_claims(context.actor).order_by(Claim.number))
-    claims_by_id = {claim.id: claim for claim in claims}
-    payments = await context.session.scalars(
-        select_visible_payments(context.actor).order_by(Payment.created_at)
+    start_date, end_date = period.start_date or date.min, period.end_date or date.max
+    payment_query = select_visible_payments(context.actor).where(
+        func.coalesce(Payment.corrected_on, Payment.paid_on).between(start_date, end_date)
     )
-    reversed_payments = await context.session.scalars(
-        select(ReversedPayment)
-        .where(ReversedPayment.company_id == context.company.id)
-        .order_by(ReversedPayment.id)
+    reversed_query = select(ReversedPayment).where(ReversedPayment.company_id == context.company.id)
+    claim_query = select_invoiced_claims(context.actor).where(
+        Claim.invoice["issued_on"].as_string().cast(Date).between(start_date, end_date)
+        | Claim.voided_on.between(start_date, end_date)
+        | Claim.id.in_(payment_query.with_only_columns(Payment.claim_id))
+        | Claim.id.in_(reversed_query.with_only_columns(ReversedPayment.claim_id))
     )
+    session = context.session
+    claims_by_id = {claim.id: claim for claim in await session.scalars(claim_query.order_by(Claim.number))}
+    payments = await session.scalars(payment_query.order_by(Payment.created_at))
+    reversed_payments = await session.scalars(reversed_query.order_by(ReversedPayment.id))
+
     # The amounts of an opening balance are already in the accountant's books.
     rows = [row for claim in claims_by_id.values() if not claim.opening for row in iterate_claim_rows(claim)]
     for reversed_payment in reversed_payments:
         rows += iterate_reversed_rows(reversed_payment, claims_by_id[reversed_payment.claim_id])
     rows += [build_payment_row(payment, claims_by_id[payment.claim_id]) for payment in payments]
     rows.sort(key=lambda row: row.transaction_date)
-    start_date, end_date = period.start_date or date.min, period.end_date or date.max
+    # A claim or a reversed payment can have one row inside the period and another outside it.
     return [row for row in rows if start_date <= row.transaction_date <= end_date]
 
 
