@@ -141,6 +141,16 @@ async def test_corrected_price_changes_the_quote(create_job, admin_client):
     assert (await admin_client.get(f"/quotes/{job.record['quoteId']}")).json()["total"] == "2000.00"
 
 
+async def test_pull_includes_the_corrected_item(create_job, admin_client):
+    job = await create_job()
+    cursor = (await admin_client.get("/sync")).json()["latestCursor"]
+
+    await job.patch_opening(contractPrice="2000.00")
+
+    page = (await admin_client.get("/sync", params={"cursor": cursor, "omitUnchangedItems": True})).json()
+    assert page["records"]["quote"][0]["items"][0]["unitPrice"] == "2000.00"
+
+
 async def test_corrected_price_changes_the_next_claim(create_job):
     job = await create_job()
 

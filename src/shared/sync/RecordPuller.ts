@@ -3,9 +3,16 @@ import type { RecordSet } from '../domain/records';
 import { Mutex } from '../lib/Mutex';
 import type { RecordStore } from './RecordStore';
 import type { Checkpoint } from './ReplicaStorage';
-import { applyWorkingSetRules } from './workingSet';
+import { applyWorkingSetRules, hasMissingItems } from './workingSet';
 
 type SyncPage = Schemas['SyncPage'];
+type StaffCheckpoint = Extract<Checkpoint, { kind: 'staff' }>;
+
+interface SyncQuery {
+  cursor: number;
+  snapshot?: string;
+  omitUnchangedItems?: boolean;
+}
 
 function toCheckpoint({ epoch, role, cursor, latestCursor, snapshot }: SyncPage): Checkpoint {
   return { kind: 'staff', epoch, role, cursor, latestCursor, snapshot };
@@ -58,7 +65,7 @@ export class RecordPuller {
   private async pullNextPage(): Promise<SyncPage> {
     const checkpoint = this.store.checkpoint.getValue();
     if (checkpoint?.kind === 'staff') {
-      const page = await this.fetchPage(checkpoint.cursor, checkpoint.snapshot?.position);
+      const page = await this.fetchNextPage(checkpoint);
       const isCursorValid = page.epoch === checkpoint.epoch && page.latestCursor >= checkpoint.cursor;
       if (isCursorValid && page.role === checkpoint.role) {
         const changes = { records: page.records, deleted: page.deleted, checkpoint: toCheckpoint(page) };
@@ -66,14 +73,24 @@ export class RecordPuller {
         return page;
       }
     }
-    const firstPage = await this.fetchPage(0, 'start');
+    const firstPage = await this.fetchPage({ cursor: 0, snapshot: 'start' });
     await this.replaceRecords(firstPage.records, toCheckpoint(firstPage));
     return firstPage;
   }
 
-  private fetchPage(cursor: number, snapshot: string | undefined): Promise<SyncPage> {
-    const query = { cursor, snapshot, includeClosedJobs: true };
-    return this.api.sendRequest(buildRequest('get', '/sync', { query }));
+  private async fetchNextPage({ cursor, latestCursor, snapshot }: StaffCheckpoint): Promise<SyncPage> {
+    // Between pages, the cursor can be past a change to a quote's items that was never delivered.
+    if (snapshot || cursor < latestCursor) {
+      return this.fetchPage({ cursor, snapshot: snapshot?.position });
+    }
+    const page = await this.fetchPage({ cursor, omitUnchangedItems: true });
+    return hasMissingItems(this.store, page.records) ? this.fetchPage({ cursor }) : page;
+  }
+
+  private fetchPage(query: SyncQuery): Promise<SyncPage> {
+    return this.api.sendRequest(
+      buildRequest('get', '/sync', { query: { ...query, includeClosedJobs: true } }),
+    );
   }
 
   /** One change, so that there is no empty state in between. */

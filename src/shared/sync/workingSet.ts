@@ -28,11 +28,20 @@ function selectJobDetail(store: RecordStore, records: RecordSet): RecordSet {
   return Object.fromEntries(JOB_DETAIL_TYPES.map(type => [type, records[type]?.filter(isKept)]));
 }
 
-/** Only a quote that has been sent travels without its items, and by then they cannot change. */
-function restoreCachedItems(store: RecordStore, quote: Quote): Quote {
-  return quote.items === null && isCached(store, quote.id)
+function isFinal(quote: Quote): boolean {
+  return quote.status === 'superseded' || quote.status === 'declined';
+}
+
+/** A quote arrives without its items only if they have not changed, so the stored ones are current. */
+function restoreItems(store: RecordStore, quote: Quote): Quote {
+  return quote.items === null && (!isFinal(quote) || isCached(store, quote.id))
     ? { ...quote, items: store.getRecord('quote', quote.id)?.items ?? null }
     : quote;
+}
+
+/** Whether a quote in play has items in neither `records` nor `store`, as an old one does once extended. */
+export function hasMissingItems(store: RecordStore, records: RecordSet): boolean {
+  return records.quote?.some(quote => !isFinal(quote) && restoreItems(store, quote).items === null) ?? false;
 }
 
 function listQuoteSummaries(store: RecordStore, jobs: readonly Job[]): Quote[] {
@@ -47,7 +56,7 @@ export function applyWorkingSetRules(
   { records, deleted = [], checkpoint }: ReplicaChanges,
 ): ReplicaChanges {
   const closedJobs = records.job?.filter(job => isSummaryOnly(store, job)) ?? [];
-  const pulledQuotes = records.quote?.map(quote => restoreCachedItems(store, quote)) ?? [];
+  const pulledQuotes = records.quote?.map(quote => restoreItems(store, quote)) ?? [];
   return {
     records: {
       ...records,

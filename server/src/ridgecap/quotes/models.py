@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import Index, Numeric, UniqueConstraint, false, text
+from sqlalchemy import BigInteger, Index, Numeric, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ridgecap.common.models import (
@@ -136,6 +136,8 @@ class Quote(CompanyOwnedRecord):
     is_backfilled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
+    # The first change sequence of the transaction that last wrote `items`. None if it is unknown.
+    items_sequence: Mapped[int | None] = mapped_column(BigInteger)
 
     items: Mapped[list[QuoteItem]] = relationship(
         lazy="raise", order_by=QuoteItem.sort, cascade="all, delete-orphan", passive_deletes=True

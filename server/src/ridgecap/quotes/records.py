@@ -78,5 +78,6 @@ class QuoteSummary(QuoteHeader):
 
 class QuoteRecord(QuoteSummary):
     items: list[QuoteItemRecord] | None = Field(
-        default=None, description="Null in a sync page if the quote is no longer in play."
+        default=None,
+        description="Null in a sync page if the quote is no longer in play, or they are unchanged.",
     )

@@ -42,6 +42,10 @@ class SyncQuery(RequestModel):
     include_closed_jobs: bool = Field(
         default=False, description="Whether changes after `cursor` include the detail of closed jobs."
     )
+    omit_unchanged_items: bool = Field(
+        default=False,
+        description="Whether to send null for a quote's items if they have not changed since `cursor`.",
+    )
 
 
 class StaffRecords(ResponseModel):

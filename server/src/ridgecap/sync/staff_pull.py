@@ -42,7 +42,11 @@ async def build_sync_page(context: Context, query: SyncQuery) -> SyncPage:
     rows_by_field: defaultdict[str, list[object]] = defaultdict(list)
     for record_type, record_ids in changed_ids.items():
         rows_by_field[to_snake(record_type)] += await load_working_set_rows(
-            context, record_type, record_ids, include_closed_jobs=query.include_closed_jobs
+            context,
+            record_type,
+            record_ids,
+            include_closed_jobs=query.include_closed_jobs,
+            items_cursor=query.cursor if query.omit_unchanged_items else None,
         )
     progress = None
     if query.snapshot:

@@ -7,16 +7,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Uuid, any_, exists, false, literal
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import selectinload
 
-from ridgecap.common.read_only_rows import fetch_read_only_rows
+from ridgecap.common.read_only_rows import fetch_dicts, fetch_read_only_rows
 from ridgecap.common.record_type import RecordType
 from ridgecap.jobs.models import Job, JobStatus
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.members.models import Member, Role
 from ridgecap.messages.models import Message
 from ridgecap.quotes.models import Quote, QuoteStatus
-from ridgecap.quotes.records import QuoteSummary
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
 from ridgecap.transactions.context import Context
 
@@ -77,14 +75,22 @@ def build_history_condition(
 
 
 async def load_working_set_rows(
-    context: Context, record_type: RecordType, record_ids: Collection[UUID], *, include_closed_jobs: bool
+    context: Context,
+    record_type: RecordType,
+    record_ids: Collection[UUID],
+    *,
+    include_closed_jobs: bool,
+    items_cursor: int | None = None,
 ) -> Sequence[object]:
+    """With `items_cursor`, a quote has its items only if they changed after that sequence."""
     query = VISIBILITY_QUERIES[record_type](context.actor)
     columns = query.selected_columns
     query = query.where(columns.id == any_(literal(list(record_ids), ARRAY(Uuid))))
     if record_type is RecordType.QUOTE:
         is_final = Quote.status.in_(SUMMARY_ONLY_QUOTE_STATUSES)
         is_summary_only = is_final if include_closed_jobs else build_old_quote_condition(context)
+        if items_cursor is not None:
+            is_summary_only |= Quote.items_sequence.is_not(None) & (Quote.items_sequence <= items_cursor)
         return await load_quotes(context, query, is_summary_only)
     if include_closed_jobs:
         return await fetch_read_only_rows(context.session, query)
@@ -98,9 +104,6 @@ async def load_working_set_rows(
 
 async def load_quotes(
     context: Context, query: Select[Quote], is_summary_only: ColumnElement[bool]
-) -> list[Quote | QuoteSummary]:
-    current_quotes = await context.session.scalars(
-        query.where(~is_summary_only).options(selectinload(Quote.items))
-    )
-    old_quotes = await context.session.scalars(query.where(is_summary_only))
-    return [*current_quotes, *(context.serialize(QuoteSummary, quote) for quote in old_quotes)]
+) -> Sequence[object]:
+    quotes_with_items = await fetch_read_only_rows(context.session, query.where(~is_summary_only))
+    return [*quotes_with_items, *await fetch_dicts(context.session, query.where(is_summary_only))]

@@ -1,7 +1,7 @@
 import { API_RESPONSE_HEADERS } from '../../../../dev/fakes/FakeNetwork';
 import { FakePhone } from '../../../../dev/fakes/FakePhone';
 import { openWorkspace } from '../../../../dev/testing/openWorkspace';
-import { buildLead, buildNote, buildSession } from '../../../../dev/testing/recordBuilders';
+import { buildLead, buildNote, buildQuote, buildSession } from '../../../../dev/testing/recordBuilders';
 import { storeSession } from '../../../../dev/testing/storeSession';
 import { stubPulls } from '../../../../dev/testing/stubPulls';
 import type { Lead, Note } from '../../domain/records';
@@ -116,4 +116,33 @@ test("drops a note that was shared and unshared while a customer's disk was full
   await workspace.engine.requestCycle();
 
   expect(workspace.records.listRecords('portalNote')).toEqual([]);
+});
+
+test('asks to omit unchanged quote items only while it is caught up', async () => {
+  const { phone, workspace } = await openSyncedWorkspace([AMARA]);
+  const flagsByCursor: Record<string, string | null> = {};
+  phone.network.stubResponse('GET /sync', ({ query }) => {
+    const cursor = Number(query.get('cursor'));
+    flagsByCursor[cursor] = query.get('omitUnchangedItems');
+    return {
+      body: { epoch: 'first', role: 'sales', cursor: cursor + 1, latestCursor: 3, records: {}, deleted: [] },
+    };
+  });
+
+  await workspace.engine.runCycle();
+
+  expect(flagsByCursor).toEqual({ 1: 'true', 2: null });
+});
+
+test('fetches the unchanged items of a quote in play that the replica lacks', async () => {
+  const { phone, workspace } = await openSyncedWorkspace([AMARA]);
+  const quote = buildQuote({ status: 'sent' });
+  phone.network.stubResponse('GET /sync', ({ query }) => {
+    const records = { quote: [query.has('omitUnchangedItems') ? { ...quote, items: null } : quote] };
+    return { body: { epoch: 'first', role: 'sales', cursor: 2, latestCursor: 2, records, deleted: [] } };
+  });
+
+  await workspace.engine.runCycle();
+
+  expect(workspace.records.getRecord('quote', quote.id)).toEqual(quote);
 });

@@ -80,6 +80,22 @@ test('keeps the cached detail when the closed job changes', async () => {
   expect(replica.getRecords().listRecords('note')).toEqual([NOTE]);
 });
 
+test('keeps the stored items of a quote that arrives without them', async () => {
+  const replica = await openReplica({ quote: [{ ...QUOTE, status: 'sent' }] });
+
+  await replica.pullChanges({ quote: [{ ...QUOTE, items: null }] });
+
+  expect(replica.getRecords().getRecord('quote', QUOTE.id)).toEqual(QUOTE);
+});
+
+test('drops the items of a quote when it is superseded', async () => {
+  const replica = await openReplica({ quote: [{ ...QUOTE, status: 'sent' }] });
+
+  await replica.pullChanges({ quote: [{ ...QUOTE, status: 'superseded', items: null }] });
+
+  expect(replica.getRecords().getRecord('quote', QUOTE.id)?.items).toBeNull();
+});
+
 test('keeps the cached items when an old quote changes', async () => {
   const declinedQuote = { ...QUOTE, status: 'declined' as const };
   const replica = await openReplica({ quote: [{ ...declinedQuote, items: null }] });
