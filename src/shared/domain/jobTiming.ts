@@ -8,7 +8,9 @@ export interface JobTiming {
   /** The stage that is furthest past its planned end, and so holds up the job. */
   overdueStage: JobStage | undefined;
   overdueDayCount: number;
-  /** Working days by which the job would pass its `dueFinish` if `overdueStage` were completed today. */
+  /** The finish if `overdueStage` were completed today. For an unfinished job, it is today or later. */
+  projectedFinish: string | null;
+  /** Working days from the job's `dueFinish` to `projectedFinish`. */
   lateDayCount: number;
 }
 
@@ -52,14 +54,18 @@ export function calculateJobTiming(
       overdueDayCount = dayCount;
     }
   }
-  if (!job.dueFinish || !expectedFinish || !currentStage) {
-    return { expectedFinish, overdueStage, overdueDayCount, lateDayCount: overdueDayCount };
+  const timing = { expectedFinish, overdueStage, overdueDayCount };
+  if (!expectedFinish || !currentStage) {
+    return { ...timing, projectedFinish: expectedFinish, lateDayCount: overdueDayCount };
   }
 
   // If the next stage is complete, the rest of the plan already follows its actual end.
   const nextEnd = overdueStage && orderedStages[orderedStages.indexOf(overdueStage) + 1]?.actualEnd;
   const slipDayCount = Math.min(overdueDayCount, nextEnd ? workingDays.countDays(nextEnd, today) : Infinity);
   const slippedFinish = workingDays.addDays(expectedFinish, slipDayCount);
-  const lateDayCount = workingDays.countDays(job.dueFinish, slippedFinish > today ? slippedFinish : today);
-  return { expectedFinish, overdueStage, overdueDayCount, lateDayCount };
+  const projectedFinish = slippedFinish > today ? slippedFinish : today;
+  const lateDayCount = job.dueFinish
+    ? workingDays.countDays(job.dueFinish, projectedFinish)
+    : overdueDayCount;
+  return { ...timing, projectedFinish, lateDayCount };
 }

@@ -165,3 +165,25 @@ describe('closed job', () => {
     expect(await screen.findByText('House was sold')).toBeOnTheScreen();
   });
 });
+
+describe('finish', () => {
+  const PLANNED_JOB = { ...JOB, startDate: '2020-03-02', originalFinish: JOB.dueFinish };
+
+  async function openJob(records: RecordSet) {
+    await openJobsTab({ job: [PLANNED_JOB], ...records });
+    await pressButton(/Wattlebird/);
+    await screen.findByText('Expected finish');
+  }
+
+  test('says that the expected finish leaves out an overdue stage', async () => {
+    await openJob({ jobStage: [{ ...BASE, state: 'in_progress', plannedEnd: '2020-03-06' }, FRAME] });
+
+    expect(screen.getByText(/^The days late include Base being overdue/)).toBeOnTheScreen();
+  });
+
+  test('has no explanation when the expected finish includes every day late', async () => {
+    await openJob({ jobStage: [BASE, { ...FRAME, plannedEnd: '2099-03-17' }] });
+
+    expect(screen.queryByText(/the days late/i)).not.toBeOnTheScreen();
+  });
+});

@@ -22,6 +22,15 @@ test.each([
   expect(countDaysLate('2027-03-26', today)).toBe(expected);
 });
 
+test('an overdue stage moves the projected finish, but not the expected finish', () => {
+  const job = buildJob({ dueFinish: '2027-03-26' });
+
+  expect(calculateJobTiming(job, [FRAME, FIXING], '2027-03-16', WORKING_DAYS)).toMatchObject({
+    expectedFinish: '2027-03-26',
+    projectedFinish: '2027-03-30',
+  });
+});
+
 test('days gained earlier absorb an overdue stage', () => {
   expect(countDaysLate('2027-04-02', '2027-03-16')).toBe(0);
 });
