@@ -45,13 +45,15 @@ function getStatusTime({ history, status, createdAt }: Lead): string {
   return history.filter(entry => entry.status === status).at(-1)?.occurredAt ?? createdAt;
 }
 
+/** Omits homes that were added when already under way, which were not sold in the app. */
 export function listSales(
   leads: readonly Lead[],
   quotes: readonly Quote[],
   toMonth: (timestamp: string) => string,
 ): Sale[] {
   const quotesByLeadId = indexSentQuotes(quotes);
-  return leads.map(lead => {
+  const salesLeads = leads.filter(lead => !lead.isBackfilled);
+  return salesLeads.map(lead => {
     const { first, newest } = quotesByLeadId.get(lead.id) ?? {};
     const paperMonth = newest?.paperSignedOn?.slice(0, 'YYYY-MM'.length);
     return {
@@ -78,13 +80,10 @@ export function groupSales(sales: readonly Sale[], firstMonth: string): SalesByF
   for (const sale of sales) {
     addSale('valueQuoted', sale, sale.quotedMonth);
     addSale('valueWon', sale, sale.wonMonth);
-    // Homes that were already under way are all wins, and the leads lost beside them were never entered.
-    if (!sale.lead.isBackfilled) {
-      addSale('wins', sale, sale.wonMonth);
-      addSale('losses', sale, sale.lostMonth);
-      addSale(`status/${sale.lead.status}`, sale, sale.createdMonth);
-      addSale(`source/${sale.lead.source}`, sale, sale.createdMonth);
-    }
+    addSale('wins', sale, sale.wonMonth);
+    addSale('losses', sale, sale.lostMonth);
+    addSale(`status/${sale.lead.status}`, sale, sale.createdMonth);
+    addSale(`source/${sale.lead.source}`, sale, sale.createdMonth);
   }
   return salesByFigure;
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFullDate } from '../../../shared/i18n/formatDates';
 import { useAppNavigation, useOpenRoute } from '../../../shared/navigation';
-import { useToday } from '../../../shared/sync';
+import { useRecords, useToday } from '../../../shared/sync';
 import type { ChipOption } from '../../../shared/ui';
 import { LEAD_SOURCES, LEAD_STATUSES } from '../../leads';
 import type { Bar } from '../components/BarChart';
@@ -50,6 +50,7 @@ export function useOverviewScreen(): OverviewViewModel {
   const { navigate } = useAppNavigation();
   const openRoute = useOpenRoute();
   const today = useToday();
+  const leads = useRecords('lead');
   const [period, setPeriod] = useState<Period>('year');
   const { sales, salesByFigure } = useSales(period);
   const stageGroups = useStageGroups();
@@ -81,8 +82,8 @@ export function useOverviewScreen(): OverviewViewModel {
   }
 
   return {
-    hasLeads: sales.length > 0,
-    hasBackfilledHomes: sales.some(sale => sale.lead.isBackfilled),
+    hasLeads: leads.length > 0,
+    hasBackfilledHomes: leads.some(lead => lead.isBackfilled),
     period,
     periodOptions: PERIODS.map(value => ({ value, label: t(`periods.${value}`) })),
     periodDescription:

@@ -73,6 +73,12 @@ describe('values', () => {
     expect(sale?.wonMonth).toBe('2027-02');
   });
 
+  test('leaves out a home that was already under way', () => {
+    const lead = buildDecidedLead('won', MARCH, { isBackfilled: true });
+
+    expect(groupMarch([lead], [buildSentQuote(lead, { isBackfilled: true })])).toEqual({});
+  });
+
   test('sums 20,000 leads to the cent', () => {
     const leads = Array.from({ length: 20_000 }, () => buildDecidedLead('won', MARCH));
     const quotes = leads.map(lead => buildSentQuote(lead, { total: '487654.35' }));
