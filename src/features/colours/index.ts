@@ -1,5 +1,6 @@
 export { colourMutations } from './application/selectionMutations';
 export { HousePreview } from './components/HousePreview';
+export type { SelectionSummary } from './domain/summarizeSelections';
 export { useHouseColors, useSelectionSummary } from './hooks/selectionHooks';
 export { useOverdueSelections } from './hooks/useOverdueSelections';
 export { colourScreens } from './routes';

@@ -36,7 +36,7 @@ export function ColourPicker({ jobId, summary }: { jobId: string; summary: Selec
     showNextStep,
     submitChoices,
   } = useColourPicker(jobId);
-  const { chosenCount, totalCount, dueDate, isOverdue } = summary;
+  const { chosenCount, totalCount, dueDate, hasLateUnlock, isOverdue } = summary;
   // In a compact window, a pinned house would leave too little room for the options, so it scrolls with them.
   const isCompact = useIsCompactWindow();
   const housePreview = <HousePreview jobId={jobId} />;
@@ -46,7 +46,7 @@ export function ColourPicker({ jobId, summary }: { jobId: string; summary: Selec
       title={t('title')}
       subtitle={joinDetails(
         t('progress', { chosenCount, totalCount }),
-        t('picker.due', { date: formatShortDate(dueDate) }),
+        !hasLateUnlock && t('picker.due', { date: formatShortDate(dueDate) }),
       )}
       action={
         <View className="flex-row items-center gap-2">

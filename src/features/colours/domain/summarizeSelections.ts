@@ -1,4 +1,5 @@
-import { addDays } from '../../../shared/domain/dates';
+import { addDays, toBusinessDate } from '../../../shared/domain/dates';
+import type { EventRecord } from '../../../shared/domain/records';
 import { isApplicable, isEditable, type SelectionDetail } from './selectionDetails';
 
 export interface SelectionSummary {
@@ -9,6 +10,8 @@ export interface SelectionSummary {
   isOpen: boolean;
   /** The last day that is not overdue. */
   dueDate: string;
+  /** A selection that staff unlocked after `dueDate` could not have been submitted by it. */
+  hasLateUnlock: boolean;
   isOverdue: boolean;
 }
 
@@ -16,19 +19,37 @@ interface DeadlineInputs {
   contractDate: string;
   selectionDeadlineDays: number;
   today: string;
+  timezone: string;
+  /** The job's events. Only its unlocks are read. */
+  events: readonly EventRecord[];
+}
+
+function listUnlockDates(
+  selections: readonly SelectionDetail[],
+  { today, timezone, events }: DeadlineInputs,
+): string[] {
+  const unlockDates = events
+    .filter(event => event.kind === 'colours_unlocked')
+    .map(event => toBusinessDate(event.createdAt, timezone));
+  // An unlock that is still queued has no event yet.
+  const hasQueuedUnlock = unlockDates.length === 0 && selections.some(selection => selection.unlockReason);
+  return hasQueuedUnlock ? [today] : unlockDates;
 }
 
 export function summarizeSelections(
   selections: readonly SelectionDetail[],
-  { contractDate, selectionDeadlineDays, today }: DeadlineInputs,
+  inputs: DeadlineInputs,
 ): SelectionSummary {
+  const { contractDate, selectionDeadlineDays, today } = inputs;
   const isOpen = selections.some(isEditable);
   const dueDate = addDays(contractDate, selectionDeadlineDays);
+  const hasLateUnlock = listUnlockDates(selections, inputs).some(date => date > dueDate);
   return {
     chosenCount: selections.filter(selection => selection.optionId !== null).length,
     totalCount: selections.filter(isApplicable).length,
     isOpen,
     dueDate,
-    isOverdue: isOpen && today > dueDate,
+    hasLateUnlock,
+    isOverdue: isOpen && today > dueDate && !hasLateUnlock,
   };
 }

@@ -26,7 +26,9 @@ export function useUpgradeTotal(jobId: string): string {
 }
 
 export function useSelectionSummary({ id, contractDate }: PortalJob): SelectionSummary {
-  const { selectionDeadlineDays } = useCompany();
+  const { selectionDeadlineDays, timezone } = useCompany();
   const today = useToday();
-  return summarizeSelections(useSelectionDetails(id), { contractDate, selectionDeadlineDays, today });
+  const events = useRecordsBy('event', 'jobId', id);
+  const deadlineInputs = { contractDate, selectionDeadlineDays, today, timezone, events };
+  return summarizeSelections(useSelectionDetails(id), deadlineInputs);
 }

@@ -8,9 +8,10 @@ import { summarizeSelections } from '../domain/summarizeSelections';
 /** Returns the jobs of `jobsById` that are not handed over and whose colours are overdue. */
 export function useOverdueSelections(jobsById: ReadonlyMap<string, Job>): { job: Job; dueDate: string }[] {
   const openSelections = useRecordsBy('selection', 'status', 'open');
+  const unlockEvents = useRecordsBy('event', 'kind', 'colours_unlocked');
   const categories = useRecords('colourCategory');
   const options = useRecords('colourOption');
-  const { selectionDeadlineDays } = useCompany();
+  const { selectionDeadlineDays, timezone } = useCompany();
   const today = useToday();
   return useMemo(
     () =>
@@ -20,10 +21,17 @@ export function useOverdueSelections(jobsById: ReadonlyMap<string, Job>): { job:
           return [];
         }
         const details = buildSelectionDetails(selections, categories, options);
-        const deadlineInputs = { contractDate: job.contractDate, selectionDeadlineDays, today };
+        const events = unlockEvents.filter(event => event.jobId === jobId);
+        const deadlineInputs = {
+          contractDate: job.contractDate,
+          selectionDeadlineDays,
+          today,
+          timezone,
+          events,
+        };
         const { isOverdue, dueDate } = summarizeSelections(details, deadlineInputs);
         return isOverdue ? { job, dueDate } : [];
       }),
-    [jobsById, openSelections, categories, options, selectionDeadlineDays, today],
+    [jobsById, openSelections, unlockEvents, categories, options, selectionDeadlineDays, today, timezone],
   );
 }

@@ -118,6 +118,12 @@ describe('choosing', () => {
     expect(screen.getByText('Overdue')).toBeOnTheScreen();
   });
 
+  test('shows no deadline for a selection that was unlocked after it', async () => {
+    await openColours([LOCKED_ROOF, UNLOCKED_BRICKS]);
+
+    expect(screen.queryByText(/Overdue|due 31 Jan/)).not.toBeOnTheScreen();
+  });
+
   test('shows an empty state for a job with no categories', async () => {
     await openColours([]);
 

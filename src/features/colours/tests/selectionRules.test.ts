@@ -1,6 +1,7 @@
 import {
   buildColourCategory,
   buildColourOption,
+  buildEvent,
   buildSelection,
 } from '../../../../dev/testing/recordBuilders';
 import type { Selection } from '../../../shared/domain/records';
@@ -91,7 +92,14 @@ describe('getHouseColors', () => {
 });
 
 describe('summarizeSelections', () => {
-  const DEADLINE = { contractDate: '2027-01-27', selectionDeadlineDays: 30, today: '2027-02-27' };
+  const DEADLINE = {
+    contractDate: '2027-01-27',
+    selectionDeadlineDays: 30,
+    today: '2027-02-27',
+    timezone: 'Australia/Melbourne',
+    events: [],
+  };
+  const UNLOCKED_ROOF = { optionId: 'harbour', unlockReason: 'Harbour is out of stock' };
 
   test('does not count a category that has nothing to choose', () => {
     const selections = buildDetails({ roof: { optionId: 'harbour' }, carpet: {}, bricks: {} });
@@ -104,6 +112,21 @@ describe('summarizeSelections', () => {
     ['2027-02-27', true],
   ])('on %s, selections due on 2027-02-26 have isOverdue=%s', (today, expected) => {
     expect(summarizeSelections(buildDetails({ roof: {} }), { ...DEADLINE, today }).isOverdue).toBe(expected);
+  });
+
+  test.each([
+    ['2027-02-26T12:59:00.000000Z', true],
+    ['2027-02-26T13:00:00.000000Z', false],
+  ])('after an unlock at %s, selections due on 2027-02-26 have isOverdue=%s', (createdAt, expected) => {
+    const events = [buildEvent({ kind: 'colours_unlocked', createdAt })];
+
+    const summary = summarizeSelections(buildDetails({ roof: UNLOCKED_ROOF }), { ...DEADLINE, events });
+
+    expect(summary.isOverdue).toBe(expected);
+  });
+
+  test('dates a queued unlock today', () => {
+    expect(summarizeSelections(buildDetails({ roof: UNLOCKED_ROOF }), DEADLINE).hasLateUnlock).toBe(true);
   });
 
   test('never reports locked selections as overdue', () => {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,7 +12,7 @@ import { formatShortDate } from '../../../shared/i18n/formatDates';
 import type { RouteTarget } from '../../../shared/navigation';
 import { useMoneyFormatter, useRecordsBy, useToday } from '../../../shared/sync';
 import { describeClaimState, isUnpaid, useJobAccount } from '../../claims';
-import { useSelectionSummary } from '../../colours';
+import { type SelectionSummary, useSelectionSummary } from '../../colours';
 import { hasExpired } from '../../quotes';
 import { formatPriceChange } from '../../variations';
 
@@ -69,9 +70,20 @@ function useClaimTasks(job: PortalJob): CustomerTask[] {
   }));
 }
 
+function describeColoursTask(summary: SelectionSummary, t: TFunction<'home'>): string {
+  const { hasLateUnlock, isOverdue, chosenCount, totalCount, dueDate } = summary;
+  if (hasLateUnlock) {
+    return t('needsYou.coloursUnlocked');
+  }
+  const date = formatShortDate(dueDate);
+  return isOverdue
+    ? t('needsYou.coloursOverdue', { date })
+    : t('needsYou.coloursDue', { chosenCount, totalCount, date });
+}
+
 function useMilestoneTasks(job: PortalJob): CustomerTask[] {
   const { t } = useTranslation('home');
-  const { isOpen, isOverdue, chosenCount, totalCount, dueDate } = useSelectionSummary(job);
+  const summary = useSelectionSummary(job);
   const tasks: CustomerTask[] = [];
   if (job.status === 'handover') {
     tasks.push({
@@ -82,16 +94,13 @@ function useMilestoneTasks(job: PortalJob): CustomerTask[] {
       route: { name: 'Handover', params: { jobId: job.id } },
     });
   }
-  if (isOpen && !job.handoverDate) {
-    const date = formatShortDate(dueDate);
+  if (summary.isOpen && !job.handoverDate) {
     tasks.push({
       key: 'colours',
       title: t('needsYou.colours'),
-      subtitle: isOverdue
-        ? t('needsYou.coloursOverdue', { date })
-        : t('needsYou.coloursDue', { chosenCount, totalCount, date }),
+      subtitle: describeColoursTask(summary, t),
       icon: Palette,
-      isOverdue,
+      isOverdue: summary.isOverdue,
       route: { name: 'Tabs', params: { screen: 'Colours' } },
     });
   }

@@ -55,6 +55,19 @@ test('shows open colours as overdue after the deadline', async () => {
   expect(screen.getByText('Overdue since 31 Jan 2020')).toBeOnTheScreen();
 });
 
+test('shows colours that were unlocked after the deadline as unlocked', async () => {
+  const category = buildColourCategory();
+
+  await renderHome({
+    portalJob: [JOB],
+    colourCategory: [category],
+    colourOption: [buildColourOption({ categoryId: category.id })],
+    selection: [buildSelection({ jobId: JOB.id, categoryId: category.id, unlockReason: 'Out of stock' })],
+  });
+
+  expect(screen.getByText('Unlocked for you to choose again')).toBeOnTheScreen();
+});
+
 test('switches between several jobs', async () => {
   const olderJob = buildJob({ number: 0, address: '9 Myrtle Lane, Berwick', status: 'handover' });
   await renderHome({ portalJob: [JOB, olderJob] });
