@@ -2,8 +2,9 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { addDays } from '../../../shared/domain/dates';
 import { calculateJobProgress } from '../../../shared/domain/jobs';
+import { countStageDaysLate } from '../../../shared/domain/jobTiming';
 import type { JobStage } from '../../../shared/domain/records';
-import { useToday } from '../../../shared/sync';
+import { useToday, useWorkingDays } from '../../../shared/sync';
 import { Text } from '../../../shared/ui';
 import { calculateSpan } from '../domain/timeScale';
 import type { Viewport } from '../hooks/useTimeline';
@@ -19,10 +20,14 @@ import {
 interface StageBarProps {
   viewport: Viewport;
   stage: JobStage;
-  today: string;
 }
 
-function PlannedBar({ viewport, stage, today, hasLabel }: StageBarProps & { hasLabel: boolean }): ReactNode {
+interface PlannedBarProps extends StageBarProps {
+  isOverdue: boolean;
+  hasLabel: boolean;
+}
+
+function PlannedBar({ viewport, stage, isOverdue, hasLabel }: PlannedBarProps): ReactNode {
   const firstDate = stage.plannedStart ?? stage.plannedEnd;
   const lastDate = stage.plannedEnd ?? stage.plannedStart;
   if (!firstDate || !lastDate) {
@@ -30,7 +35,6 @@ function PlannedBar({ viewport, stage, today, hasLabel }: StageBarProps & { hasL
   }
   const range = { firstDate, lastDate };
   const span = calculateSpan(viewport.scale, range);
-  const isOverdue = stage.state !== 'complete' && stage.plannedEnd !== null && stage.plannedEnd < today;
   const { boxClass, textColor } = BAR_STYLES[isOverdue ? 'overdue' : stage.state];
   return (
     <TimelineBlock
@@ -55,7 +59,7 @@ function PlannedBar({ viewport, stage, today, hasLabel }: StageBarProps & { hasL
   );
 }
 
-function ActualLine({ viewport, stage, today }: StageBarProps): ReactNode {
+function ActualLine({ viewport, stage, today }: StageBarProps & { today: string }): ReactNode {
   const firstDate = stage.actualStart;
   const lastDate = stage.state === 'in_progress' ? today : stage.actualEnd;
   return (
@@ -81,6 +85,7 @@ interface StageBarsProps {
 /** One track of a chart: the planned dates as bars, and the actual dates as lines below them. */
 export function StageBars({ viewport, stages, dueFinish, hasLabels = false }: StageBarsProps): ReactNode {
   const today = useToday();
+  const workingDays = useWorkingDays();
   const { orderedStages, expectedFinish } = calculateJobProgress(stages);
   return (
     <View className={hasLabels ? 'h-[42px]' : 'h-[34px]'}>
@@ -90,7 +95,12 @@ export function StageBars({ viewport, stages, dueFinish, hasLabels = false }: St
         </TimelineMarker>
         {orderedStages.map(stage => (
           <Fragment key={stage.id}>
-            <PlannedBar viewport={viewport} stage={stage} today={today} hasLabel={hasLabels} />
+            <PlannedBar
+              viewport={viewport}
+              stage={stage}
+              isOverdue={countStageDaysLate(stage, today, workingDays) > 0}
+              hasLabel={hasLabels}
+            />
             <ActualLine viewport={viewport} stage={stage} today={today} />
           </Fragment>
         ))}

@@ -10,6 +10,9 @@ import { type Timeline, useTimeline } from './useTimeline';
 
 type JobFilter = 'all' | 'own' | 'late';
 
+// Sorts a job with no expected finish after every other.
+const MAX_DATE = '9999-12-31';
+
 interface ScheduleChartViewModel {
   hasJobs: boolean;
   timeline: Timeline;
@@ -31,18 +34,16 @@ export function useScheduleChart(): ScheduleChartViewModel {
 
   const activeStages = useMemo(() => stages.filter(stage => timings.has(stage.jobId)), [stages, timings]);
   const timeline = useTimeline(activeStages, today, 'months');
-  const getFinish = (job: Job): string => timings.get(job.id)?.expectedFinish ?? '';
   const jobsByFilter = {
     all: jobs,
     own: jobs.filter(job => isOwnJob(job, member.id)),
     late: jobs.filter(job => timings.get(job.id)?.lateDayCount),
   };
-  const sortedJobs = sortBy(jobsByFilter[filter], getFinish);
 
   return {
     hasJobs: jobs.length > 0,
     timeline,
-    visibleJobs: [...sortedJobs.filter(job => getFinish(job)), ...sortedJobs.filter(job => !getFinish(job))],
+    visibleJobs: sortBy(jobsByFilter[filter], job => timings.get(job.id)?.expectedFinish ?? MAX_DATE),
     filter,
     filterOptions: [
       { value: 'all', label: t('common:states.all'), count: jobs.length },

@@ -260,6 +260,17 @@ describe('chart', () => {
     expect(await screen.findByText('Start on site 2 Mar 2099')).toBeOnTheScreen();
   });
 
+  test('lists a job with no finish after the planned ones', async () => {
+    const unplannedJob = buildJob({ address: '21 Kurrajong Street, Tarneit' });
+    await renderCompany({ job: [unplannedJob, JOB] });
+    await openChart();
+    await screen.findByRole('radio', { name: 'Months', checked: true });
+
+    const streets = screen.getAllByText(/Wattlebird|Kurrajong/).map(text => text.props.children);
+
+    expect(streets).toEqual(['14 Wattlebird Rise', '21 Kurrajong Street']);
+  });
+
   test('zooming to weeks labels each Monday', async () => {
     await renderCompany();
     await openChart();
