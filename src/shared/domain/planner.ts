@@ -16,8 +16,8 @@ export interface JobInput {
   variationDays: number;
   originalFinish: string | null;
   originalDayCount: number | null;
-  /** `startDate` replaces another, from which `originalFinish` was planned. */
-  isStartCorrected?: boolean;
+  /** `startDate` was set, changed or cleared since the job was last planned. */
+  isStartChanged?: boolean;
 }
 
 export interface StagePlan {
@@ -115,10 +115,15 @@ function planStages(
   return { stages: plans, expectedFinish: end && finish };
 }
 
+/** `originalDayCount` outlives a cleared start date, so clearing it first erases no lateness. */
+function isStartCorrected({ isStartChanged = false, startDate, originalDayCount }: JobInput): boolean {
+  return isStartChanged && startDate !== null && originalDayCount !== null;
+}
+
 /** A corrected start date is planned without the progress since then, so it erases no late completion. */
 function planOriginalFinish(job: JobInput, workingDays: WorkingDays): string | null {
   const stages = job.stages.map(stage => {
-    const isProgressKept = !job.isStartCorrected || isCompleteBefore(stage, job.startDate);
+    const isProgressKept = !isStartCorrected(job) || isCompleteBefore(stage, job.startDate);
     return { ...stage, ...(isProgressKept ? {} : { isComplete: false, actualEnd: null }), delayDays: 0 };
   });
   return planStages(job.startDate, stages, workingDays).expectedFinish;
@@ -130,7 +135,7 @@ export function planJob(job: JobInput, workingDays: WorkingDays): JobPlan {
   );
 
   let { originalFinish, originalDayCount } = job;
-  if (originalFinish === null || job.isStartCorrected) {
+  if (originalFinish === null || isStartCorrected(job)) {
     originalFinish = planOriginalFinish(job, workingDays);
     originalDayCount = null;
   }

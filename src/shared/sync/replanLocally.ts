@@ -6,7 +6,7 @@ import { WorkingDays } from '../domain/workingDays';
 import { sortBy } from '../lib/collections';
 import type { RecordEditor, RecordReader } from './RecordTables';
 
-type ReplanOptions = Pick<JobInput, 'isStartCorrected'>;
+type ReplanOptions = Pick<JobInput, 'isStartChanged'>;
 
 function readWorkingDays(records: RecordReader): WorkingDays {
   return new WorkingDays(records.listRecords('holidayCalendar'), records.listRecords('shutdown'));

@@ -47,9 +47,7 @@ async def update_job(context: WriteContext, job_id: UUID, body: JobUpdate) -> Jo
     apply_patch(job, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
     if job.start_date != previous_start_date:
         reset_original_finish(job)
-        # `original_day_count` outlives a cleared start date, so clearing it first erases no lateness.
-        is_start_corrected = job.start_date is not None and job.original_day_count is not None
-        await replan_job(context, job.id, is_start_corrected=is_start_corrected)
+        await replan_job(context, job.id, is_start_changed=True)
     return job
 
 

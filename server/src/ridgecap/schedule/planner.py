@@ -28,8 +28,8 @@ class JobInput:
     variation_days: int = 0
     original_finish: date | None = None
     original_day_count: int | None = None
-    # `start_date` replaces another, from which `original_finish` was planned.
-    is_start_corrected: bool = False
+    # `start_date` was set, changed or cleared since the job was last planned.
+    is_start_changed: bool = False
 
 
 @dataclass(frozen=True)
@@ -58,7 +58,7 @@ def plan_job(job: JobInput, working_days: WorkingDays) -> JobPlan:
     plans, expected_finish = plan_stages(job.start_date, stages, working_days)
 
     original_finish, day_count = job.original_finish, job.original_day_count
-    if original_finish is None or job.is_start_corrected:
+    if original_finish is None or is_start_corrected(job):
         original_finish, day_count = plan_original_finish(job, working_days), None
 
     due_finish = original_finish
@@ -72,11 +72,16 @@ def plan_job(job: JobInput, working_days: WorkingDays) -> JobPlan:
     return JobPlan(plans, expected_finish, original_finish, day_count, due_finish)
 
 
+def is_start_corrected(job: JobInput) -> bool:
+    """`original_day_count` outlives a cleared start date, so clearing it first erases no lateness."""
+    return job.is_start_changed and job.start_date is not None and job.original_day_count is not None
+
+
 def plan_original_finish(job: JobInput, working_days: WorkingDays) -> date | None:
     """A corrected start date is planned without the progress since then, so it erases no late completion."""
     stages = []
     for stage in job.stages:
-        is_progress_kept = not job.is_start_corrected or is_complete_before(stage, job.start_date)
+        is_progress_kept = not is_start_corrected(job) or is_complete_before(stage, job.start_date)
         baseline = stage if is_progress_kept else replace(stage, is_complete=False, actual_end=None)
         stages.append(replace(baseline, delay_days=0))
     _, finish = plan_stages(job.start_date, stages, working_days)

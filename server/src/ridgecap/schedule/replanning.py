@@ -17,11 +17,11 @@ from ridgecap.transactions.context import WriteContext
 from ridgecap.variations.models import Variation, VariationStatus
 
 
-async def replan_job(context: WriteContext, job_id: UUID, *, is_start_corrected: bool = False) -> JobPlan:
+async def replan_job(context: WriteContext, job_id: UUID, *, is_start_changed: bool = False) -> JobPlan:
     """Call it after changing a start date, duration, pin, delay, actual date or approved variation."""
     job_query = select(Job).where(Job.id == job_id)
     plans = await replan_jobs(
-        context.session, context.company, job_query, context.today, is_start_corrected=is_start_corrected
+        context.session, context.company, job_query, context.today, is_start_changed=is_start_changed
     )
     return plans[job_id]
 
@@ -44,7 +44,7 @@ async def replan_jobs(
     job_query: Select[Job],
     today: date,
     *,
-    is_start_corrected: bool = False,
+    is_start_changed: bool = False,
 ) -> dict[UUID, JobPlan]:
     job_ids = job_query.with_only_columns(Job.id)
     working_days = await fetch_working_days(session, company, today)
@@ -60,7 +60,7 @@ async def replan_jobs(
             variation_days=variation_days_by_job_id.get(job.id, 0),
             original_finish=job.original_finish,
             original_day_count=job.original_day_count,
-            is_start_corrected=is_start_corrected,
+            is_start_changed=is_start_changed,
         )
         plan = plans[job.id] = plan_job(job_input, working_days)
         job.original_finish, job.due_finish = plan.original_finish, plan.due_finish

@@ -23,9 +23,7 @@ export const updateJob: MutationDefinition<{ id: string; patch: Patch<JobFields>
     const job = records.getRecord('job', id);
     if (job && job.startDate !== previousStartDate) {
       resetOriginalFinishLocally(records, id);
-      // `originalDayCount` outlives a cleared start date, so clearing it first erases no lateness.
-      const isStartCorrected = job.startDate !== null && job.originalDayCount !== null;
-      replanJobLocally(records, id, { isStartCorrected });
+      replanJobLocally(records, id, { isStartChanged: true });
     }
   },
   describeChange: (records, { id, patch }) => ({
