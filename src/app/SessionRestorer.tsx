@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportUnexpectedError } from '../shared/lib/reportUnexpectedError';
 import { useServices } from '../shared/ports';
@@ -12,14 +12,19 @@ export function SessionRestorer(): ReactNode {
   const sessionManager = useSessionManager();
   const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
-    if (!hasFailed) {
-      sessionManager.restoreSession().catch(error => {
-        reportUnexpectedError(crashReporter, error);
-        setHasFailed(true);
-      });
-    }
-  }, [sessionManager, crashReporter, hasFailed]);
+  const restoreSession = useCallback(() => {
+    sessionManager.restoreSession().catch(error => {
+      reportUnexpectedError(crashReporter, error);
+      setHasFailed(true);
+    });
+  }, [sessionManager, crashReporter]);
 
-  return hasFailed && <ErrorState message={t('storageUnreadable')} onRetry={() => setHasFailed(false)} />;
+  useEffect(restoreSession, [restoreSession]);
+
+  function retryRestore(): void {
+    setHasFailed(false);
+    restoreSession();
+  }
+
+  return hasFailed && <ErrorState message={t('storageUnreadable')} onRetry={retryRestore} />;
 }
