@@ -10,6 +10,7 @@ export { InfoTile, InfoTileRow } from './display/InfoTile';
 export { Notice } from './display/Notice';
 export { ProgressSteps } from './display/ProgressSteps';
 export { PendingPill, StatusPill } from './display/StatusPill';
+export { TextSection } from './display/TextSection';
 export { type AsyncAction, useAction, useErrorToast } from './hooks/useAction';
 export { useContactActions } from './hooks/useContactActions';
 export { useOpenUrl } from './hooks/useOpenUrl';

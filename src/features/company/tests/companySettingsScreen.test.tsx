@@ -119,6 +119,16 @@ test('is read-only for a supervisor', async () => {
   expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
 });
 
+test('lists each standard inclusion separately for sales', async () => {
+  await renderApp({ role: 'sales', company: { quoteInclusions: 'Driveway\nFloor coverings' } });
+  await openTab('More');
+  await pressButton(/^Company settings/);
+
+  await pressButton(/^Quote defaults/);
+
+  expect(await screen.findByText('Floor coverings')).toBeOnTheScreen();
+});
+
 test('lists the handover checklist for a supervisor', async () => {
   await openSettings('supervisor', /^Handover checklist/);
 
