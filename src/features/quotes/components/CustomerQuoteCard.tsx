@@ -23,35 +23,46 @@ export function CustomerQuoteCard({ quote, onPress, children }: CustomerQuoteCar
   const isActive = quote.status === 'sent' || quote.status === 'accepted';
   const canAccept = isAwaitingAnswer(quote, today);
   const siteAddress = quote.snapshot?.siteAddress;
+  const street = siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress');
+  const statusPill = canAccept ? (
+    <StatusPill label={t('customer.toReview')} tone="warning" />
+  ) : (
+    <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
+  );
+  const validity =
+    canAccept && quote.validUntil ? (
+      <Text variant="caption">{t('validity.until', { date: formatShortDate(quote.validUntil) })}</Text>
+    ) : null;
+
   return (
     <Card isFlush onPress={onPress}>
-      <View className="flex-row items-center gap-3 px-4 py-3">
-        {isActive && !isCompact && (
-          <View className="-ml-1 w-[104px] overflow-hidden rounded-xl">
-            <House phase="complete" aspectRatio={1.4} />
-          </View>
-        )}
-        <View className="flex-1">
-          <Text variant="cardTitle">
-            {siteAddress ? splitAddress(siteAddress).street : t('customer.noAddress')}
+      {isCompact ? (
+        // As few lines as fit, so that the quote's first item is visible without scrolling.
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5 px-4 py-2">
+          <Text variant="bodyStrong" className="shrink">
+            {street}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-            <Text variant="secondary" className={isCompact ? 'w-auto grow' : 'w-full'}>
-              {formatVersionLabel(quote)}
-            </Text>
-            {canAccept ? (
-              <StatusPill label={t('customer.toReview')} tone="warning" />
-            ) : (
-              <QuoteStatusPill quote={quote} status={getDisplayStatus(quote)} />
-            )}
-            {canAccept && quote.validUntil ? (
-              <Text variant="caption">
-                {t('validity.until', { date: formatShortDate(quote.validUntil) })}
-              </Text>
-            ) : null}
+          {statusPill}
+          <Text variant="caption">{formatVersionLabel(quote)}</Text>
+          {validity}
+        </View>
+      ) : (
+        <View className="flex-row items-center gap-3 px-4 py-3">
+          {isActive && (
+            <View className="-ml-1 w-[104px] overflow-hidden rounded-xl">
+              <House phase="complete" aspectRatio={1.4} />
+            </View>
+          )}
+          <View className="flex-1">
+            <Text variant="cardTitle">{street}</Text>
+            <Text variant="secondary">{formatVersionLabel(quote)}</Text>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5 pt-1.5">
+              {statusPill}
+              {validity}
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <View className="border-t border-border">{children}</View>
     </Card>
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, useIsCompactWindow } from '../../../shared/ui';
+import { Button, useIsCompactWindow, useTheme } from '../../../shared/ui';
 
 interface DocumentLinksProps {
   quoteId: string;
@@ -16,6 +16,7 @@ export function DocumentLinks({ quoteId, onOpenConditions }: DocumentLinksProps)
   const { t } = useTranslation('quotes');
   const navigation = useAppNavigation();
   const isCompact = useIsCompactWindow();
+  const { isLargeText } = useTheme();
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4 px-4">
       <Button
@@ -25,7 +26,7 @@ export function DocumentLinks({ quoteId, onOpenConditions }: DocumentLinksProps)
         onPress={() => navigation.navigate('QuotePdf', { quoteId })}
       />
       <Button
-        label={t('conditions.title')}
+        label={t(isLargeText ? 'conditions.shortTitle' : 'conditions.title')}
         variant="link"
         icon={isCompact ? undefined : ScrollText}
         onPress={onOpenConditions}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { sortBy } from '../../../shared/lib/collections';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useCompany, useMoneyFormatter, useRecords } from '../../../shared/sync';
-import { EmptyState, Icon, ListRow, ListScreen, TabHeader } from '../../../shared/ui';
+import { EmptyState, Icon, ListRow, ListScreen, TabHeader, useIsCompactWindow } from '../../../shared/ui';
 import { CustomerQuoteCard } from '../components/CustomerQuoteCard';
 import { CustomerQuoteView } from '../components/CustomerQuoteView';
 
@@ -14,9 +14,10 @@ export function CustomerQuotesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const company = useCompany();
   const formatMoney = useMoneyFormatter();
+  const isCompact = useIsCompactWindow();
   const quotes = sortBy(useRecords('portalQuote'), quote => quote.number, 'descending');
   const onlyQuote = quotes.length === 1 ? quotes[0] : undefined;
-  const header = <TabHeader title={t('list.title')} subtitle={company.name} />;
+  const header = <TabHeader title={t('list.title')} subtitle={isCompact ? null : company.name} />;
 
   if (onlyQuote) {
     // The key closes an open decline sheet when a newer version arrives, so it cannot answer that version.
