@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import { PasswordField, SubmitButton } from '../../../shared/forms';
 import {
   Button,
@@ -27,7 +28,7 @@ export function DeleteAccountScreen(): ReactNode {
       <ListGroup>
         <ListRow
           title={t('deletion.deletedTitle')}
-          subtitle={t('deletion.deletedMessage', { email })}
+          subtitle={t('deletion.deletedMessage', { email: formatWrappableEmail(email) })}
           leading={!isCompact && <IconTile icon={UserX} tone="danger" />}
           maxLineCount={0}
         />

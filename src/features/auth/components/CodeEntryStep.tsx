@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import { type FieldProps, SubmitButton } from '../../../shared/forms';
 import { Button, DetailHeader, ProgressSteps, Screen } from '../../../shared/ui';
 import { CODE_FLOWS, type CodeFlow } from '../domain/codeFlows';
@@ -34,7 +35,7 @@ export function CodeEntryStep<Values extends FieldValues>({
       <StepIntroduction
         icon={MailCheck}
         title={t('code.heading')}
-        message={t(`${flow}.codeMessage`, { email })}
+        message={t(`${flow}.codeMessage`, { email: formatWrappableEmail(email) })}
       />
       <View className="-mb-2">
         <CodeField {...codeField} autoFocus />

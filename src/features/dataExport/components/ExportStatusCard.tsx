@@ -4,6 +4,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatWrappableEmail } from '../../../shared/domain/formatWrappableEmail';
 import { joinDetails } from '../../../shared/domain/text';
 import { formatRelativeTime, formatWeekdayDate } from '../../../shared/i18n/formatDates';
 import { useRecord } from '../../../shared/sync';
@@ -44,7 +45,9 @@ export function ExportStatusCard({ companyExport }: { companyExport: CompanyExpo
           <InfoTile label={t('availableUntil')} value={formatWeekdayDate(expiresAt)} />
         </InfoTileRow>
       )}
-      <Text variant="secondary">{t(`note.${status}`, { email: requester?.email })}</Text>
+      <Text variant="secondary">
+        {t(`note.${status}`, { email: requester && formatWrappableEmail(requester.email) })}
+      </Text>
     </Card>
   );
 }
