@@ -5,6 +5,7 @@ import pytest
 from ridgecap.jobs.models import JobStatus
 from ridgecap.members.models import Role
 from tests.messages.support import insert_message, list_messages, send_message
+from tests.sync.support import pull_all_pages
 
 
 @pytest.fixture
@@ -54,6 +55,14 @@ async def test_portal_names_a_staff_author_but_not_a_former_owner(
 
 async def test_sync_omits_old_messages_of_a_closed_job(old_message, supervisor_client):
     assert await list_synced_texts(supervisor_client) == []
+
+
+async def test_old_message_adds_no_page_to_a_first_sync(factory, closed_job, supervisor, supervisor_client):
+    page_count = len(await pull_all_pages(supervisor_client, limit=1))
+
+    await insert_message(factory, closed_job, supervisor, created_at=factory.now - timedelta(days=31))
+
+    assert len(await pull_all_pages(supervisor_client, limit=1)) == page_count
 
 
 async def test_old_messages_of_a_closed_job_load_on_demand(old_message, closed_job, supervisor_client):

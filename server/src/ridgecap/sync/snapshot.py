@@ -16,7 +16,11 @@ from ridgecap.common.record_type import RecordType
 from ridgecap.sync.models import RecordChange
 from ridgecap.sync.schemas import SNAPSHOT_START, SnapshotProgress
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
-from ridgecap.sync.working_set import JOB_DETAIL_TYPES, build_history_condition
+from ridgecap.sync.working_set import (
+    JOB_DETAIL_TYPES,
+    build_history_condition,
+    build_recent_message_condition,
+)
 from ridgecap.transactions.context import Context
 
 MAX_SEQUENCE = 2**53
@@ -87,6 +91,9 @@ def list_steps(first_step: Step) -> list[Step]:
 
 def select_step_ids(context: Context, step: Step) -> Select[UUID]:
     query = VISIBILITY_QUERIES[step.record_type](context.actor)
+    if step == Step(RecordType.MESSAGE, is_history=True):
+        # The older ones are not sent, so their ids would make empty pages.
+        query = query.where(build_recent_message_condition(context))
     is_history = build_history_condition(context, step.record_type, query)
     return query.with_only_columns(query.selected_columns.id).where(
         is_history if step.is_history else ~is_history

@@ -55,6 +55,10 @@ def build_old_lead_condition(context: Context) -> ColumnElement[bool]:
     return is_idle | build_closed_job_condition(context, Job.lead_id == Lead.id)
 
 
+def build_recent_message_condition(context: Context) -> ColumnElement[bool]:
+    return Message.created_at > context.now - CLOSED_JOB_MESSAGE_AGE
+
+
 def build_history_condition(
     context: Context, record_type: RecordType, query: Select[Any]
 ) -> ColumnElement[bool]:
@@ -98,7 +102,7 @@ async def load_working_set_rows(
         query = query.where(~exists().where(Job.id == columns.job_id, Job.status == JobStatus.CLOSED))
     if record_type is RecordType.MESSAGE:
         is_job_open = exists().where(Job.id == Message.job_id, Job.status != JobStatus.CLOSED)
-        query = query.where(is_job_open | (Message.created_at > context.now - CLOSED_JOB_MESSAGE_AGE))
+        query = query.where(is_job_open | build_recent_message_condition(context))
     return await fetch_read_only_rows(context.session, query)
 
 
