@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
 
@@ -59,6 +59,15 @@ async def test_shutdown_after_work_started_moves_due_finish(admin_client, job, s
     await admin_client.post("/shutdowns", json=SHUTDOWN)
 
     assert (await admin_client.get(f"/jobs/{job.id}")).json()["dueFinish"] == "2027-04-21"
+
+
+async def test_extending_shutdown_replans_active_jobs(admin_client, job, stages):
+    shutdown = (await admin_client.post("/shutdowns", json=SHUTDOWN)).json()
+    end_date = date.fromisoformat(SHUTDOWN["endDate"]) + timedelta(weeks=1)
+
+    await admin_client.patch(f"/shutdowns/{shutdown['id']}", json={"endDate": str(end_date)})
+
+    assert await get_planned_finish(admin_client, job) == "2027-04-28"
 
 
 async def test_deleting_shutdown_restores_finish(admin_client, job, stages):

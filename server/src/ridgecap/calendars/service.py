@@ -32,9 +32,11 @@ async def create_shutdown(context: WriteContext, body: ShutdownCreate) -> Shutdo
 
 async def update_shutdown(context: WriteContext, shutdown_id: UUID, body: ShutdownUpdate) -> Shutdown:
     shutdown = await get_shutdown(context, shutdown_id)
+    previous_period = (shutdown.start_date, shutdown.end_date)
     apply_patch(shutdown, changes=get_sent_fields(body), expected=get_sent_fields(body.expected_values))
-    check_period(shutdown)
-    await replan_around_shutdowns(context)
+    if (shutdown.start_date, shutdown.end_date) != previous_period:
+        check_period(shutdown)
+        await replan_around_shutdowns(context)
     return shutdown
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
 
 from ridgecap.calendars.non_working_dates import fetch_working_days
 from ridgecap.companies.models import Company
@@ -77,7 +78,8 @@ async def fetch_stages(
     delay_days = select(func.sum(Delay.day_count)).where(Delay.stage_id == JobStage.id).scalar_subquery()
     query = select(JobStage, delay_days).where(JobStage.job_id.in_(job_ids)).order_by(JobStage.order)
     stages_by_job_id = defaultdict(list)
-    for stage, day_count in await session.execute(query):
+    # Parsing the checklists would be half the cost of loading a stage. A later query still loads them.
+    for stage, day_count in await session.execute(query.options(defer(JobStage.checklist))):
         stages_by_job_id[stage.job_id].append((stage, day_count or 0))
     return stages_by_job_id
 

@@ -40,7 +40,9 @@ export const updateShutdown: MutationDefinition<{ id: string; patch: Patch<Shutd
     }),
   applyLocally(records, { id, patch }) {
     records.updateRecord('shutdown', id, patch.changes);
-    replanActiveJobsLocally(records);
+    if (patch.changes.startDate || patch.changes.endDate) {
+      replanActiveJobsLocally(records);
+    }
   },
   describeChange: (records, { id, patch }) => ({
     title: t('schedule:changes.update', { name: getShutdownName(records, id) }),
