@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Select, func, select
 
@@ -11,6 +11,7 @@ from ridgecap.common.patching import apply_patch, get_sent_fields
 from ridgecap.jobs.models import Job
 from ridgecap.jobs.visibility import select_visible_job_ids
 from ridgecap.selections.models import Selection, SelectionStatus
+from ridgecap.transactions.bulk import upsert_records
 from ridgecap.transactions.context import Context, WriteContext
 
 
@@ -61,12 +62,6 @@ async def add_to_unsubmitted_jobs(context: WriteContext, category: ColourCategor
     # A job that had no category at conversion reaches handover without ever submitting.
     is_awaiting_colours = Job.colours_submitted_at.is_(None) & Job.handover_date.is_(None)
     job_ids = await context.session.scalars(select_visible_job_ids(context.actor).where(is_awaiting_colours))
-    context.session.add_all(
-        Selection(
-            company_id=category.company_id,
-            job_id=job_id,
-            category_id=category.id,
-            status=SelectionStatus.OPEN,
-        )
-        for job_id in job_ids
-    )
+    values = {"company_id": category.company_id, "category_id": category.id, "status": SelectionStatus.OPEN}
+    selections = [values | {"id": uuid4(), "job_id": job_id} for job_id in job_ids]
+    await upsert_records(context, Selection, selections)

@@ -11,7 +11,6 @@ from ridgecap.catalogue.models import ColourOption
 from ridgecap.catalogue.schemas import ColourCategoryCreate
 from ridgecap.catalogue.visibility import select_visible_options
 from ridgecap.common.text import normalize_for_search
-from ridgecap.imports.bulk import upsert_records
 from ridgecap.imports.definition import ImportDefinition, ParseSettings, RecordValues
 from ridgecap.imports.headers import FieldDefinition
 from ridgecap.imports.merging import merge_values
@@ -21,6 +20,7 @@ from ridgecap.imports.reading.sheet import format_cell
 from ridgecap.imports.rows import Row, RowError, parse_each_row, require_text
 from ridgecap.imports.schemas import ImportField, ImportOptions, RowOutcome, RowReason
 from ridgecap.members.models import Role
+from ridgecap.transactions.bulk import upsert_records
 from ridgecap.transactions.context import Context, WriteContext
 
 # Each new category adds a selection to every open job, so a wrongly mapped column must not create thousands.

@@ -10,7 +10,6 @@ from sqlalchemy import Text, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from ridgecap.common.text import normalize_for_search
-from ridgecap.imports.bulk import upsert_records
 from ridgecap.imports.definition import ImportDefinition, RecordValues
 from ridgecap.imports.headers import FieldDefinition
 from ridgecap.imports.parsing.leads import ParsedLead, keep_as_note, parse_leads
@@ -20,6 +19,7 @@ from ridgecap.leads.service import SALES_ROLES
 from ridgecap.leads.visibility import select_visible_leads
 from ridgecap.members.models import Member
 from ridgecap.members.visibility import select_visible_members
+from ridgecap.transactions.bulk import upsert_records
 from ridgecap.transactions.context import Context, WriteContext
 
 SITE_ADDRESS_ALIASES = "siteaddress site buildaddress lotaddress propertyaddress sitesuburb sitepostcode"

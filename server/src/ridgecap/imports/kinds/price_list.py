@@ -8,7 +8,6 @@ from anyio import to_thread
 from sqlalchemy import RowMapping
 
 from ridgecap.common.text import normalize_for_search
-from ridgecap.imports.bulk import upsert_records
 from ridgecap.imports.definition import ImportDefinition, RecordValues
 from ridgecap.imports.headers import FieldDefinition
 from ridgecap.imports.merging import merge_values
@@ -20,6 +19,7 @@ from ridgecap.leads.service import SALES_ROLES
 from ridgecap.price_list.models import PriceListItem
 from ridgecap.price_list.visibility import select_visible_price_list_items
 from ridgecap.quotes.models import LineKind
+from ridgecap.transactions.bulk import upsert_records
 from ridgecap.transactions.context import Context, WriteContext
 
 FIELDS = (

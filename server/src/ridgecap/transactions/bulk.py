@@ -1,14 +1,13 @@
 from collections.abc import Sequence
 
-from ridgecap.common.bulk_insert import upsert_rows
+from ridgecap.common.bulk_insert import RowValues, upsert_rows
 from ridgecap.common.models import CompanyOwnedRecord
-from ridgecap.imports.definition import RecordValues
 from ridgecap.sync.change_log import mark_changed
 from ridgecap.transactions.context import WriteContext
 
 
 async def upsert_records(
-    context: WriteContext, model: type[CompanyOwnedRecord], records: Sequence[RecordValues]
+    context: WriteContext, model: type[CompanyOwnedRecord], records: Sequence[RowValues]
 ) -> None:
     """Insert or replace `records` by id, in one statement. Every record must have the same keys."""
     await context.session.flush()
