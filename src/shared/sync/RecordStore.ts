@@ -22,6 +22,12 @@ interface StoreListener {
   onChange(changedKeys: RecordKey[]): void;
 }
 
+export class DeferredTypeError extends Error {
+  constructor(readonly recordType: RecordType) {
+    super(`records of type=${recordType} were accessed before they had been read from storage`);
+  }
+}
+
 /** The server's copy of each record. Reads are synchronous, and parse the stored JSON as they need it. */
 export class RecordStore {
   /** Null until the first pull is stored. */
@@ -66,11 +72,14 @@ export class RecordStore {
     this.checkpoint.setValue(state.checkpoint);
   }
 
-  readDeferredTypes(): Promise<void> {
+  /** With `onlyType`, leaves the others deferred. */
+  readDeferredTypes(onlyType?: RecordType): Promise<void> {
     return this.mutex.runExclusive(async () => {
       for (const [type, bucketCount] of this.deferredBucketCounts) {
-        this.addType(type, await this.storage.readBuckets(type, bucketCount));
-        this.deferredBucketCounts.delete(type);
+        if (!onlyType || type === onlyType) {
+          this.addType(type, await this.storage.readBuckets(type, bucketCount));
+          this.deferredBucketCounts.delete(type);
+        }
       }
     });
   }
@@ -156,7 +165,7 @@ export class RecordStore {
 
   private getBuckets(type: RecordType): RecordBuckets {
     if (this.isDeferred(type)) {
-      throw new Error(`records of type=${type} were accessed before readDeferredTypes had finished`);
+      throw new DeferredTypeError(type);
     }
     return this.bucketsByType.get(type) ?? this.addType(type, []);
   }

@@ -17,7 +17,7 @@ import { OfflineDocuments } from './OfflineDocuments';
 import { OfflinePhotos } from './OfflinePhotos';
 import { queryKeys } from './queryKeys';
 import { RecordPuller } from './RecordPuller';
-import { RecordStore } from './RecordStore';
+import { DeferredTypeError, RecordStore } from './RecordStore';
 import type { RecordEditor, RecordReader } from './RecordTables';
 import { RevokedFiles } from './RevokedFiles';
 import { SyncEngine } from './SyncEngine';
@@ -91,11 +91,10 @@ export class Workspace {
   /** Resolves once the first tab can render, which may be before `loading`. It waits for no request. */
   async open(): Promise<void> {
     await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts(), this.documents.loadLocalNames()]);
-    const entries = this.queue.entries.getValue();
-    this.drafts.deleteQueuedDrafts(entries);
+    this.drafts.deleteQueuedDrafts(this.queue.entries.getValue());
     await this.store.readInitialTypes();
-    // The local effect of a queued entry may read any type.
-    const canRenderEarly = this.store.hasDeferredTypes() && entries.length === 0;
+    await this.buildInitialView();
+    const canRenderEarly = this.store.hasDeferredTypes();
     this.loading = this.store.readDeferredTypes().then(() => this.startSync());
     if (!canRenderEarly) {
       await this.loading;
@@ -179,6 +178,19 @@ export class Workspace {
     }
   }
 
+  /** Reads only the deferred types that the queued mutations need, which running them shows. */
+  private async buildInitialView(): Promise<void> {
+    try {
+      this.rebuildView([]);
+    } catch (error) {
+      if (!(error instanceof DeferredTypeError)) {
+        throw error;
+      }
+      await this.store.readDeferredTypes(error.recordType);
+      await this.buildInitialView();
+    }
+  }
+
   private async pullFirstPage(): Promise<void> {
     if (this.store.checkpoint.getValue() === null) {
       await (this.membership.role === 'customer'
@@ -243,6 +255,9 @@ export class Workspace {
           this.createMutationContext(createdAt),
         );
       } catch (error) {
+        if (error instanceof DeferredTypeError) {
+          throw error;
+        }
         // The entry is stored, so throwing would fail every later launch. Its request can still be sent.
         this.failedEffectEntryIds.add(id);
         reportUnexpectedError(this.services.crashReporter, error);

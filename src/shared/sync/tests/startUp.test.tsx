@@ -11,7 +11,9 @@ import {
 } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { storeSession } from '../../../../dev/testing/storeSession';
+import { updateLead } from '../../../features/leads/application/leadMutations';
 import { updateNote } from '../../../features/notes/application/noteMutations';
+import type { Workspace } from '../Workspace';
 
 // Enough records for each type to be deferred.
 const LEADS = [
@@ -93,6 +95,37 @@ test('applies a queued edit to a record of a large type after a restart', async 
   const { records } = await openWorkspace(phone, sessionManager);
 
   expect(records.listRecords('note').find(note => note.id === id)?.text).toBe('Edited');
+});
+
+async function restartWithQueuedMutation(enqueue: (workspace: Workspace) => Promise<void>) {
+  const { phone } = await renderApp({ role: 'admin', records: { lead: LEADS, job: JOBS, note: NOTES } });
+  screen.unmount();
+  phone.network.setConnected(false);
+  const workspace = await openWorkspace(phone, await storeSession(phone, buildSession('admin')));
+  await enqueue(workspace);
+  await workspace.close();
+  blockJobReads(phone);
+  restartApp(phone);
+}
+
+test('shows the leads before the replica has loaded while a note is unsent', async () => {
+  const patch = { changes: { text: 'Edited' }, expectedValues: {} };
+
+  await restartWithQueuedMutation(workspace =>
+    workspace.enqueueMutation(updateNote, { id: NOTES[0]!.id, patch }),
+  );
+
+  expect(await screen.findByText('Amara Okafor')).toBeOnTheScreen();
+});
+
+test('shows an unsent edit of a lead before the replica has loaded', async () => {
+  const patch = { changes: { name: 'Renamed Buyer' }, expectedValues: {} };
+
+  await restartWithQueuedMutation(workspace =>
+    workspace.enqueueMutation(updateLead, { id: LEADS[0]!.id, patch }),
+  );
+
+  expect(await screen.findByText('Renamed Buyer')).toBeOnTheScreen();
 });
 
 test('an empty tab says that records are loading during the first sync', async () => {
