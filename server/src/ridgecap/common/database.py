@@ -7,7 +7,6 @@ from sqlalchemy import URL, make_url
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
-POOL_SIZE = 10
 MAX_CONNECTION_COUNT = 15
 POOL_TIMEOUT_SECONDS = 10
 
@@ -46,8 +45,9 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         isolation_level="READ COMMITTED",
-        pool_size=POOL_SIZE,
-        max_overflow=MAX_CONNECTION_COUNT - POOL_SIZE,
+        pool_size=MAX_CONNECTION_COUNT,
+        # An overflow connection is closed on release, so each burst of pulls would open it again.
+        max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         json_deserializer=from_json,
