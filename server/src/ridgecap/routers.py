@@ -34,6 +34,8 @@ from ridgecap.sync.router import router as sync_router
 from ridgecap.variations.router import router as variations_router
 
 ROUTERS = (
+    # First, because routers are matched in order and most requests are pulls.
+    sync_router,
     accounts_router,
     calendars_router,
     catalogue_router,
@@ -66,6 +68,5 @@ ROUTERS = (
     selections_router,
     stage_templates_router,
     stages_router,
-    sync_router,
     variations_router,
 )
