@@ -28,20 +28,22 @@ function selectJobDetail(store: RecordStore, records: RecordSet): RecordSet {
   return Object.fromEntries(JOB_DETAIL_TYPES.map(type => [type, records[type]?.filter(isKept)]));
 }
 
-function isFinal(quote: Quote): boolean {
+function isOutOfPlay(quote: Quote): boolean {
   return quote.status === 'superseded' || quote.status === 'declined';
 }
 
 /** A quote arrives without its items only if they have not changed, so the stored ones are current. */
 function restoreItems(store: RecordStore, quote: Quote): Quote {
-  return quote.items === null && (!isFinal(quote) || isCached(store, quote.id))
+  return quote.items === null && (!isOutOfPlay(quote) || isCached(store, quote.id))
     ? { ...quote, items: store.getRecord('quote', quote.id)?.items ?? null }
     : quote;
 }
 
 /** Whether a quote in play has items in neither `records` nor `store`, as an old one does once extended. */
 export function hasMissingItems(store: RecordStore, records: RecordSet): boolean {
-  return records.quote?.some(quote => !isFinal(quote) && restoreItems(store, quote).items === null) ?? false;
+  return (
+    records.quote?.some(quote => !isOutOfPlay(quote) && restoreItems(store, quote).items === null) ?? false
+  );
 }
 
 function listQuoteSummaries(store: RecordStore, jobs: readonly Job[]): Quote[] {

@@ -89,6 +89,8 @@ class QuoteItem(Base):
     section: Mapped[str] = mapped_column(default="")
     kind: Mapped[LineKind] = mapped_column(default=LineKind.STANDARD)
     sort: Mapped[int]
+    # The first change sequence of the transaction that inserted the quote's items. None if it is unknown.
+    sequence: Mapped[int | None] = mapped_column(BigInteger)
 
 
 class Quote(CompanyOwnedRecord):
@@ -136,8 +138,6 @@ class Quote(CompanyOwnedRecord):
     is_backfilled: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_by: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
     created_at: Mapped[datetime]
-    # The first change sequence of the transaction that last wrote `items`. None if it is unknown.
-    items_sequence: Mapped[int | None] = mapped_column(BigInteger)
 
     items: Mapped[list[QuoteItem]] = relationship(
         lazy="raise", order_by=QuoteItem.sort, cascade="all, delete-orphan", passive_deletes=True

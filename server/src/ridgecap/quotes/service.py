@@ -110,12 +110,10 @@ def get_default_fields(context: Context) -> dict[str, object]:
 
 async def insert_items(context: WriteContext, quote: Quote, items: Sequence[QuoteItemCreate]) -> QuoteRecord:
     """Return `quote` with its new items. They bypass the ORM, whose inserts cost several times more."""
-    mark_items_changed(context, quote)
     await context.session.flush()
-    rows = [
-        vars(item) | {"quote_id": quote.id, "company_id": quote.company_id, "sort": index}
-        for index, item in enumerate(normalize_lines(items))
-    ]
+    sequence = context.company.last_sequence + 1
+    values = {"quote_id": quote.id, "company_id": quote.company_id, "sequence": sequence}
+    rows = [vars(item) | values | {"sort": index} for index, item in enumerate(normalize_lines(items))]
     await insert_rows(context.session, QuoteItem, rows)
     return context.serialize(QuoteRecord, dict(context.serialize(QuoteSummary, quote), items=rows))
 
@@ -125,11 +123,6 @@ async def replace_items(context: WriteContext, quote: Quote, items: Sequence[Quo
     context.session.expire(quote, ["items"])
     mark_changed(context.session, quote)
     return await insert_items(context, quote, items)
-
-
-def mark_items_changed(context: WriteContext, quote: Quote) -> None:
-    """Call it for every write to the items. Otherwise a pull would omit them as unchanged."""
-    quote.items_sequence = context.company.last_sequence + 1
 
 
 def update_totals(quote: Quote, lines: Sequence[Line]) -> None:

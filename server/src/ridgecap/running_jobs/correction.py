@@ -93,4 +93,4 @@ async def update_contract(context: WriteContext, job: Job, contract_price: Decim
     schedule = await get_schedule(context, job.id)
     schedule.contract_price = contract_price
     await replace_instalments(context, schedule, read_schedule_shares(schedule))
-    update_quote_price(context, await get_quote(context, job.quote_id), contract_price)
+    update_quote_price(await get_quote(context, job.quote_id), contract_price)

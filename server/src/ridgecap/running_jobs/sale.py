@@ -12,7 +12,7 @@ from ridgecap.leads.service import create_lead
 from ridgecap.members.invitations import get_or_create_customer
 from ridgecap.quotes.models import Quote, QuoteStatus
 from ridgecap.quotes.schemas import QuoteItemCreate
-from ridgecap.quotes.service import allocate_quote_number, insert_items, mark_items_changed, update_totals
+from ridgecap.quotes.service import allocate_quote_number, insert_items, update_totals
 from ridgecap.quotes.workflow import build_snapshot
 from ridgecap.running_jobs.schemas import RunningJobCreate
 from ridgecap.transactions.context import WriteContext
@@ -60,8 +60,7 @@ async def create_accepted_quote(context: WriteContext, lead: Lead, body: Running
     return quote
 
 
-def update_quote_price(context: WriteContext, quote: Quote, contract_price: Decimal) -> None:
+def update_quote_price(quote: Quote, contract_price: Decimal) -> None:
     [item] = quote.items
     item.unit_price = contract_price
-    mark_items_changed(context, quote)
     update_totals(quote, [item])

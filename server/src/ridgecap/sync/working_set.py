@@ -14,7 +14,7 @@ from ridgecap.jobs.models import Job, JobStatus
 from ridgecap.leads.models import Lead, LeadStatus
 from ridgecap.members.models import Member, Role
 from ridgecap.messages.models import Message
-from ridgecap.quotes.models import Quote, QuoteStatus
+from ridgecap.quotes.models import Quote, QuoteItem, QuoteStatus
 from ridgecap.sync.visibility import VISIBILITY_QUERIES
 from ridgecap.transactions.context import Context
 
@@ -44,6 +44,11 @@ def build_old_quote_condition(context: Context) -> ColumnElement[bool]:
         | ((Quote.status == QuoteStatus.SENT) & is_long_expired)
         | build_closed_job_condition(context, Job.quote_id == Quote.id)
     )
+
+
+def build_unchanged_items_condition(cursor: int) -> ColumnElement[bool]:
+    """An edit replaces all of a quote's items. Only a backfilled quote's one item is updated in place."""
+    return ~Quote.is_backfilled & exists().where(QuoteItem.quote_id == Quote.id, QuoteItem.sequence <= cursor)
 
 
 def build_old_lead_condition(context: Context) -> ColumnElement[bool]:
@@ -94,7 +99,7 @@ async def load_working_set_rows(
         is_final = Quote.status.in_(SUMMARY_ONLY_QUOTE_STATUSES)
         is_summary_only = is_final if include_closed_jobs else build_old_quote_condition(context)
         if items_cursor is not None:
-            is_summary_only |= Quote.items_sequence.is_not(None) & (Quote.items_sequence <= items_cursor)
+            is_summary_only |= build_unchanged_items_condition(items_cursor)
         return await load_quotes(context, query, is_summary_only)
     if include_closed_jobs:
         return await fetch_read_only_rows(context.session, query)
