@@ -28,12 +28,13 @@ function listUnlockDates(
   selections: readonly SelectionDetail[],
   { today, timezone, events }: DeadlineInputs,
 ): string[] {
-  const unlockDates = events
-    .filter(event => event.kind === 'colours_unlocked')
-    .map(event => toBusinessDate(event.createdAt, timezone));
+  const unlocks = events.filter(event => event.kind === 'colours_unlocked');
+  const unlockDates = unlocks.map(event => toBusinessDate(event.createdAt, timezone));
   // An unlock that is still queued has no event yet.
-  const hasQueuedUnlock = unlockDates.length === 0 && selections.some(selection => selection.unlockReason);
-  return hasQueuedUnlock ? [today] : unlockDates;
+  const hasQueuedUnlock = selections.some(
+    ({ id, unlockReason }) => unlockReason && !unlocks.some(event => event.subjectId === id),
+  );
+  return hasQueuedUnlock ? [...unlockDates, today] : unlockDates;
 }
 
 export function summarizeSelections(

@@ -118,7 +118,7 @@ describe('summarizeSelections', () => {
     ['2027-02-26T12:59:00.000000Z', true],
     ['2027-02-26T13:00:00.000000Z', false],
   ])('after an unlock at %s, selections due on 2027-02-26 have isOverdue=%s', (createdAt, expected) => {
-    const events = [buildEvent({ kind: 'colours_unlocked', createdAt })];
+    const events = [buildEvent({ kind: 'colours_unlocked', subjectId: 'roof', createdAt })];
 
     const summary = summarizeSelections(buildDetails({ roof: UNLOCKED_ROOF }), { ...DEADLINE, events });
 
@@ -127,6 +127,15 @@ describe('summarizeSelections', () => {
 
   test('dates a queued unlock today', () => {
     expect(summarizeSelections(buildDetails({ roof: UNLOCKED_ROOF }), DEADLINE).hasLateUnlock).toBe(true);
+  });
+
+  test('dates a queued unlock today after another category was unlocked on time', () => {
+    const createdAt = '2027-02-01T00:00:00.000000Z';
+    const events = [buildEvent({ kind: 'colours_unlocked', subjectId: 'bricks', createdAt })];
+
+    const summary = summarizeSelections(buildDetails({ roof: UNLOCKED_ROOF }), { ...DEADLINE, events });
+
+    expect(summary.hasLateUnlock).toBe(true);
   });
 
   test('never reports locked selections as overdue', () => {
