@@ -1,6 +1,7 @@
 import type { RecordKey, RecordType } from '../domain/records';
+import { replacePreviewLeads } from './leadPreview';
 import type { AnyRecord } from './RecordBuckets';
-import type { RecordStore } from './RecordStore';
+import { DeferredTypeError, type RecordStore } from './RecordStore';
 import { type RecordEditor, type RecordReader, RecordTables } from './RecordTables';
 
 /** What screens read: the replica with the queued mutations applied on top. */
@@ -22,6 +23,14 @@ export class LocalView {
     this.tables.loadRecords(type, records);
   }
 
+  /** Applies the mutations at start-up, and reads only the deferred types that they need. */
+  async buildInitialRecords(memberId: string): Promise<void> {
+    for (let type = this.findMissingType(); type; type = this.findMissingType()) {
+      await this.store.readDeferredTypes(type);
+    }
+    this.updateLeadPreview(memberId);
+  }
+
   /**
    * Copies `changedKeys` and every mutated record from the replica, then applies the mutations again.
    * Returns the types whose records may have changed.
@@ -34,5 +43,29 @@ export class LocalView {
     this.writtenKeys = [];
     this.applyMutations(this.tables);
     return new Set([...staleKeys, ...this.writtenKeys].map(key => key.recordType));
+  }
+
+  /** Applies the mutations, and returns the deferred type that stopped them, if one did. */
+  private findMissingType(): RecordType | null {
+    try {
+      this.rebuildRecords([]);
+      return null;
+    } catch (error) {
+      if (error instanceof DeferredTypeError) {
+        return error.recordType;
+      }
+      throw error;
+    }
+  }
+
+  private updateLeadPreview(memberId: string): void {
+    const preview = this.store.leadPreview.getValue();
+    if (preview) {
+      const leadKeys = this.writtenKeys.filter(key => key.recordType === 'lead');
+      const ids = [...new Set(leadKeys.map(key => key.recordId))];
+      const storedLeads = ids.flatMap(id => this.store.getRecord('lead', id) ?? []);
+      const mutatedLeads = ids.flatMap(id => this.tables.getRecord('lead', id) ?? []);
+      this.store.leadPreview.setValue(replacePreviewLeads(preview, storedLeads, mutatedLeads, memberId));
+    }
   }
 }

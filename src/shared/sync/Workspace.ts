@@ -93,7 +93,7 @@ export class Workspace {
     await Promise.all([this.queue.loadEntries(), this.drafts.loadDrafts(), this.documents.loadLocalNames()]);
     this.drafts.deleteQueuedDrafts(this.queue.entries.getValue());
     await this.store.readInitialTypes();
-    await this.buildInitialView();
+    await this.view.buildInitialRecords(this.membership.memberId);
     const canRenderEarly = this.store.hasDeferredTypes();
     this.loading = this.store.readDeferredTypes().then(() => this.startSync());
     if (!canRenderEarly) {
@@ -175,19 +175,6 @@ export class Workspace {
         void this.engine.requestCycle();
       }
       throw error;
-    }
-  }
-
-  /** Reads only the deferred types that the queued mutations need, which running them shows. */
-  private async buildInitialView(): Promise<void> {
-    try {
-      this.rebuildView([]);
-    } catch (error) {
-      if (!(error instanceof DeferredTypeError)) {
-        throw error;
-      }
-      await this.store.readDeferredTypes(error.recordType);
-      await this.buildInitialView();
     }
   }
 

@@ -40,3 +40,25 @@ export function buildLeadPreview(leads: readonly Lead[], memberId: string): Lead
   ]);
   return { leads: [...firstLeads], counts: countLeads(leads, memberId) };
 }
+
+/** `oldLeads` need not be in `preview`. A created lead is only in `newLeads`, and a deleted one only in `oldLeads`. */
+export function replacePreviewLeads(
+  { leads, counts }: LeadPreview,
+  oldLeads: readonly Lead[],
+  newLeads: readonly Lead[],
+  memberId: string,
+): LeadPreview {
+  const oldCounts = countLeads(oldLeads, memberId);
+  const newCounts = countLeads(newLeads, memberId);
+  const byStatus = { ...counts.byStatus };
+  oldLeads.forEach(({ status }) => (byStatus[status] = (byStatus[status] ?? 0) - 1));
+  newLeads.forEach(({ status }) => (byStatus[status] = (byStatus[status] ?? 0) + 1));
+  return {
+    leads: [...leads.filter(lead => !oldLeads.some(({ id }) => id === lead.id)), ...newLeads],
+    counts: {
+      all: counts.all - oldCounts.all + newCounts.all,
+      own: counts.own - oldCounts.own + newCounts.own,
+      byStatus,
+    },
+  };
+}

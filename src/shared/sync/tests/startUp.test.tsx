@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/testing/recordBuilders';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { storeSession } from '../../../../dev/testing/storeSession';
-import { updateLead } from '../../../features/leads/application/leadMutations';
+import { deleteLead, updateLead } from '../../../features/leads/application/leadMutations';
 import { updateNote } from '../../../features/notes/application/noteMutations';
 import type { Workspace } from '../Workspace';
 
@@ -126,6 +126,16 @@ test('shows an unsent edit of a lead before the replica has loaded', async () =>
   );
 
   expect(await screen.findByText('Renamed Buyer')).toBeOnTheScreen();
+});
+
+test('leaves a lead whose deletion is unsent out of the first list and its counts', async () => {
+  await restartWithQueuedMutation(workspace =>
+    workspace.enqueueMutation(deleteLead, { id: LEADS.at(-1)!.id }),
+  );
+
+  expect(await screen.findByText('All 299')).toBeOnTheScreen();
+  expect(screen.getByText('New 299')).toBeOnTheScreen();
+  expect(screen.queryByText('Amara Okafor')).not.toBeOnTheScreen();
 });
 
 test('an empty tab says that records are loading during the first sync', async () => {
