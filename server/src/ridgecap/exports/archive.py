@@ -98,6 +98,7 @@ async def write_documents(
     pending_slots = asyncio.Semaphore(MAX_PENDING_DOCUMENT_COUNT)
 
     async def write_document(source: DocumentSource) -> None:
+        # On a failure the task group cancels the loop below, so the slot need not be released.
         document = await render_document(source)
         archive.writestr(document.archive_name, document.content)
         pending_slots.release()

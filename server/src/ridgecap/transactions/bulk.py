@@ -9,7 +9,10 @@ from ridgecap.transactions.context import WriteContext
 async def upsert_records(
     context: WriteContext, model: type[CompanyOwnedRecord], records: Sequence[RowValues]
 ) -> None:
-    """Insert or replace `records` by id, in one statement. Every record must have the same keys."""
+    """Insert or replace `records` by id, in one statement. Every record must have the same keys.
+
+    It signals staff only. Customers are signalled by another record that the transaction changes, if any.
+    """
     await context.session.flush()
     await upsert_rows(context.session, model, records)
     for record in records:
