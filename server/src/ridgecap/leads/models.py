@@ -66,7 +66,7 @@ class Lead(CompanyOwnedRecord):
     status: Mapped[LeadStatus]
     notes: Mapped[str]
     # The consultant who looks after the lead.
-    assignee_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"))
+    assignee_id: Mapped[UUID] = mapped_column(create_foreign_key("member.id"), index=True)
     # The second owner. The first is the recipient of the lead's quotes.
     joint_owner_id: Mapped[UUID | None] = mapped_column(create_foreign_key("member.id"), index=True)
     follow_up_on: Mapped[date | None]
