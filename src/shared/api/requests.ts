@@ -1,6 +1,7 @@
 import type { components, paths } from './schema';
 
 export type Schemas = components['schemas'];
+export type SyncQuery = paths['/sync']['get']['parameters']['query'];
 
 type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type Json<Content> = { content: { 'application/json': Content } };

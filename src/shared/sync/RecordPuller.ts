@@ -1,4 +1,4 @@
-import { type ApiClient, buildRequest, type Schemas } from '../api';
+import { type ApiClient, buildRequest, type Schemas, type SyncQuery } from '../api';
 import type { RecordSet } from '../domain/records';
 import { Mutex } from '../lib/Mutex';
 import type { RecordStore } from './RecordStore';
@@ -7,12 +7,6 @@ import { applyWorkingSetRules, hasMissingItems } from './workingSet';
 
 type SyncPage = Schemas['SyncPage'];
 type StaffCheckpoint = Extract<Checkpoint, { kind: 'staff' }>;
-
-interface SyncQuery {
-  cursor: number;
-  snapshot?: string;
-  omitUnchangedItems?: boolean;
-}
 
 function toCheckpoint({ epoch, role, cursor, latestCursor, snapshot }: SyncPage): Checkpoint {
   return { kind: 'staff', epoch, role, cursor, latestCursor, snapshot };
