@@ -28,21 +28,23 @@ function selectJobDetail(store: RecordStore, records: RecordSet): RecordSet {
   return Object.fromEntries(JOB_DETAIL_TYPES.map(type => [type, records[type]?.filter(isKept)]));
 }
 
-function isOutOfPlay(quote: Quote): boolean {
+function isSupersededOrDeclined(quote: Quote): boolean {
   return quote.status === 'superseded' || quote.status === 'declined';
 }
 
 /** A quote arrives without its items only if they have not changed, so the stored ones are current. */
 function restoreItems(store: RecordStore, quote: Quote): Quote {
-  return quote.items === null && (!isOutOfPlay(quote) || isCached(store, quote.id))
+  return quote.items === null && (!isSupersededOrDeclined(quote) || isCached(store, quote.id))
     ? { ...quote, items: store.getRecord('quote', quote.id)?.items ?? null }
     : quote;
 }
 
-/** Whether a quote in play has items in neither `records` nor `store`, as an old one does once extended. */
+/** Whether a quote's unchanged items are absent from `store`, as when an expired quote is extended. */
 export function hasMissingItems(store: RecordStore, records: RecordSet): boolean {
   return (
-    records.quote?.some(quote => !isOutOfPlay(quote) && restoreItems(store, quote).items === null) ?? false
+    records.quote?.some(
+      quote => !isSupersededOrDeclined(quote) && restoreItems(store, quote).items === null,
+    ) ?? false
   );
 }
 

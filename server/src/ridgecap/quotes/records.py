@@ -79,5 +79,5 @@ class QuoteSummary(QuoteHeader):
 class QuoteRecord(QuoteSummary):
     items: list[QuoteItemRecord] | None = Field(
         default=None,
-        description="Null in a sync page if the quote is no longer in play, or they are unchanged.",
+        description="Null in a sync page for an old quote, or if `omitUnchangedItems` applies.",
     )

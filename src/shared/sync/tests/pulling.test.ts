@@ -134,7 +134,7 @@ test('asks to omit unchanged quote items only while it is caught up', async () =
   expect(flagsByCursor).toEqual({ 1: 'true', 2: null });
 });
 
-test('fetches the unchanged items of a quote in play that the replica lacks', async () => {
+test('fetches the unchanged items of a sent quote if the replica lacks them', async () => {
   const { phone, workspace } = await openSyncedWorkspace([AMARA]);
   const quote = buildQuote({ status: 'sent' });
   phone.network.stubResponse('GET /sync', ({ query }) => {
